@@ -1,0 +1,3 @@
+import type { ErrorDefinitionMap } from '../contract/errorDefinition';
+
+export const documentErrors = {} satisfies ErrorDefinitionMap;

@@ -1,0 +1,43 @@
+/** Each template is registered with the carriers' DLT platform exactly as it stands here. */
+export const smsTemplates = {
+  signInCode: '{code} is your Ghatline code. It works for 10 minutes. Do not share it.',
+} as const;
+
+export type SmsTemplateKey = keyof typeof smsTemplates;
+
+type VariableName<Text> = Text extends `${string}{${infer Name}}${infer Rest}`
+  ? Name | VariableName<Rest>
+  : never;
+
+export type SmsVariables<Key extends SmsTemplateKey> = Record<
+  VariableName<(typeof smsTemplates)[Key]>,
+  string
+>;
+
+/** The DLT limit for one variable. */
+const MAX_VARIABLE_LENGTH = 30;
+
+/** One character outside GSM-7 cuts a segment from 160 characters to 70. */
+function formatVariable(value: string): string {
+  const plainText = value
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .normalize('NFC')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/[–—·]/g, '-')
+    .replace(/\s+/g, ' ');
+  return Array.from(plainText).slice(0, MAX_VARIABLE_LENGTH).join('').trim();
+}
+
+/** Fills a template. `{publicUrl}` is registered as fixed text, so it is never shortened. */
+export function renderSms<Key extends SmsTemplateKey>(
+  templateKey: Key,
+  variables: SmsVariables<Key>,
+): { templateKey: Key; text: string } {
+  const text = smsTemplates[templateKey].replace(/\{(\w+)\}/g, (_match, name: string) => {
+    const value = variables[name as keyof SmsVariables<Key>];
+    return name === 'publicUrl' ? value : formatVariable(value);
+  });
+  return { templateKey, text };
+}

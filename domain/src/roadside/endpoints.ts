@@ -1,0 +1,3 @@
+import type { EndpointMap } from '../contract/endpoint';
+
+export const roadsideEndpoints = {} satisfies EndpointMap;
