@@ -1,0 +1,65 @@
+import {
+  type Endpoint,
+  type FileOutput,
+  fileOutputSchema,
+} from '@ghatline/domain/contract/endpoint';
+import { type EndpointName, endpoints } from '@ghatline/domain/contract/endpoints';
+import { type RequestHandler, type Response, Router } from 'express';
+import type { Authenticator } from '../../core/auth/authenticator';
+import type { Dependencies } from '../../core/common/Dependencies';
+import { useCases } from '../../core/features';
+import { createInputReader } from './requestInput';
+
+type UntypedUseCase = (dependencies: Dependencies, input: unknown, caller: object) => unknown;
+
+const BEARER_TOKEN_PATTERN = /^Bearer (\S+)$/i;
+
+function sendFile(response: Response, file: FileOutput): void {
+  if (file.fileName) response.attachment(file.fileName);
+  response
+    .status(file.status ?? 200)
+    .set({ 'Content-Type': file.contentType, 'Cache-Control': 'no-store', ...file.headers })
+    .send(file.content);
+}
+
+function createHandler(
+  name: EndpointName,
+  dependencies: Dependencies,
+  authenticateToken: Authenticator,
+): RequestHandler {
+  const endpoint: Endpoint = endpoints[name];
+  const runUseCase = useCases[name] as UntypedUseCase;
+  const readInput = createInputReader(endpoint);
+
+  return async (request, response) => {
+    const startMs = performance.now();
+    // The URL is not logged: it can hold an invite code, an SOS token or a position.
+    response.on('finish', () => {
+      const durationMs = Math.round(performance.now() - startMs);
+      const status = response.statusCode;
+      dependencies.logger.info({ endpoint: name, status, durationMs }, 'request completed');
+    });
+
+    const token = BEARER_TOKEN_PATTERN.exec(request.headers.authorization ?? '')?.[1];
+    const session = endpoint.isPublic ? {} : await authenticateToken(token);
+    const input = await readInput(request, response);
+    const output = await runUseCase(dependencies, input, { ...session, ipAddress: request.ip });
+
+    if (endpoint.output === fileOutputSchema) sendFile(response, output as FileOutput);
+    else response.set('Cache-Control', 'no-store').json(endpoint.output.parse(output));
+  };
+}
+
+/** Mounts the use case of every declared endpoint. */
+export function createEndpointRouter(
+  dependencies: Dependencies,
+  authenticateToken: Authenticator,
+): Router {
+  const router = Router();
+  for (const name of Object.keys(endpoints) as EndpointName[]) {
+    const { method, path } = endpoints[name];
+    const routerMethod = method.toLowerCase() as Lowercase<Endpoint['method']>;
+    router[routerMethod](path, createHandler(name, dependencies, authenticateToken));
+  }
+  return router;
+}

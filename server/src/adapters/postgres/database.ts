@@ -1,0 +1,70 @@
+import pg from 'pg';
+import sql from 'sql-template-tag';
+import type { Database, Transaction } from '../../ports/Database';
+import type { ServerEvent } from '../../ports/EventBus';
+import type { TimeSource } from '../../ports/TimeSource';
+import { createRepositories } from './createRepositories';
+import type { PostgresEventBus } from './eventBus';
+import { insertJobs, type JobRequest } from './jobQueue';
+import { createQueryRunner, rethrowDatabaseError } from './queryRunner';
+
+const DEADLOCK_SQLSTATE = '40P01';
+const MAX_TRANSACTION_ATTEMPTS = 3;
+
+export function createDatabase(
+  pool: pg.Pool,
+  eventBus: PostgresEventBus,
+  timeSource: TimeSource,
+): Database {
+  async function attemptTransaction<Result>(
+    work: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    const client = await pool.connect().catch(rethrowDatabaseError);
+    const db = createQueryRunner(client);
+    const jobRequests: JobRequest[] = [];
+    const eventsByStatement = new Map<string, ServerEvent>();
+    let isConnectionBroken = false;
+    try {
+      await client.query('BEGIN').catch(rethrowDatabaseError);
+      const result = await work({
+        ...createRepositories(db),
+        now: timeSource.getCurrentTime(),
+        enqueueJob({ name, maxAttempts }, payload, options) {
+          jobRequests.push({ name, maxAttempts, payload, ...options });
+        },
+        publishEvent(event) {
+          eventsByStatement.set(eventBus.buildNotifyStatement(event), event);
+        },
+      });
+      await insertJobs(db, jobRequests);
+      // The notifications share the round trip of the commit.
+      const commitStatements = [...eventsByStatement.keys(), 'COMMIT'].join(';');
+      await client.query(commitStatements).catch(rethrowDatabaseError);
+      for (const event of eventsByStatement.values()) eventBus.dispatchLocally(event);
+      return result;
+    } catch (error) {
+      await client.query('ROLLBACK').catch(() => (isConnectionBroken = true));
+      throw error;
+    } finally {
+      client.release(isConnectionBroken);
+    }
+  }
+
+  const db = createQueryRunner(pool);
+  return {
+    ...createRepositories(db),
+    async runInTransaction(work) {
+      for (let attemptCount = 1; ; attemptCount++) {
+        try {
+          return await attemptTransaction(work);
+        } catch (error) {
+          const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_SQLSTATE;
+          if (!isDeadlock || attemptCount === MAX_TRANSACTION_ATTEMPTS) throw error;
+        }
+      }
+    },
+    async checkConnection() {
+      await db.executeStatement(sql`SELECT 1`);
+    },
+  };
+}

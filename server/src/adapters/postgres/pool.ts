@@ -1,0 +1,40 @@
+import pg from 'pg';
+import type { Logger } from '../../ports/Logger';
+
+const CONNECTION_TIMEOUT_MS = 5000;
+const STATEMENT_TIMEOUT_MS = 15_000;
+
+/** Rows carry the JSON types of the contract: numbers, and times as ISO 8601 strings. */
+function createTypeParsers(): pg.TypeOverrides {
+  const { INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
+  const parsers = new pg.TypeOverrides();
+  parsers.setTypeParser(INT8, Number);
+  parsers.setTypeParser(NUMERIC, Number);
+  parsers.setTypeParser(TIMESTAMPTZ, (value: string) => new Date(value).toISOString());
+  return parsers;
+}
+
+export function createClientConfig(databaseUrl: string): pg.ClientConfig {
+  return {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    // JIT compilation takes longer than any of our statements runs.
+    options: '-c timezone=UTC -c jit=off',
+    types: createTypeParsers(),
+  };
+}
+
+export function createPool(databaseUrl: string, maxSize: number, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    ...createClientConfig(databaseUrl),
+    max: maxSize,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    query_timeout: STATEMENT_TIMEOUT_MS + CONNECTION_TIMEOUT_MS,
+  });
+  // Without both listeners, a lost connection is an uncaught exception. A checked-out client
+  // reports the failure through its next query, so its listener has nothing to add.
+  pool.on('error', (error) => logger.warn({ error }, 'idle database connection failed'));
+  pool.on('connect', (client) => client.on('error', () => undefined));
+  return pool;
+}

@@ -1,0 +1,6 @@
+import type { ClubRepository } from '../../../ports/repositories/ClubRepository';
+import type { QueryRunner } from '../queryRunner';
+
+export function createClubRepository(db: QueryRunner): ClubRepository {
+  return {};
+}

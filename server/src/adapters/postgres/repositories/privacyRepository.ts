@@ -1,0 +1,6 @@
+import type { PrivacyRepository } from '../../../ports/repositories/PrivacyRepository';
+import type { QueryRunner } from '../queryRunner';
+
+export function createPrivacyRepository(db: QueryRunner): PrivacyRepository {
+  return {};
+}

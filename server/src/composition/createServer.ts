@@ -1,0 +1,104 @@
+import type { AddressInfo } from 'node:net';
+import type { Router } from 'express';
+import { createEndpointRouter } from '../adapters/http/endpointRouter';
+import { createHttpApp } from '../adapters/http/httpApp';
+import { startHttpServer, stopHttpServer } from '../adapters/http/httpServer';
+import { startJobWorkers } from '../adapters/jobs/jobRunner';
+import { createDatabase } from '../adapters/postgres/database';
+import { connectEventBus } from '../adapters/postgres/eventBus';
+import { migrateDatabase } from '../adapters/postgres/migrations';
+import { createPool } from '../adapters/postgres/pool';
+import { createRateLimiter } from '../adapters/postgres/rateLimiter';
+import { sharpImageProcessor } from '../adapters/sharp/imageProcessor';
+import { createSocketRegistry } from '../adapters/websocket/socketRegistry';
+import { startSocketServer } from '../adapters/websocket/socketServer';
+import { createAuthenticator } from '../core/auth/authenticator';
+import type { Dependencies } from '../core/common/Dependencies';
+import type { EventHandler } from '../core/common/Feature';
+import { features } from '../core/features';
+import type { Database } from '../ports/Database';
+import type { PushSender } from '../ports/PushSender';
+import type { Settings } from './settings';
+
+/** What an entry point decides. The production, dev and test entry points differ only in these. */
+export interface ServerOptions extends Pick<
+  Dependencies,
+  'logger' | 'timeSource' | 'smsSender' | 'generateSignInCode'
+> {
+  settings: Settings;
+  createPushSender: (database: Database) => PushSender;
+  additionalRouters?: Router[];
+  /** Runs after the migrations, and before the first request or job. */
+  prepareData?: (dependencies: Dependencies) => Promise<void>;
+}
+
+export interface RunningServer {
+  port: number;
+  dependencies: Dependencies;
+  /** Finishes the requests and jobs in progress, then releases every connection. */
+  stop(): Promise<void>;
+}
+
+function subscribeEventHandlers(dependencies: Dependencies): void {
+  dependencies.eventBus.addListener((event) => {
+    const results = features.map(async ({ eventHandlers }) => {
+      const handleEvent = eventHandlers?.[event.type] as
+        EventHandler<typeof event.type> | undefined;
+      await handleEvent?.(dependencies, event);
+    });
+    Promise.all(results).catch((error: unknown) =>
+      dependencies.logger.error({ error, eventType: event.type }, 'event handler failed'),
+    );
+  });
+}
+
+/** The composition root: migrates the database, then serves HTTP, sockets and jobs. */
+export async function createServer(options: ServerOptions): Promise<RunningServer> {
+  const {
+    createPushSender,
+    additionalRouters = [],
+    prepareData,
+    ...providedDependencies
+  } = options;
+  const { settings, logger, timeSource } = options;
+
+  await migrateDatabase(settings.databaseUrl);
+  const pool = createPool(settings.databaseUrl, settings.databasePoolSize, logger);
+  const eventBus = await connectEventBus(settings.databaseUrl, logger);
+  const database = createDatabase(pool, eventBus, timeSource);
+  const registry = createSocketRegistry();
+  const dependencies: Dependencies = {
+    ...providedDependencies,
+    database,
+    eventBus,
+    sockets: registry,
+    rateLimiter: createRateLimiter(pool, settings.secretKey),
+    imageProcessor: sharpImageProcessor,
+    pushSender: createPushSender(database),
+  };
+  const authenticateToken = createAuthenticator(dependencies);
+  subscribeEventHandlers(dependencies);
+  await prepareData?.(dependencies);
+
+  const routers = [createEndpointRouter(dependencies, authenticateToken), ...additionalRouters];
+  const httpServer = await startHttpServer(createHttpApp(settings, routers, logger), settings);
+  const stopSockets = startSocketServer(httpServer, { dependencies, registry, authenticateToken });
+
+  const jobs = features.flatMap((feature) => feature.jobs ?? []);
+  const jobGroups = [jobs.filter((job) => job.isUrgent), jobs.filter((job) => !job.isUrgent)];
+  const workerStopFunctions = await Promise.all(
+    jobGroups.map((group) => startJobWorkers(group, settings.databaseUrl, dependencies)),
+  );
+
+  return {
+    port: (httpServer.address() as AddressInfo).port,
+    dependencies,
+    async stop() {
+      stopSockets();
+      await stopHttpServer(httpServer);
+      await Promise.all(workerStopFunctions.map((stopWorkers) => stopWorkers()));
+      await eventBus.close();
+      await pool.end();
+    },
+  };
+}

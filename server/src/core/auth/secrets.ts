@@ -1,0 +1,19 @@
+import { createHmac, hash, randomBytes, randomInt } from 'node:crypto';
+import { SIGN_IN_CODE_LENGTH } from '@ghatline/domain/auth/signInCode';
+
+export function generateRandomSignInCode(): string {
+  return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+}
+
+/** Keyed, because a plain hash of six digits is reversed by trying all of them. */
+export function hashSignInCode(secretKey: string, phone: string, code: string): string {
+  return createHmac('sha256', secretKey).update(`sign-in:${phone}:${code}`).digest('base64url');
+}
+
+export function generateSessionToken(): string {
+  return randomBytes(32).toString('base64url');
+}
+
+export function hashSessionToken(token: string): string {
+  return hash('sha256', token, 'base64url');
+}

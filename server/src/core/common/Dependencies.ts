@@ -1,0 +1,32 @@
+import type { Database } from '../../ports/Database';
+import type { EventBus } from '../../ports/EventBus';
+import type { ImageProcessor } from '../../ports/ImageProcessor';
+import type { Logger } from '../../ports/Logger';
+import type { PushSender } from '../../ports/PushSender';
+import type { RateLimiter } from '../../ports/RateLimiter';
+import type { SmsSender } from '../../ports/SmsSender';
+import type { SocketRegistry } from '../../ports/SocketRegistry';
+import type { TimeSource } from '../../ports/TimeSource';
+
+/** The settings that use cases read. `.env.example` describes each. */
+interface CoreSettings {
+  secretKey: string;
+  publicUrl: string;
+  appUrl: string;
+  allowedCountryCodes: string[];
+  ipRateLimitPerHour: number;
+}
+
+export interface Dependencies {
+  settings: CoreSettings;
+  logger: Logger;
+  timeSource: TimeSource;
+  database: Database;
+  eventBus: EventBus;
+  sockets: SocketRegistry;
+  rateLimiter: RateLimiter;
+  imageProcessor: ImageProcessor;
+  smsSender: SmsSender;
+  pushSender: PushSender;
+  generateSignInCode: (phone: string) => string;
+}

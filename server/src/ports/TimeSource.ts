@@ -1,0 +1,3 @@
+export interface TimeSource {
+  getCurrentTime(): Date;
+}

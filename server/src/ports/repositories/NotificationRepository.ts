@@ -1,0 +1,32 @@
+import type { Page, PageInput } from '@ghatline/domain/common/paging';
+import type {
+  Notification,
+  NotificationKind,
+  PushMessage,
+} from '@ghatline/domain/notifications/schemas';
+
+export interface NotificationDraft extends Omit<PushMessage, 'priority'> {
+  kind: NotificationKind;
+  priority?: PushMessage['priority'];
+  /** The clubs, rides and riders whose data the text quotes. */
+  subjectIds: string[];
+  /** Replaces the recipient's unread notification with the same key, so a burst is one entry. */
+  groupKey?: string;
+}
+
+export interface NotificationBatch extends PushMessage {
+  userIds: string[];
+  unreadUserIds: string[];
+}
+
+export interface NotificationRepository {
+  /** Returns the id of the new batch. */
+  insertBatch(userIds: string[], draft: NotificationDraft, now: Date): Promise<string>;
+  /** Returns null if every row of the batch has been replaced or deleted. */
+  findBatch(batchId: string): Promise<NotificationBatch | null>;
+  listNotifications(userId: string, page: PageInput): Promise<Page<Notification>>;
+  countUnread(userId: string): Promise<number>;
+  markRead(userId: string, notificationIds: string[] | undefined, now: Date): Promise<void>;
+  /** Deletes the notifications about a subject from one inbox, or from all without `userId`. */
+  deleteBySubject(subjectId: string, userId?: string): Promise<void>;
+}

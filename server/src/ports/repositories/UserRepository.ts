@@ -1,0 +1,17 @@
+import type { User } from '@ghatline/domain/profile/schemas';
+
+export type UserChanges = Partial<
+  Omit<User, 'id' | 'phone' | 'photoUrl' | 'createdAt'> & { photoId: string | null }
+>;
+
+export interface UserRecord extends User {
+  photoId: string | null;
+}
+
+export interface UserRepository {
+  findOrCreateUser(phone: string, now: Date): Promise<UserRecord>;
+  getUser(userId: string): Promise<UserRecord>;
+  /** Serialises the transactions that count or replace the rider's own rows. */
+  lockUser(userId: string): Promise<UserRecord>;
+  updateUser(userId: string, changes: UserChanges): Promise<UserRecord>;
+}
