@@ -1,0 +1,29 @@
+import { runExclusively } from '@ghatline/server/adapters/postgres/migrations';
+import type { Dependencies } from '@ghatline/server/core/common/Dependencies';
+import type { AdjustableTimeSource } from '../fakes/timeSource';
+import type { DemoContext } from './demoContext';
+import { createDemoProfiles, loadDemoRiders } from './riders';
+
+/** In order. Each runs once per database, so a restart keeps what has been changed since. */
+const DEMO_STEPS: ((context: DemoContext) => Promise<void>)[] = [createDemoProfiles];
+
+export function loadDemoData(
+  dependencies: Dependencies,
+  timeSource: AdjustableTimeSource,
+  databaseUrl: string,
+): Promise<void> {
+  return runExclusively(databaseUrl, 'demo data', async (client) => {
+    await client.query('CREATE TABLE IF NOT EXISTS demo_steps (name text PRIMARY KEY)');
+    const { rows: completedSteps } = await client.query<{ name: string }>('TABLE demo_steps');
+    const context = { dependencies, timeSource, riders: await loadDemoRiders(dependencies) };
+    for (const runStep of DEMO_STEPS) {
+      if (completedSteps.some(({ name }) => name === runStep.name)) continue;
+      await runStep(context);
+      timeSource.resetTime();
+      await client.query('INSERT INTO demo_steps VALUES ($1)', [runStep.name]);
+      // The inbox keeps the step's notifications, and pushing them would flood the terminal.
+      await client.query(`SELECT FROM graphile_worker.complete_jobs(
+        ARRAY(SELECT id FROM graphile_worker.jobs WHERE task_identifier = 'sendPush'))`);
+    }
+  });
+}
