@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { type Endpoint, fileOutputSchema, hasJsonBody, PATH_PARAMETER_PATTERN } from './endpoint';
 import {
   type EndpointName,
@@ -7,6 +6,7 @@ import {
   type Output,
   type RequestInput,
 } from './endpoints';
+import { errorBodySchema } from './errorDefinition';
 import { ApiError, isErrorCode } from './errors';
 
 export interface HttpRequest {
@@ -35,14 +35,6 @@ export type ApiResult<Name extends EndpointName> =
 export type ApiClient = {
   [Name in EndpointName]: (input: RequestInput<Name>) => Promise<ApiResult<Name>>;
 };
-
-const errorBodySchema = z.object({
-  error: z.object({
-    code: z.string(),
-    message: z.string(),
-    fields: z.record(z.string(), z.string()).optional(),
-  }),
-});
 
 export function buildRequest(endpoint: Endpoint, input: object = {}): HttpRequest {
   const { method } = endpoint;

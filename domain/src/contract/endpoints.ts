@@ -4,7 +4,6 @@ import { clubEndpoints } from '../clubs/endpoints';
 import { dealEndpoints } from '../deals/endpoints';
 import { documentEndpoints } from '../documents/endpoints';
 import { expenseEndpoints } from '../expenses/endpoints';
-import { healthEndpoints } from '../health/endpoints';
 import { inviteEndpoints } from '../invites/endpoints';
 import { mapEndpoints } from '../maps/endpoints';
 import { notificationEndpoints } from '../notifications/endpoints';
@@ -13,6 +12,7 @@ import { profileEndpoints } from '../profile/endpoints';
 import { rideEndpoints } from '../rides/endpoints';
 import { roadsideEndpoints } from '../roadside/endpoints';
 import { sosEndpoints } from '../sos/endpoints';
+import { systemEndpoints } from '../system/endpoints';
 import { trackingEndpoints } from '../tracking/endpoints';
 
 export const endpoints = {
@@ -21,7 +21,6 @@ export const endpoints = {
   ...dealEndpoints,
   ...documentEndpoints,
   ...expenseEndpoints,
-  ...healthEndpoints,
   ...inviteEndpoints,
   ...mapEndpoints,
   ...notificationEndpoints,
@@ -30,6 +29,7 @@ export const endpoints = {
   ...rideEndpoints,
   ...roadsideEndpoints,
   ...sosEndpoints,
+  ...systemEndpoints,
   ...trackingEndpoints,
 };
 

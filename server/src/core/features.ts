@@ -6,7 +6,6 @@ import { clubFeature } from './clubs/feature';
 import { dealFeature } from './deals/feature';
 import { documentFeature } from './documents/feature';
 import { expenseFeature } from './expenses/feature';
-import { healthFeature } from './health/feature';
 import { inviteFeature } from './invites/feature';
 import { mapFeature } from './maps/feature';
 import { notificationFeature } from './notifications/feature';
@@ -15,6 +14,7 @@ import { profileFeature } from './profile/feature';
 import { rideFeature } from './rides/feature';
 import { roadsideFeature } from './roadside/feature';
 import { sosFeature } from './sos/feature';
+import { systemFeature } from './system/feature';
 import { trackingFeature } from './tracking/feature';
 
 export const features: Feature[] = [
@@ -23,7 +23,6 @@ export const features: Feature[] = [
   dealFeature,
   documentFeature,
   expenseFeature,
-  healthFeature,
   inviteFeature,
   mapFeature,
   notificationFeature,
@@ -32,6 +31,7 @@ export const features: Feature[] = [
   rideFeature,
   roadsideFeature,
   sosFeature,
+  systemFeature,
   trackingFeature,
 ];
 

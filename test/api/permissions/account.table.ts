@@ -11,6 +11,7 @@ export const accountTable = definePermissionTable({
   createScenario: async (server) => ({ server, callers: { rider: await server.createTestUser() } }),
   rows: {
     checkHealth: { expected: { others: 200 } },
+    getOpenApiDocument: { expected: { others: 200 } },
     requestSignInCode: {
       getInput: () => ({ phone: generateTestPhone() }),
       expected: { others: 200 },
