@@ -1,0 +1,48 @@
+import polyline from '@mapbox/polyline';
+import { calculateDistanceKm, type Coordinate } from '../common/geo';
+import type { RouteLeg } from './routeSchemas';
+
+const POLYLINE_PRECISION = 5;
+
+export interface LineSection {
+  coordinates: Coordinate[];
+  isDashed: boolean;
+}
+
+export function encodePolyline(points: readonly Coordinate[]): string {
+  return polyline.encode(
+    points.map(({ lat, lng }) => [lat, lng]),
+    POLYLINE_PRECISION,
+  );
+}
+
+export function decodePolyline(encoded: string, precision = POLYLINE_PRECISION): Coordinate[] {
+  return polyline.decode(encoded, precision).map(([lat, lng]) => ({ lat, lng }));
+}
+
+/** For each point, the distance along the line from its first point. */
+export function calculateCumulativeKm(points: readonly Coordinate[]): number[] {
+  let totalKm = 0;
+  return points.map(
+    (point, index) => (totalKm += calculateDistanceKm(points[index - 1] ?? point, point)),
+  );
+}
+
+/** Splits a route's line into solid sections on roads and dashed sections off the road data. */
+export function splitRouteLine(route: {
+  routePolyline: string;
+  legs: readonly Pick<RouteLeg, 'offRoadRanges'>[];
+}): LineSection[] {
+  const points = decodePolyline(route.routePolyline);
+  const sections: LineSection[] = [];
+  let solidStartIndex = 0;
+  for (const { startIndex, endIndex } of route.legs.flatMap((leg) => leg.offRoadRanges)) {
+    sections.push(
+      { coordinates: points.slice(solidStartIndex, startIndex + 1), isDashed: false },
+      { coordinates: points.slice(startIndex, endIndex + 1), isDashed: true },
+    );
+    solidStartIndex = endIndex;
+  }
+  sections.push({ coordinates: points.slice(solidStartIndex), isDashed: false });
+  return sections.filter(({ coordinates }) => coordinates.length > 1);
+}

@@ -1,0 +1,33 @@
+import { formatKilometres } from '../common/format';
+import type { RoadDataLevel, Route, RouteStep } from './routeSchemas';
+
+function roundToMultiple(value: number, multiple: number): number {
+  return Math.max(multiple, Math.round(value / multiple) * multiple);
+}
+
+function formatEstimate(distanceKm: number): string {
+  return `about ${formatKilometres(roundToMultiple(distanceKm, distanceKm < 50 ? 1 : 5))}`;
+}
+
+/** "147 km", or "about 135 km" for an approximate route. */
+export function formatRouteDistance(route: Pick<Route, 'plannedKm' | 'isApproximate'>): string {
+  return route.isApproximate ? formatEstimate(route.plannedKm) : formatKilometres(route.plannedKm);
+}
+
+/** "250 m" or "2.4 km" on street-level roads, otherwise "about 12 km". */
+export function formatStepDistance(distanceKm: number, roadDataLevel: RoadDataLevel): string {
+  if (roadDataLevel !== 'street') return formatEstimate(distanceKm);
+  const distanceM = roundToMultiple(distanceKm * 1000, distanceKm < 0.2 ? 10 : 50);
+  return distanceM < 1000 ? `${distanceM} m` : formatKilometres(distanceKm);
+}
+
+/** "In about 12 km, keep left towards Mandya" */
+export function formatStep(
+  { maneuver, instruction, distanceKm }: RouteStep,
+  roadDataLevel: RoadDataLevel,
+  remainingKm = distanceKm,
+): string {
+  if (maneuver === 'depart') return instruction;
+  const clause = instruction.charAt(0).toLowerCase() + instruction.slice(1);
+  return `In ${formatStepDistance(remainingKm, roadDataLevel)}, ${clause}`;
+}
