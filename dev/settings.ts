@@ -1,5 +1,10 @@
 import { networkInterfaces } from 'node:os';
-import { parseSettings, type Settings } from '@ghatline/server/composition/settings';
+import {
+  parseEnvironment,
+  parseSettings,
+  type Settings,
+} from '@ghatline/server/composition/settings';
+import { z } from 'zod';
 import { getDatabaseUrl } from './database';
 
 export const UNLIMITED_IP_RATE = '1000000000';
@@ -13,10 +18,16 @@ function getPublicHostname(): string {
   return lanAddress?.address ?? 'localhost';
 }
 
+/** The port of Expo's development server. */
+export function getAppPort(): number {
+  const schema = z.object({ appPort: z.coerce.number().int().min(1).max(65_535).default(8081) });
+  return parseEnvironment(schema, process.env).appPort;
+}
+
 /** The environment's settings over dev defaults. */
 export function getDevSettings(): Settings {
   const hostname = getPublicHostname();
-  const appPort = process.env.APP_PORT || '8081';
+  const appPort = getAppPort();
   const appOrigins = [hostname, 'localhost', '127.0.0.1'].map(
     (name) => `http://${name}:${appPort}`,
   );

@@ -1,0 +1,4 @@
+import { runProgram } from '@ghatline/server/composition/program';
+import { buildTestApp } from './support/testApp';
+
+await runProgram(buildTestApp);

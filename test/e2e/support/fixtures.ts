@@ -1,0 +1,46 @@
+import { type BrowserContextOptions, expect, type Page, test as baseTest } from '@playwright/test';
+import type { TestInstanceOptions } from '../../support/testInstance';
+import { type AppServer, type AppUser, createAppPage, goToRoute, startAppServer } from './app';
+
+export { expect };
+
+/** Chromium itself logs each refused or failed request, which tests cause on purpose. */
+const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+
+interface Fixtures {
+  /** Set with `test.use`. */
+  serverOptions: TestInstanceOptions;
+  /** A server and a database that no other test uses. */
+  server: AppServer;
+  /** Opens the app in a new browser context. A null `user` is signed out. */
+  openApp: (user: AppUser | null, path?: string, options?: BrowserContextOptions) => Promise<Page>;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  serverOptions: [{}, { option: true }],
+
+  async server({ serverOptions }, use) {
+    const server = await startAppServer(serverOptions);
+    await use(server);
+    await server.stop();
+  },
+
+  async openApp({ browser, server }, use) {
+    const pages: Page[] = [];
+    const errors: string[] = [];
+    await use(async (user, path = '/', options) => {
+      const page = await createAppPage(browser, server.url, user, options);
+      pages.push(page);
+      page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+      page.on('console', (message) => {
+        const text = message.text();
+        if (message.type() === 'error' && !NETWORK_LOG_PATTERN.test(text)) errors.push(text);
+      });
+      await goToRoute(page, path);
+      return page;
+    });
+    const testErrors = [...errors];
+    await Promise.all(pages.map((page) => page.context().close()));
+    expect(testErrors, 'browser errors').toEqual([]);
+  },
+});

@@ -1,0 +1,29 @@
+import { parseArgs } from 'node:util';
+import { runProgram } from '@ghatline/server/composition/program';
+import { runCommand } from '../support/runCommand';
+import { buildTestApp } from '../support/testApp';
+import { prepareTemplateDatabase } from '../support/testDatabase';
+
+await runProgram(async () => {
+  const { values, positionals: namePatterns } = parseArgs({
+    allowPositionals: true,
+    options: {
+      width: { type: 'string', multiple: true, default: ['390', '320', '1280'] },
+      scale: { type: 'string', default: '1' },
+      'no-build': { type: 'boolean' },
+    },
+  });
+  await prepareTemplateDatabase();
+  if (!values['no-build']) await buildTestApp();
+
+  const isPassed = await runCommand(
+    'playwright',
+    ['test', '--config', 'test/screenshots/playwright.config.ts'],
+    {
+      SCENE_PATTERN: namePatterns.join('|'),
+      SCENE_WIDTHS: values.width.join(),
+      SCENE_SCALE: values.scale,
+    },
+  );
+  if (!isPassed) process.exitCode = 1;
+});

@@ -1,0 +1,14 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { PROJECT_DIRECTORY } from '@ghatline/server/composition/settings';
+
+/** Runs a command in the project's root with its output shown, and returns whether it succeeded. */
+export async function runCommand(command: string, cliArguments: string[], environment = {}) {
+  const child = spawn(command, cliArguments, {
+    cwd: PROJECT_DIRECTORY,
+    stdio: 'inherit',
+    env: { ...process.env, ...environment },
+  });
+  const [exitCode] = await once(child, 'exit');
+  return exitCode === 0;
+}
