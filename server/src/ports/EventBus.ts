@@ -4,6 +4,9 @@ export type ServerEvent =
   | { type: 'session_revoked'; userId: string; sessionId?: string }
   | { type: 'notifications_created'; batchId: string }
   | { type: 'club_changed'; clubId: string }
+  | { type: 'club_requests_changed'; clubId: string }
+  /** The memberships are deleted with the club, so the notification batch names the riders. */
+  | { type: 'club_deleted'; clubId: string; batchId: string }
   | { type: 'membership_changed'; clubId: string; userId: string }
   | { type: 'ride_changed'; rideId: string }
   | { type: 'ride_state_changed'; rideId: string; state: 'active' | 'completed' | 'cancelled' }

@@ -1,6 +1,45 @@
 import type { clubEndpoints } from '@ghatline/domain/clubs/endpoints';
 import type { Feature } from '../common/Feature';
+import {
+  createAnnouncement,
+  deleteAnnouncement,
+  listAnnouncements,
+  updateAnnouncement,
+} from './announcements';
+import { createClub, deleteClub, deleteClubEmblem, setClubEmblem, updateClub } from './clubEditing';
+import { clubEventHandlers } from './clubEvents';
+import { getClub, listAuditEntries, listClubs } from './clubQueries';
+import { approveMembers, declineMembers } from './decisions';
+import { joinClub, leaveClub, updateOwnMembership } from './joining';
+import { listClubMilestones } from './milestones';
+import { changeMemberRole, removeMember, unbanMember } from './moderation';
+import { exportClubMembers, listClubMembers } from './roster';
 
 export const clubFeature: Feature<typeof clubEndpoints> = {
-  useCases: {},
+  useCases: {
+    createClub,
+    listClubs,
+    getClub,
+    updateClub,
+    deleteClub,
+    setClubEmblem,
+    deleteClubEmblem,
+    joinClub,
+    leaveClub,
+    updateOwnMembership,
+    approveMembers,
+    declineMembers,
+    listClubMembers,
+    exportClubMembers,
+    changeMemberRole,
+    removeMember,
+    unbanMember,
+    listAnnouncements,
+    createAnnouncement,
+    updateAnnouncement,
+    deleteAnnouncement,
+    listAuditEntries,
+    listClubMilestones,
+  },
+  eventHandlers: clubEventHandlers,
 };

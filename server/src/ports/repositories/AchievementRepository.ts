@@ -1,11 +1,6 @@
 import type { AchievementCode } from '@ghatline/domain/profile/schemas';
 
-export interface AchievementAward {
-  userId: string;
-  code: AchievementCode;
-}
-
 export interface AchievementRepository {
-  /** Returns the awards that the riders did not already hold. */
-  awardAchievements(awards: AchievementAward[], earnedAt: Date): Promise<AchievementAward[]>;
+  /** Returns those of `userIds` who did not have the achievement before. */
+  awardAchievement(userIds: string[], code: AchievementCode, now: Date): Promise<string[]>;
 }

@@ -1,1 +1,43 @@
-export interface ClubRepository {}
+import type { Milestone } from '@ghatline/domain/clubs/milestones';
+import type { Club, ClubInput, ClubSummary } from '@ghatline/domain/clubs/schemas';
+import type { Coordinate } from '@ghatline/domain/common/geo';
+import type { Page, PageInput } from '@ghatline/domain/common/paging';
+
+export interface ClubRecord extends Omit<Club, 'membership' | 'pinnedAnnouncement'> {
+  emblemId: string | null;
+}
+
+export type ClubChanges = Partial<ClubInput & Pick<ClubRecord, 'emblemId'>>;
+
+export type ClubListItem = Omit<ClubSummary, 'distanceKm'>;
+
+export interface ClubListQuery extends PageInput {
+  /** The rider whose membership each item carries. */
+  userId: string;
+  origin: Coordinate;
+}
+
+export interface ClubRepository {
+  /** Returns false, and changes nothing, if a club with this id exists. */
+  insertClub(
+    club: ClubChanges & { id: string; createdBy: string; createdAt: Date },
+  ): Promise<boolean>;
+  findClub(clubId: string): Promise<ClubRecord | null>;
+  /** Serialises every change to the club and its memberships. */
+  lockClub(clubId: string): Promise<ClubRecord | null>;
+  /** Keeps the memberships unchanged until the commit, without blocking other shared locks. */
+  lockClubShared(clubId: string): Promise<ClubRecord | null>;
+  updateClub(clubId: string, changes: ClubChanges): Promise<ClubRecord>;
+  deleteClub(clubId: string): Promise<void>;
+  /** Sets `memberCount` and `pendingCount` from the memberships. */
+  recountMemberships(clubId: string): Promise<ClubRecord>;
+  addRideTotals(clubId: string, rideCount: number, distanceKm: number): Promise<ClubRecord | null>;
+  /** Clubs in which the rider is active or pending: by status, then role, then name. */
+  listOwnClubs(query: ClubListQuery, searchText?: string): Promise<Page<ClubListItem>>;
+  listNearestClubs(query: ClubListQuery): Promise<Page<ClubListItem>>;
+  /** Best match of name and city first, then nearest first. */
+  searchClubs(query: ClubListQuery, searchText: string): Promise<Page<ClubListItem>>;
+  listMilestones(clubId: string): Promise<Milestone[]>;
+  /** Returns those of `milestones` that were not recorded before. */
+  insertMilestones(clubId: string, milestones: Milestone[], now: Date): Promise<Milestone[]>;
+}

@@ -1,6 +1,33 @@
+import type { AuditEntry } from '@ghatline/domain/clubs/auditLog';
+import sql from 'sql-template-tag';
+import { z } from 'zod';
 import type { AuditLogRepository } from '../../../ports/repositories/AuditLogRepository';
+import { includeIf } from '../fragments';
+import { queryPage } from '../paging';
 import type { QueryRunner } from '../queryRunner';
 
 export function createAuditLogRepository(db: QueryRunner): AuditLogRepository {
-  return {};
+  return {
+    async insertEntries(clubId, actorId, { action, targetIds, details = {} }, now) {
+      await db.executeStatement(sql`
+        INSERT INTO audit_entries (club_id, actor_id, action, target_id, details, created_at)
+        SELECT ${clubId}, ${actorId}, ${action}, unnest(${targetIds ?? [null]}::uuid[]),
+          ${JSON.stringify(details)}, ${now}`);
+    },
+
+    listEntries(clubId, page) {
+      return queryPage(db, page, {
+        keySchema: z.int().positive(),
+        getKey: (row: AuditEntry) => row.id,
+        buildStatement: (lastId) => sql`
+          SELECT entries.id, action, actor_id, actors.name AS actor_name, target_id,
+            targets.name AS target_name, details, entries.created_at
+          FROM audit_entries AS entries
+            JOIN users AS actors ON actors.id = actor_id
+            LEFT JOIN users AS targets ON targets.id = target_id
+          WHERE club_id = ${clubId} ${includeIf(lastId, sql`AND entries.id < ${lastId}`)}
+          ORDER BY entries.id DESC`,
+      });
+    },
+  };
 }

@@ -1,6 +1,110 @@
-import type { MembershipRepository } from '../../../ports/repositories/MembershipRepository';
+import { clubRoleSchema } from '@ghatline/domain/clubs/membership';
+import { idSchema, timestampSchema } from '@ghatline/domain/common/schemas';
+import sql, { empty, join, type Sql } from 'sql-template-tag';
+import { z } from 'zod';
+import type {
+  MemberFilter,
+  MemberRecord,
+  MembershipChanges,
+  MembershipRepository,
+} from '../../../ports/repositories/MembershipRepository';
+import { buildAssignments, buildInsertion, includeIf } from '../fragments';
+import { buildContainsPattern } from '../likePattern';
+import { queryPage } from '../paging';
 import type { QueryRunner } from '../queryRunner';
 
+const rosterKeySchema = z.tuple([clubRoleSchema, timestampSchema, idSchema]);
+
+/** `pg` would send an array as a PostgreSQL array, and `answers` is a JSON column. */
+function serializeChanges({ answers, ...changes }: MembershipChanges): object {
+  return { ...changes, answers: answers && JSON.stringify(answers) };
+}
+
+function selectMembers(clubId: string, filter: MemberFilter, lastKey?: unknown[]): Sql {
+  const { status, role, userId, q } = filter;
+  return sql`
+    SELECT user_id, name, photo_url, city, visibility, phone, share_phone, role, status, answers,
+      requested_at, joined_at, memberships.completed_ride_count, last_ride_at,
+      to_json(ARRAY(SELECT make || ' ' || model FROM bikes
+        WHERE bikes.user_id = users.id ORDER BY bikes.created_at)) AS bikes
+    FROM memberships JOIN users ON users.id = user_id
+    WHERE club_id = ${clubId}
+      ${includeIf(status, sql`AND status = ${status}`)}
+      ${includeIf(role, sql`AND role = ${role}`)}
+      ${includeIf(userId, sql`AND user_id = ${userId}`)}
+      ${q ? sql`AND name ILIKE ALL(${q.split(/\s+/).map(buildContainsPattern)})` : empty}
+      ${lastKey ? sql`AND (role, listed_at, user_id) > (${join(lastKey)})` : empty}
+    ORDER BY role, listed_at, user_id`;
+}
+
 export function createMembershipRepository(db: QueryRunner): MembershipRepository {
-  return {};
+  return {
+    findMembership(clubId, userId) {
+      return db.queryOptionalRow(sql`
+        SELECT role, status, muted, share_phone, was_removed, decline_reason, requested_at,
+          joined_at
+        FROM memberships WHERE club_id = ${clubId} AND user_id = ${userId}`);
+    },
+
+    async upsertMembership(clubId, userId, values) {
+      const columns = serializeChanges(values);
+      await db.executeStatement(sql`
+        INSERT INTO memberships ${buildInsertion({ clubId, userId, ...columns })}
+        ON CONFLICT (club_id, user_id) DO UPDATE SET ${buildAssignments(columns)}`);
+    },
+
+    async updateMemberships(clubId, userIds, changes) {
+      await db.executeStatement(sql`
+        UPDATE memberships SET ${buildAssignments(serializeChanges(changes), sql`status`)}
+        WHERE club_id = ${clubId} AND user_id = ANY(${userIds})`);
+    },
+
+    listActiveMemberIds(clubId, { role, excludeMuted } = {}) {
+      return db.queryValues(sql`
+        SELECT user_id FROM memberships WHERE club_id = ${clubId} AND status = 'active'
+          ${includeIf(role, sql`AND role = ${role}`)}
+          ${includeIf(excludeMuted, sql`AND NOT muted`)}`);
+    },
+
+    listActiveAndPendingIds(clubId) {
+      return db.queryValues(sql`
+        SELECT user_id FROM memberships
+        WHERE club_id = ${clubId} AND status IN ('active', 'pending')`);
+    },
+
+    async findLongestServingId(clubId, roles, excludedUserId) {
+      const [userId] = await db.queryValues<string>(sql`
+        SELECT user_id FROM memberships
+        WHERE club_id = ${clubId} AND status = 'active' AND role = ANY(${roles})
+          AND user_id <> ${excludedUserId}
+        ORDER BY role, listed_at, user_id LIMIT 1`);
+      return userId ?? null;
+    },
+
+    listMembers(clubId, filter, page) {
+      return queryPage<MemberRecord, unknown[]>(db, page, {
+        keySchema: rosterKeySchema,
+        getKey: (row) => [row.role, row.joinedAt ?? row.requestedAt, row.userId],
+        buildStatement: (lastKey) => selectMembers(clubId, filter, lastKey),
+      });
+    },
+
+    listAllMembers: (clubId, filter) => db.queryRows(selectMembers(clubId, filter)),
+
+    listDecisions(clubId, userIds) {
+      return db.queryRows(sql`
+        SELECT user_id, riders.name, status, decided_by, admins.name AS decided_by_name
+        FROM memberships
+          JOIN users AS riders ON riders.id = user_id
+          LEFT JOIN users AS admins ON admins.id = decided_by
+        WHERE club_id = ${clubId} AND user_id = ANY(${userIds})`);
+    },
+
+    async addCompletedRide(clubId, userIds, endedAt) {
+      await db.executeStatement(sql`
+        UPDATE memberships SET completed_ride_count = completed_ride_count + 1,
+          last_ride_at = greatest(last_ride_at, ${endedAt})
+        WHERE club_id = ${clubId} AND user_id = ANY(${userIds})`);
+    },
+  };
 }

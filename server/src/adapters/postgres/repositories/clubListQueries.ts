@@ -1,0 +1,95 @@
+import { clubRoleSchema, membershipStatusSchema } from '@ghatline/domain/clubs/membership';
+import { clubInputSchema } from '@ghatline/domain/clubs/schemas';
+import type { Coordinate } from '@ghatline/domain/common/geo';
+import { idSchema } from '@ghatline/domain/common/schemas';
+import sql, { empty, join, type Sql } from 'sql-template-tag';
+import { z } from 'zod';
+import type { ClubListItem, ClubRepository } from '../../../ports/repositories/ClubRepository';
+import { buildContainsPattern } from '../likePattern';
+import { queryPage } from '../paging';
+import type { QueryRunner } from '../queryRunner';
+
+/** Low enough for two swapped letters in a five-letter word, such as "Dehli". */
+const MIN_SIMILARITY = 0.3;
+/** A match is dropped when the best one is this much better, so an exact name has no noise. */
+const MAX_SIMILARITY_GAP = 0.25;
+
+const LIST_COLUMNS = sql`id, name, city, lat, lng, privacy, emblem_url, roadside_eligible,
+  member_count, pending_count`;
+const MEMBERSHIP_OBJECT = sql`json_build_object('role', role, 'status', status)`;
+
+interface RankedClub extends ClubListItem {
+  chordLength: number;
+  textDistance: number;
+}
+
+function selectMembership(userId: string): Sql {
+  return sql`(SELECT ${MEMBERSHIP_OBJECT} FROM memberships
+    WHERE club_id = id AND user_id = ${userId} AND status <> 'left') AS membership`;
+}
+
+function buildChordLength({ lat, lng }: Coordinate): Sql {
+  return sql`(unit_vector <-> (SELECT to_unit_vector(${lat}, ${lng})))`;
+}
+
+function buildSimilarity(searchText: string): Sql {
+  return sql`CASE WHEN search_text ILIKE ${buildContainsPattern(searchText)} THEN 1
+    ELSE word_similarity(${searchText}, search_text)::float8 END`;
+}
+
+export function createClubListQueries(
+  db: QueryRunner,
+): Pick<ClubRepository, 'listOwnClubs' | 'listNearestClubs' | 'searchClubs'> {
+  return {
+    listOwnClubs({ userId, ...page }, searchText) {
+      return queryPage<ClubListItem, unknown[]>(db, page, {
+        keySchema: z.tuple([
+          membershipStatusSchema,
+          clubRoleSchema,
+          clubInputSchema.shape.name,
+          idSchema,
+        ]),
+        getKey: ({ membership, name, id }) => [membership?.status, membership?.role, name, id],
+        buildStatement: (lastKey) => sql`
+          SELECT ${LIST_COLUMNS}, ${MEMBERSHIP_OBJECT} AS membership
+          FROM memberships JOIN clubs ON id = club_id
+          WHERE user_id = ${userId} AND status IN ('active', 'pending')
+            ${searchText ? sql`AND ${buildSimilarity(searchText)} >= ${MIN_SIMILARITY}` : empty}
+            ${lastKey ? sql`AND (status, role, name, id) > (${join(lastKey)})` : empty}
+          ORDER BY status, role, name, id`,
+      });
+    },
+
+    listNearestClubs({ userId, origin, ...page }) {
+      const chordLength = buildChordLength(origin);
+      return queryPage(db, page, {
+        keySchema: z.tuple([z.number(), idSchema]),
+        getKey: (row: RankedClub) => [row.chordLength, row.id],
+        // The index orders by distance alone, so ties are fetched whole and then ordered by id.
+        buildStatement: (lastKey) => sql`
+          SELECT *, ${selectMembership(userId)} FROM (
+            SELECT ${LIST_COLUMNS}, ${chordLength} AS chord_length FROM clubs
+            ${lastKey ? sql`WHERE (${chordLength}, id) > (${join(lastKey)})` : empty}
+            ORDER BY chord_length FETCH FIRST (${page.limit + 1}) ROWS WITH TIES
+          ) AS nearest
+          ORDER BY chord_length, id`,
+      });
+    },
+
+    searchClubs({ userId, origin, ...page }, searchText) {
+      return queryPage(db, page, {
+        keySchema: z.tuple([z.number(), z.number(), idSchema]),
+        getKey: (row: RankedClub) => [row.textDistance, row.chordLength, row.id],
+        buildStatement: (lastKey) => sql`
+          WITH matches AS (
+            SELECT ${LIST_COLUMNS}, ${buildChordLength(origin)} AS chord_length,
+              1 - ${buildSimilarity(searchText)} AS text_distance
+            FROM clubs WHERE ${buildSimilarity(searchText)} >= ${MIN_SIMILARITY})
+          SELECT *, ${selectMembership(userId)} FROM matches
+          WHERE text_distance <= (SELECT min(text_distance) FROM matches) + ${MAX_SIMILARITY_GAP}
+            ${lastKey ? sql`AND (text_distance, chord_length, id) > (${join(lastKey)})` : empty}
+          ORDER BY text_distance, chord_length, id`,
+      });
+    },
+  };
+}

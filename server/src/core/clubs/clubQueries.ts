@@ -1,0 +1,81 @@
+import type { Membership, OwnMembership } from '@ghatline/domain/clubs/membership';
+import { hasClubPermission } from '@ghatline/domain/clubs/policy';
+import type { Club } from '@ghatline/domain/clubs/schemas';
+import { calculateDistanceKm, type Coordinate } from '@ghatline/domain/common/geo';
+import type { Repositories } from '../../ports/Database';
+import type { ClubRecord } from '../../ports/repositories/ClubRepository';
+import type { UseCase } from '../common/UseCase';
+import { authorizeClubRead, requireClub } from './clubContext';
+
+/** Orders the list for a rider whose position and city are both unknown. */
+const CENTRE_OF_INDIA: Coordinate = { lat: 21.15, lng: 79.09 };
+
+function getVisiblePendingCount(pendingCount: number, membership: Membership | null): number {
+  return hasClubPermission(membership, 'manageMembers') ? pendingCount : 0;
+}
+
+/** The club as the holder of `membership` may see it. */
+export async function presentClub(
+  { announcements }: Repositories,
+  club: ClubRecord,
+  membership: OwnMembership | null,
+): Promise<Club> {
+  return {
+    ...club,
+    membership: membership?.status === 'left' ? null : membership,
+    pendingCount: getVisiblePendingCount(club.pendingCount, membership),
+    pinnedAnnouncement: hasClubPermission(membership, 'viewAnnouncements')
+      ? await announcements.findPinnedAnnouncement(club.id)
+      : null,
+  };
+}
+
+export async function loadClub(
+  repositories: Repositories,
+  clubId: string,
+  viewerId: string,
+): Promise<Club> {
+  const club = requireClub(await repositories.clubs.findClub(clubId), clubId);
+  const membership = await repositories.memberships.findMembership(clubId, viewerId);
+  return presentClub(repositories, club, membership);
+}
+
+export const getClub: UseCase<'getClub'> = ({ database }, { clubId }, { userId }) =>
+  loadClub(database, clubId, userId);
+
+async function findCityCentre({ users }: Repositories, userId: string): Promise<Coordinate | null> {
+  const { cityLat, cityLng } = await users.getUser(userId);
+  return cityLat === null || cityLng === null ? null : { lat: cityLat, lng: cityLng };
+}
+
+export const listClubs: UseCase<'listClubs'> = async (
+  { database },
+  { scope, q, lat, lng, ...page },
+  { userId },
+) => {
+  const { clubs } = database;
+  const position = lat === undefined || lng === undefined ? null : { lat, lng };
+  const origin = scope === 'mine' ? null : (position ?? (await findCityCentre(database, userId)));
+  const query = { ...page, userId, origin: origin ?? CENTRE_OF_INDIA };
+  const { items, nextCursor } =
+    scope === 'mine'
+      ? await clubs.listOwnClubs(query, q)
+      : await (q ? clubs.searchClubs(query, q) : clubs.listNearestClubs(query));
+  return {
+    nextCursor,
+    items: items.map((club) => ({
+      ...club,
+      pendingCount: getVisiblePendingCount(club.pendingCount, club.membership),
+      distanceKm: origin && Math.round(calculateDistanceKm(origin, club) * 10) / 10,
+    })),
+  };
+};
+
+export const listAuditEntries: UseCase<'listAuditEntries'> = async (
+  { database },
+  { clubId, ...page },
+  { userId: actorId },
+) => {
+  await authorizeClubRead(database, { clubId, actorId, permission: 'manageClub' });
+  return database.auditLog.listEntries(clubId, page);
+};

@@ -1,0 +1,106 @@
+import { type JoinInput, type Membership, pairAnswers } from '@ghatline/domain/clubs/membership';
+import { getStatusAfterJoin, isActiveOrPending } from '@ghatline/domain/clubs/policy';
+import { ApiError } from '@ghatline/domain/contract/errors';
+import type { UseCase } from '../common/UseCase';
+import {
+  assertClubPermission,
+  type ClubContext,
+  recordAudit,
+  runWithClubLock,
+} from './clubContext';
+import { notifyAdminsOfRequest } from './clubNotifications';
+import {
+  assignRole,
+  endMembership,
+  OUTSIDER_VALUES,
+  propagateStatusChange,
+} from './membershipChanges';
+
+async function requestMembership(context: ClubContext, input: JoinInput): Promise<Membership> {
+  const { transaction, club, actorId, actorMembership } = context;
+  const { memberships, now } = transaction;
+  const status = getStatusAfterJoin(club.privacy, actorMembership);
+  if (status === 'banned') {
+    throw new ApiError('BANNED', `user ${actorId} is banned from club ${club.id}`);
+  }
+
+  const submittedValues = {
+    answers: input.answers && pairAnswers(club.joinQuestions, input.answers),
+    sharePhone: input.sharePhone,
+  };
+  if (actorMembership?.status === status) {
+    await memberships.updateMemberships(club.id, [actorId], submittedValues);
+    return actorMembership;
+  }
+
+  await memberships.upsertMembership(club.id, actorId, {
+    ...submittedValues,
+    status,
+    requestedAt: now,
+    joinedAt: status === 'active' ? now : null,
+    decidedBy: null,
+    declineReason: null,
+  });
+  const updatedClub = await propagateStatusChange(context, [actorId]);
+  if (status === 'active') await recordAudit(context, { action: 'member_joined' });
+  else await notifyAdminsOfRequest({ ...context, club: updatedClub });
+  return { role: 'member', status };
+}
+
+export const joinClub: UseCase<'joinClub'> = ({ database }, { clubId, ...input }, { userId }) =>
+  runWithClubLock(database, { clubId, actorId: userId }, (context) =>
+    requestMembership(context, input),
+  );
+
+async function withdrawRequest(context: ClubContext): Promise<Membership> {
+  const { transaction, club, actorId, actorMembership } = context;
+  const status = actorMembership?.wasRemoved ? 'removed' : 'left';
+  await transaction.memberships.updateMemberships(club.id, [actorId], {
+    ...OUTSIDER_VALUES,
+    status,
+  });
+  await propagateStatusChange(context, [actorId]);
+  return { role: 'member', status };
+}
+
+/** Ends the actor's membership or request, after making `successorId` an admin if it is given. */
+export async function leaveLockedClub(
+  context: ClubContext,
+  successorId?: string,
+): Promise<Membership> {
+  const { actorId, actorMembership } = context;
+  if (actorMembership?.status === 'pending') return withdrawRequest(context);
+  if (actorMembership?.status !== 'active') {
+    return actorMembership ?? { role: 'member', status: 'left' };
+  }
+  if (successorId) {
+    assertClubPermission(actorMembership, 'manageMembers');
+    await assignRole(context, successorId, 'admin');
+  }
+  return endMembership(context, { ...actorMembership, userId: actorId }, 'left');
+}
+
+export const leaveClub: UseCase<'leaveClub'> = ({ database }, { clubId, successorId }, caller) =>
+  runWithClubLock(database, { clubId, actorId: caller.userId }, (context) =>
+    leaveLockedClub(context, successorId),
+  );
+
+export const updateOwnMembership: UseCase<'updateOwnMembership'> = (
+  { database },
+  { clubId, ...changes },
+  { userId },
+) =>
+  runWithClubLock(
+    database,
+    { clubId, actorId: userId },
+    async ({ transaction, actorMembership }) => {
+      if (!actorMembership || !isActiveOrPending(actorMembership)) {
+        throw new ApiError('FORBIDDEN', `caller is neither active nor pending in club ${clubId}`);
+      }
+      await transaction.memberships.updateMemberships(clubId, [userId], changes);
+      transaction.publishEvent({ type: 'membership_changed', clubId, userId });
+      // A number that is no longer shown must also leave the admins' open screens.
+      transaction.publishEvent({ type: 'club_requests_changed', clubId });
+      return { ...actorMembership, ...changes };
+    },
+  );

@@ -1,0 +1,65 @@
+import type { Membership } from '@ghatline/domain/clubs/membership';
+import type { UseCase } from '../common/UseCase';
+import { type ClubContext, recordAudit, runWithClubLock } from './clubContext';
+import { notifyAboutClub } from './clubNotifications';
+import {
+  assignRole,
+  endMembership,
+  getTargetMembership,
+  propagateStatusChange,
+} from './membershipChanges';
+
+const permission = 'manageMembers';
+
+export const changeMemberRole: UseCase<'changeMemberRole'> = (
+  { database },
+  { clubId, userId, role },
+  { userId: actorId },
+) =>
+  runWithClubLock(database, { clubId, actorId, permission }, (context) =>
+    assignRole(context, userId, role),
+  );
+
+async function removeOrBanRider(
+  context: ClubContext,
+  userId: string,
+  ban: boolean,
+): Promise<Membership> {
+  const { transaction, club, actorId } = context;
+  const target = await getTargetMembership(context, userId);
+  if (userId === actorId) return endMembership(context, target, 'left');
+
+  const status = ban ? 'banned' : 'removed';
+  if (target.status === status || target.status === 'banned') return target;
+  const membership = await endMembership(context, target, status);
+  await notifyAboutClub(transaction, club.id, [userId], {
+    kind: 'club_member_removed',
+    title: `You were ${status} from ${club.name}`,
+    body: ban ? 'You can’t join the club or its rides.' : 'You can ask to join again.',
+  });
+  return membership;
+}
+
+export const removeMember: UseCase<'removeMember'> = (
+  { database },
+  { clubId, userId, ban },
+  { userId: actorId },
+) =>
+  runWithClubLock(database, { clubId, actorId, permission }, (context) =>
+    removeOrBanRider(context, userId, ban),
+  );
+
+export const unbanMember: UseCase<'unbanMember'> = (
+  { database },
+  { clubId, userId },
+  { userId: actorId },
+) =>
+  runWithClubLock(database, { clubId, actorId, permission }, async (context) => {
+    const target = await getTargetMembership(context, userId);
+    if (target.status !== 'banned') return target;
+    const status = 'removed';
+    await context.transaction.memberships.updateMemberships(clubId, [userId], { status });
+    await recordAudit(context, { action: 'member_unbanned', targetIds: [userId] });
+    await propagateStatusChange(context, [userId]);
+    return { ...target, status };
+  });
