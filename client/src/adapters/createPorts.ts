@@ -1,0 +1,20 @@
+import type { Ports } from '../ports/Ports';
+import { endSession, useSessionStore } from '../session/sessionStore';
+import { createHttpApiClient } from './httpApiClient';
+import { locationProvider } from './locationProvider';
+import { tokenStore } from './tokenStore';
+import { createWebSocketChannel } from './webSocketChannel';
+
+/** The real adapters of the current platform. */
+export function createPorts(serverUrl: string): Ports {
+  return {
+    serverUrl,
+    apiClient: createHttpApiClient(serverUrl, {
+      getToken: () => useSessionStore.getState().token,
+      onTokenRejected: endSession,
+    }),
+    realtimeChannel: createWebSocketChannel(serverUrl),
+    tokenStore,
+    locationProvider,
+  };
+}

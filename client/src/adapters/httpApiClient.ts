@@ -1,0 +1,46 @@
+import { type ApiClient, createApiClient } from '@ghatline/domain/contract/apiClient';
+import { ApiError } from '@ghatline/domain/contract/errors';
+import { NetworkError } from '../api/NetworkError';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+/** An upload gets extra time for its size, at the speed of a weak mobile signal. */
+const MIN_UPLOAD_BYTES_PER_MS = 25;
+
+interface Credentials {
+  getToken: () => string | null;
+  onTokenRejected: () => void;
+}
+
+/** Each function of the returned client rejects with either `ApiError` or `NetworkError`. */
+export function createHttpApiClient(
+  serverUrl: string,
+  { getToken, onTokenRejected }: Credentials,
+): ApiClient {
+  const client = createApiClient(({ method, path, headers, body }) => {
+    const token = getToken();
+    const uploadTimeMs = Math.ceil((body?.length ?? 0) / MIN_UPLOAD_BYTES_PER_MS);
+    return fetch(serverUrl + path, {
+      method,
+      body,
+      headers: token ? { ...headers, Authorization: `Bearer ${token}` } : headers,
+      signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS + uploadTimeMs),
+    });
+  });
+
+  // Errors are translated around the whole call, since a connection can also fail during the body.
+  const entries = Object.entries(client).map(([name, sendRequest]) => [
+    name,
+    async (input: never) => {
+      const requestToken = getToken();
+      try {
+        return await sendRequest(input);
+      } catch (error) {
+        if (!(error instanceof ApiError)) throw new NetworkError(name, error);
+        // A late answer to an earlier session's request must not end the current session.
+        if (error.code === 'UNAUTHENTICATED' && requestToken === getToken()) onTokenRejected();
+        throw error;
+      }
+    },
+  ]);
+  return Object.fromEntries(entries) as ApiClient;
+}

@@ -1,0 +1,84 @@
+import {
+  type ClientMessage,
+  type ServerMessage,
+  SOCKET_PATH,
+  UNAUTHENTICATED_CLOSE_CODE,
+} from '@ghatline/domain/contract/socketMessages';
+import { createStore } from 'zustand/vanilla';
+import type { ConnectionStatus, RealtimeChannel } from '../ports/RealtimeChannel';
+
+const CONNECT_TIMEOUT_MS = 15_000;
+const INITIAL_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 20_000;
+
+/** The jitter keeps riders from all reconnecting in the same instant after a server restart. */
+function calculateRetryDelayMs(failureCount: number): number {
+  const limitMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+  return (limitMs * (1 + Math.random())) / 2;
+}
+
+export function createWebSocketChannel(serverUrl: string): RealtimeChannel {
+  const statusStore = createStore<ConnectionStatus>(() => 'closed');
+  const messageListeners = new Set<(message: ServerMessage) => void>();
+  let socket: WebSocket | undefined;
+  /** The connect timeout while a socket exists, and the retry delay while none does. */
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let failureCount = 0;
+
+  function closeSocket(status: ConnectionStatus): void {
+    clearTimeout(timer);
+    if (socket) {
+      socket.onopen = socket.onmessage = socket.onclose = null;
+      socket.close();
+      socket = undefined;
+    }
+    statusStore.setState(status);
+  }
+
+  function scheduleRetry(token: string): void {
+    closeSocket('reconnecting');
+    timer = setTimeout(() => openSocket(token), calculateRetryDelayMs(failureCount++));
+  }
+
+  function writeMessage(message: ClientMessage): void {
+    socket?.send(JSON.stringify(message));
+  }
+
+  function handleMessage(message: ServerMessage): void {
+    if (message.type === 'ready') {
+      clearTimeout(timer);
+      failureCount = 0;
+      statusStore.setState('connected');
+    }
+    for (const listener of messageListeners) listener(message);
+  }
+
+  function openSocket(token: string): void {
+    timer = setTimeout(() => scheduleRetry(token), CONNECT_TIMEOUT_MS);
+    socket = new WebSocket(serverUrl.replace(/^http/, 'ws') + SOCKET_PATH);
+    socket.onopen = () => writeMessage({ type: 'auth', token });
+    socket.onmessage = ({ data }) => handleMessage(JSON.parse(data as string) as ServerMessage);
+    socket.onclose = ({ code }) =>
+      code === UNAUTHENTICATED_CLOSE_CODE ? closeSocket('rejected') : scheduleRetry(token);
+  }
+
+  return {
+    open(token) {
+      closeSocket(statusStore.getState() === 'closed' ? 'connecting' : 'reconnecting');
+      failureCount = 0;
+      openSocket(token);
+    },
+    close: () => closeSocket('closed'),
+    sendMessage(message) {
+      const isConnected = statusStore.getState() === 'connected';
+      if (isConnected) writeMessage(message);
+      return isConnected;
+    },
+    getStatus: statusStore.getState,
+    subscribeToStatus: statusStore.subscribe,
+    subscribeToMessages(listener) {
+      messageListeners.add(listener);
+      return () => messageListeners.delete(listener);
+    },
+  };
+}

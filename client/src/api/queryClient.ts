@@ -1,0 +1,41 @@
+import { SECOND_MS } from '@ghatline/domain/common/time';
+import { ApiError } from '@ghatline/domain/contract/errors';
+import { MutationCache, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
+import { checkConnectivity } from './connectivity';
+import { NetworkError } from './NetworkError';
+
+/** Whether the server says that the resource is gone, or is no longer the rider's to see. */
+export function isAccessError(error: unknown): boolean {
+  return error instanceof ApiError && [403, 404].includes(error.status);
+}
+
+/** Whether the same request may succeed later. */
+export function isTransientError(error: unknown): boolean {
+  return error instanceof NetworkError || (error instanceof ApiError && error.status >= 500);
+}
+
+function checkConnectivityAfter(error: Error): void {
+  if (error instanceof NetworkError) checkConnectivity();
+}
+
+export const queryClient = new QueryClient({
+  queryCache: new QueryCache({
+    onError(error, query) {
+      if (isAccessError(error)) query.setState({ data: undefined });
+      checkConnectivityAfter(error);
+    },
+  }),
+  mutationCache: new MutationCache({ onError: checkConnectivityAfter }),
+  // A phone can wrongly report that it is offline, so a request is always tried and never paused.
+  defaultOptions: {
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: 'always',
+      staleTime: 5 * SECOND_MS,
+      gcTime: Infinity,
+      retry: (failureCount, error) =>
+        failureCount === 0 && isTransientError(error) && onlineManager.isOnline(),
+    },
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});

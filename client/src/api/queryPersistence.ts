@@ -1,0 +1,36 @@
+import { DAY_MS } from '@ghatline/domain/common/time';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
+import { version } from '../../package.json';
+import { queryClient } from './queryClient';
+import { serializeQueryCache } from './serializeQueryCache';
+
+const persistenceOptions = {
+  queryClient,
+  // Another version of the app may have cached responses of another shape.
+  buster: version,
+  persister: createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: 'ghatline.queries',
+    serialize: serializeQueryCache,
+  }),
+};
+
+export async function restoreQueries(): Promise<void> {
+  // The library deletes an unreadable cache before it rejects, and the app starts without one.
+  await persistQueryClientRestore({ ...persistenceOptions, maxAge: 90 * DAY_MS }).catch(() => null);
+}
+
+export function startQueryPersistence(): void {
+  persistQueryClientSubscribe({
+    ...persistenceOptions,
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ meta, state }) =>
+        meta?.isPersisted === true && state.data !== undefined,
+    },
+  });
+}

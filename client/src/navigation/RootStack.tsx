@@ -1,0 +1,34 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { getRequiredStage, useSessionStage } from './sessionStage';
+import { useStageRedirect } from './useStageRedirect';
+
+/** A component of its own, so that a change of route does not render the stack again. */
+function StageRedirect(): null {
+  useStageRedirect();
+  return null;
+}
+
+function RouteGuard({
+  routeName,
+  children,
+}: {
+  routeName: string;
+  children: ReactNode;
+}): ReactNode {
+  return useSessionStage() === getRequiredStage(routeName) ? children : null;
+}
+
+export function RootStack(): ReactNode {
+  return (
+    <>
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) => (
+          <RouteGuard routeName={route.name}>{children}</RouteGuard>
+        )}
+      />
+      <StageRedirect />
+    </>
+  );
+}

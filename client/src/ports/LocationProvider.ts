@@ -1,0 +1,21 @@
+import type { Coordinate } from '@ghatline/domain/common/geo';
+
+/** `denied` means that the system no longer prompts, so only its settings can change the answer. */
+export type LocationPermission = 'granted' | 'undetermined' | 'denied';
+
+export interface LocationFix extends Coordinate {
+  accuracyM: number | null;
+  /** When the device took the fix, by its own clock. */
+  timestampMs: number;
+}
+
+/** Only `requestPermission` prompts. A position is null without permission or without a fix. */
+export interface LocationProvider {
+  getPermission(): Promise<LocationPermission>;
+  requestPermission(): Promise<LocationPermission>;
+  getCurrentPosition(): Promise<LocationFix | null>;
+  getLastKnownPosition(): Promise<LocationFix | null>;
+}
+
+/** How long `getCurrentPosition` waits for a fix. */
+export const POSITION_TIMEOUT_MS = 10_000;

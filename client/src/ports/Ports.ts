@@ -1,0 +1,23 @@
+import type { ApiClient } from '@ghatline/domain/contract/apiClient';
+import { createContext, useContext } from 'react';
+import type { LocationProvider } from './LocationProvider';
+import type { RealtimeChannel } from './RealtimeChannel';
+import type { TokenStore } from './TokenStore';
+
+/** Everything that an entry point hands to the app. */
+export interface Ports {
+  /** Without a trailing slash. */
+  serverUrl: string;
+  apiClient: ApiClient;
+  realtimeChannel: RealtimeChannel;
+  tokenStore: TokenStore;
+  locationProvider: LocationProvider;
+}
+
+export const PortsContext = createContext<Ports | null>(null);
+
+export function usePorts(): Ports {
+  const ports = useContext(PortsContext);
+  if (!ports) throw new Error('usePorts was called outside PortsContext');
+  return ports;
+}

@@ -1,0 +1,21 @@
+import { useEffect } from 'react';
+import { useApiQuery } from '../api/useApiQuery';
+import { setCurrentUser } from './sessionStore';
+import { useLiveRefresh } from './useLiveRefresh';
+import { useRealtimeConnection } from './useRealtimeConnection';
+
+function useCurrentUserRefresh(): void {
+  // The session store persists the rider, and an older copy in the query cache would replace it.
+  const { data: user } = useApiQuery('getCurrentUser', {}, { meta: { isPersisted: false } });
+  useEffect(() => {
+    if (user) setCurrentUser(user);
+  }, [user]);
+}
+
+/** The work that runs for as long as a rider is signed in, whichever screen is open. */
+export function SessionServices({ token }: { token: string }): null {
+  useRealtimeConnection(token);
+  useLiveRefresh();
+  useCurrentUserRefresh();
+  return null;
+}

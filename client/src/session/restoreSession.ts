@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Image } from 'expo-image';
+import { queryClient } from '../api/queryClient';
+import { restoreQueries, startQueryPersistence } from '../api/queryPersistence';
+import { deleteSharedFiles } from '../platform/shareFile';
+import type { TokenStore } from '../ports/TokenStore';
+import { useSessionStore } from './sessionStore';
+
+async function clearRiderData(tokenStore: TokenStore): Promise<void> {
+  queryClient.clear();
+  await Promise.allSettled([
+    tokenStore.deleteToken(),
+    AsyncStorage.clear(),
+    Image.clearDiskCache(),
+    Image.clearMemoryCache(),
+  ]);
+  deleteSharedFiles();
+}
+
+/** Loads the stored session and cache without the network, and keeps storage in step from then on. */
+export async function restoreSession(tokenStore: TokenStore): Promise<void> {
+  const [token] = await Promise.all([
+    // Android cannot decrypt the token once its keystore has been reset.
+    tokenStore.readToken().catch(() => null),
+    useSessionStore.persist.rehydrate(),
+  ]);
+  // The iOS keychain outlives an uninstall, so a token alone is not a session.
+  if (token && useSessionStore.getState().user) {
+    await restoreQueries();
+    useSessionStore.setState({ token });
+  } else {
+    useSessionStore.setState({ user: null });
+  }
+
+  startQueryPersistence();
+  useSessionStore.subscribe((state, previousState) => {
+    if (state.token === previousState.token) return;
+    void (state.token ? tokenStore.writeToken(state.token) : clearRiderData(tokenStore));
+  });
+}
