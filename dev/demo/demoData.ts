@@ -1,11 +1,15 @@
 import { runExclusively } from '@ghatline/server/adapters/postgres/migrations';
 import type { Dependencies } from '@ghatline/server/core/common/Dependencies';
 import type { AdjustableTimeSource } from '../fakes/timeSource';
+import { createDemoClubs } from './clubs';
 import type { DemoContext } from './demoContext';
 import { createDemoProfiles, loadDemoRiders } from './riders';
 
 /** In order. Each runs once per database, so a restart keeps what has been changed since. */
-const DEMO_STEPS: ((context: DemoContext) => Promise<void>)[] = [createDemoProfiles];
+const DEMO_STEPS: ((context: DemoContext) => Promise<void>)[] = [
+  createDemoProfiles,
+  createDemoClubs,
+];
 
 export function loadDemoData(
   dependencies: Dependencies,

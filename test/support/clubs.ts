@@ -1,5 +1,6 @@
 import type { ClubRole } from '@ghatline/domain/clubs/membership';
 import type { RequestInput } from '@ghatline/domain/contract/endpoints';
+import sql from 'sql-template-tag';
 import type { TestInstance, TestUser } from './testInstance';
 
 type UserFactory = Pick<TestInstance, 'createTestUser'>;
@@ -44,4 +45,23 @@ export async function createClubWithCallers(server: UserFactory) {
   await admin.api.removeMember({ clubId, userId: removed.id });
   await admin.api.removeMember({ clubId, userId: banned.id, ban: true });
   return { clubId, callers: { admin, lead, member, pending, removed, banned, outsider } };
+}
+
+/** Inserts members named "Member 1" to "Member N" in SQL, which is quick for a large roster. */
+export async function insertTestMembers(
+  { db }: Pick<TestInstance, 'db'>,
+  clubId: string,
+  count: number,
+) {
+  await db.executeStatement(sql`
+    WITH riders AS (
+      INSERT INTO users (phone, name, city, created_at)
+      SELECT gen_random_uuid(), 'Member ' || n, 'Bengaluru', now() + n * interval '1 ms'
+      FROM generate_series(1, ${count}::integer) AS n
+      RETURNING id, created_at
+    ), members AS (
+      INSERT INTO memberships (club_id, user_id, status, joined_at)
+      SELECT ${clubId}, id, 'active', created_at FROM riders
+    )
+    UPDATE clubs SET member_count = member_count + ${count} WHERE id = ${clubId}`);
 }

@@ -13,14 +13,18 @@ export interface Milestone {
 
 export const milestoneProgressSchema = z.object({
   kind: milestoneKindSchema,
+  threshold: z.number(),
+  /** The club's current count of this kind. */
   value: z.number(),
-  /** The highest threshold that the club has ever reached. */
-  reachedThreshold: z.number().nullable(),
-  /** Null once the last threshold is reached. */
-  nextThreshold: z.number().nullable(),
+  /** Null for the next milestone of its kind. */
+  reachedAt: z.string().nullable(),
 });
 
 export type MilestoneProgress = z.infer<typeof milestoneProgressSchema>;
+
+export interface ReachedMilestone extends Milestone {
+  reachedAt: string;
+}
 
 type ClubCounters = Pick<Club, 'memberCount' | 'completedRideCount' | 'totalKm'>;
 
@@ -46,29 +50,31 @@ export function listSatisfiedMilestones(counters: ClubCounters): Milestone[] {
   });
 }
 
-/** A milestone in `recordedMilestones` stays reached when its counter falls again. */
+/** The reached milestones, which stay when a counter falls again, then the next of each kind. */
 export function calculateMilestoneProgress(
   counters: ClubCounters,
-  recordedMilestones: Milestone[],
+  reachedMilestones: ReachedMilestone[],
 ): MilestoneProgress[] {
-  const reachedMilestones = [...recordedMilestones, ...listSatisfiedMilestones(counters)];
-  return milestoneKindSchema.options.map((kind) => {
-    const { counter, thresholds } = DEFINITIONS[kind];
-    const highestThreshold = Math.max(
-      0,
-      ...reachedMilestones.filter((item) => item.kind === kind).map((item) => item.threshold),
+  const nextMilestones = milestoneKindSchema.options.flatMap((kind) => {
+    const threshold = DEFINITIONS[kind].thresholds.find((candidate) =>
+      reachedMilestones.every((reached) => reached.kind !== kind || reached.threshold < candidate),
     );
-    return {
-      kind,
-      value: counters[counter],
-      reachedThreshold: highestThreshold || null,
-      nextThreshold: thresholds.find((threshold) => threshold > highestThreshold) ?? null,
-    };
+    return threshold ? { kind, threshold, reachedAt: null } : [];
   });
+  return [...reachedMilestones, ...nextMilestones].map((milestone) => ({
+    ...milestone,
+    value: counters[DEFINITIONS[milestone.kind].counter],
+  }));
 }
 
-/** "100 members", "1 club ride", "5,000 km together" */
+/** "100 members", "25 rides", "5,000 km" */
+export function formatMilestoneAmount(kind: MilestoneKind, amount: number): string {
+  if (kind === 'km') return formatKilometres(amount);
+  return formatCount(amount, kind === 'members' ? 'member' : 'ride');
+}
+
 export function formatMilestone({ kind, threshold }: Milestone): string {
-  if (kind === 'km') return `${formatKilometres(threshold)} together`;
-  return formatCount(threshold, kind === 'members' ? 'member' : 'club ride');
+  return kind === 'rides' && threshold === 1
+    ? 'First ride'
+    : formatMilestoneAmount(kind, threshold);
 }

@@ -1,4 +1,4 @@
-import type { Milestone } from '@ghatline/domain/clubs/milestones';
+import type { Milestone, ReachedMilestone } from '@ghatline/domain/clubs/milestones';
 import type { Club, ClubInput, ClubSummary } from '@ghatline/domain/clubs/schemas';
 import type { Coordinate } from '@ghatline/domain/common/geo';
 import type { Page, PageInput } from '@ghatline/domain/common/paging';
@@ -37,7 +37,8 @@ export interface ClubRepository {
   listNearestClubs(query: ClubListQuery): Promise<Page<ClubListItem>>;
   /** Best match of name and city first, then nearest first. */
   searchClubs(query: ClubListQuery, searchText: string): Promise<Page<ClubListItem>>;
-  listMilestones(clubId: string): Promise<Milestone[]>;
+  /** Oldest first. */
+  listMilestones(clubId: string): Promise<ReachedMilestone[]>;
   /** Returns those of `milestones` that were not recorded before. */
   insertMilestones(clubId: string, milestones: Milestone[], now: Date): Promise<Milestone[]>;
 }

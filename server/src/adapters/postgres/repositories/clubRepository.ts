@@ -54,7 +54,8 @@ export function createClubRepository(db: QueryRunner): ClubRepository {
 
     listMilestones(clubId) {
       return db.queryRows(sql`
-        SELECT kind, threshold FROM club_milestones WHERE club_id = ${clubId}`);
+        SELECT kind, threshold, reached_at FROM club_milestones WHERE club_id = ${clubId}
+        ORDER BY reached_at, kind, threshold`);
     },
 
     insertMilestones(clubId, milestones, now) {
