@@ -23,3 +23,15 @@ export function calculateDistanceKm(from: Coordinate, to: Coordinate): number {
     Math.cos(to.lat * RADIANS_PER_DEGREE);
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(latitudeTerm + longitudeTerm)));
 }
+
+/** The initial compass bearing from `from` to `to`, in degrees from 0 up to 360. */
+export function calculateBearing(from: Coordinate, to: Coordinate): number {
+  const fromLatitude = from.lat * RADIANS_PER_DEGREE;
+  const toLatitude = to.lat * RADIANS_PER_DEGREE;
+  const longitudeDelta = (to.lng - from.lng) * RADIANS_PER_DEGREE;
+  const eastward = Math.sin(longitudeDelta) * Math.cos(toLatitude);
+  const northward =
+    Math.cos(fromLatitude) * Math.sin(toLatitude) -
+    Math.sin(fromLatitude) * Math.cos(toLatitude) * Math.cos(longitudeDelta);
+  return (Math.atan2(eastward, northward) / RADIANS_PER_DEGREE + 360) % 360;
+}

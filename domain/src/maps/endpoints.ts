@@ -1,3 +1,4 @@
 import type { EndpointMap } from '../contract/endpoint';
+import { routeEndpoints } from './routeEndpoints';
 
-export const mapEndpoints = {} satisfies EndpointMap;
+export const mapEndpoints = { ...routeEndpoints } satisfies EndpointMap;

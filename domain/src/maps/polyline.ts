@@ -46,3 +46,26 @@ export function splitRouteLine(route: {
   sections.push({ coordinates: points.slice(solidStartIndex), isDashed: false });
   return sections.filter(({ coordinates }) => coordinates.length > 1);
 }
+
+export function calculateLengthKm(points: readonly Coordinate[]): number {
+  return calculateCumulativeKm(points).at(-1) ?? 0;
+}
+
+/** Drops each point that is within `spacingKm` of the last one kept. Both ends stay. */
+export function thinLine<Point extends Coordinate>(
+  points: readonly Point[],
+  spacingKm: number,
+): Point[] {
+  const keptPoints: Point[] = [];
+  points.forEach((point, index) => {
+    const previous = keptPoints.at(-1);
+    const isEnd = !previous || index === points.length - 1;
+    if (isEnd || calculateDistanceKm(previous, point) >= spacingKm) keptPoints.push(point);
+  });
+  return keptPoints;
+}
+
+/** Each item with the one that follows it. */
+export function listAdjacentPairs<Item>(items: readonly Item[]): [Item, Item][] {
+  return items.slice(1).map((item, index) => [items[index] as Item, item]);
+}

@@ -1,9 +1,12 @@
 import type { AddressInfo } from 'node:net';
 import type { Router } from 'express';
+import { loadGeography } from '../adapters/geography/geography';
+import { parseGpx } from '../adapters/gpx/gpxParser';
 import { createEndpointRouter } from '../adapters/http/endpointRouter';
 import { createHttpApp } from '../adapters/http/httpApp';
 import { startHttpServer, stopHttpServer } from '../adapters/http/httpServer';
 import { startJobWorkers } from '../adapters/jobs/jobRunner';
+import { watchActiveMap } from '../adapters/mapData/mapWatcher';
 import { createDatabase } from '../adapters/postgres/database';
 import { connectEventBus } from '../adapters/postgres/eventBus';
 import { migrateDatabase } from '../adapters/postgres/migrations';
@@ -18,6 +21,7 @@ import type { EventHandler } from '../core/common/Feature';
 import { features } from '../core/features';
 import type { Database } from '../ports/Database';
 import type { PushSender } from '../ports/PushSender';
+import { openMap } from './mapData';
 import type { Settings } from './settings';
 
 /** What an entry point decides. The production, dev and test entry points differ only in these. */
@@ -67,6 +71,7 @@ export async function createServer(options: ServerOptions): Promise<RunningServe
   const eventBus = await connectEventBus(settings.databaseUrl, logger);
   const database = createDatabase(pool, eventBus, timeSource);
   const registry = createSocketRegistry();
+  const mapData = await watchActiveMap(settings.mapDataDirectory, openMap, logger);
   const dependencies: Dependencies = {
     ...providedDependencies,
     database,
@@ -74,6 +79,9 @@ export async function createServer(options: ServerOptions): Promise<RunningServe
     sockets: registry,
     rateLimiter: createRateLimiter(pool, settings.secretKey),
     imageProcessor: sharpImageProcessor,
+    mapData,
+    geography: loadGeography(),
+    parseGpx,
     pushSender: createPushSender(database),
   };
   const authenticateToken = createAuthenticator(dependencies);
@@ -97,6 +105,7 @@ export async function createServer(options: ServerOptions): Promise<RunningServe
       stopSockets();
       await stopHttpServer(httpServer);
       await Promise.all(workerStopFunctions.map((stopWorkers) => stopWorkers()));
+      await mapData.close();
       await eventBus.close();
       await pool.end();
     },

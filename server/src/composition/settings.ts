@@ -13,6 +13,8 @@ const httpUrlSchema = z
 
 const directorySchema = z.string().transform((path) => resolve(PROJECT_DIRECTORY, path));
 
+export const mapDataDirectorySchema = directorySchema.prefault('map-data');
+
 export const databaseUrlSchema = z.url({
   protocol: /^postgres(ql)?$/,
   error: 'must have the form postgres://USER:PASSWORD@HOST:5432/DATABASE',
@@ -43,7 +45,7 @@ const settingsSchema = z
     ).default(['+91']),
     ipRateLimitPerHour: z.coerce.number().int().min(1).default(100),
     logLevel: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
-    mapDataDirectory: directorySchema.prefault('map-data'),
+    mapDataDirectory: mapDataDirectorySchema,
   })
   .transform((settings) => ({
     ...settings,

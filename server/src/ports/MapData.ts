@@ -1,11 +1,5 @@
+import type { Bounds } from '@ghatline/domain/maps/bounds';
 import type { RoutingEngine } from './RoutingEngine';
-
-export interface MapBounds {
-  west: number;
-  south: number;
-  east: number;
-  north: number;
-}
 
 /** One complete, immutable build of the map files. */
 export interface MapDataset {
@@ -13,7 +7,7 @@ export interface MapDataset {
   directory: string;
   /** True for an OSM import, false for the bundled highways. */
   isImported: boolean;
-  bounds: MapBounds;
+  bounds: Bounds;
 }
 
 /** The parts of one dataset. An import replaces them together. */

@@ -1,7 +1,10 @@
 import type { Database } from '../../ports/Database';
 import type { EventBus } from '../../ports/EventBus';
+import type { Geography } from '../../ports/Geography';
+import type { GpxParser } from '../../ports/GpxParser';
 import type { ImageProcessor } from '../../ports/ImageProcessor';
 import type { Logger } from '../../ports/Logger';
+import type { MapData } from '../../ports/MapData';
 import type { PushSender } from '../../ports/PushSender';
 import type { RateLimiter } from '../../ports/RateLimiter';
 import type { SmsSender } from '../../ports/SmsSender';
@@ -26,6 +29,9 @@ export interface Dependencies {
   sockets: SocketRegistry;
   rateLimiter: RateLimiter;
   imageProcessor: ImageProcessor;
+  mapData: MapData;
+  geography: Geography;
+  parseGpx: GpxParser;
   smsSender: SmsSender;
   pushSender: PushSender;
   generateSignInCode: (phone: string) => string;
