@@ -1,0 +1,91 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import type { ColorToken } from '../theme/colors';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface ListRowContent {
+  title: string;
+  subtitle?: ReactNode;
+  /** Shown right after the title, such as a pill. */
+  titleAccessory?: ReactNode;
+  icon?: LucideIcon;
+  iconColor?: ColorToken;
+  leading?: ReactNode;
+}
+
+interface ListRowProps extends ListRowContent {
+  value?: string;
+  trailing?: ReactNode;
+  /** A control beside the row. It is outside the row's pressable area, since controls cannot nest. */
+  action?: ReactNode;
+  isDestructive?: boolean;
+  hasChevron?: boolean;
+  onPress?: () => void;
+  accessibilityLabel?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  titleAccessory,
+  icon,
+  iconColor = 'muted',
+  leading,
+  value,
+  trailing,
+  action,
+  isDestructive = false,
+  onPress,
+  hasChevron = Boolean(onPress) && !trailing && !action,
+  accessibilityLabel,
+}: ListRowProps): ReactElement {
+  const content = (
+    <View className="min-h-14 flex-row items-center gap-3 py-2.5">
+      {leading}
+      {icon && <Icon icon={icon} color={isDestructive ? 'danger-text' : iconColor} />}
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text
+            variant="label"
+            color={isDestructive ? 'danger-text' : 'foreground'}
+            numberOfLines={2}
+            className="shrink"
+          >
+            {title}
+          </Text>
+          {titleAccessory}
+        </View>
+        {typeof subtitle === 'string'
+          ? subtitle !== '' && (
+              <Text variant="small" color="muted">
+                {subtitle}
+              </Text>
+            )
+          : subtitle}
+      </View>
+      {value !== undefined && (
+        <Text variant="small" color="muted" className="max-w-[55%] text-right">
+          {value}
+        </Text>
+      )}
+      {trailing}
+      {hasChevron && <Icon icon={ChevronRight} color="muted" />}
+    </View>
+  );
+  return (
+    <View className="flex-row items-center gap-3">
+      {onPress ? (
+        <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} className="flex-1">
+          {content}
+        </Touchable>
+      ) : (
+        <View className="flex-1">{content}</View>
+      )}
+      {action}
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button, type LabelledAction } from './Button';
+import { Text } from './Text';
+
+interface SectionHeaderProps {
+  title: string;
+  detail?: string;
+  action?: LabelledAction;
+}
+
+export function SectionHeader({ title, detail, action }: SectionHeaderProps): ReactElement {
+  return (
+    <View className="-mb-1 flex-row items-center gap-3 pt-1">
+      <Text role="heading" aria-level={2} variant="label" className="flex-1">
+        {title}
+      </Text>
+      {detail !== undefined && (
+        <Text variant="small" color="muted" numberOfLines={1} className="max-w-[50%]">
+          {detail}
+        </Text>
+      )}
+      {action && <Button variant="text" className="-my-3" {...action} />}
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { joinClassNames } from '../theme/classNames';
+import { Text } from './Text';
+
+interface StatRowProps {
+  stats: readonly { label: string; value: string | number }[];
+}
+
+export function StatRow({ stats }: StatRowProps): ReactElement {
+  return (
+    <View className="flex-row">
+      {stats.map(({ label, value }, index) => (
+        <View
+          key={label}
+          accessible
+          className={joinClassNames('flex-1 px-1', index > 0 && 'border-l border-border')}
+        >
+          <Text
+            variant="subheading"
+            weight="bold"
+            maxFontSizeMultiplier={1.4}
+            className="text-center"
+          >
+            {value}
+          </Text>
+          <Text variant="caption" color="muted" className="text-center">
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '../Card';
+import { Skeleton } from './Skeleton';
+
+export function CardSkeleton(): ReactElement {
+  return (
+    <View accessible role="progressbar" aria-label="Loading">
+      <Card padding="none">
+        <Skeleton className="h-36 rounded-none" />
+        <View className="gap-3 p-4">
+          <Skeleton className="h-5 w-3/5" />
+          <Skeleton className="h-3 w-4/5" />
+          <Skeleton className="h-3 w-2/5" />
+        </View>
+      </Card>
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import Lock from 'lucide-react-native/icons/lock';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ComponentProps, ReactElement } from 'react';
+import { checkConnectivity } from '../../api/connectivity';
+import { describeError } from '../../api/describeError';
+import { isAccessError } from '../../api/queryClient';
+import { Button } from '../Button';
+import { EmptyState } from './EmptyState';
+import { useIsOnline } from './useIsOnline';
+
+interface ErrorStateProps {
+  error: unknown;
+  onRetry: () => unknown;
+}
+
+function getContent(error: unknown, isOnline: boolean): ComponentProps<typeof EmptyState> {
+  if (isAccessError(error))
+    return { icon: Lock, title: 'Not available', message: describeError(error) };
+  if (isOnline)
+    return { icon: CloudAlert, title: 'Couldn’t load this', message: describeError(error) };
+  return {
+    icon: WifiOff,
+    title: 'No connection',
+    message: 'This will load when you’re back online.',
+  };
+}
+
+export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
+  const isOnline = useIsOnline();
+  return (
+    <EmptyState {...getContent(error, isOnline)}>
+      <Button
+        label="Retry"
+        icon={RefreshCw}
+        variant="outline"
+        size="medium"
+        className="min-w-40 self-center"
+        onPress={() => {
+          checkConnectivity();
+          onRetry();
+        }}
+      />
+    </EmptyState>
+  );
+}

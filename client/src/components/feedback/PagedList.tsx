@@ -1,0 +1,83 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '../Button';
+import { Divider } from '../Divider';
+import { useRefreshControl } from '../layout/useRefreshControl';
+import { ListSkeleton } from './ListSkeleton';
+import { QueryView } from './QueryView';
+
+const SEPARATORS = { divider: <Divider />, gap: <View className="h-3" />, none: null };
+
+interface PagedListProps<Item, Row> extends Pick<FlashListProps<Row>, 'onScroll'> {
+  query: UseInfiniteQueryResult<{ items: Item[] }> & { loadMore: () => void };
+  /** Derives the rows from the loaded items, for example to insert headings. */
+  toRows?: (items: Item[]) => Row[];
+  renderItem: (row: NoInfer<Row>, index: number) => ReactNode;
+  getKey: (row: NoInfer<Row>) => string;
+  /** Rows are recycled only into rows of the same type. */
+  getRowType?: (row: NoInfer<Row>) => string;
+  header?: ReactNode;
+  empty: ReactNode;
+  skeleton?: ReactNode;
+  separator?: keyof typeof SEPARATORS;
+}
+
+export function PagedList<Item, Row = Item>({
+  query,
+  toRows,
+  renderItem,
+  getKey,
+  getRowType,
+  header,
+  empty,
+  skeleton,
+  separator = 'divider',
+  onScroll,
+}: PagedListProps<Item, Row>): ReactElement {
+  const refreshControl = useRefreshControl(query.refetch);
+  const items = query.data?.items ?? [];
+  // Without `toRows`, `Row` takes its default, `Item`.
+  const rows = toRows ? toRows(items) : (items as unknown as Row[]);
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={getKey}
+      getItemType={getRowType}
+      renderItem={({ item, index }) => (
+        <View className="px-4">
+          {index > 0 && SEPARATORS[separator]}
+          {renderItem(item, index)}
+        </View>
+      )}
+      ListHeaderComponent={<View className="px-4">{header}</View>}
+      ListEmptyComponent={
+        <View className="px-4">
+          <QueryView query={query} skeleton={skeleton}>
+            {() => empty}
+          </QueryView>
+        </View>
+      }
+      ListFooterComponent={
+        <View className="px-4 pb-4">
+          {query.isFetchingNextPage ? (
+            <ListSkeleton rowCount={1} />
+          ) : (
+            query.hasNextPage && (
+              <Button label="Show more" variant="text" onPress={query.loadMore} />
+            )
+          )}
+        </View>
+      }
+      // A row added at the top must come into view, not push the scroll position down.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      refreshControl={refreshControl}
+      onEndReached={query.loadMore}
+      onScroll={onScroll}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+import type { LabelledAction } from '../Button';
+
+const SHORT_DURATION_MS = 4000;
+const LONG_DURATION_MS = 8000;
+
+interface Toast {
+  message: string;
+  isError: boolean;
+  action?: LabelledAction;
+}
+
+interface ToastState {
+  toast: Toast | null;
+  /** The visible `ToastHost`s from back to front. The last one draws the toast. */
+  hostIds: string[];
+}
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, hostIds: [] }));
+
+let dismissTimer: ReturnType<typeof setTimeout> | undefined;
+
+export function dismissToast(): void {
+  clearTimeout(dismissTimer);
+  useToastStore.setState({ toast: null });
+}
+
+function presentToast(toast: Toast): void {
+  clearTimeout(dismissTimer);
+  dismissTimer = setTimeout(
+    dismissToast,
+    toast.isError || toast.action ? LONG_DURATION_MS : SHORT_DURATION_MS,
+  );
+  useToastStore.setState({ toast });
+  AccessibilityInfo.announceForAccessibility(toast.message);
+}
+
+export function showToast(message: string, { action }: Pick<Toast, 'action'> = {}): void {
+  presentToast({ message, action, isError: false });
+}
+
+export function showErrorToast(message: string): void {
+  presentToast({ message, isError: true });
+}

@@ -1,0 +1,14 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../Icon';
+
+export function CheckboxIndicator({ isChecked }: { isChecked: boolean }): ReactElement {
+  return (
+    <View
+      className={`h-6 w-6 items-center justify-center rounded-md ${isChecked ? 'bg-primary' : 'border-2 border-muted'}`}
+    >
+      {isChecked && <Icon icon={Check} size={16} color="on-primary" />}
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import type { FormBinding } from './formBinding';
+import { SelectField, type SelectFieldProps } from './SelectField';
+
+export function FormSelectField<Fields extends FieldValues, Values>({
+  control,
+  name,
+  ...fieldProps
+}: FormBinding<Fields, Values> &
+  Omit<SelectFieldProps<unknown>, 'value' | 'onChange'>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <SelectField
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+      {...fieldProps}
+    />
+  );
+}

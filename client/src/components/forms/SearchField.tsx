@@ -1,0 +1,38 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { TextField, type TextFieldProps } from './TextField';
+
+interface SearchFieldProps extends TextFieldProps {
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField(fieldProps: SearchFieldProps): ReactElement {
+  const { label, value, onChangeText } = fieldProps;
+  return (
+    <TextField
+      isLabelHidden
+      isCompact
+      placeholder={label}
+      autoCorrect={false}
+      autoComplete="off"
+      enterKeyHint="search"
+      leading={<Icon icon={Search} color="input-muted" />}
+      trailing={
+        value !== '' && (
+          <IconButton
+            icon={X}
+            label="Clear"
+            color="input-muted"
+            onPress={() => onChangeText('')}
+            className="-my-2 -mr-3"
+          />
+        )
+      }
+      {...fieldProps}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '../IconButton';
+import { ListRow } from '../ListRow';
+import { Text } from '../Text';
+
+interface StepperProps {
+  label: string;
+  subtitle?: string;
+  value: number;
+  min: number;
+  max: number;
+  onChange: (value: number) => void;
+  formatValue?: (value: number) => string;
+}
+
+export function Stepper({
+  label,
+  subtitle,
+  value,
+  min,
+  max,
+  onChange,
+  formatValue = String,
+}: StepperProps): ReactElement {
+  return (
+    <ListRow
+      title={label}
+      subtitle={subtitle}
+      action={
+        <View className="flex-row items-center gap-1">
+          <IconButton
+            icon={Minus}
+            label={`Decrease ${label}`}
+            variant="round"
+            isDisabled={value <= min}
+            onPress={() => onChange(value - 1)}
+          />
+          <Text aria-live="polite" variant="label" isTabular className="min-w-10 text-center">
+            {formatValue(value)}
+          </Text>
+          <IconButton
+            icon={Plus}
+            label={`Increase ${label}`}
+            variant="round"
+            isDisabled={value >= max}
+            onPress={() => onChange(value + 1)}
+          />
+        </View>
+      }
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { Checkable } from './Checkable';
+import { SwitchIndicator } from './SwitchIndicator';
+
+interface SwitchProps {
+  label: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export function Switch({ value, ...checkableProps }: SwitchProps): ReactElement {
+  return (
+    <Checkable
+      role="switch"
+      isChecked={value}
+      className="h-14 w-14 items-center justify-center rounded-xl"
+      {...checkableProps}
+    >
+      <SwitchIndicator isOn={value} />
+    </Checkable>
+  );
+}

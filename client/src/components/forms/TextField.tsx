@@ -1,0 +1,102 @@
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { Pressable, TextInput, type TextInputProps, View } from 'react-native';
+import { joinClassNames } from '../../theme/classNames';
+import { useThemeColor } from '../../theme/useThemeColor';
+import { Text } from '../Text';
+import { FieldMessage, type FieldMessageProps } from './FieldMessage';
+
+export interface TextFieldProps extends TextInputProps, FieldMessageProps {
+  label: string;
+  /** Keeps `label` as the accessible name only. */
+  isLabelHidden?: boolean;
+  prefix?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  isCompact?: boolean;
+  ref?: Ref<TextInput | null>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  prefix,
+  leading,
+  trailing,
+  isCompact = false,
+  error,
+  hint,
+  className,
+  ref,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const placeholderColor = useThemeColor('input-muted');
+  const cursorColor = useThemeColor('primary');
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
+  const validBorderClass = isFocused ? 'border-primary' : 'border-input-border';
+
+  return (
+    <View className={joinClassNames('gap-1.5', className)}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => inputRef.current?.focus()}
+        className={joinClassNames(
+          'flex-row items-center gap-3 rounded-xl bg-input',
+          isCompact ? 'min-h-12' : 'min-h-14',
+          isFocused ? 'border-2 px-[11px] py-[5px]' : 'border px-3 py-1.5',
+          error ? 'border-danger-text' : validBorderClass,
+        )}
+      >
+        {leading}
+        {prefix !== undefined && (
+          <View className="border-r border-input-border pl-1 pr-3">
+            <Text variant="label">{prefix}</Text>
+          </View>
+        )}
+        <View className="flex-1">
+          {!isLabelHidden && (
+            <Text aria-hidden variant="caption" color="input-muted">
+              {label}
+            </Text>
+          )}
+          <TextInput
+            ref={inputRef}
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            placeholderTextColor={placeholderColor}
+            cursorColor={cursorColor}
+            maxFontSizeMultiplier={2}
+            textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+            className={joinClassNames(
+              'p-0 text-[16px] text-foreground',
+              inputProps.value ? 'font-medium' : 'font-regular',
+              inputProps.multiline ? 'mt-0.5 min-h-20' : 'min-h-6',
+            )}
+            onFocus={(event) => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+            {...inputProps}
+          />
+        </View>
+        {trailing}
+      </Pressable>
+      <FieldMessage error={error} hint={hint} />
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { useColorScheme, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useThemeColor } from '../../theme/useThemeColor';
+
+/** Wraps the root navigator: gestures, the navigation theme, and a centred column on wide screens. */
+export function AppFrame({ children }: { children: ReactNode }): ReactElement {
+  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const background = useThemeColor('background');
+  const navigationTheme = useMemo(
+    () => ({ ...baseTheme, colors: { ...baseTheme.colors, background } }),
+    [baseTheme, background],
+  );
+  return (
+    <GestureHandlerRootView>
+      <StatusBar style="auto" />
+      <View className="flex-1 items-center bg-background">
+        <View className="w-full max-w-column flex-1 overflow-hidden border-border sm:border-x">
+          <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
+        </View>
+      </View>
+    </GestureHandlerRootView>
+  );
+}

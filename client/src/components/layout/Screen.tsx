@@ -1,0 +1,83 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { joinClassNames } from '../../theme/classNames';
+import { OfflineBanner } from '../feedback/OfflineBanner';
+import { ToastHost } from '../feedback/ToastHost';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useRefreshControl } from './useRefreshControl';
+
+interface ScreenProps extends ScreenHeaderProps {
+  children: ReactNode;
+  /** Replaces the standard header. With `null`, the body reaches under the status bar. */
+  header?: ReactNode;
+  subheader?: ReactNode;
+  /** The main action, pinned above the bottom inset and the keyboard. */
+  footer?: ReactNode;
+  /** `fixed` is for a body that scrolls by itself, such as a list, or not at all. */
+  body?: 'scroll' | 'scrollFullWidth' | 'fixed';
+  onRefresh?: () => Promise<unknown>;
+  scrollRef?: Ref<ScrollView>;
+}
+
+export function Screen({
+  children,
+  header,
+  subheader,
+  footer,
+  body = 'scroll',
+  onRefresh,
+  scrollRef,
+  ...headerProps
+}: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+  const hasHeader = header !== null;
+  const bottomInset = headerProps.isTab ? 0 : insets.bottom;
+
+  return (
+    <View role="main" className="flex-1 bg-background" style={{ paddingBottom: bottomInset }}>
+      {/* An edge-to-edge Android window is not resized for the keyboard, so it needs padding too. */}
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        {hasHeader && (
+          <View style={{ paddingTop: insets.top }}>
+            {header ?? <ScreenHeader {...headerProps} />}
+            <OfflineBanner />
+          </View>
+        )}
+        {subheader}
+        <View className="flex-1">
+          {body === 'fixed' ? (
+            children
+          ) : (
+            <ScrollView
+              ref={scrollRef}
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              refreshControl={refreshControl}
+              contentContainerClassName={joinClassNames(
+                'grow',
+                body === 'scroll' && 'gap-3 px-4 pb-4',
+                body === 'scroll' && Boolean(subheader) && 'pt-4',
+              )}
+            >
+              {children}
+            </ScrollView>
+          )}
+          <ToastHost layer="screen" />
+        </View>
+        {!hasHeader && <OfflineBanner />}
+        {Boolean(footer) && (
+          <View
+            className={joinClassNames(
+              'gap-3 px-4 py-3',
+              !headerProps.isTab && 'border-t border-border',
+            )}
+          >
+            {footer}
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

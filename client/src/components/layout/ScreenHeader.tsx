@@ -1,0 +1,68 @@
+import type { Href } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import type { ColorToken } from '../../theme/colors';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { useGoBack } from './useGoBack';
+
+const NAVIGATION_BUTTONS = {
+  back: { icon: ArrowLeft, label: 'Back' },
+  close: { icon: X, label: 'Close' },
+};
+
+export interface ScreenHeaderProps {
+  title?: string;
+  subtitle?: string;
+  actions?: ReactNode;
+  navigation?: 'back' | 'close' | 'none';
+  fallbackHref?: Href;
+  /** The root screen of a tab has a larger title and no Back button. */
+  isTab?: boolean;
+  /** Overrides the colour of the text and the Back button, over a picture. */
+  color?: ColorToken;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  actions,
+  isTab = false,
+  navigation = isTab ? 'none' : 'back',
+  fallbackHref,
+  color,
+}: ScreenHeaderProps): ReactElement {
+  const goBack = useGoBack(fallbackHref);
+  return (
+    <View className="min-h-16 flex-row items-center gap-1 px-4 py-2">
+      {navigation !== 'none' && (
+        <IconButton
+          {...NAVIGATION_BUTTONS[navigation]}
+          color={color}
+          onPress={goBack}
+          className="-ml-3"
+        />
+      )}
+      <View className="flex-1">
+        {Boolean(title) && (
+          <Text
+            role="heading"
+            variant={isTab ? 'title' : 'subheading'}
+            color={color}
+            numberOfLines={1}
+          >
+            {title}
+          </Text>
+        )}
+        {Boolean(subtitle) && (
+          <Text variant="caption" color={color ?? 'muted'} numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+}

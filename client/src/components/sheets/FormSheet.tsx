@@ -1,0 +1,27 @@
+import { type ReactElement, useState } from 'react';
+import { DiscardSheet } from './DiscardSheet';
+import { Sheet, type SheetProps } from './Sheet';
+
+/** A sheet that asks before it closes, while `hasChanges` is true. */
+export function FormSheet({
+  hasChanges,
+  onClose,
+  children,
+  ...sheetProps
+}: SheetProps & { hasChanges: boolean }): ReactElement {
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <Sheet
+      {...sheetProps}
+      isCloseGuarded={hasChanges}
+      onClose={hasChanges ? () => setIsConfirming(true) : onClose}
+    >
+      {children}
+      <DiscardSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        onDiscard={onClose}
+      />
+    </Sheet>
+  );
+}

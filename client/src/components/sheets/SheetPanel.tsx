@@ -1,0 +1,142 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ToastHost } from '../feedback/ToastHost';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+
+const ANIMATION_CONFIG = { duration: 200 };
+
+export interface SheetPanelProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** Pinned under the title, such as a search field. */
+  subheader?: ReactNode;
+  /** Pinned under the scrolling content. */
+  footer?: ReactNode;
+  /** Takes the full height whatever the content, so that search results do not move the sheet. */
+  isTall?: boolean;
+  /** The sheet stays in place when the rider closes it, because `onClose` may keep it open. */
+  isCloseGuarded?: boolean;
+  /** False for content with vertical gestures of its own, such as a map or a wheel. */
+  isDraggable?: boolean;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+export function SheetPanel({
+  title,
+  subtitle,
+  leading,
+  subheader,
+  footer,
+  isTall = false,
+  isCloseGuarded = false,
+  isDraggable = true,
+  onClose,
+  children,
+}: SheetPanelProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const animatedIndex = useSharedValue(-1);
+  const backdropStyle = useAnimatedStyle(
+    () => ({ opacity: animatedIndex.get() + 1 }),
+    [animatedIndex],
+  );
+
+  // The library's dynamic sizing measures only the scrolling content, not what is pinned around it.
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const sheetHeight = Math.max(1, Math.ceil(headerHeight + contentHeight + footerHeight));
+
+  function closeSheet(): void {
+    if (isCloseGuarded) onClose();
+    else sheetRef.current?.forceClose();
+  }
+
+  return (
+    <View
+      className="flex-1 items-center"
+      style={{ paddingTop: insets.top }}
+      onAccessibilityEscape={closeSheet}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
+        <View className="flex-1 bg-scrim" />
+      </Animated.View>
+      <View className="mt-6 w-full max-w-column flex-1" style={styles.column}>
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          snapPoints={[isTall ? '100%' : sheetHeight]}
+          enableDynamicSizing={false}
+          enableOverDrag={false}
+          enableContentPanningGesture={isDraggable}
+          enablePanDownToClose={!isCloseGuarded}
+          animatedIndex={animatedIndex}
+          animationConfigs={ANIMATION_CONFIG}
+          handleComponent={null}
+          backgroundComponent={null}
+          onClose={onClose}
+        >
+          <View className="flex-1 rounded-t-3xl bg-surface">
+            <View
+              className="gap-2 px-4 py-2"
+              onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+            >
+              <View className="h-1 w-10 self-center rounded-full bg-input-border" />
+              <View className="flex-row items-center gap-3">
+                {leading}
+                <View className="flex-1">
+                  <Text role="heading" variant="heading" numberOfLines={3}>
+                    {title}
+                  </Text>
+                  {Boolean(subtitle) && (
+                    <Text variant="small" color="muted">
+                      {subtitle}
+                    </Text>
+                  )}
+                </View>
+                <IconButton
+                  icon={X}
+                  label="Close"
+                  color="muted"
+                  onPress={closeSheet}
+                  className="-mr-3"
+                />
+              </View>
+              {subheader}
+            </View>
+            <View className="flex-1">
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+                <View
+                  className="gap-3 px-4 pb-3"
+                  onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+                >
+                  {children}
+                </View>
+              </BottomSheetScrollView>
+              <ToastHost layer="sheet" />
+            </View>
+            <View
+              style={{ paddingBottom: insets.bottom }}
+              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            >
+              {Boolean(footer) && <View className="gap-3 px-4 pb-3 pt-1">{footer}</View>}
+            </View>
+          </View>
+        </BottomSheet>
+      </View>
+      {/* Last in order, so that a browser's initial focus lands in the sheet. */}
+      <Pressable aria-hidden tabIndex={-1} onPress={closeSheet} className="absolute inset-0" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ column: { pointerEvents: 'box-none', zIndex: 1 } });

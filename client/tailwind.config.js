@@ -1,0 +1,43 @@
+const { readFileSync } = require('node:fs');
+const path = require('node:path');
+
+const stylesheet = readFileSync(path.join(__dirname, 'global.css'), 'utf8');
+const colorTokens = [...new Set(stylesheet.match(/(?<=--color-)[\w-]+(?=:)/g))];
+
+const focusRing = { outline: '2px solid var(--color-foreground)', outlineOffset: '-2px' };
+
+/** Element and attribute selectors, which only a browser applies. */
+function addBrowserStyles({ addBase }) {
+  addBase({
+    html: { colorScheme: 'light dark', backgroundColor: 'var(--color-background)' },
+    'body :focus-visible': focusRing,
+    // The field around an input shows its focus.
+    'body input:focus-visible, body textarea:focus-visible': { outline: 'none' },
+  });
+}
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: [path.join(__dirname, '{app,src}/**/*.{ts,tsx}')],
+  presets: [require('nativewind/preset')],
+  // The kit builds these class names from a `ColorToken` prop.
+  safelist: colorTokens.flatMap((token) => [`text-${token}`, `bg-${token}`]),
+  // Android selects a bundled font by its family name alone, so each weight is a family.
+  corePlugins: { fontWeight: false },
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      ...Object.fromEntries(colorTokens.map((token) => [token, `var(--color-${token})`])),
+    },
+    extend: {
+      fontFamily: {
+        regular: ['Inter_400Regular', 'sans-serif'],
+        medium: ['Inter_500Medium', 'sans-serif'],
+        semibold: ['Inter_600SemiBold', 'sans-serif'],
+        bold: ['Inter_700Bold', 'sans-serif'],
+      },
+      maxWidth: { column: '600px' },
+    },
+  },
+  plugins: [addBrowserStyles],
+};
