@@ -1,4 +1,6 @@
 import { type ApiClient, createApiClient } from '@ghatline/domain/contract/apiClient';
+import type { Endpoint } from '@ghatline/domain/contract/endpoint';
+import { type EndpointName, endpoints } from '@ghatline/domain/contract/endpoints';
 import { ApiError } from '@ghatline/domain/contract/errors';
 import { NetworkError } from '../api/NetworkError';
 
@@ -9,6 +11,15 @@ const MIN_UPLOAD_BYTES_PER_MS = 25;
 interface Credentials {
   getToken: () => string | null;
   onTokenRejected: () => void;
+}
+
+/** Refuses an oversized file before it costs the rider any mobile data. */
+function assertUploadSize({ uploadLimitBytes }: Endpoint, file: Uint8Array | undefined): void {
+  if (!file || !uploadLimitBytes || file.length <= uploadLimitBytes) return;
+  throw new ApiError(
+    'PAYLOAD_TOO_LARGE',
+    `file size ${file.length} exceeds ${uploadLimitBytes} bytes`,
+  );
 }
 
 /** Each function of the returned client rejects with either `ApiError` or `NetworkError`. */
@@ -30,10 +41,11 @@ export function createHttpApiClient(
   // Errors are translated around the whole call, since a connection can also fail during the body.
   const entries = Object.entries(client).map(([name, sendRequest]) => [
     name,
-    async (input: never) => {
+    async (input: { file?: Uint8Array }) => {
+      assertUploadSize(endpoints[name as EndpointName], input.file);
       const requestToken = getToken();
       try {
-        return await sendRequest(input);
+        return await sendRequest(input as never);
       } catch (error) {
         if (!(error instanceof ApiError)) throw new NetworkError(name, error);
         // A late answer to an earlier session's request must not end the current session.

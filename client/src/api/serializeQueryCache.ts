@@ -2,7 +2,7 @@ import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
 /** Android cannot read an AsyncStorage row of over 2 MB. */
-export const MAX_CACHE_BYTES = 1_800_000;
+const MAX_CACHE_BYTES = 1_800_000;
 
 /** A restored list refetches each of its pages in turn. */
 const MAX_PAGE_COUNT = 5;

@@ -1,13 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { joinClassNames } from '../theme/classNames';
 import type { ColorToken } from '../theme/colors';
+import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
-import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-const MAX_BADGE_COUNT = 99;
 
 interface IconButtonProps {
   icon: LucideIcon;
@@ -47,13 +44,7 @@ export function IconButton({
       )}
     >
       <Icon icon={icon} size={24} color={color} />
-      {badgeCount > 0 && (
-        <View className="absolute -right-1 -top-1 h-6 min-w-6 items-center justify-center rounded-full border-2 border-background bg-primary px-1">
-          <Text variant="caption" weight="bold" color="on-primary" allowFontScaling={false}>
-            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
-          </Text>
-        </View>
-      )}
+      <CountBadge count={badgeCount} className="-right-1 -top-1 border-background" />
     </Touchable>
   );
 }

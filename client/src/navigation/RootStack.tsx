@@ -23,7 +23,10 @@ export function RootStack(): ReactNode {
   return (
     <>
       <Stack
-        screenOptions={{ headerShown: false }}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          animation: route.name.startsWith('(modals)/') ? 'slide_from_bottom' : 'default',
+        })}
         screenLayout={({ route, children }) => (
           <RouteGuard routeName={route.name}>{children}</RouteGuard>
         )}

@@ -2,12 +2,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CountBadge } from '../CountBadge';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 interface TabBarProps {
-  tabs: readonly { name: string; label: string; icon: LucideIcon }[];
+  tabs: readonly { name: string; label: string; icon: LucideIcon; badgeCount?: number }[];
   activeName: string | undefined;
   onSelect: (name: string) => void;
 }
@@ -21,7 +22,7 @@ export function TabBar({ tabs, activeName, onSelect }: TabBarProps): ReactElemen
       style={{ paddingBottom: bottom }}
     >
       <View role="tablist" className="flex-row">
-        {tabs.map(({ name, label, icon }) => {
+        {tabs.map(({ name, label, icon, badgeCount = 0 }) => {
           const isActive = name === activeName;
           const color = isActive ? 'primary' : 'muted';
           return (
@@ -29,10 +30,12 @@ export function TabBar({ tabs, activeName, onSelect }: TabBarProps): ReactElemen
               key={name}
               role="tab"
               aria-selected={isActive}
+              aria-label={badgeCount > 0 ? `${label}, ${badgeCount} waiting` : label}
               onPress={() => onSelect(name)}
               className="h-[60px] flex-1 items-center justify-center gap-1"
             >
               <Icon icon={icon} size={24} color={color} />
+              <CountBadge count={badgeCount} className="left-1/2 top-0.5 ml-1 border-surface" />
               <Text
                 variant="caption"
                 weight={isActive ? 'semibold' : 'medium'}

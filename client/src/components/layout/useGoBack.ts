@@ -1,7 +1,26 @@
-import { type Href, useRouter } from 'expo-router';
+import { type Href, useFocusEffect, useRouter } from 'expo-router';
+import { useCallback } from 'react';
+import { BackHandler, Platform } from 'react-native';
 
-/** A screen opened by a deep link has no history, so Back leads to `fallbackHref`. */
+/**
+ * A screen opened by a deep link has no history, so Back leads to `fallbackHref`. So does
+ * Android's own Back button, which would otherwise close the app.
+ */
 export function useGoBack(fallbackHref: Href = '/'): () => void {
   const router = useRouter();
-  return () => (router.canGoBack() ? router.back() : router.replace(fallbackHref));
+  const goBack = useCallback(
+    () => (router.canGoBack() ? router.back() : router.replace(fallbackHref)),
+    [router, fallbackHref],
+  );
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return;
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        goBack();
+        return true;
+      });
+      return () => listener.remove();
+    }, [goBack]),
+  );
+  return goBack;
 }

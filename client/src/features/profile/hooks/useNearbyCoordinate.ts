@@ -5,6 +5,8 @@ import type { LocationProvider } from '../../../ports/LocationProvider';
 import { usePorts } from '../../../ports/Ports';
 import { useCurrentUser } from '../../../session/sessionStore';
 
+export const COARSE_POSITION_QUERY_KEY = ['coarsePosition'];
+
 /** Rounded to about 1 km, so that a search reveals no address and its cached result is reused. */
 async function readCoarsePosition(provider: LocationProvider): Promise<Coordinate | null> {
   const fix = (await provider.getLastKnownPosition()) ?? (await provider.getCurrentPosition());
@@ -16,7 +18,7 @@ export function useNearbyCoordinate(): Coordinate | undefined {
   const { locationProvider } = usePorts();
   const { cityLat, cityLng } = useCurrentUser();
   const { data: position } = useQuery({
-    queryKey: ['coarsePosition'],
+    queryKey: COARSE_POSITION_QUERY_KEY,
     queryFn: () => readCoarsePosition(locationProvider),
     // `static` keeps the refresh that follows each write from waiting for a GPS fix.
     staleTime: ({ state }) => (Date.now() - state.dataUpdatedAt < 5 * MINUTE_MS ? 'static' : 0),

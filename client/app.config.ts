@@ -1,0 +1,96 @@
+import type { ExpoConfig } from 'expo/config';
+import { withDangerousMod } from 'expo/config-plugins';
+import { version } from './package.json';
+
+const APPLICATION_ID = 'com.ghatline.app';
+const BACKGROUND_COLOR = '#0f172a';
+const LOCATION_PERMISSION_TEXT =
+  'Ghatline uses your location to find clubs near you, guide you on a ride, show you to your group if you allow it, and tell helpers where you are in an SOS.';
+
+/** Android's map crashes without a key. A mod runs only when a native project is generated. */
+function withMapsKeyCheck(config: ExpoConfig): ExpoConfig {
+  return withDangerousMod(config, [
+    'android',
+    (modConfig) => {
+      if (process.env.ANDROID_MAPS_API_KEY) return modConfig;
+      throw new Error('ANDROID_MAPS_API_KEY must be set for a native Android build');
+    },
+  ]);
+}
+
+/** `assetDirectory` is relative to the Expo project that uses the configuration. */
+export function createAppConfig(assetDirectory: string): ExpoConfig {
+  return withMapsKeyCheck({
+    name: 'Ghatline',
+    slug: 'ghatline',
+    description: 'Clubs, rides, live tracking, SOS and shared costs for motorcycle riders.',
+    scheme: 'ghatline',
+    version,
+    platforms: ['android', 'ios', 'web'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: `${assetDirectory}/icon.png`,
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
+    },
+    android: {
+      package: APPLICATION_ID,
+      // The offline cache holds contacts and rides, which stay out of cloud backups.
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: `${assetDirectory}/adaptive-icon.png`,
+        backgroundColor: '#22c55e',
+      },
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.READ_MEDIA_IMAGES',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+      ],
+    },
+    web: {
+      output: 'single',
+      lang: 'en-IN',
+      favicon: `${assetDirectory}/favicon.png`,
+      themeColor: BACKGROUND_COLOR,
+    },
+    experiments: { baseUrl: '/app' },
+    plugins: [
+      ['expo-router', { sitemap: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: `${assetDirectory}/splash-icon.png`,
+          imageWidth: 120,
+          backgroundColor: BACKGROUND_COLOR,
+        },
+      ],
+      ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+      [
+        'expo-image-picker',
+        {
+          photosPermission:
+            'Ghatline uses the photos you choose for your profile, bikes and clubs.',
+          cameraPermission: false,
+          microphonePermission: false,
+        },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: LOCATION_PERMISSION_TEXT,
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_API_KEY }],
+    ],
+  });
+}
+
+export default createAppConfig('./assets');

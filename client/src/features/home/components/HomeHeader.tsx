@@ -1,0 +1,25 @@
+import { formatDay, getFirstName } from '@ghatline/domain/common/format';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Logo } from '../../../components/art/Logo';
+import { Text } from '../../../components/Text';
+import { useCurrentUser } from '../../../session/sessionStore';
+import { InboxButton } from '../../notifications/components/InboxButton';
+
+export function HomeHeader(): ReactNode {
+  const { name, city } = useCurrentUser();
+  return (
+    <View className="flex-row items-center gap-3 px-4 py-2">
+      <Logo size={40} />
+      <View className="flex-1">
+        <Text variant="caption" color="muted" numberOfLines={1}>
+          {formatDay(Date.now())} · {city}
+        </Text>
+        <Text role="heading" variant="heading" numberOfLines={1}>
+          Hi, {getFirstName(name)}
+        </Text>
+      </View>
+      <InboxButton />
+    </View>
+  );
+}

@@ -1,0 +1,13 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { Screen } from '../../../components/layout/Screen';
+import { HomeHeader } from '../components/HomeHeader';
+
+export function HomeScreen(): ReactNode {
+  const queryClient = useQueryClient();
+  return (
+    <Screen isTab header={<HomeHeader />} onRefresh={() => queryClient.invalidateQueries()}>
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
+import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
+import House from 'lucide-react-native/icons/house';
+import Route from 'lucide-react-native/icons/route';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { TabBar } from '../components/layout/TabBar';
+
+function AppTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const tabs = [
+    { name: 'index', label: 'Home', icon: House },
+    { name: 'rides', label: 'Rides', icon: Route },
+    { name: 'clubs', label: 'Clubs', icon: Users },
+    { name: 'profile', label: 'Profile', icon: CircleUserRound },
+  ];
+  return (
+    <TabBar
+      tabs={tabs}
+      activeName={state.routes[state.index]?.name}
+      onSelect={(name) => navigation.navigate(name)}
+    />
+  );
+}
+
+export function TabsLayout(): ReactNode {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <AppTabBar {...props} />} />
+  );
+}

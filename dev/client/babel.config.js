@@ -1,0 +1,1 @@
+module.exports = require('@ghatline/client/babel.config');
