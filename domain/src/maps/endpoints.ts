@@ -1,4 +1,5 @@
 import type { EndpointMap } from '../contract/endpoint';
+import { placeEndpoints } from './placeEndpoints';
 import { routeEndpoints } from './routeEndpoints';
 
-export const mapEndpoints = { ...routeEndpoints } satisfies EndpointMap;
+export const mapEndpoints = { ...placeEndpoints, ...routeEndpoints } satisfies EndpointMap;

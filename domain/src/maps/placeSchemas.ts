@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_PLACE_QUERY_LENGTH = 200;
+export const MAX_PLACE_QUERY_LENGTH = 300;
 
 export const placeKindSchema = z.enum([
   'city',
@@ -17,6 +17,8 @@ export const placeKindSchema = z.enum([
   'fuel',
   'food',
   'hospital',
+  'hotel',
+  'workshop',
   /** A pasted coordinate or a tap on the map, which is not in the index. */
   'point',
 ]);

@@ -71,7 +71,11 @@ export async function createServer(options: ServerOptions): Promise<RunningServe
   const eventBus = await connectEventBus(settings.databaseUrl, logger);
   const database = createDatabase(pool, eventBus, timeSource);
   const registry = createSocketRegistry();
-  const mapData = await watchActiveMap(settings.mapDataDirectory, openMap, logger);
+  const mapData = await watchActiveMap(
+    settings.mapDataDirectory,
+    (dataset) => openMap(dataset, settings.databaseUrl),
+    logger,
+  );
   const dependencies: Dependencies = {
     ...providedDependencies,
     database,

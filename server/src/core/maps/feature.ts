@@ -1,8 +1,10 @@
 import type { mapEndpoints } from '@ghatline/domain/maps/endpoints';
 import type { Feature } from '../common/Feature';
 import { buildRoute } from './buildRoute';
+import { reverseGeocode } from './places/reverseGeocode';
+import { searchPlaces } from './places/searchPlaces';
 import { importGpx } from './routes/importGpx';
 
 export const mapFeature: Feature<typeof mapEndpoints> = {
-  useCases: { calculateRoute: buildRoute, importGpx },
+  useCases: { searchPlaces, reverseGeocode, calculateRoute: buildRoute, importGpx },
 };

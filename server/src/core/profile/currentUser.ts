@@ -1,10 +1,31 @@
+import type { User } from '@ghatline/domain/profile/schemas';
+import type { Repositories } from '../../ports/Database';
 import type { UseCase } from '../common/UseCase';
+import { resolveCity } from '../maps/places/resolveCity';
 
 export const getCurrentUser: UseCase<'getCurrentUser'> = ({ database }, _input, { userId }) =>
   database.users.getUser(userId);
 
+/** An unchanged name keeps its centre, which the rider may have chosen among several. */
+async function locateCity(
+  { users, places }: Repositories,
+  userId: string,
+  city: string,
+): Promise<Pick<User, 'cityLat' | 'cityLng'>> {
+  const { city: currentCity, cityLat, cityLng } = await users.lockUser(userId);
+  if (city === currentCity && cityLat !== null) return { cityLat, cityLng };
+  const centre = await resolveCity(places, city);
+  return { cityLat: centre?.lat ?? null, cityLng: centre?.lng ?? null };
+}
+
 export const updateProfile: UseCase<'updateProfile'> = ({ database }, input, { userId }) =>
-  database.runInTransaction(({ users }) => {
-    const { cityLat = null, cityLng = null, ...changes } = input;
-    return users.updateUser(userId, { ...changes, ...(changes.city && { cityLat, cityLng }) });
+  database.runInTransaction(async (transaction) => {
+    const { cityLat, cityLng, ...changes } = input;
+    if (!changes.city) return transaction.users.updateUser(userId, changes);
+
+    const centre =
+      cityLat === undefined || cityLng === undefined
+        ? await locateCity(transaction, userId, changes.city)
+        : { cityLat, cityLng };
+    return transaction.users.updateUser(userId, { ...changes, ...centre });
   });

@@ -1,0 +1,23 @@
+import type { Coordinate } from '@ghatline/domain/common/geo';
+import type { Place, PlaceKind } from '@ghatline/domain/maps/placeSchemas';
+import type { PlaceRepository } from '../../../ports/repositories/PlaceRepository';
+import { findPlaceMatches, isWholeNameMatch } from './findPlaceMatches';
+import { toPlaceOutput } from './placeOutput';
+import { TOWN_KINDS } from './placeSize';
+
+/** Riders give regions such as Goa and Coorg as their city. */
+export const CITY_KINDS: PlaceKind[] = [...TOWN_KINDS, 'region'];
+
+/**
+ * The city that `name` is a name of, in any spelling: "bangalore" is Bengaluru. Of several, the
+ * largest and nearest to `origin`. A prefix or a typo gives null, since nobody confirms the result.
+ */
+export async function resolveCity(
+  places: PlaceRepository,
+  name: string,
+  origin?: Coordinate,
+): Promise<Place | null> {
+  const matches = await findPlaceMatches(places, name, { kinds: CITY_KINDS, origin });
+  const match = matches.find(isWholeNameMatch);
+  return match ? toPlaceOutput(match.place) : null;
+}
