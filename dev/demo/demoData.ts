@@ -2,13 +2,17 @@ import { runExclusively } from '@ghatline/server/adapters/postgres/migrations';
 import type { Dependencies } from '@ghatline/server/core/common/Dependencies';
 import type { AdjustableTimeSource } from '../fakes/timeSource';
 import { createDemoClubs } from './clubs';
+import { createDemoBikes } from './bikes';
 import type { DemoContext } from './demoContext';
 import { createDemoProfiles, loadDemoRiders } from './riders';
+import { createDemoRides } from './rides';
 
 /** In order. Each runs once per database, so a restart keeps what has been changed since. */
 const DEMO_STEPS: ((context: DemoContext) => Promise<void>)[] = [
   createDemoProfiles,
   createDemoClubs,
+  createDemoBikes,
+  createDemoRides,
 ];
 
 export function loadDemoData(

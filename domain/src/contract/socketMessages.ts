@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { PushMessage } from '../notifications/schemas';
+import type { RideState } from '../rides/schemas';
 
 export const SOCKET_PATH = '/ws';
 export const MAX_SOCKET_MESSAGE_BYTES = 2048;
@@ -18,4 +19,5 @@ export type ServerMessage =
   /** Server data that this rider can see has changed, so open screens fetch it again. */
   | { type: 'changed'; resource: 'inbox' }
   | { type: 'changed'; resource: 'club' | 'ride' | 'expenses'; id: string }
+  | { type: 'ride_state'; rideId: string; state: RideState }
   | ({ type: 'push' } & PushMessage);

@@ -1,6 +1,11 @@
 /** Each template is registered with the carriers' DLT platform exactly as it stands here. */
 export const smsTemplates = {
   signInCode: '{code} is your Ghatline code. It works for 10 minutes. Do not share it.',
+  rideCancelled: 'Ghatline: {title} on {startTime} is cancelled.',
+  rideChanged:
+    'Ghatline: {title} changed. Starts {startTime}. Meet {meetingTime} at {meetingPoint}.',
+  ridePromoted:
+    'Ghatline: you are off the waitlist for {title}, {startTime}. Meet {meetingTime} at {meetingPoint}.',
 } as const;
 
 export type SmsTemplateKey = keyof typeof smsTemplates;

@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { createPageSchema } from '../common/paging';
 import { idSchema } from '../common/schemas';
 import { bytesSchema, emptySchema, type EndpointMap, fileOutputSchema } from '../contract/endpoint';
+import { bikeInputSchema, bikeSchema } from './bikes';
 import { MAX_PHOTO_BYTES, profileInputSchema, userSchema } from './schemas';
 
 export const profileEndpoints = {
@@ -32,6 +34,20 @@ export const profileEndpoints = {
     summary: 'Delete the profile photo.',
     input: emptySchema,
     output: userSchema,
+  },
+  listBikes: {
+    method: 'GET',
+    path: '/me/bikes',
+    summary: 'List the bikes in the rider’s garage, oldest first.',
+    input: emptySchema,
+    output: createPageSchema(bikeSchema),
+  },
+  addBike: {
+    method: 'POST',
+    path: '/me/bikes',
+    summary: 'Add a bike. A garage holds up to 5.',
+    input: bikeInputSchema,
+    output: bikeSchema,
   },
   getPhoto: {
     method: 'GET',

@@ -1,1 +1,74 @@
-export interface RideRepository {}
+import type { Coordinate } from '@ghatline/domain/common/geo';
+import type { Page, PageInput } from '@ghatline/domain/common/paging';
+import type { Route, Waypoint } from '@ghatline/domain/maps/routeSchemas';
+import type {
+  Participant,
+  PhoneVisibility,
+  Ride,
+  RideHeader,
+  RideSummary,
+} from '@ghatline/domain/rides/schemas';
+
+/** A ride without its line and its participants. */
+export type RideRecord = RideHeader &
+  Pick<Ride, 'notes' | 'waypoints' | 'routeSource' | 'durationMinutes'>;
+
+/** A ride's detail before the policy has removed what its viewer may not see. */
+export interface RideDetailRecord extends Omit<Ride, 'participants' | 'viewer' | 'waitlistCount'> {
+  viewer: RideHeader['viewer'];
+  participants: (Participant & { bikeId: string | null; phoneVisibility: PhoneVisibility })[];
+}
+
+export interface RideDraft extends Pick<
+  RideRecord,
+  | 'title'
+  | 'clubId'
+  | 'creatorId'
+  | 'seriesId'
+  | 'visibility'
+  | 'startAt'
+  | 'meetAt'
+  | 'capacity'
+  | 'waypoints'
+> {
+  requiresApproval?: boolean;
+  notes?: string;
+  route: Route;
+}
+
+export type RideChanges = Partial<
+  RideDraft & Pick<Ride, 'state' | 'cancelReason' | 'actualKm'> & { startedAt: Date; endedAt: Date }
+>;
+
+export interface RideFilter {
+  scope: 'mine' | 'discover' | 'history';
+  viewerId: string;
+  /** Planned rides that start after this time are upcoming, and the others are history. */
+  expiryCutoff: Date;
+  clubId?: string;
+  /** Limits the public rides of `discover` to those that start in this area. */
+  area?: { center: Coordinate; radiusKm: number };
+}
+
+/** No method checks access. `viewerId` only selects the ride's `viewer`. */
+export interface RideRepository {
+  /** Returns false, and changes nothing, if a ride has this id. */
+  insertRide(rideId: string, draft: RideDraft, now: Date): Promise<boolean>;
+  updateRide(rideId: string, changes: RideChanges): Promise<void>;
+  /**
+   * Serialises every change to a ride and its participants. Read the ride afterwards: a statement
+   * that waited for a lock still sees the joined tables as they were before it waited.
+   */
+  lockRide(rideId: string): Promise<void>;
+  /** Locks the planned and active rides of a club, a series or a rider, and returns their ids. */
+  lockOpenRides(
+    owner: { clubId: string } | { seriesId: string } | { userId: string },
+  ): Promise<string[]>;
+  findRide(rideId: string, viewerId: string | null): Promise<RideRecord | null>;
+  /** Ordered by start time. */
+  findRides(rideIds: string[], viewerId: string | null): Promise<RideRecord[]>;
+  findRideDetail(rideId: string, viewerId: string): Promise<RideDetailRecord | null>;
+  getRoute(rideId: string): Promise<Route>;
+  findRouteByThumbnailId(id: string): Promise<{ waypoints: Waypoint[]; route: Route } | null>;
+  listRides(filter: RideFilter, page: PageInput): Promise<Page<RideSummary>>;
+}

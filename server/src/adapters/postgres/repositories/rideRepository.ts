@@ -1,6 +1,113 @@
-import type { RideRepository } from '../../../ports/repositories/RideRepository';
+import { randomUUID } from 'node:crypto';
+import type { Route, Waypoint } from '@ghatline/domain/maps/routeSchemas';
+import sql, { type Sql } from 'sql-template-tag';
+import type { RideChanges, RideRepository } from '../../../ports/repositories/RideRepository';
+import { buildAssignments, buildInsertion } from '../fragments';
 import type { QueryRunner } from '../queryRunner';
+import { buildRideHeaderColumns, buildViewerJoins } from './rideFragments';
+import { queryRidePage } from './rideListQuery';
+
+const ROUTE_COLUMNS = sql`planned_km, duration_minutes, route_polyline, route_source AS source,
+  is_approximate, legs`;
+
+const PARTICIPANTS_COLUMN = sql`(
+  SELECT coalesce(json_agg(participant), '[]') FROM (
+    SELECT users.id AS "userId", name, users.photo_url AS "photoUrl", phone, role, status, sharing,
+      participant_number AS "participantNumber", distance_km AS "distanceKm", bike_id AS "bikeId",
+      make || ' ' || model AS "bikeName", has_pillion AS "hasPillion", is_absent AS "isAbsent",
+      is_checked_in AS "isCheckedIn", phone_visibility AS "phoneVisibility"
+    FROM ride_participants
+    JOIN users ON users.id = user_id
+    LEFT JOIN bikes ON bikes.id = bike_id
+    WHERE ride_id = rides.id AND status <> 'left'
+    ORDER BY queue_order
+  ) participant) AS participants`;
+
+function buildRecordColumns(viewerId: string | null): Sql {
+  return sql`${buildRideHeaderColumns(viewerId)}, rides.notes, rides.waypoints,
+    rides.route_source, rides.duration_minutes`;
+}
+
+function toColumnValues({ route, waypoints, ...fields }: RideChanges): object {
+  return {
+    ...fields,
+    // A thumbnail is cached for good, so a new drawing needs a new URL.
+    ...((route ?? waypoints) && { thumbnailId: randomUUID() }),
+    ...(waypoints && { waypoints: JSON.stringify(waypoints) }),
+    ...(route && {
+      plannedKm: route.plannedKm,
+      durationMinutes: route.durationMinutes,
+      routePolyline: route.routePolyline,
+      routeSource: route.source,
+      isApproximate: route.isApproximate,
+      legs: JSON.stringify(route.legs),
+      offRoadRanges: JSON.stringify(route.legs.flatMap((leg) => leg.offRoadRanges)),
+    }),
+  };
+}
+
+function buildOwnerCondition(owner: Parameters<RideRepository['lockOpenRides']>[0]): Sql {
+  if ('clubId' in owner) return sql`club_id = ${owner.clubId}`;
+  if ('seriesId' in owner) return sql`series_id = ${owner.seriesId}`;
+  return sql`id IN (SELECT ride_id FROM ride_participants WHERE user_id = ${owner.userId})`;
+}
 
 export function createRideRepository(db: QueryRunner): RideRepository {
-  return {};
+  return {
+    async insertRide(id, draft, createdAt) {
+      const insertedCount = await db.executeStatement(sql`
+        INSERT INTO rides ${buildInsertion({ id, createdAt, ...toColumnValues(draft) })}
+        ON CONFLICT (id) DO NOTHING`);
+      return insertedCount > 0;
+    },
+
+    async updateRide(rideId, changes) {
+      await db.executeStatement(sql`
+        UPDATE rides SET ${buildAssignments(toColumnValues(changes))} WHERE id = ${rideId}`);
+    },
+
+    async lockRide(rideId) {
+      await db.executeStatement(sql`SELECT FROM rides WHERE id = ${rideId} FOR NO KEY UPDATE`);
+    },
+
+    lockOpenRides(owner) {
+      return db.queryValues(sql`
+        SELECT id FROM rides WHERE ${buildOwnerCondition(owner)} AND state IN ('planned', 'active')
+        ORDER BY id FOR NO KEY UPDATE`);
+    },
+
+    findRide(rideId, viewerId) {
+      return db.queryOptionalRow(sql`
+        SELECT ${buildRecordColumns(viewerId)} FROM rides ${buildViewerJoins(viewerId)}
+        WHERE rides.id = ${rideId}`);
+    },
+
+    findRides(rideIds, viewerId) {
+      return db.queryRows(sql`
+        SELECT ${buildRecordColumns(viewerId)} FROM rides ${buildViewerJoins(viewerId)}
+        WHERE rides.id = ANY(${rideIds}) ORDER BY rides.start_at`);
+    },
+
+    findRideDetail(rideId, viewerId) {
+      return db.queryOptionalRow(sql`
+        SELECT ${buildRecordColumns(viewerId)}, rides.route_polyline, rides.off_road_ranges,
+          rides.ended_at, rides.cancel_reason, rides.expense_total_minor, ${PARTICIPANTS_COLUMN}
+        FROM rides ${buildViewerJoins(viewerId)}
+        WHERE rides.id = ${rideId}`);
+    },
+
+    getRoute(rideId) {
+      return db.queryRow(sql`SELECT ${ROUTE_COLUMNS} FROM rides WHERE id = ${rideId}`);
+    },
+
+    async findRouteByThumbnailId(thumbnailId) {
+      const row = await db.queryOptionalRow<Route & { waypoints: Waypoint[] }>(sql`
+        SELECT waypoints, ${ROUTE_COLUMNS} FROM rides WHERE thumbnail_id = ${thumbnailId}`);
+      if (!row) return null;
+      const { waypoints, ...route } = row;
+      return { waypoints, route };
+    },
+
+    listRides: (filter, page) => queryRidePage(db, filter, page),
+  };
 }

@@ -1,0 +1,150 @@
+import type { RequestInput } from '@ghatline/domain/contract/endpoints';
+
+export const DEMO_PLACES = {
+  'Cubbon Park': { lat: 12.9763, lng: 77.5929 },
+  Hebbal: { lat: 13.0422, lng: 77.5913 },
+  Kengeri: { lat: 12.9077, lng: 77.4829 },
+  'Silk Board': { lat: 12.9177, lng: 77.6238 },
+  Kunigal: { lat: 13.0232, lng: 77.0252 },
+  Chikmagalur: { lat: 13.3161, lng: 75.772 },
+  Chikkaballapur: { lat: 13.4355, lng: 77.7315 },
+  Lepakshi: { lat: 13.8047, lng: 77.6086 },
+  'Nandi Hills': { lat: 13.3702, lng: 77.6835 },
+  Maddur: { lat: 12.5847, lng: 77.0429 },
+  Mysuru: { lat: 12.3052, lng: 76.6552 },
+  Krishnagiri: { lat: 12.5186, lng: 78.2137 },
+  Yercaud: { lat: 11.7753, lng: 78.2093 },
+  Kolar: { lat: 13.1367, lng: 78.1292 },
+  'Chandni Chowk': { lat: 18.5074, lng: 73.7823 },
+  Wai: { lat: 17.9524, lng: 73.8906 },
+  Mahabaleshwar: { lat: 17.9237, lng: 73.6586 },
+  'India Gate': { lat: 28.6129, lng: 77.2295 },
+  Murthal: { lat: 29.0283, lng: 77.0722 },
+  Neemrana: { lat: 27.9889, lng: 76.3844 },
+};
+
+export interface DemoRide extends Omit<RequestInput<'createRide'>, 'startAt' | 'waypoints'> {
+  club: string;
+  creator: string;
+  sweep?: string;
+  places: (keyof typeof DEMO_PLACES)[];
+  /** Days from the coming Sunday, and the hour in India. Without it, the ride is about to start. */
+  schedule?: { dayOffset: number; hour: number };
+  /** How many of the club's members ask to join, in the order of its catalogue entry. */
+  memberCount: number;
+  checkedInCount?: number;
+  cancelReason?: string;
+}
+
+export const DEMO_RIDES: DemoRide[] = [
+  {
+    title: 'Coffee country run',
+    club: 'Kaapi & Corners',
+    visibility: 'club',
+    creator: 'Meera Hegde',
+    sweep: 'Kiran Shetty',
+    places: ['Cubbon Park', 'Kunigal', 'Chikmagalur'],
+    schedule: { dayOffset: 0, hour: 6 },
+    capacity: 22,
+    memberCount: 16,
+    notes: 'Steady 80 to 90 on the highway. Thatte idli at Kunigal. Full gear, and a full tank.',
+  },
+  {
+    title: 'Nandi Hills chai ride',
+    club: 'Kaapi & Corners',
+    visibility: 'club',
+    creator: 'Kiran Shetty',
+    sweep: 'Vikram Pai',
+    places: ['Hebbal', 'Nandi Hills'],
+    capacity: 16,
+    memberCount: 16,
+    checkedInCount: 12,
+  },
+  {
+    title: 'Lepakshi breakfast ride',
+    club: 'Kaapi & Corners',
+    visibility: 'club',
+    creator: 'Vikram Pai',
+    sweep: 'Meera Hegde',
+    places: ['Hebbal', 'Chikkaballapur', 'Lepakshi'],
+    schedule: { dayOffset: 6, hour: 6 },
+    capacity: 20,
+    memberCount: 9,
+    notes: 'An easy one, and pillions are welcome. Home by 1 pm.',
+  },
+  {
+    title: 'Yercaud’s twenty hairpins',
+    club: 'Kaapi & Corners',
+    visibility: 'club',
+    creator: 'Meera Hegde',
+    sweep: 'Vikram Pai',
+    places: ['Silk Board', 'Krishnagiri', 'Yercaud'],
+    schedule: { dayOffset: 13, hour: 5 },
+    capacity: 10,
+    requiresApproval: true,
+    memberCount: 3,
+    notes: 'A long day with steep hairpins, for riders who have done a ghat with us before.',
+  },
+  {
+    title: 'Maddur vada and Mysuru',
+    club: 'Third Gear Sisters',
+    visibility: 'public',
+    creator: 'Ananya Iyer',
+    sweep: 'Ritu Chengappa',
+    places: ['Kengeri', 'Maddur', 'Mysuru'],
+    schedule: { dayOffset: 7, hour: 6 },
+    capacity: 10,
+    memberCount: 10,
+  },
+  {
+    title: 'Saturday sunrise to Kolar',
+    club: 'Deccan Dawn Riders',
+    visibility: 'public',
+    creator: 'Arjun Reddy',
+    places: ['Hebbal', 'Kolar'],
+    schedule: { dayOffset: 6, hour: 5 },
+    repeatCount: 4,
+    memberCount: 2,
+  },
+  {
+    title: 'Kolar dosa dash',
+    club: 'Deccan Dawn Riders',
+    visibility: 'club',
+    creator: 'Harpreet Gill',
+    places: ['Cubbon Park', 'Kolar'],
+    schedule: { dayOffset: -15, hour: 6 },
+    memberCount: 7,
+    cancelReason: 'Thick fog is forecast until 9 am.',
+  },
+  {
+    title: 'Pasarni ghat and strawberries',
+    club: 'Misal & Milestones',
+    visibility: 'public',
+    creator: 'Omkar Deshmukh',
+    sweep: 'Sayali Patil',
+    places: ['Chandni Chowk', 'Wai', 'Mahabaleshwar'],
+    schedule: { dayOffset: 0, hour: 6 },
+    capacity: 15,
+    memberCount: 7,
+  },
+  {
+    title: 'Murthal paratha run',
+    club: 'Paratha Pitstop Riders',
+    visibility: 'public',
+    creator: 'Gurpreet Sandhu',
+    sweep: 'Dorje Namgyal',
+    places: ['India Gate', 'Murthal'],
+    schedule: { dayOffset: 0, hour: 7 },
+    memberCount: 9,
+  },
+  {
+    title: 'Neemrana fort lunch',
+    club: 'Paratha Pitstop Riders',
+    visibility: 'public',
+    creator: 'Aarti Malhotra',
+    places: ['India Gate', 'Neemrana'],
+    schedule: { dayOffset: 7, hour: 8 },
+    capacity: 12,
+    memberCount: 5,
+  },
+];

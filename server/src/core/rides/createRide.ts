@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+import { ApiError } from '@ghatline/domain/contract/errors';
+import { findRideFieldErrors, MAX_RIDE_CAPACITY } from '@ghatline/domain/rides/inputSchemas';
+import { isRideCreator } from '@ghatline/domain/rides/policy';
+import { listWeeklyTimes } from '@ghatline/domain/rides/schedule';
+import type { Ride } from '@ghatline/domain/rides/schemas';
+import type { Repositories } from '../../ports/Database';
+import type { UseCase } from '../common/UseCase';
+import { buildRoute } from '../maps/buildRoute';
+import { scheduleReminders } from './reminders';
+import { assertNoFieldErrors, lockSchedulingClub } from './rideFields';
+import { announceClubRide } from './rideNotices';
+import { getRideDetail } from './rideQueries';
+
+/** The result of an earlier request with the same id, if there was one. */
+async function findCreatedRide(
+  repositories: Repositories,
+  rideId: string,
+  userId: string,
+): Promise<Ride | null> {
+  const ride = await repositories.rides.findRide(rideId, userId);
+  if (!ride) return null;
+  if (!isRideCreator(ride)) throw new ApiError('ID_CONFLICT', `ride id ${rideId} is in use`);
+  return getRideDetail(repositories, rideId, userId);
+}
+
+export const createRide: UseCase<'createRide'> = async (dependencies, input, { userId }) => {
+  const { database, timeSource } = dependencies;
+  const { id: firstRideId = randomUUID(), repeatCount, routePolyline, ...fields } = input;
+  const createdRide = input.id && (await findCreatedRide(database, input.id, userId));
+  if (createdRide) return createdRide;
+
+  assertNoFieldErrors(findRideFieldErrors(fields, timeSource.getCurrentTime()));
+  const draft = {
+    ...fields,
+    route: await buildRoute(dependencies, {
+      waypoints: fields.waypoints,
+      routePolyline: routePolyline ?? undefined,
+    }),
+    creatorId: userId,
+    clubId: fields.clubId ?? null,
+    meetAt: fields.meetAt ?? null,
+    capacity: fields.capacity ?? MAX_RIDE_CAPACITY,
+    seriesId: repeatCount > 1 ? randomUUID() : null,
+  };
+
+  return database.runInTransaction(async (transaction) => {
+    const { rides, participants, now } = transaction;
+    if (draft.clubId) await lockSchedulingClub(transaction, draft.clubId, userId);
+
+    for (const [index, times] of listWeeklyTimes(draft, repeatCount).entries()) {
+      const rideId = index === 0 ? firstRideId : randomUUID();
+      // A concurrent retry of this request committed first.
+      if (!(await rides.insertRide(rideId, { ...draft, ...times }, now))) {
+        return getRideDetail(transaction, rideId, userId);
+      }
+      await participants.upsertParticipant(rideId, { userId, status: 'joined', role: 'lead' }, now);
+      scheduleReminders(transaction, { id: rideId, ...times });
+    }
+
+    const ride = await getRideDetail(transaction, firstRideId, userId);
+    await announceClubRide(transaction, ride, repeatCount);
+    transaction.publishEvent({ type: 'ride_changed', rideId: ride.id });
+    return ride;
+  });
+};

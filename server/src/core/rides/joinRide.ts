@@ -1,0 +1,44 @@
+import { ApiError } from '@ghatline/domain/contract/errors';
+import { listUserIds, MAX_QUEUE_LENGTH } from '@ghatline/domain/rides/participants';
+import { findJoinRefusal, getJoinStatus } from '@ghatline/domain/rides/policy';
+import type { ParticipantStatus } from '@ghatline/domain/rides/schemas';
+import type { Transaction } from '../../ports/Database';
+import type { UseCase } from '../common/UseCase';
+import { notifyJoinRequest } from './participantNotices';
+import { lockVisibleRide } from './rideAccess';
+import { publishParticipantChanges } from './rideEvents';
+
+interface JoinRequest {
+  rideId: string;
+  userId: string;
+  /** Whether the rider presented the ride's invite code. */
+  hasCode: boolean;
+}
+
+export async function addParticipant(
+  transaction: Transaction,
+  { rideId, userId, hasCode }: JoinRequest,
+): Promise<{ status: ParticipantStatus }> {
+  const { participants, now } = transaction;
+  const ride = await lockVisibleRide(transaction, rideId, userId, hasCode);
+  const refusal = findJoinRefusal(ride, hasCode);
+  if (refusal) throw new ApiError(refusal, `caller cannot join ${ride.state} ride ${rideId}`);
+  if (ride.viewer.status && ride.viewer.status !== 'left') return { status: ride.viewer.status };
+
+  const status = getJoinStatus(ride);
+  await participants.upsertParticipant(rideId, { userId, status, role: 'rider' }, now);
+  publishParticipantChanges(transaction, rideId, [userId]);
+  if (status === 'joined') return { status };
+
+  const roster = await participants.listParticipants(rideId);
+  if (listUserIds(roster, status).length > MAX_QUEUE_LENGTH) {
+    throw new ApiError('WAITLIST_FULL', `ride ${rideId} has ${MAX_QUEUE_LENGTH} ${status} riders`);
+  }
+  if (status === 'pending') await notifyJoinRequest(transaction, ride, roster);
+  return { status };
+}
+
+export const joinRide: UseCase<'joinRide'> = ({ database }, { rideId }, { userId }) =>
+  database.runInTransaction((transaction) =>
+    addParticipant(transaction, { rideId, userId, hasCode: false }),
+  );

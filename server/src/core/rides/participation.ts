@@ -1,0 +1,50 @@
+import { ApiError } from '@ghatline/domain/contract/errors';
+import { canCheckInOthers, hasJoinedRide, isSignedUp } from '@ghatline/domain/rides/policy';
+import { getStartWindowOpening, isStartWindowOpen } from '@ghatline/domain/rides/schedule';
+import type { UseCase } from '../common/UseCase';
+import { assertAllowed, assertRideState, lockVisibleRide } from './rideAccess';
+import { publishParticipantChanges } from './rideEvents';
+import { assertNoFieldErrors } from './rideFields';
+import { getRideDetail } from './rideQueries';
+import { getJoinedParticipant } from './rideRoles';
+
+export const updateParticipation: UseCase<'updateParticipation'> = (
+  { database },
+  { rideId, ...changes },
+  { userId },
+) =>
+  database.runInTransaction(async (transaction) => {
+    // The rider's lock keeps the chosen bike from being deleted meanwhile.
+    await transaction.users.lockUser(userId);
+    const ride = await lockVisibleRide(transaction, rideId, userId);
+    assertAllowed(ride, isSignedUp);
+    assertRideState(ride, 'planned', 'active');
+    if (changes.bikeId) {
+      const bikes = await transaction.bikes.listBikes(userId);
+      if (!bikes.some(({ id }) => id === changes.bikeId)) {
+        assertNoFieldErrors({ bikeId: 'Choose a bike from your garage' });
+      }
+    }
+    await transaction.participants.updateParticipants(rideId, [userId], changes);
+    publishParticipantChanges(transaction, rideId, [userId]);
+    return getRideDetail(transaction, rideId, userId);
+  });
+
+export const setCheckIn: UseCase<'setCheckIn'> = (
+  { database },
+  { rideId, userId, isCheckedIn },
+  caller,
+) =>
+  database.runInTransaction(async (transaction) => {
+    const ride = await lockVisibleRide(transaction, rideId, caller.userId);
+    assertAllowed(ride, userId === caller.userId ? hasJoinedRide : canCheckInOthers);
+    assertRideState(ride, 'planned', 'active');
+    if (!isStartWindowOpen(ride, transaction.now)) {
+      const opensAt = getStartWindowOpening(ride).toISOString();
+      throw new ApiError('CHECK_IN_NOT_OPEN', `check-in of ride ${rideId} opens at ${opensAt}`);
+    }
+    await getJoinedParticipant(transaction, rideId, userId);
+    await transaction.participants.updateParticipants(rideId, [userId], { isCheckedIn });
+    publishParticipantChanges(transaction, rideId, [userId]);
+    return getRideDetail(transaction, rideId, caller.userId);
+  });

@@ -1,0 +1,52 @@
+import { findSuccessor } from '@ghatline/domain/rides/participants';
+import { isRideCreator, isSignedUp } from '@ghatline/domain/rides/policy';
+import { isRideExpired } from '@ghatline/domain/rides/schedule';
+import type { RideHeader } from '@ghatline/domain/rides/schemas';
+import type { Transaction } from '../../ports/Database';
+import { releaseParticipant } from './leaveRide';
+import { notifyNewCreator } from './participantNotices';
+import { transferRide } from './rideRoles';
+import { cancelRides, completeRide } from './rideStates';
+
+/** A participant. An upcoming club ride with no other member on it goes to a club admin. */
+async function findSuccessorId(
+  { participants, memberships, now }: Transaction,
+  ride: RideHeader,
+): Promise<string | undefined> {
+  const successor = findSuccessor(ride, await participants.listParticipants(ride.id));
+  if (!ride.clubId || ride.visibility === 'private') return successor?.userId;
+  if (successor?.clubRole) return successor.userId;
+  if (ride.state === 'active' || isRideExpired(ride, now)) return successor?.userId;
+  const adminId = await memberships.findLongestServingId(ride.clubId, ['admin'], ride.creatorId);
+  return adminId ?? successor?.userId;
+}
+
+/**
+ * Puts someone else in charge of a locked ride, if its viewer is the creator. With nobody left to
+ * take it, the ride is closed and null is returned.
+ */
+export async function passOnRide(
+  transaction: Transaction,
+  ride: RideHeader,
+): Promise<RideHeader | null> {
+  if (!isRideCreator(ride)) return ride;
+  const successorId = await findSuccessorId(transaction, ride);
+  if (!successorId) {
+    if (ride.state === 'active') await completeRide(transaction, ride, []);
+    else await cancelRides(transaction, [ride], 'Its organiser is no longer available.');
+    return null;
+  }
+  const transferredRide = await transferRide(transaction, ride, successorId);
+  await notifyNewCreator(transaction, transferredRide);
+  return transferredRide;
+}
+
+/** Frees the slots of a rider who deletes their account, and passes on the rides they created. */
+export async function releaseUserRides(transaction: Transaction, userId: string): Promise<void> {
+  const { rides } = transaction;
+  const openRides = await rides.findRides(await rides.lockOpenRides({ userId }), userId);
+  for (const openRide of openRides.filter(isSignedUp)) {
+    const ride = await passOnRide(transaction, openRide);
+    if (ride) await releaseParticipant(transaction, ride, userId, { isRemoval: false });
+  }
+}

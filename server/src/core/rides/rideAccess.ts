@@ -1,0 +1,81 @@
+import { ApiError } from '@ghatline/domain/contract/errors';
+import type { SeriesScope } from '@ghatline/domain/rides/inputSchemas';
+import { canManageRide, canViewRide, type RideAccess } from '@ghatline/domain/rides/policy';
+import type { RideHeader, RideState } from '@ghatline/domain/rides/schemas';
+import type { Repositories, Transaction } from '../../ports/Database';
+import type { RideRecord } from '../../ports/repositories/RideRepository';
+
+type RidePermission = (ride: RideAccess) => boolean;
+
+export function assertVisible<Ride extends RideAccess>(
+  ride: Ride | null,
+  rideId: string,
+  hasCode = false,
+): asserts ride is Ride {
+  if (!ride || !canViewRide(ride, hasCode)) {
+    throw new ApiError('NOT_FOUND', `ride ${rideId} does not exist or is not visible`);
+  }
+}
+
+export function assertAllowed(ride: RideHeader, isAllowed: RidePermission): void {
+  if (!isAllowed(ride)) {
+    throw new ApiError('FORBIDDEN', `caller fails ${isAllowed.name} for ride ${ride.id}`);
+  }
+}
+
+export function assertRideState(ride: RideHeader, ...expectedStates: RideState[]): void {
+  if (!expectedStates.includes(ride.state)) {
+    throw new ApiError(
+      'INVALID_RIDE_STATE',
+      `ride ${ride.id} has state ${ride.state}, expected ${expectedStates.join(' or ')}`,
+    );
+  }
+}
+
+export async function getVisibleRide(
+  { rides }: Repositories,
+  rideId: string,
+  userId: string,
+  hasCode = false,
+): Promise<RideRecord> {
+  const ride = await rides.findRide(rideId, userId);
+  assertVisible(ride, rideId, hasCode);
+  return ride;
+}
+
+export async function lockVisibleRide(
+  transaction: Transaction,
+  rideId: string,
+  userId: string,
+  hasCode = false,
+): Promise<RideRecord> {
+  await transaction.rides.lockRide(rideId);
+  return getVisibleRide(transaction, rideId, userId, hasCode);
+}
+
+/** Locks a planned or active ride that the rider manages. */
+export async function lockManagedRide(
+  transaction: Transaction,
+  rideId: string,
+  userId: string,
+): Promise<RideRecord> {
+  const ride = await lockVisibleRide(transaction, rideId, userId);
+  assertAllowed(ride, canManageRide);
+  assertRideState(ride, 'planned', 'active');
+  return ride;
+}
+
+/** Returns the locked `ride`, then the later rides that `scope` covers and `isAllowed` accepts. */
+export async function lockRidesInScope(
+  { rides }: Transaction,
+  ride: RideRecord,
+  scope: SeriesScope,
+  isAllowed: RidePermission,
+): Promise<RideRecord[]> {
+  if (scope === 'this' || !ride.seriesId) return [ride];
+  const rideIds = await rides.lockOpenRides({ seriesId: ride.seriesId });
+  const laterRides = (await rides.findRides(rideIds, ride.viewer.userId)).filter(
+    (other) => other.state === 'planned' && other.startAt > ride.startAt && isAllowed(other),
+  );
+  return [ride, ...laterRides];
+}

@@ -1,0 +1,28 @@
+import { hasClubPermission } from '@ghatline/domain/clubs/policy';
+import { ApiError } from '@ghatline/domain/contract/errors';
+import type { Transaction } from '../../ports/Database';
+
+export function assertNoFieldErrors(fields: Record<string, string>): void {
+  const fieldNames = Object.keys(fields);
+  if (fieldNames.length > 0) {
+    throw new ApiError('INVALID_INPUT', `invalid value for ${fieldNames.join(', ')}`, { fields });
+  }
+}
+
+/** Keeps the rider's right to schedule the club's rides from ending before the commit. */
+export async function lockSchedulingClub(
+  { clubs, memberships }: Transaction,
+  clubId: string,
+  userId: string,
+): Promise<void> {
+  if (!(await clubs.lockClubShared(clubId))) {
+    throw new ApiError('NOT_FOUND', `club ${clubId} does not exist`, {
+      fields: { clubId: 'This club no longer exists' },
+    });
+  }
+  if (!hasClubPermission(await memberships.findMembership(clubId, userId), 'leadRides')) {
+    throw new ApiError('FORBIDDEN', `caller is not a lead or an admin of club ${clubId}`, {
+      fields: { clubId: 'Only the club’s leads and admins can schedule its rides' },
+    });
+  }
+}

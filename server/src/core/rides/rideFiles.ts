@@ -1,0 +1,65 @@
+import { formatTime } from '@ghatline/domain/common/format';
+import { addMilliseconds, MINUTE_MS } from '@ghatline/domain/common/time';
+import { decodePolyline } from '@ghatline/domain/maps/polyline';
+import { formatRoute, getRideFileName } from '@ghatline/domain/rides/format';
+import { getMeetingTime } from '@ghatline/domain/rides/schedule';
+import { ICalCalendar, ICalEventStatus } from 'ical-generator';
+import Mustache from 'mustache';
+import type { UseCase } from '../common/UseCase';
+import { getVisibleRide } from './rideAccess';
+
+const GPX_TEMPLATE = `<?xml version="1.0" encoding="UTF-8"?>
+<gpx version="1.1" creator="Ghatline" xmlns="http://www.topografix.com/GPX/1/1">
+  <metadata><name>{{title}}</name></metadata>
+  {{#waypoints}}
+  <wpt lat="{{lat}}" lon="{{lng}}"><name>{{label}}</name></wpt>
+  {{/waypoints}}
+  <trk>
+    <name>{{title}}</name>
+    <trkseg>
+      {{#points}}
+      <trkpt lat="{{lat}}" lon="{{lng}}"/>
+      {{/points}}
+    </trkseg>
+  </trk>
+</gpx>
+`;
+
+export const exportRideGpx: UseCase<'exportRideGpx'> = async ({ database }, { rideId }, caller) => {
+  const ride = await getVisibleRide(database, rideId, caller.userId);
+  const points = decodePolyline((await database.rides.getRoute(rideId)).routePolyline);
+  return {
+    contentType: 'application/gpx+xml',
+    fileName: getRideFileName(ride, 'gpx'),
+    content: Mustache.render(GPX_TEMPLATE, { ...ride, points }),
+  };
+};
+
+export const exportRideCalendar: UseCase<'exportRideCalendar'> = async (
+  { database, settings, timeSource },
+  { rideId },
+  { userId },
+) => {
+  const ride = await getVisibleRide(database, rideId, userId);
+  const [start] = ride.waypoints;
+  const calendar = new ICalCalendar({ prodId: '//Ghatline//Rides//EN' });
+  calendar.createEvent({
+    id: `${ride.id}@ghatline`,
+    stamp: timeSource.getCurrentTime(),
+    // A rider must be there at the meeting time, so the entry begins then.
+    start: new Date(getMeetingTime(ride)),
+    end: addMilliseconds(ride.startAt, Math.max(ride.durationMinutes, 1) * MINUTE_MS),
+    summary: ride.title,
+    description: [`Starts at ${formatTime(ride.startAt)}.`, formatRoute(ride), ride.notes]
+      .join('\n')
+      .trim(),
+    location: start && { title: start.label, geo: { lat: start.lat, lon: start.lng } },
+    url: `${settings.appUrl}/ride/${ride.id}`,
+    status: ride.state === 'cancelled' ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
+  });
+  return {
+    contentType: 'text/calendar',
+    fileName: getRideFileName(ride, 'ics'),
+    content: `${calendar.toString()}\r\n`,
+  };
+};

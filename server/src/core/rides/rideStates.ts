@@ -1,0 +1,108 @@
+import { ApiError } from '@ghatline/domain/contract/errors';
+import { listUserIds } from '@ghatline/domain/rides/participants';
+import { canManageRide, hasJoinedRide, isRideCreator } from '@ghatline/domain/rides/policy';
+import { getStartWindowOpening, isStartWindowOpen } from '@ghatline/domain/rides/schedule';
+import type { RideHeader } from '@ghatline/domain/rides/schemas';
+import type { Transaction } from '../../ports/Database';
+import { recordCompletedClubRide } from '../clubs/milestones';
+import type { UseCase } from '../common/UseCase';
+import {
+  assertAllowed,
+  assertRideState,
+  getVisibleRide,
+  lockRidesInScope,
+  lockVisibleRide,
+} from './rideAccess';
+import { notifyCancellations, notifyRideStart } from './rideNotices';
+import { getRideDetail } from './rideQueries';
+
+export const startRide: UseCase<'startRide'> = ({ database }, { rideId }, { userId }) =>
+  database.runInTransaction(async (transaction) => {
+    const { rides, participants, now } = transaction;
+    const ride = await lockVisibleRide(transaction, rideId, userId);
+    assertAllowed(ride, canManageRide);
+    if (ride.state !== 'active') {
+      assertRideState(ride, 'planned');
+      if (!isStartWindowOpen(ride, now)) {
+        const opensAt = getStartWindowOpening(ride).toISOString();
+        throw new ApiError('START_WINDOW_NOT_OPEN', `ride ${rideId} can start from ${opensAt}`);
+      }
+      await rides.updateRide(rideId, { state: 'active', startedAt: now });
+      if (hasJoinedRide(ride)) {
+        await participants.updateParticipants(rideId, [userId], { isCheckedIn: true });
+      }
+      transaction.publishEvent({ type: 'ride_state_changed', rideId, state: 'active' });
+      await notifyRideStart(transaction, ride);
+    }
+    return getRideDetail(transaction, rideId, userId);
+  });
+
+/**
+ * Completes an active ride. The caller holds its club's lock and its own. The ride counts for each
+ * joined rider outside `absentUserIds`.
+ */
+export async function completeRide(
+  transaction: Transaction,
+  ride: RideHeader,
+  absentUserIds: string[],
+): Promise<void> {
+  const { rides, participants, now } = transaction;
+  const joinedIds = listUserIds(await participants.listParticipants(ride.id), 'joined');
+  const absentIds = joinedIds.filter((userId) => absentUserIds.includes(userId));
+  await participants.updateParticipants(ride.id, joinedIds, { sharing: false });
+  await participants.updateParticipants(ride.id, absentIds, { isAbsent: true });
+  await rides.updateRide(ride.id, { state: 'completed', endedAt: now });
+  transaction.publishEvent({ type: 'ride_state_changed', rideId: ride.id, state: 'completed' });
+  if (ride.clubId) {
+    await recordCompletedClubRide(transaction, {
+      clubId: ride.clubId,
+      distanceKm: ride.actualKm ?? 0,
+      userIds: joinedIds.filter((userId) => !absentIds.includes(userId)),
+      endedAt: now,
+    });
+  }
+}
+
+export const endRide: UseCase<'endRide'> = ({ database }, { rideId, absentUserIds }, { userId }) =>
+  database.runInTransaction(async (transaction) => {
+    const { clubId } = await getVisibleRide(transaction, rideId, userId);
+    if (clubId) await transaction.clubs.lockClub(clubId);
+    const ride = await lockVisibleRide(transaction, rideId, userId);
+    assertAllowed(ride, canManageRide);
+    if (ride.state !== 'completed') {
+      assertRideState(ride, 'active');
+      await completeRide(transaction, ride, absentUserIds);
+    }
+    return getRideDetail(transaction, rideId, userId);
+  });
+
+/** Cancels locked, planned rides. Their participants stay, so that expenses can be settled. */
+export async function cancelRides(
+  transaction: Transaction,
+  rides: RideHeader[],
+  reason: string,
+): Promise<void> {
+  for (const { id: rideId } of rides) {
+    await transaction.rides.updateRide(rideId, {
+      state: 'cancelled',
+      cancelReason: reason || null,
+    });
+    transaction.publishEvent({ type: 'ride_state_changed', rideId, state: 'cancelled' });
+  }
+  await notifyCancellations(transaction, rides, reason);
+}
+
+export const cancelRide: UseCase<'cancelRide'> = (
+  { database },
+  { rideId, reason, scope },
+  { userId },
+) =>
+  database.runInTransaction(async (transaction) => {
+    const ride = await lockVisibleRide(transaction, rideId, userId);
+    assertAllowed(ride, isRideCreator);
+    assertRideState(ride, 'planned', 'cancelled');
+    const rides = await lockRidesInScope(transaction, ride, scope, isRideCreator);
+    const plannedRides = rides.filter(({ state }) => state === 'planned');
+    await cancelRides(transaction, plannedRides, reason);
+    return getRideDetail(transaction, rideId, userId);
+  });

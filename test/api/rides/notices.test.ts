@@ -1,0 +1,141 @@
+import assert from 'node:assert/strict';
+import { beforeEach, test } from 'node:test';
+import { MINUTE_MS } from '@ghatline/domain/common/time';
+import { setUpApiTest } from '../../support/apiTest';
+import { addTestMember, createTestClub } from '../../support/clubs';
+import {
+  BENGALURU,
+  createTestRide,
+  createTestRiders,
+  joinTestRide,
+  listNotices,
+  MANDYA,
+  MYSURU,
+} from '../../support/rides';
+
+const server = await setUpApiTest();
+
+const getSaturdayTime = (time) => `2099-01-03T${time}:00+05:30`;
+const getSundayTime = (time) => `2099-01-04T${time}:00+05:30`;
+
+beforeEach(() => server.timeSource.setTime(getSaturdayTime('12:00')));
+
+async function createSundayRide(overrides = {}) {
+  const [lead, rider, other] = await createTestRiders(server, 3);
+  const times = { startAt: getSundayTime('06:00'), meetAt: getSundayTime('05:30') };
+  const ride = await createTestRide(lead, { title: 'Palace run', ...times, ...overrides });
+  await joinTestRide(ride, [rider, other]);
+  return { rideId: ride.id, lead, rider, other };
+}
+
+async function advanceMinutes(minuteCount) {
+  server.timeSource.advanceTime(minuteCount * MINUTE_MS);
+  await server.runDueJobs();
+}
+
+function listSmsTexts({ phone }) {
+  return server.smsSender.messages.filter((sms) => sms.phone === phone).map(({ text }) => text);
+}
+
+test('a club hears once about a series, and never about a private ride', async () => {
+  const [admin, member] = await createTestRiders(server, 2);
+  const { id: clubId } = await createTestClub(admin);
+  await addTestMember(admin, clubId, member);
+  const input = { clubId, startAt: getSundayTime('06:00') };
+  await createTestRide(admin, { ...input, visibility: 'private' });
+  await createTestRide(admin, { ...input, visibility: 'club', repeatCount: 4 });
+  assert.deepEqual(
+    (await listNotices(member, 'ride_created')).map(({ body }) => body),
+    ['Kaapi & Corners · Sun 4 Jan, 6:00 am from Bengaluru. Repeats for 4 weeks.'],
+  );
+  assert.deepEqual(await listNotices(admin, 'ride_created'), []);
+});
+
+test('a changed time or route says from what to what', async () => {
+  const { rideId, lead, rider } = await createSundayRide();
+  await lead.api.updateRide({ rideId, notes: 'Easy pace' });
+  await lead.api.updateRide({ rideId, startAt: getSundayTime('07:00') });
+  await lead.api.updateRide({ rideId, waypoints: [BENGALURU, MANDYA] });
+
+  const [routeNotice, timeNotice, ...others] = await listNotices(rider, 'ride_changed');
+  assert.equal(
+    timeNotice.body,
+    'Start changed from Sun 4 Jan, 6:00 am to Sun 4 Jan, 7:00 am. Meeting time changed from 5:30 am to 6:30 am.',
+  );
+  assert.match(
+    routeNotice.body,
+    /from Bengaluru – Mysuru \(.+ km\) to Bengaluru – Mandya \(.+ km\)/,
+  );
+  assert.deepEqual(others, []);
+});
+
+test('reminders move with the ride, and the last one goes to the lead', async () => {
+  const { rideId, lead, rider } = await createSundayRide();
+  async function getReminderTitlesAt(time) {
+    server.timeSource.setTime(time);
+    await server.runDueJobs();
+    const notices = await Promise.all(
+      [lead, rider].map((user) => listNotices(user, 'ride_reminder')),
+    );
+    return notices.map(([latest]) => latest?.title.replace(' Palace run', ''));
+  }
+  await lead.api.updateRide({ rideId, startAt: getSundayTime('07:00') });
+
+  assert.deepEqual(await getReminderTitlesAt(getSaturdayTime('18:55')), [undefined, undefined]);
+  assert.deepEqual(await getReminderTitlesAt(getSaturdayTime('19:00')), ['Tomorrow:', 'Tomorrow:']);
+  assert.deepEqual(await getReminderTitlesAt(getSundayTime('04:30')), ['Tomorrow:', 'Tomorrow:']);
+  assert.deepEqual(await getReminderTitlesAt(getSundayTime('05:30')), [
+    'In an hour:',
+    'In an hour:',
+  ]);
+  assert.deepEqual(await getReminderTitlesAt(getSundayTime('07:00')), [
+    'Time to start',
+    'In an hour:',
+  ]);
+});
+
+test('a cancellation that is unread after 10 minutes goes by SMS, through a gateway failure', async () => {
+  const { rideId, lead, rider, other } = await createSundayRide();
+  await lead.api.updateRide({ rideId, startAt: getSundayTime('07:00') });
+  await lead.api.cancelRide({ rideId, reason: 'Heavy rain' });
+  assert.match((await listNotices(other, 'ride_cancelled'))[0].body, /Heavy rain/);
+  await other.api.markNotificationsRead({});
+  await advanceMinutes(9);
+  assert.deepEqual(listSmsTexts(rider), []);
+
+  server.smsSender.onSend = () => Promise.reject(new Error('gateway is unreachable'));
+  await advanceMinutes(1);
+  server.smsSender.onSend = undefined;
+  await advanceMinutes(1);
+  assert.deepEqual(listSmsTexts(rider), [
+    'Ghatline: Palace run on Sun 4 Jan, 7:00 am is cancelled.',
+  ]);
+  assert.deepEqual([...listSmsTexts(lead), ...listSmsTexts(other)], []);
+});
+
+test('a rider gets at most 3 SMS for one ride', async () => {
+  const { rideId, lead, rider, other } = await createSundayRide({ capacity: 2 });
+  for (const change of [
+    () => rider.api.leaveRide({ rideId }),
+    () => lead.api.updateRide({ rideId, waypoints: [MANDYA, MYSURU] }),
+    () => lead.api.updateRide({ rideId, startAt: getSundayTime('07:00') }),
+    () => lead.api.updateRide({ rideId, startAt: getSundayTime('08:00') }),
+  ]) {
+    await change();
+    await advanceMinutes(10);
+  }
+  const [promotion, newPoint, newTime, ...others] = listSmsTexts(other);
+  assert.match(promotion, /off the waitlist for Palace run/);
+  assert.match(newPoint, /at Mandya/);
+  assert.match(newTime, /7:00 am/);
+  assert.deepEqual(others, []);
+});
+
+test('no SMS follows a change more than a day ahead, or a new destination', async () => {
+  const distant = await createSundayRide({ startAt: getSundayTime('13:00') });
+  await distant.lead.api.cancelRide({ rideId: distant.rideId });
+  const { rideId, lead, rider } = await createSundayRide();
+  await lead.api.updateRide({ rideId, waypoints: [BENGALURU, MANDYA] });
+  await advanceMinutes(10);
+  assert.deepEqual([...listSmsTexts(distant.rider), ...listSmsTexts(rider)], []);
+});
