@@ -29,7 +29,7 @@ export const SHAPE_LAYERS: readonly ShapeLayer[] = [
   { tileLayer: 'sea', color: 'water', opacity: [[10, 1], [13, 0.15]] },
   { tileLayer: 'land', color: 'land' },
   { tileLayer: 'urbanAreas', color: 'urban', opacity: [[7, 0.9], [10, 0.55], [12, 0]] },
-  { tileLayer: 'rivers', color: 'water', lineWidth: [[3, 0.5], [7, 1.4], [11, 3]], opacity: [[10, 1], [12, 0]] },
+  { tileLayer: 'rivers', color: 'water', lineWidth: [[3, 0.5], [7, 1.4], [11, 3]], opacity: [[3.5, 0], [5, 1], [10, 1], [12, 0]] },
   { tileLayer: 'lakes', color: 'water', opacity: [[10, 1], [13, 0.15]] },
   { tileLayer: 'roads', roadClass: 'street', color: 'minorRoad', lineWidth: [[12, 0.6], [14, 2], [17, 7]] },
   { tileLayer: 'roads', roadClass: 'secondary', color: 'secondaryRoad', lineWidth: [[6, 0.5], [11, 1], [14, 3.5], [17, 10]] },

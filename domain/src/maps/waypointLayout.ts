@@ -4,7 +4,7 @@ import { projectToViewport, type Viewport } from './projection';
 import { getWaypointKind, WAYPOINT_SYMBOL_SIZE, type WaypointKind } from './waypointSymbols';
 
 const MAX_LABEL_LENGTH = 24;
-const LABEL_HEIGHT = 16;
+export const LABEL_HEIGHT = 16;
 
 export interface MapWaypoint extends Coordinate {
   label?: string;

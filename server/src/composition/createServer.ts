@@ -73,7 +73,7 @@ export async function createServer(options: ServerOptions): Promise<RunningServe
   const registry = createSocketRegistry();
   const mapData = await watchActiveMap(
     settings.mapDataDirectory,
-    (dataset) => openMap(dataset, settings.databaseUrl),
+    (dataset) => openMap(dataset, settings.databaseUrl, database),
     logger,
   );
   const dependencies: Dependencies = {

@@ -1,4 +1,5 @@
 import type { Bounds } from '@ghatline/domain/maps/bounds';
+import type { BaseMap } from './BaseMap';
 import type { RoutingEngine } from './RoutingEngine';
 
 /** One complete, immutable build of the map files. */
@@ -14,6 +15,7 @@ export interface MapDataset {
 export interface ActiveMap {
   dataset: MapDataset;
   routingEngine: RoutingEngine;
+  baseMap: BaseMap;
 }
 
 export interface MapData {

@@ -1,10 +1,19 @@
 import type { mapEndpoints } from '@ghatline/domain/maps/endpoints';
 import type { Feature } from '../common/Feature';
+import { getBaseMap, getMapTile, getRouteThumbnail } from './baseMap';
 import { buildRoute } from './buildRoute';
 import { reverseGeocode } from './places/reverseGeocode';
 import { searchPlaces } from './places/searchPlaces';
 import { importGpx } from './routes/importGpx';
 
 export const mapFeature: Feature<typeof mapEndpoints> = {
-  useCases: { searchPlaces, reverseGeocode, calculateRoute: buildRoute, importGpx },
+  useCases: {
+    searchPlaces,
+    reverseGeocode,
+    calculateRoute: buildRoute,
+    importGpx,
+    getBaseMap,
+    getMapTile,
+    getRouteThumbnail,
+  },
 };

@@ -1,0 +1,44 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { Marker } from 'react-native-maps';
+import { useMapTheme } from '../hooks/useMapTheme';
+import { toLatLng } from '../native/nativeCamera';
+import type { MapMarkerProps } from './mapProps';
+
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+/** Android copies a tracked marker into a bitmap on every frame, so tracking is kept brief. */
+const VIEW_TRACKING_DURATION_MS = 500;
+
+export function MapMarker({
+  coordinate,
+  zIndex,
+  onPress,
+  accessibilityLabel,
+  children,
+}: MapMarkerProps): ReactNode {
+  const { theme } = useMapTheme();
+  const [tracksViewChanges, setTracksViewChanges] = useState(true);
+
+  useEffect(() => {
+    setTracksViewChanges(true);
+    const timer = setTimeout(() => setTracksViewChanges(false), VIEW_TRACKING_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [children, theme]);
+
+  return (
+    <Marker
+      coordinate={toLatLng(coordinate)}
+      anchor={CENTER_ANCHOR}
+      zIndex={zIndex}
+      tracksViewChanges={tracksViewChanges}
+      stopPropagation
+      accessibilityLabel={accessibilityLabel}
+      onPress={() => onPress?.()}
+    >
+      {/* Android sizes the bitmap by the marker's first native child, so it must not be flattened. */}
+      <View collapsable={false} aria-hidden={!accessibilityLabel}>
+        {children}
+      </View>
+    </Marker>
+  );
+}

@@ -1,0 +1,61 @@
+import { type ReactNode, useEffect, useId, useMemo } from 'react';
+import { createPortal } from 'react-dom';
+import { View } from 'react-native';
+import { Touchable } from '../../../components/Touchable';
+import { type MapLibreModule, useMapContext } from '../browser/mapContext';
+import { buildReservationOverlay } from '../browser/overlays';
+import { useOverlay } from '../browser/useOverlay';
+import { useStableValue } from '../hooks/useStableValue';
+import type { MapMarkerProps } from './mapProps';
+
+function createMarker({ Marker }: MapLibreModule): InstanceType<typeof Marker> {
+  const element = document.createElement('div');
+  // Without these, MapLibre makes the element a button named "Map marker".
+  element.setAttribute('role', 'group');
+  element.setAttribute('aria-label', '');
+  return new Marker({ element });
+}
+
+export function MapMarker({
+  coordinate: { lat, lng },
+  zIndex = 0,
+  onPress,
+  accessibilityLabel,
+  reservedBoxes,
+  children,
+}: MapMarkerProps): ReactNode {
+  const { library, map } = useMapContext();
+  const marker = useMemo(() => createMarker(library), [library]);
+  const isPressable = onPress !== undefined;
+
+  useEffect(() => {
+    const { style } = marker.setLngLat({ lat, lng }).getElement();
+    style.zIndex = String(zIndex);
+    style.pointerEvents = isPressable ? 'auto' : 'none';
+  }, [marker, lat, lng, zIndex, isPressable]);
+
+  useEffect(() => {
+    marker.addTo(map);
+    return () => void marker.remove();
+  }, [marker, map]);
+
+  const sourceId = useId();
+  useOverlay(
+    useStableValue(
+      reservedBoxes ? buildReservationOverlay(sourceId, { lat, lng }, reservedBoxes) : null,
+    ),
+  );
+
+  return createPortal(
+    isPressable ? (
+      <Touchable accessibilityLabel={accessibilityLabel} onPress={onPress}>
+        {children}
+      </Touchable>
+    ) : (
+      <View role="img" aria-label={accessibilityLabel} aria-hidden={!accessibilityLabel}>
+        {children}
+      </View>
+    ),
+    marker.getElement(),
+  );
+}

@@ -1,0 +1,48 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+import MapIcon from 'lucide-react-native/icons/map';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { MapContext } from '../browser/mapContext';
+import { useBaseMapStyle } from '../browser/useBaseMapStyle';
+import { useMapInstance } from '../browser/useMapInstance';
+import { useMapLibrary } from '../browser/useMapLibrary';
+import { useTileFailure } from '../browser/useTileFailure';
+import type { MapSurfaceProps } from './mapProps';
+import { MapText } from './MapText';
+
+const NOT_LOADED_TEXT = 'The map is waiting for a connection';
+const UNSUPPORTED_TEXT = 'This browser can’t draw maps. Try another one.';
+
+export function MapSurface(props: MapSurfaceProps): ReactNode {
+  const { library, hasDownloadFailed } = useMapLibrary();
+  const { style, attribution } = useBaseMapStyle();
+  const { containerRef, context, isUnsupported } = useMapInstance(library, style, props);
+  const hasTileFailed = useTileFailure(context?.map);
+
+  return (
+    <>
+      <div
+        ref={containerRef}
+        data-testid="map"
+        style={{ position: 'absolute', inset: 0, zIndex: 0 }}
+      />
+      {context && <MapContext value={context}>{props.children}</MapContext>}
+      <View className="pointer-events-none absolute" style={props.padding}>
+        {isUnsupported || hasDownloadFailed ? (
+          <View className="flex-1 items-center justify-center gap-2 px-4">
+            <Icon icon={MapIcon} size={24} color="muted" />
+            <Text variant="small" color="muted" className="text-center">
+              {isUnsupported ? UNSUPPORTED_TEXT : NOT_LOADED_TEXT}
+            </Text>
+          </View>
+        ) : (
+          <MapText color="muted" className="absolute bottom-1 left-3" style={{ fontSize: 10 }}>
+            {hasTileFailed ? NOT_LOADED_TEXT : attribution}
+          </MapText>
+        )}
+      </View>
+    </>
+  );
+}

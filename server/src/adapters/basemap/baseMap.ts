@@ -1,0 +1,50 @@
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import { LRUCache } from 'lru-cache';
+import type { BaseMap } from '../../ports/BaseMap';
+import type { MapDataset } from '../../ports/MapData';
+import { drawThumbnail } from './thumbnails/thumbnail';
+import type { PlaceSource } from './tiles/placeLayer';
+import { openTileSource } from './tiles/tileSource';
+import { encodeTile } from './tiles/vectorTile';
+
+const CACHE_SIZE_BYTES = 32 * 1024 * 1024;
+const CACHE_ENTRY_OVERHEAD_BYTES = 512;
+
+const BUNDLED_ATTRIBUTION = '© GeoNames · Natural Earth';
+const IMPORTED_ATTRIBUTION = '© OpenStreetMap · GeoNames';
+
+const compress = promisify(gzip);
+
+type ContentBuilder = () => Promise<Uint8Array>;
+
+/** Concurrent requests for one key share one build. */
+function createContentCache(): (key: string, buildContent: ContentBuilder) => Promise<Uint8Array> {
+  const cache = new LRUCache<string, Uint8Array, ContentBuilder>({
+    maxSize: CACHE_SIZE_BYTES,
+    sizeCalculation: (content) => content.length + CACHE_ENTRY_OVERHEAD_BYTES,
+    ignoreFetchAbort: true,
+    // Copied, because a small result of zlib is a view that retains a 16 KB buffer.
+    fetchMethod: async (_key, _staleContent, { context }) => new Uint8Array(await context()),
+  });
+  return (key, buildContent) => cache.forceFetch(key, { context: buildContent });
+}
+
+export async function openBaseMap(dataset: MapDataset, placeSource: PlaceSource): Promise<BaseMap> {
+  const readTile = await openTileSource(dataset, placeSource);
+  const attribution = dataset.isImported ? IMPORTED_ATTRIBUTION : BUNDLED_ATTRIBUTION;
+  const getCachedTile = createContentCache();
+  const getCachedThumbnail = createContentCache();
+
+  return {
+    attribution,
+    getTile: (address) =>
+      getCachedTile(`${address.z}/${address.x}/${address.y}`, async () =>
+        compress(encodeTile(await readTile(address))),
+      ),
+    getThumbnail: (request) =>
+      getCachedThumbnail(`${request.thumbnailId}/${request.theme}/${request.size}`, () =>
+        drawThumbnail(request, readTile, attribution),
+      ),
+  };
+}

@@ -1,0 +1,73 @@
+import { THUMBNAIL_DIMENSIONS, type ThumbnailSize } from '@ghatline/domain/maps/baseMapEndpoints';
+import { sampleLine } from '@ghatline/domain/maps/labelPlacement';
+import { MAP_COLORS, type MapColors } from '@ghatline/domain/maps/mapColors';
+import { splitRouteLine } from '@ghatline/domain/maps/polyline';
+import {
+  fitViewport,
+  type Padding,
+  type Pixel,
+  projectToViewport,
+} from '@ghatline/domain/maps/projection';
+import sharp from 'sharp';
+import type { ThumbnailRequest } from '../../../ports/BaseMap';
+import type { TileSource } from '../tiles/tileSource';
+import { drawAnnotations } from './svgAnnotations';
+import { drawRouteLine, drawShapeLayers, drawWaypointSymbol } from './svgShapes';
+import { readVisibleTiles } from './visibleTiles';
+
+const PIXEL_RATIO = 3;
+const SMALL_SYMBOL_SCALE = 0.55;
+
+const LAYOUTS: Record<ThumbnailSize, { margin: Padding; lineScale: number }> = {
+  wide: { margin: { top: 48, right: 48, bottom: 26, left: 48 }, lineScale: 0.6 },
+  small: { margin: { top: 11, right: 11, bottom: 11, left: 11 }, lineScale: 0.36 },
+};
+
+/** A small thumbnail has no room for text or a flag, so its end is a plain dot. */
+function drawEndDots(waypointPixels: Pixel[], colors: MapColors): string {
+  const [start, end] = [waypointPixels[0], waypointPixels.at(-1)];
+  if (!start || !end) return '';
+  return (
+    drawWaypointSymbol('stop', end, SMALL_SYMBOL_SCALE, colors) +
+    drawWaypointSymbol('start', start, SMALL_SYMBOL_SCALE, colors)
+  );
+}
+
+export async function drawThumbnail(
+  { waypoints, route, theme, size }: ThumbnailRequest,
+  readTile: TileSource,
+  attribution: string,
+): Promise<Uint8Array> {
+  const colors = MAP_COLORS[theme];
+  const { margin, lineScale } = LAYOUTS[size];
+  const sections = splitRouteLine(route);
+  const coordinates = [...waypoints, ...sections.flatMap((section) => section.coordinates)];
+  const viewport = fitViewport(coordinates, THUMBNAIL_DIMENSIONS[size], margin);
+  const listFeatures = await readVisibleTiles(readTile, viewport);
+
+  const pixelSections = sections.map((section) => ({
+    isDashed: section.isDashed,
+    pixels: section.coordinates.map((coordinate) => projectToViewport(coordinate, viewport)),
+  }));
+  const linePixels = sampleLine(pixelSections.flatMap(({ pixels }) => pixels));
+  const waypointPixels = waypoints.map((waypoint) => projectToViewport(waypoint, viewport));
+  const { underLine, overLine } =
+    size === 'wide'
+      ? drawAnnotations({ viewport, colors, waypoints, linePixels, listFeatures, attribution })
+      : { underLine: '', overLine: drawEndDots(waypointPixels, colors) };
+
+  const { width, height, zoom } = viewport;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}"
+      width="${width * PIXEL_RATIO}" height="${height * PIXEL_RATIO}"
+      fill="none" stroke-linecap="round" stroke-linejoin="round">
+    <rect width="${width}" height="${height}" fill="${colors.land}"/>
+    ${drawShapeLayers(listFeatures, zoom, colors)}
+    ${underLine}
+    ${drawRouteLine(pixelSections, lineScale, colors)}
+    ${overLine}
+  </svg>`;
+  return sharp(Buffer.from(svg))
+    .removeAlpha()
+    .webp({ quality: 88, smartSubsample: true, effort: 2 })
+    .toBuffer();
+}
