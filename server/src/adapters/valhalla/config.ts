@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { MAX_ROUTE_KM } from '@ghatline/domain/maps/routeSchemas';
 import type { ValhallaConfig } from '@valhallajs/valhallajs';
 // The defaults of Valhalla's config generator, which needs Python.
-import template from './configTemplate.json';
+import template from './configTemplate.json' with { type: 'json' };
 
 /** The number of junctions that a road must lead to and from to count as connected. */
 export const REACHABILITY = { normal: 50, strict: 1500 };
