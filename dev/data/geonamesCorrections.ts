@@ -12,7 +12,8 @@ function parseMap(text: string): Map<string, string> {
 /** Misplaced records, and duplicates of another record. */
 export const EXCLUDED_PLACES = parseList(`
   Mahabaleshwar/Ratnagiri; Ramgundam; Gadag-Betageri; Kanayannur; Pimpri/Pune Division;
-  Harsiddhi Society, Ram Talavadi, Mission Road, Nadiad; Tawang Town; Highways`);
+  Harsiddhi Society, Ram Talavadi, Mission Road, Nadiad; Tawang Town; Highways; Shertallai;
+  Paloncha; Kundla; Bada Barabil`);
 
 /** Records that carry the population of a whole district, or of another town of the same name. */
 export const UNKNOWN_POPULATION_PLACES = parseList(`
@@ -35,7 +36,20 @@ export const PLACE_NAMES = parseMap(`
   Cherrapunjee = Cherrapunji; Nagar/Kulu = Naggar; Electronic City Phase I = Electronic City;
   Kalimpong, Крукети = Kalimpong; Lal Bahadur Nagar = LB Nagar; Hinjawadi = Hinjewadi;
   Khajuraho Group of Monuments = Khajuraho; Srisailain = Srisailam; Masinigudi = Masinagudi;
-  Kalpatta = Kalpetta; Daringbarhi = Daringbadi; Kankon = Canacona; Kharakvasla = Khadakwasla`);
+  Kalpatta = Kalpetta; Daringbarhi = Daringbadi; Kankon = Canacona; Kharakvasla = Khadakwasla;
+  Closepet = Ramanagara; French Rocks = Pandavapura; Chamrajnagar = Chamarajanagar;
+  Bantval = Bantwal; Mudbidri = Moodbidri; Homnabad = Humnabad; Pavugada = Pavagada;
+  Bail-Hongal = Bailhongal; Sindhnur = Sindhanur; Piriyapatna = Periyapatna; Nipani = Nippani;
+  Badagara = Vadakara; Tellicherry = Thalassery; Changanacheri = Changanassery; Vite = Vita;
+  Kizhake Chalakudi = Chalakudy; Mannarakkat = Mannarkkad; Thenkasi = Tenkasi; Sopur = Sopore;
+  Udumalaippettai = Udumalpet; Virudunagar = Virudhunagar; Paramagudi = Paramakudi;
+  Poonamalle = Poonamallee; Chetput/Chennai = Chetpet; Kamareddi = Kamareddy; Kodar = Kodad;
+  Sangareddi = Sangareddy; Suriapet = Suryapet; Kottagudem = Kothagudem; Sirsilla = Sircilla;
+  Wanparti = Wanaparthy; Zahirabad = Zaheerabad; Buldana = Buldhana; Dohad = Dahod;
+  Morvi = Morbi; Jhunjhunun = Jhunjhunu; Dhaulpur = Dholpur; Jalor = Jalore; Dam Dam = Dum Dum;
+  Koch Bihar = Cooch Behar; Alipur Duar = Alipurduar; Puruliya = Purulia; Katoya = Katwa;
+  Mothihari = Motihari; Luckeesarai = Lakhisarai; Chanduasi = Chandausi; Batoti = Batote;
+  Kapurthala Town = Kapurthala; Sibsagar = Sivasagar; Paradip Garh = Paradip`);
 
 export const ADDITIONAL_NAMES = parseMap(`
   Bengaluru = BLR; Hyderabad = HYD; Delhi = Dilli; Cherrapunjee = Sohra; Alibag = Alibaug;

@@ -5,7 +5,8 @@ import { generateTestPhone } from '../support/testInstance';
 import { expectAccessible } from './support/accessibility';
 import { getVisibleText } from './support/app';
 import { expect, test } from './support/fixtures';
-import { chooseCity, completeProfileSetup, signIn } from './support/signIn';
+import { chooseCity } from './support/places';
+import { completeProfileSetup, signIn } from './support/signIn';
 
 async function addPhoto(page: Page, buffer: Buffer) {
   const fileChooser = page.waitForEvent('filechooser');

@@ -7,6 +7,8 @@ export interface Bounds {
   north: number;
 }
 
+export const INDIA_BOUNDS: Bounds = { west: 68, south: 6.5, east: 97.5, north: 37.1 };
+
 /** The smallest bounds that hold `coordinates`, which must not be empty. */
 export function calculateBounds(coordinates: readonly Coordinate[]): Bounds {
   const bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
@@ -17,6 +19,15 @@ export function calculateBounds(coordinates: readonly Coordinate[]): Bounds {
     bounds.north = Math.max(bounds.north, lat);
   }
   return bounds;
+}
+
+export function expandBounds({ west, south, east, north }: Bounds, degrees: number): Bounds {
+  return {
+    west: west - degrees,
+    south: south - degrees,
+    east: east + degrees,
+    north: north + degrees,
+  };
 }
 
 export function isInBounds({ lat, lng }: Coordinate, bounds: Bounds): boolean {

@@ -1,8 +1,6 @@
 import { normalizeDigits } from '../common/digits';
 import { type Coordinate, coordinateSchema } from '../common/geo';
-import { isInBounds } from './bounds';
-
-const INDIA_BOUNDS = { west: 68, south: 6, east: 98, north: 37.5 };
+import { INDIA_BOUNDS, isInBounds } from './bounds';
 
 /** Decimal degrees, or degrees, minutes and seconds, with an optional hemisphere. */
 const ANGLE_PATTERN =

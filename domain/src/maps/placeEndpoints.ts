@@ -5,6 +5,10 @@ import { createRequiredTextSchema } from '../common/schemas';
 import type { EndpointMap } from '../contract/endpoint';
 import { MAX_PLACE_QUERY_LENGTH, placeSchema } from './placeSchemas';
 
+const placeScopeSchema = coordinateSchema
+  .partial()
+  .extend({ citiesOnly: z.boolean().default(false) });
+
 export const placeEndpoints = {
   searchPlaces: {
     method: 'GET',
@@ -12,12 +16,17 @@ export const placeEndpoints = {
     summary:
       'Search places by name, or read a pasted "lat, lng". The best matches form the only page; ' +
       'places near lat and lng rank higher.',
-    input: z.object({
+    input: placeScopeSchema.extend({
       q: createRequiredTextSchema(MAX_PLACE_QUERY_LENGTH, 'Enter a place name'),
-      ...coordinateSchema.partial().shape,
-      citiesOnly: z.boolean().default(false),
       limit: pageInputSchema.shape.limit,
     }),
+    output: createPageSchema(placeSchema),
+  },
+  suggestPlaces: {
+    method: 'GET',
+    path: '/places/suggestions',
+    summary: 'List the ride destinations around lat and lng or, with citiesOnly, large cities.',
+    input: placeScopeSchema,
     output: createPageSchema(placeSchema),
   },
   reverseGeocode: {

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import type { AppServer } from './app';
+import { chooseCity } from './places';
 
 export function getCodeField(page: Page) {
   return page.getByRole('textbox', { name: '6-digit code' });
@@ -15,10 +16,6 @@ export async function signIn(page: Page, server: AppServer, phone: string) {
   await submitPhone(page, phone);
   await expect(getCodeField(page)).toBeAttached();
   await getCodeField(page).fill(server.getLatestSignInCode(phone));
-}
-
-export async function chooseCity(page: Page, city: string) {
-  await page.getByRole('textbox', { name: 'City' }).fill(city);
 }
 
 export async function completeProfileSetup(page: Page, name: string) {

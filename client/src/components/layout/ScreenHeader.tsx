@@ -19,6 +19,8 @@ export interface ScreenHeaderProps {
   actions?: ReactNode;
   navigation?: 'back' | 'close' | 'none';
   fallbackHref?: Href;
+  /** Replaces going back, for a screen inside a modal. */
+  onNavigate?: () => void;
   /** The root screen of a tab has a larger title and no Back button. */
   isTab?: boolean;
   /** Overrides the colour of the text and the Back button, over a picture. */
@@ -32,6 +34,7 @@ export function ScreenHeader({
   isTab = false,
   navigation = isTab ? 'none' : 'back',
   fallbackHref,
+  onNavigate,
   color,
 }: ScreenHeaderProps): ReactElement {
   const goBack = useGoBack(fallbackHref);
@@ -41,7 +44,7 @@ export function ScreenHeader({
         <IconButton
           {...NAVIGATION_BUTTONS[navigation]}
           color={color}
-          onPress={goBack}
+          onPress={onNavigate ?? goBack}
           className="-ml-3"
         />
       )}

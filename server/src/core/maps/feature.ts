@@ -4,11 +4,13 @@ import { getBaseMap, getMapTile, getRouteThumbnail } from './baseMap';
 import { buildRoute } from './buildRoute';
 import { reverseGeocode } from './places/reverseGeocode';
 import { searchPlaces } from './places/searchPlaces';
+import { suggestPlaces } from './places/suggestPlaces';
 import { importGpx } from './routes/importGpx';
 
 export const mapFeature: Feature<typeof mapEndpoints> = {
   useCases: {
     searchPlaces,
+    suggestPlaces,
     reverseGeocode,
     calculateRoute: buildRoute,
     importGpx,

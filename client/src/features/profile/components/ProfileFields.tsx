@@ -1,13 +1,23 @@
+import type { Place } from '@ghatline/domain/maps/placeSchemas';
 import type { ReactNode } from 'react';
-import { type UseFormReturn, useWatch } from 'react-hook-form';
+import { type UseFormReturn, useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { FormTextField } from '../../../components/forms/FormTextField';
+import { CityField } from '../../maps/components/CityField';
 import type { ProfileFormValues } from '../hooks/useProfileForm';
 import { ProfilePhotoField } from './ProfilePhotoField';
 
 export function ProfileFields({ form }: { form: UseFormReturn<ProfileFormValues> }): ReactNode {
   const { control } = form;
   const name = useWatch({ control, name: 'name' });
+  const city = useController({ control, name: 'city' });
+
+  function changeCity({ label, lat, lng }: Place): void {
+    form.setValue('cityLat', lat, { shouldDirty: true });
+    form.setValue('cityLng', lng, { shouldDirty: true });
+    city.field.onChange(label);
+  }
+
   return (
     <View className="gap-4">
       <ProfilePhotoField name={name} />
@@ -19,7 +29,11 @@ export function ProfileFields({ form }: { form: UseFormReturn<ProfileFormValues>
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <FormTextField control={control} name="city" label="City" />
+      <CityField
+        value={city.field.value}
+        error={city.fieldState.error?.message}
+        onChange={changeCity}
+      />
     </View>
   );
 }

@@ -8,7 +8,7 @@ export const TOWN_KINDS: PlaceKind[] = ['city', 'town'];
 export const BUSINESS_KINDS: PlaceKind[] = ['fuel', 'food', 'hospital', 'hotel', 'workshop'];
 
 /** Importance is log10(population). These stand in for places that have none. */
-const IMPORTANCE = {
+export const IMPORTANCE = {
   destination: 5.1,
   meetingPoint: 4.6,
   town: 3.7,

@@ -72,7 +72,7 @@ function calculateNamePenalty(query: SearchKeys, { nameType, spellingKey }: Plac
 }
 
 /** Falls by 1 for each tenfold distance, from its maximum at the origin to 0 at 1,000 km. */
-function scoreNearness(place: Coordinate, origin: Coordinate | undefined): number {
+export function scoreNearness(place: Coordinate, origin: Coordinate | undefined): number {
   if (!origin) return 0;
   return Math.max(0, MAX_NEARNESS_SCORE - Math.log10(1 + calculateDistanceKm(origin, place)));
 }

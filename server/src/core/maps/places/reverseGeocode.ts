@@ -44,8 +44,7 @@ function findReferencePlace(point: Coordinate, places: IndexedPlace[]): IndexedP
 }
 
 function describePoint({ lat, lng }: Coordinate, nearestPlaces: IndexedPlace[]): Place {
-  const description = formatCoordinate({ lat, lng });
-  const point = { kind: 'point', description, district: null, state: null, lat, lng } as const;
+  const point = { kind: 'point', description: '', district: null, state: null, lat, lng } as const;
 
   const partsOfTowns = nearestPlaces.filter((place) => place.locality);
   const container =
@@ -53,12 +52,13 @@ function describePoint({ lat, lng }: Coordinate, nearestPlaces: IndexedPlace[]):
   if (container) {
     const { name, locality, district, state } = container;
     const townName = locality?.split(', ').at(-1);
-    return { ...point, label: `Near ${joinNames([name, townName])}`, district, state };
+    const label = `Near ${joinNames([name, townName])}`;
+    return { ...point, label, description: joinNames([district, state]), district, state };
   }
 
   const reference = findReferencePlace(point, nearestPlaces);
   if (!reference)
-    return { ...point, label: description, description: 'Far from any place we know' };
+    return { ...point, label: formatCoordinate(point), description: 'Far from any place we know' };
   const distanceKm = Math.round(calculateDistanceKm(reference, point));
   const direction = formatCompassDirection(calculateBearing(reference, point));
   return { ...point, label: `${distanceKm} km ${direction} of ${reference.name}` };

@@ -1,3 +1,4 @@
+import { coordinateSchema } from '@ghatline/domain/common/geo';
 import { parseCoordinateText } from '@ghatline/domain/maps/coordinateText';
 import type { UseCase } from '../../common/UseCase';
 import { findPlaceMatches } from './findPlaceMatches';
@@ -6,14 +7,14 @@ import { CITY_KINDS } from './resolveCity';
 import { describeCoordinates } from './reverseGeocode';
 
 export const searchPlaces: UseCase<'searchPlaces'> = async ({ database }, input) => {
-  const { q, lat, lng, citiesOnly, limit } = input;
+  const { q, citiesOnly, limit } = input;
   const coordinate = citiesOnly ? null : parseCoordinateText(q);
   if (coordinate) {
     return { items: await describeCoordinates(database.places, [coordinate]), nextCursor: null };
   }
 
   const matches = await findPlaceMatches(database.places, q, {
-    origin: lat === undefined || lng === undefined ? undefined : { lat, lng },
+    origin: coordinateSchema.safeParse(input).data,
     kinds: citiesOnly ? CITY_KINDS : undefined,
     limit,
   });

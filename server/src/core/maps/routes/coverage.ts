@@ -1,6 +1,6 @@
 import type { Coordinate } from '@ghatline/domain/common/geo';
 import { ApiError } from '@ghatline/domain/contract/errors';
-import { type Bounds, isInBounds } from '@ghatline/domain/maps/bounds';
+import { type Bounds, expandBounds, isInBounds } from '@ghatline/domain/maps/bounds';
 import { mapErrors } from '@ghatline/domain/maps/errors';
 import type { Geography } from '../../../ports/Geography';
 import type { PlaceRecord } from '../../../ports/repositories/PlaceRepository';
@@ -15,15 +15,6 @@ const SOUTH_ASIA_BOUNDS = { west: 60, south: 0, east: 105, north: 40 };
 const MAX_LISTED_TOWN_COUNT = 5;
 
 type CoverageErrorCode = 'POINT_AT_SEA' | 'POINT_NOT_COVERED';
-
-function expandBounds({ west, south, east, north }: Bounds, degrees: number): Bounds {
-  return {
-    west: west - degrees,
-    south: south - degrees,
-    east: east + degrees,
-    north: north + degrees,
-  };
-}
 
 /** Whether `point` is in India or near its border. */
 function isInServiceArea(geography: Geography, point: Coordinate): boolean {

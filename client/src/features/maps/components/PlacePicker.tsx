@@ -1,0 +1,89 @@
+import type { Coordinate } from '@ghatline/domain/common/geo';
+import type { Place } from '@ghatline/domain/maps/placeSchemas';
+import MapIcon from 'lucide-react-native/icons/map';
+import { type ReactNode, useState } from 'react';
+import { DividedList } from '../../../components/DividedList';
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/ListRow';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Button } from '../../../components/Button';
+import { useNearbyCoordinate } from '../../profile/hooks/useNearbyCoordinate';
+import { addRecentPlace, clearRecentPlaces, useRecentPlaceStore } from '../recentPlaceStore';
+import { CurrentLocationRow } from './CurrentLocationRow';
+import { MapPointPicker } from './MapPointPicker';
+import { PlaceList } from './PlaceList';
+import { PlaceSearchModal } from './PlaceSearchModal';
+import { SuggestedPlaces } from './SuggestedPlaces';
+
+interface PlacePickerProps {
+  isOpen: boolean;
+  title: string;
+  /** Ranks the results and centres the map. The default is the rider's position or city. */
+  near?: Coordinate | null;
+  /** Called before `onClose`. */
+  onSelect: (place: Place) => void;
+  onClose: () => void;
+}
+
+export function PlacePicker({
+  isOpen,
+  title,
+  near,
+  onSelect,
+  onClose,
+}: PlacePickerProps): ReactNode {
+  const nearbyCoordinate = useNearbyCoordinate();
+  const recentPlaces = useRecentPlaceStore((state) => state.places);
+  const [isMapOpen, setIsMapOpen] = useState(false);
+  if (!isOpen) return null;
+
+  const origin = near ?? nearbyCoordinate;
+  const openMap = (): void => setIsMapOpen(true);
+  const closeMap = (): void => setIsMapOpen(false);
+
+  function selectPlace(place: Place): void {
+    addRecentPlace(place);
+    closeMap();
+    onSelect(place);
+    onClose();
+  }
+
+  return (
+    <PlaceSearchModal
+      title={title}
+      scope="places"
+      origin={origin}
+      onSelect={selectPlace}
+      onClose={isMapOpen ? closeMap : onClose}
+      emptyAction={
+        <Button label="Choose on map" icon={MapIcon} variant="tonal" onPress={openMap} />
+      }
+      replacementScreen={
+        isMapOpen && (
+          <MapPointPicker title={title} origin={origin} onSelect={selectPlace} onBack={closeMap} />
+        )
+      }
+    >
+      <DividedList>
+        <CurrentLocationRow onSelect={selectPlace} />
+        <ListRow
+          leading={<IconTile icon={MapIcon} tone="green" />}
+          title="Choose on map"
+          onPress={openMap}
+        />
+      </DividedList>
+      {recentPlaces.length > 0 && (
+        <>
+          <SectionHeader title="Recent" action={{ label: 'Clear', onPress: clearRecentPlaces }} />
+          <PlaceList places={recentPlaces} onSelect={selectPlace} />
+        </>
+      )}
+      <SuggestedPlaces
+        title="Worth the ride"
+        origin={origin}
+        excludedPlaces={recentPlaces}
+        onSelect={selectPlace}
+      />
+    </PlaceSearchModal>
+  );
+}
