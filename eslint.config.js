@@ -5,7 +5,7 @@ import globals from 'globals';
 import tseslint from 'typescript-eslint';
 import { boundaryConfigs } from './eslint.boundaries.js';
 
-const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}'];
+const TEST_FILES = ['test/**', 'client/test/**', '**/*.test.{ts,tsx}'];
 
 export default defineConfig(
   globalIgnores([

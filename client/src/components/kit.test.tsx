@@ -1,0 +1,113 @@
+import { ApiError } from '@ghatline/domain/contract/errors';
+import { expect, jest, test } from '@jest/globals';
+import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import Share from 'lucide-react-native/icons/share';
+import { Modal, Platform } from 'react-native';
+import { renderScreen } from '../../test/renderScreen';
+import { useApiQuery } from '../api/useApiQuery';
+import { Button } from './Button';
+import { QueryView } from './feedback/QueryView';
+import { showToast } from './feedback/toastStore';
+import { DateTimeField } from './forms/DateTimeField';
+import { Screen } from './layout/Screen';
+import { ActionSheet } from './sheets/ActionSheet';
+import { DiscardGuard } from './sheets/DiscardGuard';
+import { Sheet } from './sheets/Sheet';
+import { Text } from './Text';
+
+function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+test('a loading button is announced as busy and disabled', () => {
+  renderScreen(<Button label="Save" isLoading onPress={jest.fn()} />);
+  expect(screen.getByRole('button', { name: 'Save' })).toBeBusy();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+test('a failed query shows its reason, and Retry loads the data', async () => {
+  function Health() {
+    return (
+      <QueryView query={useApiQuery('checkHealth', {})}>
+        {({ status }) => <Text>{status}</Text>}
+      </QueryView>
+    );
+  }
+  const checkHealth = jest
+    .fn()
+    .mockRejectedValueOnce(new ApiError('RATE_LIMITED', 'limit exceeded'))
+    .mockResolvedValue({ status: 'ok' });
+  renderScreen(<Health />, { apiClient: { checkHealth } });
+
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  expect(await screen.findByText('Too many tries.')).toBeOnTheScreen();
+  pressButton('Retry');
+  expect(await screen.findByText('ok')).toBeOnTheScreen();
+});
+
+test('a toast is drawn once while a sheet is open, and its action dismisses it', () => {
+  const onUndo = jest.fn();
+  renderScreen(
+    <Screen title="Expenses">
+      <Sheet isOpen title="Settle up" onClose={jest.fn()} />
+    </Screen>,
+  );
+
+  act(() => showToast('Marked paid', { action: { label: 'Undo', onPress: onUndo } }));
+  expect(screen.getAllByText('Marked paid')).toHaveLength(1);
+  pressButton('Undo');
+  expect(onUndo).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Marked paid')).toBeNull();
+});
+
+test('an action runs once, and on iOS only after its sheet is dismissed', () => {
+  const onShare = jest.fn();
+  const actions = [{ label: 'Share', icon: Share, onPress: onShare }];
+  renderScreen(<ActionSheet isOpen title="Ride" actions={actions} onClose={jest.fn()} />);
+
+  pressButton('Share');
+  if (Platform.OS === 'ios') {
+    expect(onShare).not.toHaveBeenCalled();
+    fireEvent(screen.UNSAFE_getByType(Modal), 'dismiss');
+  }
+  expect(onShare).toHaveBeenCalledTimes(1);
+});
+
+test('leaving a changed form asks first', () => {
+  const { getPathname } = renderScreen(null, {
+    routes: { form: () => <DiscardGuard hasChanges /> },
+  });
+  act(() => router.push('/form'));
+
+  act(() => router.back());
+  pressButton('Keep editing');
+  expect(getPathname()).toBe('/form');
+
+  act(() => router.back());
+  pressButton('Discard');
+  expect(getPathname()).toBe('/');
+});
+
+test('picking a date keeps the time of day in India', () => {
+  const onChange = jest.fn();
+  const pickedDate = new Date('2027-01-17T00:00+05:30');
+  renderScreen(
+    <DateTimeField
+      mode="date"
+      label="Day"
+      value={new Date('2027-01-10T05:00+05:30')}
+      onChange={onChange}
+    />,
+  );
+
+  pressButton('Day');
+  if (Platform.OS === 'ios') {
+    fireEvent(screen.UNSAFE_getByType(NativePicker), 'valueChange', {}, pickedDate);
+    pressButton('Done');
+  } else {
+    act(() => DateTimePickerAndroid.open.mock.calls[0][0].onValueChange({}, pickedDate));
+  }
+  expect(onChange).toHaveBeenCalledWith(new Date('2027-01-17T05:00+05:30'));
+});
