@@ -1,4 +1,11 @@
-import type { Participant, ParticipantStatus, RideHeader, RideViewer } from './schemas';
+import {
+  type Participant,
+  type ParticipantStatus,
+  type Ride,
+  type RideHeader,
+  rideRoleSchema,
+  type RideViewer,
+} from './schemas';
 
 /** The limit of a ride's waitlist, and of its approval queue. */
 export const MAX_QUEUE_LENGTH = 200;
@@ -8,6 +15,17 @@ export function listUserIds(
   expectedStatus: ParticipantStatus,
 ): string[] {
   return participants.filter(({ status }) => status === expectedStatus).map(({ userId }) => userId);
+}
+
+/** The lead, then the sweep, then the other joined riders in order of arrival. */
+export function listJoined({ participants }: Pick<Ride, 'participants'>): Participant[] {
+  return rideRoleSchema.options.flatMap((role) =>
+    participants.filter((entry) => entry.status === 'joined' && entry.role === role),
+  );
+}
+
+export function findOwnEntry({ participants, viewer }: Ride): Participant | undefined {
+  return participants.find(({ userId }) => userId === viewer.userId);
 }
 
 /**

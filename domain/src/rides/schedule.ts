@@ -7,6 +7,7 @@ import {
   type Instant,
   toIndiaTime,
 } from '../common/time';
+import { isRideOpen } from './policy';
 import type { RideHeader } from './schemas';
 
 type RideTimes = Pick<RideHeader, 'startAt' | 'meetAt'>;
@@ -24,6 +25,10 @@ export function getStartWindowOpening({ startAt }: Pick<RideHeader, 'startAt'>):
 
 export function isStartWindowOpen(ride: Pick<RideHeader, 'startAt'>, now: Instant): boolean {
   return getElapsedMs(getStartWindowOpening(ride), now) >= 0;
+}
+
+export function isCheckInOpen(ride: Pick<RideHeader, 'state' | 'startAt'>, now: Instant): boolean {
+  return isRideOpen(ride) && isStartWindowOpen(ride, now);
 }
 
 /** A planned ride whose `startAt` is not after this time is no longer upcoming. */

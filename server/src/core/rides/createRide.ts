@@ -8,7 +8,7 @@ import type { Repositories } from '../../ports/Database';
 import type { UseCase } from '../common/UseCase';
 import { buildRoute } from '../maps/buildRoute';
 import { scheduleReminders } from './reminders';
-import { assertNoFieldErrors, lockSchedulingClub } from './rideFields';
+import { assertNoFieldErrors, labelWaypoints, lockSchedulingClub } from './rideFields';
 import { announceClubRide } from './rideNotices';
 import { getRideDetail } from './rideQueries';
 
@@ -37,6 +37,7 @@ export const createRide: UseCase<'createRide'> = async (dependencies, input, { u
       waypoints: fields.waypoints,
       routePolyline: routePolyline ?? undefined,
     }),
+    waypoints: await labelWaypoints(dependencies, fields.waypoints),
     creatorId: userId,
     clubId: fields.clubId ?? null,
     meetAt: fields.meetAt ?? null,

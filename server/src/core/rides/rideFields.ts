@@ -1,6 +1,9 @@
 import { hasClubPermission } from '@ghatline/domain/clubs/policy';
 import { ApiError } from '@ghatline/domain/contract/errors';
+import type { Waypoint } from '@ghatline/domain/maps/routeSchemas';
 import type { Transaction } from '../../ports/Database';
+import type { Dependencies } from '../common/Dependencies';
+import { describeCoordinates } from '../maps/places/reverseGeocode';
 
 export function assertNoFieldErrors(fields: Record<string, string>): void {
   const fieldNames = Object.keys(fields);
@@ -25,4 +28,17 @@ export async function lockSchedulingClub(
       fields: { clubId: 'Only the club’s leads and admins can schedule its rides' },
     });
   }
+}
+
+/** Names each waypoint that has no label after its nearest place. */
+export async function labelWaypoints(
+  { database }: Dependencies,
+  waypoints: Waypoint[],
+): Promise<Waypoint[]> {
+  if (waypoints.every(({ label }) => label)) return waypoints;
+  const places = await describeCoordinates(database.places, waypoints);
+  return waypoints.map((waypoint, index) => ({
+    ...waypoint,
+    label: waypoint.label || (places[index]?.label ?? ''),
+  }));
 }

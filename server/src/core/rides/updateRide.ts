@@ -19,7 +19,7 @@ import {
   lockManagedRide,
   lockRidesInScope,
 } from './rideAccess';
-import { assertNoFieldErrors, lockSchedulingClub } from './rideFields';
+import { assertNoFieldErrors, labelWaypoints, lockSchedulingClub } from './rideFields';
 import { announceClubRide, notifyRideChanges, type RideEdit } from './rideNotices';
 import { getRideDetail } from './rideQueries';
 import { promoteFromWaitlist } from './waitlist';
@@ -39,7 +39,7 @@ async function buildRouteChanges(
   const route = isRenaming
     ? await dependencies.database.rides.getRoute(rideId)
     : await buildRoute(dependencies, { waypoints, routePolyline: routePolyline ?? undefined });
-  return { route, waypoints };
+  return { route, waypoints: await labelWaypoints(dependencies, waypoints) };
 }
 
 /** Times are given for `firstRide`. Each later ride of the series keeps its distance from it. */

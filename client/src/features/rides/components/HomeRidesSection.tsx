@@ -1,0 +1,59 @@
+import { hasJoinedRide } from '@ghatline/domain/rides/policy';
+import type { RideSummary } from '@ghatline/domain/rides/schemas';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useApiInfiniteQuery } from '../../../api/useApiInfiniteQuery';
+import { useApiQuery } from '../../../api/useApiQuery';
+import { Card } from '../../../components/Card';
+import { DividedList } from '../../../components/DividedList';
+import { CardSkeleton } from '../../../components/feedback/CardSkeleton';
+import { QueryView } from '../../../components/feedback/QueryView';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { NoRidesCard } from './NoRidesCard';
+import { RideCard } from './RideCard';
+import { RideRow } from './RideRow';
+
+const MAX_ROW_COUNT = 2;
+
+function NoUpcomingRides(): ReactNode {
+  const { data: history } = useApiQuery('listRides', { scope: 'history', limit: 1 });
+  return <NoRidesCard title={history?.items.length ? 'No rides coming up' : 'No rides yet'} />;
+}
+
+function UpcomingRides({ rides }: { rides: RideSummary[] }): ReactNode {
+  const joinedRides = rides.filter(hasJoinedRide);
+  const firstRide =
+    joinedRides.find(({ state }) => state === 'active') ?? joinedRides[0] ?? rides[0];
+  if (!firstRide) return <NoUpcomingRides />;
+
+  const laterRides = rides.filter((ride) => ride !== firstRide).slice(0, MAX_ROW_COUNT);
+  return (
+    <>
+      <RideCard ride={firstRide} isNext={firstRide.state === 'planned'} />
+      {laterRides.length > 0 && (
+        <>
+          <SectionHeader
+            title="Also coming up"
+            action={{ label: 'All rides', onPress: () => router.navigate('/rides') }}
+          />
+          <Card padding="rows">
+            <DividedList>
+              {laterRides.map((ride) => (
+                <RideRow key={ride.id} ride={ride} />
+              ))}
+            </DividedList>
+          </Card>
+        </>
+      )}
+    </>
+  );
+}
+
+export function HomeRidesSection(): ReactNode {
+  const query = useApiInfiniteQuery('listRides', { scope: 'mine' });
+  return (
+    <QueryView query={query} skeleton={<CardSkeleton />}>
+      {({ items }) => <UpcomingRides rides={items} />}
+    </QueryView>
+  );
+}

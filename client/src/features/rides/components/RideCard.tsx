@@ -1,0 +1,73 @@
+import { formatDayAndTime } from '@ghatline/domain/common/format';
+import { formatAvailability } from '@ghatline/domain/rides/format';
+import type { RideSummary } from '@ghatline/domain/rides/schemas';
+import { router } from 'expo-router';
+import Calendar from 'lucide-react-native/icons/calendar';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Route from 'lucide-react-native/icons/route';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { IconText } from '../../../components/IconText';
+import { Pill } from '../../../components/Pill';
+import { Text } from '../../../components/Text';
+import { RouteThumbnail } from '../../maps/components/RouteThumbnail';
+import { formatCountdown, formatRideDistance, getStateLabel } from '../core/rideLabels';
+import { useCurrentTime } from '../hooks/useCurrentTime';
+import { RiderStack } from './RiderStack';
+import { ViewerStatus } from './ViewerStatus';
+
+interface RideCardProps {
+  ride: RideSummary;
+  /** Marks the rider's next ride with a countdown. */
+  isNext?: boolean;
+}
+
+export function RideCard({ ride, isNext = false }: RideCardProps): ReactNode {
+  const now = useCurrentTime();
+  const facts = [
+    { icon: Calendar, text: formatDayAndTime(ride.startAt) },
+    { icon: MapPin, text: ride.meetingPoint },
+    { icon: Route, text: formatRideDistance(ride) },
+    { icon: Users, text: formatAvailability(ride) },
+  ];
+  return (
+    <Card padding="none" onPress={() => router.push(`/ride/${ride.id}`)}>
+      <RouteThumbnail url={ride.thumbnailUrl} size="wide" />
+      <View className="gap-3 p-4">
+        <View className="flex-row items-start gap-3">
+          <Text variant="subheading" numberOfLines={2} className="flex-1">
+            {ride.title}
+          </Text>
+          <Pill {...getStateLabel(ride, now)} />
+        </View>
+        <View className="flex-row flex-wrap gap-y-2">
+          {facts.map(({ icon, text }, index) => (
+            <IconText
+              key={index}
+              icon={icon}
+              color="foreground"
+              iconColor="muted"
+              numberOfLines={2}
+              className={index % 2 === 0 ? 'w-[57%] pr-2' : 'w-[43%]'}
+            >
+              {text}
+            </IconText>
+          ))}
+        </View>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
+          <RiderStack riders={ride.previewRiders} totalCount={ride.joinedCount} />
+          <ViewerStatus ride={ride} />
+        </View>
+      </View>
+      {isNext && (
+        <View className="absolute right-3 top-3 rounded-full border border-border bg-background px-2.5 py-1">
+          <Text variant="caption" weight="semibold">
+            Next ride · {formatCountdown(ride.startAt, now)}
+          </Text>
+        </View>
+      )}
+    </Card>
+  );
+}

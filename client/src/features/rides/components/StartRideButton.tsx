@@ -1,0 +1,91 @@
+import { formatCount, formatDayAndTime } from '@ghatline/domain/common/format';
+import { listJoined } from '@ghatline/domain/rides/participants';
+import { getStartWindowOpening, isStartWindowOpen } from '@ghatline/domain/rides/schedule';
+import type { Ride } from '@ghatline/domain/rides/schemas';
+import { router } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import Navigation from 'lucide-react-native/icons/navigation';
+import { type ReactNode, useState } from 'react';
+import { useApiMutation } from '../../../api/useApiMutation';
+import { Avatar } from '../../../components/Avatar';
+import { Button } from '../../../components/Button';
+import { DividedList } from '../../../components/DividedList';
+import { ListRow } from '../../../components/ListRow';
+import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { LocationDeniedSheet } from '../../profile/components/LocationDeniedSheet';
+import { useLocationPermission } from '../../profile/hooks/useLocationPermission';
+import { describeBike } from '../core/rideLabels';
+import { useCurrentTime } from '../hooks/useCurrentTime';
+import { CallButton } from './CallButton';
+
+export function StartRideButton({ ride }: { ride: Ride }): ReactNode {
+  const now = useCurrentTime();
+  const { permission, requestPermission } = useLocationPermission();
+  const [openSheet, setOpenSheet] = useState<'locationDenied' | 'missingRiders' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const start = useApiMutation('startRide', {
+    successText: 'Ride started',
+    onSuccess() {
+      closeSheet();
+      router.dismissTo(`/ride/${ride.id}`);
+    },
+  });
+  const missingRiders = listJoined(ride).filter(
+    ({ userId, isCheckedIn }) => !isCheckedIn && userId !== ride.viewer.userId,
+  );
+
+  async function requestStart(): Promise<void> {
+    const isAllowed = permission === 'granted' || (await requestPermission()) === 'granted';
+    if (!isAllowed) setOpenSheet('locationDenied');
+    else if (missingRiders.length > 0) setOpenSheet('missingRiders');
+    else start.mutate({ rideId: ride.id });
+  }
+
+  if (!isStartWindowOpen(ride, now)) {
+    const label = `Start opens ${formatDayAndTime(getStartWindowOpening(ride))}`;
+    return <Button isDisabled label={label} icon={Clock} onPress={() => undefined} />;
+  }
+  return (
+    <>
+      <Button
+        label="Start ride"
+        icon={Navigation}
+        isLoading={start.isPending}
+        onPress={() => void requestStart()}
+      />
+      <LocationDeniedSheet
+        isOpen={openSheet === 'locationDenied'}
+        reason="Starting a ride needs your location, for directions and for the group’s map."
+        onRetry={() => void requestStart()}
+        onClose={closeSheet}
+      />
+      <ConfirmSheet
+        isOpen={openSheet === 'missingRiders'}
+        title={
+          missingRiders.length === 0
+            ? 'Everyone is here'
+            : `${formatCount(missingRiders.length, 'rider isn’t', 'riders aren’t')} here yet`
+        }
+        message="Riders who are late keep their place, and can catch up."
+        confirmLabel="Start now"
+        cancelLabel="Wait"
+        isDestructive={false}
+        isLoading={start.isPending}
+        onConfirm={() => start.mutate({ rideId: ride.id })}
+        onClose={closeSheet}
+      >
+        <DividedList>
+          {missingRiders.map((rider) => (
+            <ListRow
+              key={rider.userId}
+              leading={<Avatar id={rider.userId} name={rider.name} photoUrl={rider.photoUrl} />}
+              title={rider.name}
+              subtitle={describeBike(rider)}
+              action={<CallButton participant={rider} />}
+            />
+          ))}
+        </DividedList>
+      </ConfirmSheet>
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import type { Instant } from '@ghatline/domain/common/time';
+import { findOwnEntry } from '@ghatline/domain/rides/participants';
+import { canManageRide, isRideOpen, isSignedUp } from '@ghatline/domain/rides/policy';
+import { isCheckInOpen, isRideExpired } from '@ghatline/domain/rides/schedule';
+import type { Ride } from '@ghatline/domain/rides/schemas';
+
+export type MainAction = 'join' | 'leave' | 'checkIn' | 'start' | 'end' | 'rideAgain';
+
+/** The one or two actions that Ride detail pins. The last one is the primary. */
+export function listMainActions(ride: Ride, now: Instant): MainAction[] {
+  if (!isRideOpen(ride) || isRideExpired(ride, now)) return ['rideAgain'];
+  const ownEntry = findOwnEntry(ride);
+  const isRideDay = isCheckInOpen(ride, now);
+  const actions: MainAction[] = [];
+
+  if (!isSignedUp(ride)) actions.push('join');
+  if (isRideDay && ownEntry?.status === 'joined' && !ownEntry.isCheckedIn) actions.push('checkIn');
+  if (canManageRide(ride) && (isRideDay || ownEntry?.status === 'joined')) {
+    actions.push(ride.state === 'active' ? 'end' : 'start');
+  }
+  return actions.length > 0 ? actions : ['leave'];
+}

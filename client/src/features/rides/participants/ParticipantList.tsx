@@ -1,0 +1,95 @@
+import { canViewParticipants } from '@ghatline/domain/rides/policy';
+import { isCheckInOpen } from '@ghatline/domain/rides/schedule';
+import type { Ride } from '@ghatline/domain/rides/schemas';
+import { FlashList } from '@shopify/flash-list';
+import Lock from 'lucide-react-native/icons/lock';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { Divider } from '../../../components/Divider';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { RequestsBanner } from '../components/RequestsBanner';
+import { listParticipantRows, type ParticipantListRow } from '../core/participantRows';
+import { useCurrentTime } from '../hooks/useCurrentTime';
+import { CheckInCard } from './CheckInCard';
+import { ParticipantRow } from './ParticipantRow';
+import { ParticipantSheet } from './ParticipantSheet';
+
+export function ParticipantList({
+  ride,
+  searchText,
+}: {
+  ride: Ride;
+  searchText: string;
+}): ReactNode {
+  const [showsCheckedIn, setShowsCheckedIn] = useState(false);
+  const [selectedUserId, setSelectedUserId] = useState<string>();
+  const view = { isCheckInOpen: isCheckInOpen(ride, useCurrentTime()), showsCheckedIn, searchText };
+  const selectedParticipant = ride.participants.find(({ userId }) => userId === selectedUserId);
+
+  function renderRow(row: ParticipantListRow): ReactNode {
+    if (row.type === 'heading') {
+      return (
+        <View className="pb-2 pt-3">
+          <SectionHeader title={row.title} detail={row.detail} />
+        </View>
+      );
+    }
+    return (
+      <>
+        {!row.isFirst && <Divider />}
+        <ParticipantRow
+          key={row.key}
+          ride={ride}
+          participant={row.participant}
+          position={row.indexInSection + 1}
+          isCheckInOpen={view.isCheckInOpen}
+          onSelect={() => setSelectedUserId(row.participant.userId)}
+        />
+      </>
+    );
+  }
+
+  if (!canViewParticipants(ride)) {
+    return (
+      <EmptyState
+        icon={Lock}
+        title="For the group only"
+        message="Join the ride to see who’s going."
+      />
+    );
+  }
+  return (
+    <>
+      <FlashList
+        data={listParticipantRows(ride, view)}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        renderItem={({ item }) => <View className="px-4">{renderRow(item)}</View>}
+        ListHeaderComponent={
+          <View className="gap-3 px-4">
+            <RequestsBanner ride={ride} />
+            {view.isCheckInOpen && searchText === '' && (
+              <CheckInCard
+                ride={ride}
+                isExpanded={showsCheckedIn}
+                onToggle={() => setShowsCheckedIn(!showsCheckedIn)}
+              />
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState title="No rider found" message="Try another name or bike." />
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+      />
+      <ParticipantSheet
+        ride={ride}
+        participant={selectedParticipant}
+        onClose={() => setSelectedUserId(undefined)}
+      />
+    </>
+  );
+}

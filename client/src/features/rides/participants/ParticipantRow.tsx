@@ -1,0 +1,69 @@
+import type { Participant, Ride } from '@ghatline/domain/rides/schemas';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import type { ReactNode } from 'react';
+import { useApiMutation } from '../../../api/useApiMutation';
+import { Avatar } from '../../../components/Avatar';
+import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { Pill } from '../../../components/Pill';
+import { canChangeCheckIn, listParticipantActions } from '../core/participantActions';
+import { describeBike, ROLE_NAMES } from '../core/rideLabels';
+
+interface ParticipantRowProps {
+  ride: Ride;
+  participant: Participant;
+  /** The 1-based position in the row's section, which is shown on the waitlist. */
+  position: number;
+  isCheckInOpen: boolean;
+  onSelect: () => void;
+}
+
+export function ParticipantRow({
+  ride,
+  participant,
+  position,
+  isCheckInOpen,
+  onSelect,
+}: ParticipantRowProps): ReactNode {
+  const { userId, name, photoUrl, role, status, isCheckedIn } = participant;
+  const checkIn = useApiMutation('setCheckIn');
+  const hasActions = listParticipantActions(ride, participant).length > 0;
+  const canCheckIn = isCheckInOpen && !isCheckedIn && canChangeCheckIn(ride, participant);
+
+  function renderTrailing(): ReactNode {
+    if (status === 'waitlisted') return <Pill label={`Waitlist #${position}`} tone="amber" />;
+    if (isCheckInOpen && isCheckedIn) return <Icon icon={CircleCheck} size={24} color="primary" />;
+    return hasActions && !canCheckIn && <Icon icon={EllipsisVertical} color="muted" />;
+  }
+
+  return (
+    <ListRow
+      leading={<Avatar id={userId} name={name} photoUrl={photoUrl} />}
+      title={userId === ride.viewer.userId ? `${name} (you)` : name}
+      titleAccessory={
+        role === 'rider' ? (
+          userId === ride.creatorId && <Pill label="Organiser" />
+        ) : (
+          <Pill label={ROLE_NAMES[role]} tone={role === 'lead' ? 'green' : 'blue'} />
+        )
+      }
+      subtitle={describeBike(participant)}
+      trailing={renderTrailing()}
+      action={
+        canCheckIn && (
+          <Button
+            label="Check in"
+            accessibilityLabel={`Check in ${name}`}
+            variant="tonal"
+            size="medium"
+            isLoading={checkIn.isPending}
+            onPress={() => checkIn.mutate({ rideId: ride.id, userId })}
+          />
+        )
+      }
+      onPress={hasActions ? onSelect : undefined}
+    />
+  );
+}

@@ -1,0 +1,111 @@
+import { formatPhone } from '@ghatline/domain/auth/phone';
+import { getFirstName } from '@ghatline/domain/common/format';
+import type { Participant, Ride, RideRole } from '@ghatline/domain/rides/schemas';
+import Flag from 'lucide-react-native/icons/flag';
+import Phone from 'lucide-react-native/icons/phone';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import User from 'lucide-react-native/icons/user';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import { type ReactNode, useState } from 'react';
+import { useApiMutation } from '../../../api/useApiMutation';
+import { Avatar } from '../../../components/Avatar';
+import { ActionSheet, type SheetAction } from '../../../components/sheets/ActionSheet';
+import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { openUrl } from '../../../platform/openUrl';
+import { listParticipantActions, type ParticipantAction } from '../core/participantActions';
+import { describeBike } from '../core/rideLabels';
+
+interface ParticipantSheetProps {
+  ride: Ride;
+  /** The sheet is open while this is set. */
+  participant: Participant | undefined;
+  onClose: () => void;
+}
+
+export function ParticipantSheet({ ride, participant, onClose }: ParticipantSheetProps): ReactNode {
+  const rideId = ride.id;
+  const [removalTarget, setRemovalTarget] = useState<Participant>();
+  const setCheckIn = useApiMutation('setCheckIn');
+  const setRole = useApiMutation('setParticipantRole', { successText: 'Role changed' });
+  const remove = useApiMutation('removeParticipant', {
+    successText: 'Removed from the ride',
+    onSuccess: () => setRemovalTarget(undefined),
+  });
+
+  function buildActions(target: Participant): SheetAction[] {
+    const { userId, phone } = target;
+    const assignRole = (role: RideRole) => () => setRole.mutate({ rideId, userId, role });
+    const actions: Record<ParticipantAction, SheetAction> = {
+      call: {
+        label: 'Call',
+        description: phone ? formatPhone(phone) : undefined,
+        icon: Phone,
+        onPress: () => void openUrl(`tel:${phone}`),
+      },
+      undoCheckIn: {
+        label: 'Undo check-in',
+        icon: Undo2,
+        onPress: () => setCheckIn.mutate({ rideId, userId, isCheckedIn: false }),
+      },
+      makeLead: {
+        label: 'Make lead',
+        description: 'Rides first, and can edit, start and end the ride',
+        icon: Flag,
+        onPress: assignRole('lead'),
+      },
+      makeSweep: {
+        label: 'Make sweep',
+        description: 'Rides last, and can check riders in',
+        icon: ShieldCheck,
+        onPress: assignRole('sweep'),
+      },
+      makeRider: {
+        label: 'Clear role',
+        description: 'Rides with the group',
+        icon: User,
+        onPress: assignRole('rider'),
+      },
+      remove: {
+        label: 'Remove from ride',
+        icon: UserMinus,
+        isDestructive: true,
+        onPress: () => setRemovalTarget(target),
+      },
+    };
+    return listParticipantActions(ride, target).map((action) => actions[action]);
+  }
+
+  return (
+    <>
+      {participant && (
+        <ActionSheet
+          isOpen
+          title={participant.name}
+          subtitle={describeBike(participant)}
+          leading={
+            <Avatar
+              id={participant.userId}
+              name={participant.name}
+              photoUrl={participant.photoUrl}
+              size={48}
+            />
+          }
+          actions={buildActions(participant)}
+          onClose={onClose}
+        />
+      )}
+      {removalTarget && (
+        <ConfirmSheet
+          isOpen
+          title={`Remove ${getFirstName(removalTarget.name)}?`}
+          message="They lose their place, and need your approval to join again."
+          confirmLabel="Remove"
+          isLoading={remove.isPending}
+          onConfirm={() => remove.mutate({ rideId, userId: removalTarget.userId })}
+          onClose={() => setRemovalTarget(undefined)}
+        />
+      )}
+    </>
+  );
+}
