@@ -26,7 +26,10 @@ export const mapErrors = {
     status: 400,
     displayText: 'That GPX file is damaged or incomplete. Export or download it again.',
   },
-  GPX_NO_POINTS: { status: 400, displayText: 'That GPX file has no track or route points.' },
+  GPX_NO_POINTS: {
+    status: 400,
+    displayText: 'That GPX file has no route in it. It needs at least two points.',
+  },
   GPX_SEPARATE_TRACKS: {
     status: 400,
     displayText: 'That GPX file holds tracks that don’t join up. Export one ride per file.',

@@ -59,8 +59,8 @@ export function thinLine<Point extends Coordinate>(
   const keptPoints: Point[] = [];
   points.forEach((point, index) => {
     const previous = keptPoints.at(-1);
-    const isEnd = !previous || index === points.length - 1;
-    if (isEnd || calculateDistanceKm(previous, point) >= spacingKm) keptPoints.push(point);
+    const gapKm = previous ? calculateDistanceKm(previous, point) : Infinity;
+    if (index === points.length - 1 ? gapKm > 0 : gapKm >= spacingKm) keptPoints.push(point);
   });
   return keptPoints;
 }
@@ -68,4 +68,16 @@ export function thinLine<Point extends Coordinate>(
 /** Each item with the one that follows it. */
 export function listAdjacentPairs<Item>(items: readonly Item[]): [Item, Item][] {
   return items.slice(1).map((item, index) => [items[index] as Item, item]);
+}
+
+/** The point at `fraction` of the way along the straight line from `from` to `to`. */
+export function interpolateCoordinate(
+  from: Coordinate,
+  to: Coordinate,
+  fraction: number,
+): Coordinate {
+  return {
+    lat: from.lat + (to.lat - from.lat) * fraction,
+    lng: from.lng + (to.lng - from.lng) * fraction,
+  };
 }

@@ -7,6 +7,7 @@ import { existsSync, statSync } from 'node:fs';
 import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DAY_MS } from '@ghatline/domain/common/time';
+import { StartupError } from '../../core/common/StartupError';
 import type { MapDataset } from '../../ports/MapData';
 
 type Manifest = Pick<MapDataset, 'isImported' | 'bounds'>;
@@ -43,6 +44,12 @@ export function hasDataset(rootDirectory: string, id: string): boolean {
 
 export async function readDataset(rootDirectory: string, id: string): Promise<MapDataset> {
   const directory = getDatasetDirectory(rootDirectory, id);
+  if (!hasDataset(rootDirectory, id)) {
+    throw new StartupError(
+      `${directory} is missing. Run map:import again, or delete ` +
+        `${join(rootDirectory, POINTER_FILE_NAME)} to use the bundled highways.`,
+    );
+  }
   const content = await readFile(join(directory, MANIFEST_FILE_NAME), 'utf8');
   return { ...(JSON.parse(content) as Manifest), id, directory };
 }

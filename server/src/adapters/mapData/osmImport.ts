@@ -58,6 +58,7 @@ export async function importOsmFile(
     );
     await buildRoutingTiles(roadsPath, directory, options);
     await rm(roadsPath);
+    signal?.throwIfAborted();
     return { isImported: true, bounds: coverage.bounds };
   });
   await activateDataset(mapDataDirectory, id);

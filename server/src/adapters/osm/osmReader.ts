@@ -13,6 +13,7 @@ interface OsmBlock {
 
 async function* parseBlocks(filePath: string): AsyncGenerator<OsmBlock> {
   const { size } = await stat(filePath);
+  if (size === 0) throw new StartupError(`${filePath} is empty.`);
   // The parser throws synchronously on damaged data, which a pipe would leave uncaught.
   const parser = new OSMTransform();
   let offset = 0;

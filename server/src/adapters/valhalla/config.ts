@@ -9,6 +9,18 @@ export const REACHABILITY = { normal: 50, strict: 1500 };
 
 const TILE_CACHE_BYTES_PER_THREAD = 128 * 1024 * 1024;
 
+/**
+ * A search leaves the side streets (level 2) once it is 1 km from an endpoint and has reached a main
+ * road 100 times. The default of 5 km doubles the search time in a city for little gain.
+ */
+const SEARCH_LIMITS = {
+  threshold_delta: 60,
+  hierarchy_limits: {
+    max_up_transitions: { 1: 400, 2: 100 },
+    expand_within_distance: { 0: 1e8, 1: 20_000, 2: 1000 },
+  },
+};
+
 /** Average km/h, by road class: motorway, trunk, primary, secondary, tertiary, then minor roads. */
 function createSpeedTable(way: number[]): object {
   return {
@@ -51,7 +63,7 @@ export function createBuildConfig(datasetDirectory: string, speedsPath: string):
 }
 
 export function createServiceConfig(datasetDirectory: string): ValhallaConfig {
-  const { service_limits: limits } = template;
+  const { service_limits: limits, thor } = template;
   return {
     ...template,
     logging: { type: '' },
@@ -59,6 +71,7 @@ export function createServiceConfig(datasetDirectory: string): ValhallaConfig {
       tile_dir: getRoutingDirectory(datasetDirectory),
       max_cache_size: TILE_CACHE_BYTES_PER_THREAD,
     },
+    thor: { ...thor, bidirectional_astar: { ...thor.bidirectional_astar, ...SEARCH_LIMITS } },
     service_limits: {
       ...limits,
       max_reachability: REACHABILITY.strict,

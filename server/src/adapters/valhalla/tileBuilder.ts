@@ -11,14 +11,13 @@ import { createBuildConfig, ROAD_SPEEDS } from './config';
 
 const VALHALLA_CLI_URL = new URL('../../../../node_modules/.bin/valhalla', import.meta.url);
 /** Each thread holds tiles of its own, so memory grows with the thread count. */
-const MAX_THREAD_COUNT = 4;
+export const BUILD_THREAD_COUNT = Math.min(4, availableParallelism());
 
 /** The log line that opens each stage of a build, and the stage's description. */
 const BUILD_STAGES = [
   ['Parsing files for ways', 'reading roads'],
   ['Creating graph edges', 'joining roads'],
   ['Enhancing local graph', 'assigning speeds'],
-  ['HierarchyBuilder', 'ranking highways'],
   ['Validating', 'validating'],
 ] as const;
 
@@ -43,7 +42,7 @@ export async function buildRoutingTiles(
   const speedsPath = join(datasetDirectory, 'speeds.json');
   await writeFile(speedsPath, JSON.stringify(ROAD_SPEEDS));
   const config = JSON.stringify(createBuildConfig(datasetDirectory, speedsPath));
-  const threadCount = String(Math.min(MAX_THREAD_COUNT, availableParallelism()));
+  const threadCount = String(BUILD_THREAD_COUNT);
   const builderArguments = ['--inline-config', config, '--concurrency', threadCount, pbfPath];
   const builder = spawn(getTileBuilderPath(), builderArguments, { signal });
 

@@ -28,7 +28,9 @@ export function selectGpxLines({ tracks, routes, waypoints }: GpxDocument): GpxL
       // A receiver without a fix logs 0, 0.
       .map((line) => ({ ...line, points: line.points.filter(({ lat, lng }) => lat || lng) }))
       .filter(({ points }) => points.length > 1);
-    if (lines.length > 0) return lines;
+    // Some exporters write one track twice.
+    const distinctLines = new Map(lines.map((line) => [encodePolyline(line.points), line]));
+    if (lines.length > 0) return [...distinctLines.values()];
   }
   throw new ApiError('GPX_NO_POINTS', 'file has no track or route with at least 2 points');
 }

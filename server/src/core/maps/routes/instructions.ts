@@ -40,7 +40,7 @@ export function describeStreetStep(step: PathStep, previousStep?: PathStep): str
   const action = roundaboutExit
     ? `At the roundabout, take the ${formatOrdinal(roundaboutExit)} exit`
     : phrase;
-  if (!roadName) return action;
+  if (!roadName) return maneuver === 'straight' ? `${action} straight` : action;
   const isSameRoad = preposition === 'onto' && roadName === previousStep?.roadName;
   return `${action} ${isSameRoad ? 'to stay on' : preposition} ${roadName}`;
 }

@@ -17,10 +17,10 @@ export const DETAILED_LINE_SPEEDS: TerrainSpeeds = {
   mountains: 35,
 };
 /** Along a bundled highway, whose line cuts the bends and so is shorter than the road. */
-export const COARSE_LINE_SPEEDS: TerrainSpeeds = { plains: 52, city: 27, hills: 30, mountains: 24 };
+export const COARSE_LINE_SPEEDS: TerrainSpeeds = { plains: 54, city: 27, hills: 30, mountains: 24 };
 /** Along a straight line that stands for unknown, probably minor, roads. */
 export const STRAIGHT_LINE_SPEEDS: TerrainSpeeds = {
-  plains: 36,
+  plains: 40,
   city: 18,
   hills: 22,
   mountains: 17,

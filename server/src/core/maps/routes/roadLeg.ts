@@ -1,10 +1,11 @@
-import { calculateDistanceKm, type Coordinate } from '@ghatline/domain/common/geo';
+import { calculateDistanceKm } from '@ghatline/domain/common/geo';
 import { calculateLengthKm } from '@ghatline/domain/maps/polyline';
 import type { Waypoint } from '@ghatline/domain/maps/routeSchemas';
 import type { Geography } from '../../../ports/Geography';
 import type { ActiveMap } from '../../../ports/MapData';
 import type { RoadPath } from '../../../ports/RoutingEngine';
 import type { LegDraft } from './assembleRoute';
+import { findHighwayPath, listConnectors } from './highwayPath';
 import { createHighwaySteps } from './highwaySteps';
 import {
   createArrivalStep,
@@ -56,18 +57,6 @@ function describeHighwayPath(geography: Geography, path: RoadPath, to: Waypoint)
   };
 }
 
-/** The straight stretches from `from` to the path and from the path to `to`. */
-function listConnectors(
-  { points }: RoadPath,
-  from: Waypoint,
-  to: Waypoint,
-): { line: Coordinate[]; startIndex: number }[] {
-  return [
-    { line: [from, ...points.slice(0, 1)], startIndex: 0 },
-    { line: [...points.slice(-1), to], startIndex: points.length },
-  ].filter(({ line }) => calculateLengthKm(line) > ON_ROAD_TOLERANCE_KM);
-}
-
 /** Routes one leg on the active roads. Its line always runs from `from` itself to `to` itself. */
 export async function createRoadLeg(
   geography: Geography,
@@ -75,10 +64,14 @@ export async function createRoadLeg(
   from: Waypoint,
   to: Waypoint,
 ): Promise<LegDraft> {
-  const path = await routingEngine.findPath(from, to);
+  const path = dataset.isImported
+    ? await routingEngine.findPath(from, to)
+    : await findHighwayPath(geography, routingEngine, from, to);
   if (!path) return createUnmappedLeg(geography, from, to);
 
-  const connectors = listConnectors(path, from, to);
+  const connectors = listConnectors(path, from, to)
+    .map((line, index) => ({ line, startIndex: index === 0 ? 0 : path.points.length }))
+    .filter(({ line }) => calculateLengthKm(line) > ON_ROAD_TOLERANCE_KM);
   const connectorKm = connectors.reduce((sum, { line }) => sum + calculateLengthKm(line), 0);
   // Roads that are farther away than the destination say nothing about the way there.
   if (connectorKm > calculateDistanceKm(from, to)) return createUnmappedLeg(geography, from, to);
