@@ -64,6 +64,7 @@ function buildPlaceAndLabelLayers(colors: MapColors): LayerSpecification[] {
       paint: {
         'circle-radius': ['case', ['has', 'name'], 2, 1.5],
         'circle-color': ['case', ['has', 'name'], colors.placeLabel, colors.majorRoad],
+        'circle-opacity': ['case', ['has', 'name'], 0.65, 1],
       },
     },
     {
@@ -89,8 +90,8 @@ function buildPlaceAndLabelLayers(colors: MapColors): LayerSpecification[] {
       filter: ['has', 'name'],
       layout: {
         ...text,
-        'text-size': 12,
-        'text-padding': 1,
+        'text-size': 11,
+        'text-padding': 2,
         'text-variable-anchor': [
           'bottom',
           'top',

@@ -6,7 +6,12 @@ import { Touchable } from '../../../components/Touchable';
 import { FullScreenRouteMap } from './FullScreenRouteMap';
 import { RouteMap, type RouteMapProps } from './RouteMap';
 
-interface ExpandableRouteMapProps extends Omit<RouteMapProps, 'isInteractive' | 'onPress'> {
+const COVERED_CORNERS = { bottomRight: { width: 38, height: 38 } };
+
+interface ExpandableRouteMapProps extends Omit<
+  RouteMapProps,
+  'isInteractive' | 'onPress' | 'coveredCorners'
+> {
   title: string;
 }
 
@@ -20,7 +25,12 @@ export function ExpandableRouteMap({
   const [isOpen, setIsOpen] = useState(false);
   return (
     <View className={className}>
-      <RouteMap {...routeProps} padding={padding} className="flex-1" />
+      <RouteMap
+        {...routeProps}
+        padding={padding}
+        coveredCorners={COVERED_CORNERS}
+        className="flex-1"
+      />
       <Touchable
         accessibilityLabel="Open the map full screen"
         className="absolute inset-0 items-end justify-end p-2"

@@ -4,11 +4,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { FrameReservation } from '../browser/FrameReservation';
 import { MapContext } from '../browser/mapContext';
 import { useBaseMapStyle } from '../browser/useBaseMapStyle';
 import { useMapInstance } from '../browser/useMapInstance';
 import { useMapLibrary } from '../browser/useMapLibrary';
 import { useTileFailure } from '../browser/useTileFailure';
+import { useMapTheme } from '../hooks/useMapTheme';
 import type { MapSurfaceProps } from './mapProps';
 import { MapText } from './MapText';
 
@@ -16,6 +18,7 @@ const NOT_LOADED_TEXT = 'The map is waiting for a connection';
 const UNSUPPORTED_TEXT = 'This browser can’t draw maps. Try another one.';
 
 export function MapSurface(props: MapSurfaceProps): ReactNode {
+  const { colors } = useMapTheme();
   const { library, hasDownloadFailed } = useMapLibrary();
   const { style, attribution } = useBaseMapStyle();
   const { containerRef, context, isUnsupported } = useMapInstance(library, style, props);
@@ -28,7 +31,12 @@ export function MapSurface(props: MapSurfaceProps): ReactNode {
         data-testid="map"
         style={{ position: 'absolute', inset: 0, zIndex: 0 }}
       />
-      {context && <MapContext value={context}>{props.children}</MapContext>}
+      {context && (
+        <MapContext value={context}>
+          {!props.isInteractive && <FrameReservation {...props} />}
+          {props.children}
+        </MapContext>
+      )}
       <View className="pointer-events-none absolute" style={props.padding}>
         {isUnsupported || hasDownloadFailed ? (
           <View className="flex-1 items-center justify-center gap-2 px-4">
@@ -38,7 +46,11 @@ export function MapSurface(props: MapSurfaceProps): ReactNode {
             </Text>
           </View>
         ) : (
-          <MapText color="muted" className="absolute bottom-1 left-3" style={{ fontSize: 10 }}>
+          <MapText
+            color="muted"
+            className="absolute bottom-1 left-2 rounded px-1"
+            style={{ fontSize: 10, backgroundColor: colors.land }}
+          >
             {hasTileFailed ? NOT_LOADED_TEXT : attribution}
           </MapText>
         )}

@@ -3,18 +3,21 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { joinClassNames } from '../../../theme/classNames';
 import { completePadding, type MapCamera, resolveCamera } from '../core/camera';
+import type { CoveredCorners } from '../core/coveredAreas';
 import { useMapTheme } from '../hooks/useMapTheme';
 import { useMeasuredSize } from '../hooks/useMeasuredSize';
 import { useStableValue } from '../hooks/useStableValue';
 import type { MapEventProps } from './mapProps';
 import { MapSurface } from './MapSurface';
 
-interface MapViewProps extends MapEventProps {
+export interface MapViewProps extends MapEventProps {
   accessibilityLabel: string;
   /** The map moves whenever this value changes. Null leaves it where it is. */
   camera: MapCamera | null;
   /** What the screen's overlays cover. The camera and the attribution keep to the rest. */
   padding?: Partial<Padding>;
+  /** Smaller overlays, which only labels avoid. */
+  coveredCorners?: CoveredCorners;
   /** When false, a drag over the map scrolls the screen. */
   isInteractive?: boolean;
   className?: string;

@@ -1,5 +1,5 @@
 import { decodePolyline } from '@ghatline/domain/maps/polyline';
-import { type Padding, subtractPadding } from '@ghatline/domain/maps/projection';
+import { subtractPadding } from '@ghatline/domain/maps/projection';
 import type { MapWaypoint } from '@ghatline/domain/maps/waypointLayout';
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
@@ -7,19 +7,18 @@ import { completePadding, resolveCamera } from '../core/camera';
 import { layOutRouteMarkers } from '../core/routeMarkers';
 import { useMeasuredSize } from '../hooks/useMeasuredSize';
 import { useStableValue } from '../hooks/useStableValue';
-import type { MapEventProps, MapRoute } from './mapProps';
-import { MapView } from './MapView';
+import type { MapRoute } from './mapProps';
+import { MapView, type MapViewProps } from './MapView';
 import { RouteLine } from './RouteLine';
 import { WaypointMarker } from './WaypointMarker';
 
-export interface RouteMapProps extends Pick<MapEventProps, 'onPress'> {
+export interface RouteMapProps extends Pick<
+  MapViewProps,
+  'padding' | 'coveredCorners' | 'isInteractive' | 'onPress' | 'className'
+> {
   /** A null entry is a point that the rider has not chosen yet. */
   waypoints: readonly (MapWaypoint | null)[];
   route?: MapRoute | null;
-  /** What the screen's overlays cover. Room for the markers is added to it. */
-  padding?: Partial<Padding>;
-  isInteractive?: boolean;
-  className?: string;
 }
 
 function describeRouteMap({ waypoints, isInteractive }: RouteMapProps): string {
@@ -34,6 +33,7 @@ export function RouteMap(props: RouteMapProps): ReactNode {
   const [size, handleLayout] = useMeasuredSize();
   const [zoom, setZoom] = useState<number>();
   const waypoints = useStableValue(props.waypoints);
+  const coveredCorners = useStableValue(props.coveredCorners);
   const innerSize = useStableValue(size && subtractPadding(size, completePadding(padding)));
   const routePolyline = route?.routePolyline ?? '';
 
@@ -45,10 +45,10 @@ export function RouteMap(props: RouteMapProps): ReactNode {
   const markers = useMemo(
     () =>
       viewport &&
-      layOutRouteMarkers(waypoints, line, viewport, zoom).map(({ index, ...marker }) => (
-        <WaypointMarker key={index} {...marker} />
-      )),
-    [waypoints, line, viewport, zoom],
+      layOutRouteMarkers(waypoints, { line, fittedViewport: viewport, zoom, coveredCorners }).map(
+        ({ index, ...marker }) => <WaypointMarker key={index} {...marker} />,
+      ),
+    [waypoints, line, viewport, zoom, coveredCorners],
   );
 
   return (
@@ -58,6 +58,7 @@ export function RouteMap(props: RouteMapProps): ReactNode {
           accessibilityLabel={describeRouteMap(props)}
           camera={viewport}
           padding={padding}
+          coveredCorners={coveredCorners}
           isInteractive={isInteractive}
           onPress={onPress}
           onZoomChange={isInteractive ? setZoom : undefined}

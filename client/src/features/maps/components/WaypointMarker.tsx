@@ -10,6 +10,8 @@ import { MapText } from './MapText';
 import { WaypointSymbol } from './WaypointSymbol';
 
 const SYMBOL_BOX: Box = { x: 0, y: 0, width: WAYPOINT_SYMBOL_SIZE, height: WAYPOINT_SYMBOL_SIZE };
+/** Wider than the symbol, so that the waypoint's own town is not named a second time. */
+const SYMBOL_CLEARANCE_BOX: Box = { x: 0, y: 0, width: 48, height: 48 };
 /** The start is on top, so that on a round trip it shows inside the larger end symbol. */
 const Z_INDEXES: Record<WaypointKind, number> = { stop: 1, end: 2, start: 3 };
 
@@ -45,7 +47,7 @@ export function WaypointMarker({
     <MapMarker
       coordinate={coordinate}
       zIndex={Z_INDEXES[kind]}
-      reservedBoxes={[SYMBOL_BOX, labelBox]}
+      reservedBoxes={[SYMBOL_CLEARANCE_BOX, labelBox]}
     >
       <View className="items-center justify-center" style={{ width, height }}>
         <WaypointSymbol kind={kind} />

@@ -6,6 +6,7 @@ import type { splitRouteLine } from '@ghatline/domain/maps/polyline';
 import type { Padding } from '@ghatline/domain/maps/projection';
 import type { ReactNode } from 'react';
 import type { CameraTarget } from '../core/camera';
+import type { CoveredCorners } from '../core/coveredAreas';
 
 export type MapRoute = Parameters<typeof splitRouteLine>[0];
 
@@ -23,6 +24,7 @@ export interface MapSurfaceProps extends MapEventProps {
   /** When false, `target` is only the first view. */
   isCameraControlled: boolean;
   padding: Padding;
+  coveredCorners?: CoveredCorners;
   isInteractive: boolean;
   children?: ReactNode;
 }

@@ -3,9 +3,8 @@ import { type Box, sampleLine } from '@ghatline/domain/maps/labelPlacement';
 import { projectToViewport, type Viewport } from '@ghatline/domain/maps/projection';
 import { layOutWaypoints, type MapWaypoint } from '@ghatline/domain/maps/waypointLayout';
 import type { WaypointKind } from '@ghatline/domain/maps/waypointSymbols';
+import { type CoveredCorners, listCornerBoxes } from './coveredAreas';
 
-const ATTRIBUTION_SIZE = { width: 180, height: 22 };
-const EXPAND_ICON_SIZE = { width: 38, height: 38 };
 const ZOOM_TOLERANCE = 0.1;
 
 interface RouteMarker {
@@ -15,6 +14,13 @@ interface RouteMarker {
   label?: string;
   /** Relative to `coordinate`. */
   labelBox?: Box;
+}
+
+interface RouteMarkerOptions {
+  line: readonly Coordinate[];
+  fittedViewport: Viewport;
+  zoom?: number;
+  coveredCorners?: CoveredCorners;
 }
 
 function estimateCharacterWidth(character: string): number {
@@ -31,20 +37,10 @@ export function estimateLabelWidth(text: string): number {
   );
 }
 
-/** The attribution at the bottom left, and the icon of an expandable map at the bottom right. */
-function listCornerBoxes({ width, height }: Viewport): Box[] {
-  return [
-    { ...ATTRIBUTION_SIZE, x: ATTRIBUTION_SIZE.width / 2 },
-    { ...EXPAND_ICON_SIZE, x: width - EXPAND_ICON_SIZE.width / 2 },
-  ].map((box) => ({ ...box, y: height - box.height / 2 }));
-}
-
 /** Places labels for the current `zoom`. At the fitted zoom they also stay inside the map. */
 export function layOutRouteMarkers(
   waypoints: readonly (MapWaypoint | null)[],
-  line: readonly Coordinate[],
-  fittedViewport: Viewport,
-  zoom = fittedViewport.zoom,
+  { line, fittedViewport, zoom = fittedViewport.zoom, coveredCorners }: RouteMarkerOptions,
 ): RouteMarker[] {
   const isFitted = Math.abs(zoom - fittedViewport.zoom) < ZOOM_TOLERANCE;
   const viewport = isFitted ? fittedViewport : { ...fittedViewport, zoom };
@@ -52,7 +48,7 @@ export function layOutRouteMarkers(
     viewport,
     measureTextWidth: estimateLabelWidth,
     linePixels: sampleLine(line.map((coordinate) => projectToViewport(coordinate, viewport))),
-    obstacles: isFitted ? listCornerBoxes(viewport) : [],
+    obstacles: isFitted ? listCornerBoxes(viewport, coveredCorners) : [],
     frame: isFitted ? viewport : null,
   }).map(({ symbolBox, labelBox, text, ...marker }) => {
     if (!labelBox) return marker;

@@ -13,13 +13,13 @@ import { isLatinText } from './latinScript';
 import { POINT_TYPE, TILE_EXTENT, type TileFeature } from './vectorTile';
 
 const MAX_PLACES_PER_TILE = 200;
-const MIN_LABEL_DISTANCE_PIXELS = 48;
+const MIN_LABEL_DISTANCE_PIXELS = 52;
 /** At this zoom a town is an area on the screen, and no longer a point. */
 const MIN_DOTLESS_ZOOM = 11;
 const MIN_UNNAMED_DOT_ZOOM = 5;
 
 const MIN_ZOOM_BY_KIND: [PlaceKind, number][] = [
-  ['city', 2],
+  ['city', 1],
   ['town', 5],
   ['village', 6],
   ['pass', 6],
