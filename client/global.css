@@ -35,14 +35,6 @@
   --color-gold-light: #fde68a;
   --color-gold: #f59e0b;
   --color-gold-text: #451a03;
-  --color-identity-1: #0f766e;
-  --color-identity-2: #c2410c;
-  --color-identity-3: #4f46e5;
-  --color-identity-4: #be185d;
-  --color-identity-5: #0369a1;
-  --color-identity-6: #7e22ce;
-  --color-identity-7: #4d7c0f;
-  --color-identity-8: #a16207;
 }
 
 @media (prefers-color-scheme: dark) {

@@ -55,7 +55,7 @@ export const DEMO_CLUBS: DemoClub[] = [
       Manoj Pillai, Divya Menon`),
   },
   {
-    id: 'c1ab0003-0000-4000-8000-000000000000',
+    id: 'c1ab0003-0000-4000-8000-000000000001',
     name: 'Third Gear Sisters',
     city: 'Bengaluru',
     lat: 12.9719,
@@ -71,7 +71,7 @@ export const DEMO_CLUBS: DemoClub[] = [
       Zoya Mirza, Ishita Bose, Bhavana Prasad, Tara Mathew, Lalremruati Ralte`),
   },
   {
-    id: 'c1ab0004-0000-4000-8000-000000000000',
+    id: 'c1ab0004-0000-4000-8000-000000000001',
     name: 'Monsoon Mile Tourers',
     city: 'Bengaluru',
     lat: 12.9279,
@@ -88,7 +88,7 @@ export const DEMO_CLUBS: DemoClub[] = [
       Prakash Naik, Ritu Chengappa, Deepak Urs, Imran Sait, Sameer Joshi, Harpreet Gill`),
   },
   {
-    id: 'c1ab0005-0000-4000-8000-000000000000',
+    id: 'c1ab0005-0000-4000-8000-000000000003',
     name: 'Tamarind Trail Riders',
     city: 'Bengaluru',
     lat: 12.9116,
@@ -104,7 +104,7 @@ export const DEMO_CLUBS: DemoClub[] = [
     ),
   },
   {
-    id: 'c1ab0006-0000-4000-8000-000000000000',
+    id: 'c1ab0006-0000-4000-8000-000000000001',
     name: 'Misal & Milestones',
     city: 'Pune',
     lat: 18.5167,
@@ -119,7 +119,7 @@ export const DEMO_CLUBS: DemoClub[] = [
       Mrunal Jadhav, Sahil Shaikh, Gauri Apte, Pranav Bhosale, Neha Lele`),
   },
   {
-    id: 'c1ab0007-0000-4000-8000-000000000000',
+    id: 'c1ab0007-0000-4000-8000-000000000007',
     name: 'Basalt Bend Collective',
     city: 'Pune',
     lat: 18.559,
@@ -134,7 +134,7 @@ export const DEMO_CLUBS: DemoClub[] = [
     members: splitNames('Yash Kadam, Aditi Ranade, Nikhil Gokhale, Gauri Apte, Sahil Shaikh'),
   },
   {
-    id: 'c1ab0008-0000-4000-8000-000000000000',
+    id: 'c1ab0008-0000-4000-8000-000000000003',
     name: 'Paratha Pitstop Riders',
     city: 'Delhi',
     lat: 28.6129,

@@ -1,9 +1,8 @@
+import { getIdentityColor, getInitials } from '@ghatline/domain/common/identity';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServerUrl } from '../api/useServerUrl';
-import { getIdentityColor } from '../theme/colors';
-import { getInitials } from './initials';
 import { Text } from './Text';
 
 export interface Identity {
@@ -29,8 +28,8 @@ export function IdentityImage({
   return (
     <View
       aria-hidden
-      className={`items-center justify-center overflow-hidden bg-${getIdentityColor(id)}`}
-      style={{ width: size, height: size, borderRadius }}
+      className="items-center justify-center overflow-hidden"
+      style={{ width: size, height: size, borderRadius, backgroundColor: getIdentityColor(id) }}
     >
       <Text
         weight="semibold"

@@ -5,12 +5,13 @@ import Route from 'lucide-react-native/icons/route';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { TabBar } from '../components/layout/TabBar';
+import { usePendingRequestCount } from '../features/clubs/hooks/useOwnClubs';
 
 function AppTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const tabs = [
     { name: 'index', label: 'Home', icon: House },
     { name: 'rides', label: 'Rides', icon: Route },
-    { name: 'clubs', label: 'Clubs', icon: Users },
+    { name: 'clubs', label: 'Clubs', icon: Users, badgeCount: usePendingRequestCount() },
     { name: 'profile', label: 'Profile', icon: CircleUserRound },
   ];
   return (

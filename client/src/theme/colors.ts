@@ -23,13 +23,4 @@ export type ColorToken =
   | 'gold-light'
   | 'gold'
   | 'gold-text'
-  | `${Tone}-${'fill' | 'text'}`
-  | `identity-${number}`;
-
-const IDENTITY_COLOR_COUNT = 8;
-
-/** The colour of a rider's avatar, or of a club's emblem and cover. */
-export function getIdentityColor(id: string): ColorToken {
-  const checksum = [...id].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return `identity-${(checksum % IDENTITY_COLOR_COUNT) + 1}`;
-}
+  | `${Tone}-${'fill' | 'text'}`;

@@ -151,6 +151,13 @@ export const clubEndpoints = {
     input: clubPathSchema,
     output: fileOutputSchema,
   },
+  getClubMember: {
+    method: 'GET',
+    path: '/clubs/:clubId/members/:userId',
+    summary: 'Get a member, with the number of rides on which a removal would free their slot.',
+    input: memberPathSchema,
+    output: clubMemberSchema.extend({ upcomingRideCount: z.number() }),
+  },
   changeMemberRole: {
     method: 'PATCH',
     path: '/clubs/:clubId/members/:userId',

@@ -34,6 +34,7 @@ export const clubTable = definePermissionTable({
     listAnnouncements: createClubRow(MEMBERS),
     exportClubMembers: createClubRow(ADMINS),
     listAuditEntries: createClubRow(ADMINS),
+    getClubMember: createClubRow(ADMINS, ({ member }) => ({ userId: member.id })),
     updateClub: createClubRow(ADMINS, () => ({ name: 'Renamed' })),
     deleteClub: createClubRow(ADMINS),
     setClubEmblem: createClubRow(ADMINS, () => ({ file })),

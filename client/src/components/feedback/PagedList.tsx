@@ -19,6 +19,7 @@ interface PagedListProps<Item, Row> extends Pick<FlashListProps<Row>, 'onScroll'
   /** Rows are recycled only into rows of the same type. */
   getRowType?: (row: NoInfer<Row>) => string;
   header?: ReactNode;
+  footer?: ReactNode;
   empty: ReactNode;
   skeleton?: ReactNode;
   separator?: keyof typeof SEPARATORS;
@@ -31,6 +32,7 @@ export function PagedList<Item, Row = Item>({
   getKey,
   getRowType,
   header,
+  footer,
   empty,
   skeleton,
   separator = 'divider',
@@ -69,6 +71,7 @@ export function PagedList<Item, Row = Item>({
               <Button label="Show more" variant="text" onPress={query.loadMore} />
             )
           )}
+          {footer}
         </View>
       }
       // A row added at the top must come into view, not push the scroll position down.

@@ -26,4 +26,6 @@ export const sharpImageProcessor: ImageProcessor = {
       );
     }
   },
+
+  convertSvgToPng: (svg) => sharp(Buffer.from(svg)).png().toBuffer(),
 };

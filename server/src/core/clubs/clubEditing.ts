@@ -7,6 +7,7 @@ import type { ClubChanges } from '../../ports/repositories/ClubRepository';
 import type { UseCase } from '../common/UseCase';
 import { notifyUsers } from '../notifications/notifyUsers';
 import { AVATAR_SIDE_PIXELS } from '../profile/photos';
+import { cancelClubRides } from '../rides/clubEffects';
 import { authorizeClubRead, type ClubContext, recordAudit, runWithClubLock } from './clubContext';
 import { loadClub, presentClub } from './clubQueries';
 
@@ -94,6 +95,7 @@ async function deleteLockedClub({ transaction, club, actorId }: ClubContext): Pr
   const clubId = club.id;
   const riderIds = await transaction.memberships.listActiveAndPendingIds(clubId);
   await transaction.notifications.deleteBySubject(clubId);
+  await cancelClubRides(transaction, clubId);
   await transaction.clubs.deleteClub(clubId);
   await transaction.photos.replacePhoto(club.emblemId, null);
 

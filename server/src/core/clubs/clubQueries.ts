@@ -33,10 +33,12 @@ export async function presentClub(
 export async function loadClub(
   repositories: Repositories,
   clubId: string,
-  viewerId: string,
+  viewerId: string | null,
 ): Promise<Club> {
   const club = requireClub(await repositories.clubs.findClub(clubId), clubId);
-  const membership = await repositories.memberships.findMembership(clubId, viewerId);
+  const membership = viewerId
+    ? await repositories.memberships.findMembership(clubId, viewerId)
+    : null;
   return presentClub(repositories, club, membership);
 }
 

@@ -13,7 +13,7 @@ import { approveMembers, declineMembers } from './decisions';
 import { joinClub, leaveClub, updateOwnMembership } from './joining';
 import { listClubMilestones } from './milestones';
 import { changeMemberRole, removeMember, unbanMember } from './moderation';
-import { exportClubMembers, listClubMembers } from './roster';
+import { exportClubMembers, getClubMember, listClubMembers } from './roster';
 
 export const clubFeature: Feature<typeof clubEndpoints> = {
   useCases: {
@@ -31,6 +31,7 @@ export const clubFeature: Feature<typeof clubEndpoints> = {
     declineMembers,
     listClubMembers,
     exportClubMembers,
+    getClubMember,
     changeMemberRole,
     removeMember,
     unbanMember,

@@ -3,6 +3,7 @@ import { CLUB_ROLE_TEXTS } from '@ghatline/domain/clubs/roles';
 import { ApiError } from '@ghatline/domain/contract/errors';
 import type { ClubRecord } from '../../ports/repositories/ClubRepository';
 import type { MembershipChanges } from '../../ports/repositories/MembershipRepository';
+import { releaseClubMemberRides } from '../rides/clubEffects';
 import { type ClubContext, recordAudit } from './clubContext';
 import { notifyAboutClub } from './clubNotifications';
 import { recordMilestones } from './milestones';
@@ -15,7 +16,7 @@ export const OUTSIDER_VALUES = {
   muted: false,
 } satisfies MembershipChanges;
 
-export interface TargetMembership extends Membership {
+interface TargetMembership extends Membership {
   userId: string;
 }
 
@@ -104,6 +105,7 @@ export async function endMembership(
     status: reason,
     wasRemoved: reason !== 'left',
   });
+  await releaseClubMemberRides(transaction, { clubId: club.id, userId, reason });
   await transaction.notifications.deleteBySubject(club.id, userId);
   await recordAudit(context, { action: `member_${reason}`, targetIds: [userId] });
   await propagateStatusChange(context, [userId]);

@@ -1,5 +1,6 @@
 import type { ClubMember } from '@ghatline/domain/clubs/membership';
 import { hasClubPermission } from '@ghatline/domain/clubs/policy';
+import { ApiError } from '@ghatline/domain/contract/errors';
 import type { MemberRecord } from '../../ports/repositories/MembershipRepository';
 import type { UseCase } from '../common/UseCase';
 import { authorizeClubRead } from './clubContext';
@@ -27,6 +28,20 @@ export const listClubMembers: UseCase<'listClubMembers'> = async (
   const isAdminViewer = hasClubPermission(membership, 'manageMembers');
   const page = await database.memberships.listMembers(clubId, filter, { cursor, limit });
   return { ...page, items: page.items.map((record) => redactMember(record, isAdminViewer)) };
+};
+
+export const getClubMember: UseCase<'getClubMember'> = async (
+  { database, timeSource },
+  { clubId, userId },
+  { userId: actorId },
+) => {
+  await authorizeClubRead(database, { clubId, actorId, permission: 'manageMembers' });
+  const [record] = await database.memberships.listAllMembers(clubId, { userId });
+  if (!record)
+    throw new ApiError('NOT_FOUND', `user ${userId} has no membership in club ${clubId}`);
+  const now = timeSource.getCurrentTime();
+  const upcomingRideCount = await database.participants.countUpcomingClubRides(clubId, userId, now);
+  return { ...redactMember(record, true), upcomingRideCount };
 };
 
 export const exportClubMembers: UseCase<'exportClubMembers'> = async (

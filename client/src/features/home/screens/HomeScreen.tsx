@@ -1,6 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Screen } from '../../../components/layout/Screen';
+import { MyClubsSection } from '../../clubs/home/MyClubsSection';
+import { NearbyClubsSection } from '../../clubs/home/NearbyClubsSection';
+import { PendingRequestsBanner } from '../../clubs/home/PendingRequestsBanner';
 import { HomeRidesSection } from '../../rides/components/HomeRidesSection';
 import { HomeHeader } from '../components/HomeHeader';
 
@@ -8,7 +11,10 @@ export function HomeScreen(): ReactNode {
   const queryClient = useQueryClient();
   return (
     <Screen isTab header={<HomeHeader />} onRefresh={() => queryClient.invalidateQueries()}>
+      <PendingRequestsBanner />
       <HomeRidesSection />
+      <MyClubsSection />
+      <NearbyClubsSection />
     </Screen>
   );
 }

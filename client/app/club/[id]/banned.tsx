@@ -1,0 +1,1 @@
+export { BannedRidersScreen as default } from '../../../src/features/clubs/screens/BannedRidersScreen';

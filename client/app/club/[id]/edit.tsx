@@ -1,0 +1,1 @@
+export { EditClubScreen as default } from '../../../src/features/clubs/screens/EditClubScreen';

@@ -1,0 +1,1 @@
+export { ClubRequestsScreen as default } from '../../../src/features/clubs/screens/ClubRequestsScreen';

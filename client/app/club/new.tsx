@@ -1,0 +1,1 @@
+export { ClubForm as default } from '../../src/features/clubs/form/ClubForm';

@@ -1,0 +1,91 @@
+import type { ClubSummary } from '@ghatline/domain/clubs/schemas';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Divider } from '../../../components/Divider';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { PagedList } from '../../../components/feedback/PagedList';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { joinClassNames } from '../../../theme/classNames';
+import { excludeOwnClubs } from '../core/clubLists';
+import { useClubDiscovery } from '../hooks/useClubDiscovery';
+import { useOwnClubs } from '../hooks/useOwnClubs';
+import { ClubCard } from './ClubCard';
+import { ClubRow } from './ClubRow';
+
+interface DirectoryRow {
+  club: ClubSummary;
+  isLast: boolean;
+}
+
+/** The rows of a recycling list cannot share a parent, so each draws its part of one card. */
+function renderRow({ club, isLast }: DirectoryRow, index: number): ReactNode {
+  return (
+    <View
+      className={joinClassNames(
+        'border-x border-border bg-surface px-4',
+        index === 0 && 'rounded-t-2xl border-t',
+        isLast && 'rounded-b-2xl border-b',
+      )}
+    >
+      {index > 0 && <Divider />}
+      <ClubRow club={club} />
+    </View>
+  );
+}
+
+function DirectoryHeader(): ReactNode {
+  const ownClubs = useOwnClubs().data?.items ?? [];
+  return (
+    <View className="gap-3 pb-3">
+      {ownClubs.length > 0 && (
+        <>
+          <SectionHeader title="My clubs" />
+          <View className="flex-row flex-wrap gap-3">
+            {ownClubs.map((club) => (
+              <ClubCard key={club.id} club={club} />
+            ))}
+          </View>
+        </>
+      )}
+      <SectionHeader title="Nearby" detail="Nearest first" />
+    </View>
+  );
+}
+
+/** The rider's own clubs and nearby clubs, or the clubs that match `searchText`. */
+export function ClubDirectory({ searchText }: { searchText: string }): ReactNode {
+  const query = useClubDiscovery(searchText);
+  const isSearching = searchText !== '';
+  return (
+    <PagedList<ClubSummary, DirectoryRow>
+      query={query}
+      toRows={(clubs) =>
+        (isSearching ? clubs : excludeOwnClubs(clubs)).map((club, index, { length }) => ({
+          club,
+          isLast: index === length - 1,
+        }))
+      }
+      renderItem={renderRow}
+      getKey={({ club }) => club.id}
+      separator="none"
+      header={!isSearching && <DirectoryHeader />}
+      empty={
+        isSearching ? (
+          <EmptyState
+            icon={SearchX}
+            title="No clubs found"
+            message="Try another name or city, or create the club yourself."
+          />
+        ) : (
+          <EmptyState
+            icon={Users}
+            title="No clubs to join yet"
+            message="Create a club, and invite the people you ride with."
+          />
+        )
+      }
+    />
+  );
+}

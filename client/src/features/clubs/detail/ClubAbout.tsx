@@ -1,0 +1,42 @@
+import { CLUB_PRIVACY_LABELS } from '@ghatline/domain/clubs/format';
+import type { Club } from '@ghatline/domain/clubs/schemas';
+import { formatMonth } from '@ghatline/domain/common/format';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { IconText } from '../../../components/IconText';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Text } from '../../../components/Text';
+
+export function ClubAbout({ club }: { club: Club }): ReactNode {
+  return (
+    <>
+      {club.description !== '' && <Text>{club.description}</Text>}
+      <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+        <IconText icon={MapPin} className="shrink">
+          {club.city}
+        </IconText>
+        <IconText icon={Calendar}>Since {formatMonth(club.createdAt)}</IconText>
+        <IconText icon={club.privacy === 'open' ? LockOpen : Lock}>
+          {CLUB_PRIVACY_LABELS[club.privacy]}
+        </IconText>
+      </View>
+      {club.rules !== '' && (
+        <>
+          <SectionHeader title="Club rules" />
+          <Card className="gap-2">
+            {club.rules.split(/\n+/).map((rule, index) => (
+              <Text key={index} variant="small">
+                {rule}
+              </Text>
+            ))}
+          </Card>
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { hasClubPermission } from '@ghatline/domain/clubs/policy';
+import type { Club } from '@ghatline/domain/clubs/schemas';
+import { formatCount } from '@ghatline/domain/common/format';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Share2 from 'lucide-react-native/icons/share-2';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ClubCover } from '../../../components/art/ClubCover';
+import { IconButton } from '../../../components/IconButton';
+import { FloatingHeader } from '../../../components/layout/FloatingHeader';
+import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import type { ClubSheetName } from './sheetTypes';
+
+export interface ClubHeaderProps {
+  club: Club;
+  onOpenSheet: (name: ClubSheetName) => void;
+}
+
+function HeaderActions({
+  club,
+  onOpenSheet,
+  isFloating = false,
+}: ClubHeaderProps & { isFloating?: boolean }): ReactNode {
+  if (!hasClubPermission(club.membership, 'shareInvite')) return null;
+  const appearance = isFloating
+    ? ({ variant: 'round' } as const)
+    : ({ color: 'white', className: '-mr-2' } as const);
+  return (
+    <>
+      <IconButton
+        icon={Share2}
+        label="Invite riders"
+        {...appearance}
+        onPress={() => onOpenSheet('invite')}
+      />
+      <IconButton
+        icon={EllipsisVertical}
+        label="Club options"
+        {...appearance}
+        onPress={() => onOpenSheet('options')}
+      />
+    </>
+  );
+}
+
+export function FloatingClubHeader(props: ClubHeaderProps): ReactNode {
+  return <FloatingHeader fallbackHref="/clubs" actions={<HeaderActions {...props} isFloating />} />;
+}
+
+export function CompactClubHeader(props: ClubHeaderProps): ReactNode {
+  const { club } = props;
+  return (
+    <View style={{ paddingTop: useSafeAreaInsets().top }}>
+      <ClubCover clubId={club.id} />
+      <View className="absolute inset-0 bg-ink opacity-50" />
+      <ScreenHeader
+        title={club.name}
+        subtitle={formatCount(club.memberCount, 'member')}
+        color="white"
+        fallbackHref="/clubs"
+        actions={<HeaderActions {...props} />}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import { CLUB_ROLE_TEXTS } from '@ghatline/domain/clubs/roles';
+import type { Club } from '@ghatline/domain/clubs/schemas';
+import { formatKilometres, formatNumber } from '@ghatline/domain/common/format';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ClubCover } from '../../../components/art/ClubCover';
+import { Emblem } from '../../../components/Emblem';
+import { StatRow } from '../../../components/StatRow';
+import { Text } from '../../../components/Text';
+
+const COVER_HEIGHT = 132;
+
+export function ClubHero({ club }: { club: Club }): ReactNode {
+  const { top } = useSafeAreaInsets();
+  const { id, name, city, membership } = club;
+  return (
+    <View>
+      <View style={{ height: top + COVER_HEIGHT }}>
+        <ClubCover clubId={id} />
+      </View>
+      <View className="mb-4 flex-row items-start gap-2 pl-3 pr-4">
+        <View className="-mt-3 rounded-3xl bg-background p-1">
+          <Emblem id={id} name={name} photoUrl={club.emblemUrl} size={68} />
+        </View>
+        <View className="flex-1 pt-2">
+          <Text role="heading" variant="title">
+            {name}
+          </Text>
+          <Text variant="small" color="muted">
+            {membership?.status === 'active'
+              ? `${city} · You’re ${CLUB_ROLE_TEXTS[membership.role].nounPhrase}`
+              : city}
+          </Text>
+        </View>
+      </View>
+      <View className="px-4">
+        <StatRow
+          stats={[
+            { label: 'Members', value: formatNumber(club.memberCount) },
+            { label: 'Rides', value: formatNumber(club.completedRideCount) },
+            { label: 'Ridden', value: formatKilometres(club.totalKm) },
+          ]}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,89 @@
+import { hasClubPermission } from '@ghatline/domain/clubs/policy';
+import Route from 'lucide-react-native/icons/route';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { useApiInfiniteQuery } from '../../../api/useApiInfiniteQuery';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { PagedList } from '../../../components/feedback/PagedList';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Text } from '../../../components/Text';
+import { RideRow } from '../../rides/components/RideRow';
+import { AnnouncementsCard } from '../announcements/AnnouncementsCard';
+import { RequestsBanner } from '../components/RequestsBanner';
+import { ClubAbout } from './ClubAbout';
+import { type ClubHeaderProps, CompactClubHeader, FloatingClubHeader } from './ClubHeaders';
+import { ClubHero } from './ClubHero';
+import { Milestones } from './Milestones';
+
+/** The scroll offset at which what is left of the cover is as tall as the compact header. */
+const COLLAPSE_OFFSET = 68;
+
+/** The club's first page. Members get `tabs` above the rides, and outsiders all else on this page. */
+export function ClubOverview({
+  tabs,
+  ...headerProps
+}: ClubHeaderProps & { tabs: ReactNode }): ReactNode {
+  const { club } = headerProps;
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  const ridesQuery = useApiInfiniteQuery('listRides', { clubId: club.id });
+  const isMember = hasClubPermission(club.membership, 'viewRides');
+
+  return (
+    <>
+      {isCollapsed ? (
+        <View className="absolute left-0 right-0 top-0 z-10">
+          <CompactClubHeader {...headerProps} />
+        </View>
+      ) : (
+        <FloatingClubHeader {...headerProps} />
+      )}
+      <PagedList
+        query={ridesQuery}
+        getKey={({ id }) => id}
+        renderItem={(ride) => <RideRow ride={ride} />}
+        onScroll={({ nativeEvent }) =>
+          setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET)
+        }
+        header={
+          <View className="-mx-4">
+            <ClubHero club={club} />
+            <View className="gap-3 px-4 pb-2 pt-4">
+              {isMember ? (
+                <>
+                  <RequestsBanner club={club} />
+                  <AnnouncementsCard club={club} />
+                </>
+              ) : (
+                <>
+                  <ClubAbout club={club} />
+                  <SectionHeader title="Public rides" />
+                </>
+              )}
+            </View>
+            {isMember && tabs}
+          </View>
+        }
+        empty={
+          isMember ? (
+            <EmptyState
+              icon={Route}
+              title="No upcoming rides"
+              message="Rides that the admins and leads plan appear here."
+            />
+          ) : (
+            <Text variant="small" color="muted">
+              None planned. Members also see the club’s own rides.
+            </Text>
+          )
+        }
+        footer={
+          !isMember && (
+            <View className="gap-3 pt-3">
+              <Milestones clubId={club.id} />
+            </View>
+          )
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { hasClubPermission } from '@ghatline/domain/clubs/policy';
+import type { Club } from '@ghatline/domain/clubs/schemas';
+import { formatCount } from '@ghatline/domain/common/format';
+import type { ReactNode } from 'react';
+import { useApiQuery } from '../../../api/useApiQuery';
+import { ActionSheet } from '../../../components/sheets/ActionSheet';
+import { InviteSheet } from '../../invites/components/InviteSheet';
+import { buildClubInviteMessage } from '../core/clubTexts';
+import { DeleteClubSheet } from './DeleteClubSheet';
+import { HandOverSheet } from './HandOverSheet';
+import { JoinClubSheet } from './JoinClubSheet';
+import { LeaveClubSheet } from './LeaveClubSheet';
+import type { ClubSheetName } from './sheetTypes';
+import { useClubActions } from './useClubActions';
+
+interface ClubSheetsProps {
+  club: Club;
+  openSheet: ClubSheetName | null;
+  onOpenSheet: (name: ClubSheetName | null) => void;
+}
+
+export function ClubSheets({ club, openSheet, onOpenSheet }: ClubSheetsProps): ReactNode {
+  const isAdmin = hasClubPermission(club.membership, 'manageClub');
+  const actions = useClubActions(club, onOpenSheet);
+  const adminsQuery = useApiQuery(
+    'listClubMembers',
+    { clubId: club.id, role: 'admin', limit: 2 },
+    { enabled: isAdmin },
+  );
+  const isOnlyAdmin = isAdmin && adminsQuery.data?.items.length === 1;
+  const onClose = (): void => onOpenSheet(null);
+
+  if (club.membership?.status !== 'active') {
+    return openSheet === 'join' && <JoinClubSheet club={club} onClose={onClose} />;
+  }
+  return (
+    <>
+      <ActionSheet
+        isOpen={openSheet === 'options'}
+        onClose={onClose}
+        title={club.name}
+        actions={actions}
+      />
+      <InviteSheet
+        isOpen={openSheet === 'invite'}
+        onClose={onClose}
+        target={{ kind: 'club', id: club.id }}
+        subtitle={`${club.name} · ${formatCount(club.memberCount, 'member')}`}
+        note={
+          club.privacy === 'open'
+            ? 'Any rider can join at once'
+            : 'An admin still approves each rider'
+        }
+        canRotate={isAdmin}
+        buildMessage={(invite) => buildClubInviteMessage(club, invite)}
+      />
+      {openSheet === 'leave' &&
+        (isOnlyAdmin ? (
+          <HandOverSheet club={club} onClose={onClose} />
+        ) : (
+          <LeaveClubSheet club={club} onClose={onClose} />
+        ))}
+      {openSheet === 'delete' && <DeleteClubSheet club={club} onClose={onClose} />}
+    </>
+  );
+}

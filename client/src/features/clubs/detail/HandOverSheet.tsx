@@ -1,0 +1,104 @@
+import { MAX_SEARCH_LENGTH } from '@ghatline/domain/clubs/endpoints';
+import type { ClubMember } from '@ghatline/domain/clubs/membership';
+import { getFirstName } from '@ghatline/domain/common/format';
+import { errorDefinitions } from '@ghatline/domain/contract/errors';
+import { keepPreviousData } from '@tanstack/react-query';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import { type ReactNode, useState } from 'react';
+import { useApiMutation } from '../../../api/useApiMutation';
+import { useApiQuery } from '../../../api/useApiQuery';
+import { useDebouncedValue } from '../../../api/useDebouncedValue';
+import { Avatar } from '../../../components/Avatar';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { QueryView } from '../../../components/feedback/QueryView';
+import { RadioGroup } from '../../../components/forms/RadioGroup';
+import { SearchField } from '../../../components/forms/SearchField';
+import { Sheet } from '../../../components/sheets/Sheet';
+import { Text } from '../../../components/Text';
+import { describeMemberHistory } from '../core/clubTexts';
+import type { ClubSheetProps } from './sheetTypes';
+
+/** Shown instead of leaving to a club's only admin, who can name a successor and leave at once. */
+export function HandOverSheet({ club, onClose }: ClubSheetProps): ReactNode {
+  const clubId = club.id;
+  const [searchText, setSearchText] = useState('');
+  const [successor, setSuccessor] = useState<ClubMember>();
+  const q = useDebouncedValue(searchText.trim()) || undefined;
+  const query = useApiQuery(
+    'listClubMembers',
+    { clubId, q },
+    { placeholderData: keepPreviousData },
+  );
+  const leaving = useApiMutation('leaveClub', {
+    successText: `You handed over ${club.name}`,
+    onSuccess: onClose,
+  });
+  const candidates = query.data?.items.filter(({ role }) => role !== 'admin') ?? [];
+  const sheetProps = { isOpen: true, onClose, title: 'You’re the only admin' };
+  const explanation = (
+    <Banner icon={ShieldAlert} message={errorDefinitions.LAST_ADMIN.displayText} />
+  );
+
+  if (club.memberCount === 1) {
+    return (
+      <Sheet
+        {...sheetProps}
+        footer={<Button label="Stay in the club" variant="outline" onPress={onClose} />}
+      >
+        {explanation}
+        <Text color="muted">
+          Nobody else has joined yet. You can invite a rider to take over, or delete the club.
+        </Text>
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      {...sheetProps}
+      isTall
+      footer={
+        <Button
+          label={
+            successor
+              ? `Make ${getFirstName(successor.name)} admin and leave`
+              : 'Choose the new admin'
+          }
+          variant="danger"
+          isDisabled={!successor}
+          isLoading={leaving.isPending}
+          onPress={() => leaving.mutate({ clubId, successorId: successor?.userId })}
+        />
+      }
+    >
+      {explanation}
+      <SearchField
+        label="Search members"
+        value={searchText}
+        onChangeText={setSearchText}
+        maxLength={MAX_SEARCH_LENGTH}
+      />
+      <QueryView query={query}>
+        {() =>
+          candidates.length === 0 ? (
+            <Text color="muted">No member has that name.</Text>
+          ) : (
+            <RadioGroup
+              label="New admin"
+              value={successor?.userId}
+              onChange={(id) => setSuccessor(candidates.find(({ userId }) => userId === id))}
+              options={candidates.map((member) => ({
+                value: member.userId,
+                label: member.role === 'lead' ? `${member.name} (lead)` : member.name,
+                description: describeMemberHistory(member),
+                leading: (
+                  <Avatar id={member.userId} name={member.name} photoUrl={member.photoUrl} />
+                ),
+              }))}
+            />
+          )
+        }
+      </QueryView>
+    </Sheet>
+  );
+}

@@ -1,0 +1,84 @@
+import { formatPhone } from '@ghatline/domain/auth/phone';
+import { formatAge } from '@ghatline/domain/common/format';
+import Check from 'lucide-react-native/icons/check';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Motorbike from 'lucide-react-native/icons/motorbike';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '../../../components/Avatar';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Checkbox } from '../../../components/forms/Checkbox';
+import { IconText } from '../../../components/IconText';
+import { Text } from '../../../components/Text';
+import { JoinAnswers } from '../components/JoinAnswers';
+import type { JoinRequest } from '../core/joinRequests';
+
+interface JoinRequestCardProps {
+  request: JoinRequest;
+  isSelected: boolean;
+  onSelect: (isSelected: boolean) => void;
+  isApproving: boolean;
+  onApprove: () => void;
+  onDecline: () => void;
+}
+
+export function JoinRequestCard({
+  request,
+  isSelected,
+  onSelect,
+  isApproving,
+  onApprove,
+  onDecline,
+}: JoinRequestCardProps): ReactNode {
+  const { userId, name, photoUrl, city, bikes, phone, requestedAt, answers = [] } = request;
+  return (
+    <Card isSelected={isSelected} className="gap-3">
+      <View className="flex-row gap-3">
+        <Avatar id={userId} name={name} photoUrl={photoUrl} />
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row flex-wrap items-baseline gap-x-2">
+            <Text variant="label" className="shrink">
+              {name}
+            </Text>
+            {requestedAt !== null && (
+              <Text variant="caption" color="muted">
+                {formatAge(requestedAt, Date.now())}
+              </Text>
+            )}
+          </View>
+          {city !== '' && <IconText icon={MapPin}>{city}</IconText>}
+          {bikes.length > 0 && <IconText icon={Motorbike}>{bikes.join(', ')}</IconText>}
+          {phone !== undefined && <IconText icon={Phone}>{formatPhone(phone)}</IconText>}
+        </View>
+        <View className="-mr-3 -mt-1">
+          <Checkbox label={`Select ${name}`} isChecked={isSelected} onChange={onSelect} />
+        </View>
+      </View>
+      <JoinAnswers answers={answers} />
+      {!isSelected && (
+        <View className="flex-row gap-3">
+          <Button
+            label="Decline"
+            accessibilityLabel={`Decline ${name}`}
+            variant="outline"
+            size="medium"
+            className="flex-1"
+            onPress={onDecline}
+          />
+          <Button
+            label="Approve"
+            accessibilityLabel={`Approve ${name}`}
+            icon={Check}
+            variant="tonal"
+            size="medium"
+            className="flex-1"
+            isLoading={isApproving}
+            onPress={onApprove}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}

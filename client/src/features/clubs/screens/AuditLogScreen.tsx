@@ -1,0 +1,55 @@
+import type { AuditEntry } from '@ghatline/domain/clubs/auditLog';
+import { toIndiaTime } from '@ghatline/domain/common/time';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useApiInfiniteQuery } from '../../../api/useApiInfiniteQuery';
+import { Avatar } from '../../../components/Avatar';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { PagedList } from '../../../components/feedback/PagedList';
+import { Screen } from '../../../components/layout/Screen';
+import { Text } from '../../../components/Text';
+import { describeAuditAction } from '../core/auditTexts';
+import { useRouteClub } from '../hooks/useRouteClub';
+
+function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactNode {
+  return (
+    <View accessible className="flex-row items-center gap-3 py-3">
+      <Avatar id={entry.actorId} name={entry.actorName} size={32} />
+      <View className="flex-1">
+        <Text variant="small">
+          <Text variant="smallLabel">{entry.actorName}</Text> {describeAuditAction(entry)}
+        </Text>
+        <Text variant="caption" color="muted">
+          {toIndiaTime(entry.createdAt).format('D MMM YYYY, h:mm a')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function AuditLogScreen(): ReactNode {
+  const { clubId, clubQuery } = useRouteClub();
+  const query = useApiInfiniteQuery('listAuditEntries', { clubId });
+  return (
+    <Screen
+      title="Audit log"
+      subtitle={clubQuery.data?.name}
+      fallbackHref={`/club/${clubId}`}
+      body="fixed"
+    >
+      <PagedList
+        query={query}
+        getKey={({ id }) => String(id)}
+        renderItem={(entry) => <AuditEntryRow entry={entry} />}
+        empty={
+          <EmptyState
+            icon={ScrollText}
+            title="Nothing has changed yet"
+            message="Approvals, role changes and edits appear here."
+          />
+        }
+      />
+    </Screen>
+  );
+}

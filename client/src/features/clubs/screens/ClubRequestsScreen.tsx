@@ -1,0 +1,25 @@
+import { MAX_PAGE_SIZE } from '@ghatline/domain/common/paging';
+import type { ReactNode } from 'react';
+import { useApiInfiniteQuery } from '../../../api/useApiInfiniteQuery';
+import { useRouteClub } from '../hooks/useRouteClub';
+import { JoinRequestQueue } from '../requests/JoinRequestQueue';
+
+export function ClubRequestsScreen(): ReactNode {
+  const { clubId, clubQuery } = useRouteClub();
+  const query = useApiInfiniteQuery('listClubMembers', {
+    clubId,
+    status: 'pending',
+    limit: MAX_PAGE_SIZE,
+  });
+  return (
+    <JoinRequestQueue
+      subjectName={clubQuery.data?.name}
+      waitingCount={clubQuery.data?.pendingCount}
+      fallbackHref={`/club/${clubId}`}
+      query={query}
+      decideRequests={({ decision, ...input }, apiClient) =>
+        apiClient[`${decision}Members`]({ clubId, ...input })
+      }
+    />
+  );
+}

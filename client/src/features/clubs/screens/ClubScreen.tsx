@@ -1,0 +1,85 @@
+import { hasClubPermission } from '@ghatline/domain/clubs/policy';
+import type { Club } from '@ghatline/domain/clubs/schemas';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import { ScrollView } from 'react-native';
+import { Button } from '../../../components/Button';
+import { ErrorState } from '../../../components/feedback/ErrorState';
+import { Screen } from '../../../components/layout/Screen';
+import { SegmentedTabs } from '../../../components/SegmentedTabs';
+import { ClubAbout } from '../detail/ClubAbout';
+import { CompactClubHeader } from '../detail/ClubHeaders';
+import { ClubOverview } from '../detail/ClubOverview';
+import { ClubSheets } from '../detail/ClubSheets';
+import { ClubSkeleton } from '../detail/ClubSkeleton';
+import { JoinClubFooter } from '../detail/JoinClubFooter';
+import { Milestones } from '../detail/Milestones';
+import type { ClubSheetName } from '../detail/sheetTypes';
+import { useRouteClub } from '../hooks/useRouteClub';
+import { Roster } from '../members/Roster';
+
+const TABS = [
+  { value: 'rides', label: 'Rides' },
+  { value: 'members', label: 'Members' },
+  { value: 'about', label: 'About' },
+];
+
+function ClubDetail({ club }: { club: Club }): ReactNode {
+  const params = useLocalSearchParams<{ tab?: string; sheet?: string }>();
+  const [openSheet, setOpenSheet] = useState<ClubSheetName | null>(
+    params.sheet === 'invite' ? 'invite' : null,
+  );
+  const isFocused = useIsFocused();
+  const isMember = hasClubPermission(club.membership, 'viewRoster');
+  const tab = TABS.find(({ value }) => isMember && value === params.tab)?.value ?? 'rides';
+  const tabs = (
+    <SegmentedTabs tabs={TABS} value={tab} onChange={(value) => router.setParams({ tab: value })} />
+  );
+
+  function renderFooter(): ReactNode {
+    if (!isMember) return <JoinClubFooter club={club} onOpenForm={() => setOpenSheet('join')} />;
+    if (tab !== 'rides' || !hasClubPermission(club.membership, 'leadRides')) return null;
+    return (
+      <Button
+        label="Create ride"
+        icon={Plus}
+        onPress={() => router.push(`/ride/new?clubId=${club.id}`)}
+      />
+    );
+  }
+
+  return (
+    <Screen header={null} body="fixed" footer={renderFooter()}>
+      {isFocused && <StatusBar style="light" />}
+      {tab === 'rides' ? (
+        <ClubOverview club={club} tabs={tabs} onOpenSheet={setOpenSheet} />
+      ) : (
+        <>
+          <CompactClubHeader club={club} onOpenSheet={setOpenSheet} />
+          {tabs}
+        </>
+      )}
+      {tab === 'members' && <Roster club={club} />}
+      {tab === 'about' && (
+        <ScrollView tabIndex={0} contentContainerClassName="gap-3 p-4">
+          <ClubAbout club={club} />
+          <Milestones clubId={club.id} />
+        </ScrollView>
+      )}
+      <ClubSheets club={club} openSheet={openSheet} onOpenSheet={setOpenSheet} />
+    </Screen>
+  );
+}
+
+export function ClubScreen(): ReactNode {
+  const { clubQuery } = useRouteClub();
+  if (clubQuery.data) return <ClubDetail club={clubQuery.data} />;
+  if (!clubQuery.error) return <ClubSkeleton />;
+  return (
+    <Screen title="Club" fallbackHref="/clubs">
+      <ErrorState error={clubQuery.error} onRetry={clubQuery.refetch} />
+    </Screen>
+  );
+}

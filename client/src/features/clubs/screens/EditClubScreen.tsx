@@ -1,0 +1,27 @@
+import { hasClubPermission } from '@ghatline/domain/clubs/policy';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { QueryView } from '../../../components/feedback/QueryView';
+import { Screen } from '../../../components/layout/Screen';
+import { ClubForm } from '../form/ClubForm';
+import { useRouteClub } from '../hooks/useRouteClub';
+
+export function EditClubScreen(): ReactNode {
+  const { clubId, clubQuery } = useRouteClub();
+  if (hasClubPermission(clubQuery.data?.membership, 'manageClub'))
+    return <ClubForm club={clubQuery.data} />;
+  return (
+    <Screen title="Edit club" navigation="close" fallbackHref={`/club/${clubId}`}>
+      <QueryView query={clubQuery}>
+        {() => (
+          <EmptyState
+            icon={Lock}
+            title="Only admins edit a club"
+            message="Ask an admin to make the change."
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
