@@ -120,6 +120,20 @@ test('approval fills the slots in request order, and a decline gives its reason'
   assert.equal((await listNotices(third, 'ride_join_declined'))[0].body, 'Needs 350 cc');
 });
 
+test('turning approval off admits those who asked, except a removed rider', async () => {
+  const [creator, removed, rider] = await createTestRiders(server, 3);
+  const ride = await createTestRide(creator, { requiresApproval: true });
+  await joinTestRide(ride, [removed]);
+  await creator.api.removeParticipant({ rideId: ride.id, userId: removed.id });
+  await joinTestRide(ride, [removed, rider]);
+  const { participants } = await creator.api.updateRide({
+    rideId: ride.id,
+    requiresApproval: false,
+  });
+  assert.deepEqual(listUserIds(participants, 'joined'), [creator.id, rider.id]);
+  assert.deepEqual(listUserIds(participants, 'pending'), [removed.id]);
+});
+
 test('an outsider sees how many are going to a public ride, but not who', async () => {
   const [creator, outsider] = await createTestRiders(server, 2);
   const { id: rideId } = await createTestRide(creator);

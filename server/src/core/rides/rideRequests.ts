@@ -2,6 +2,7 @@ import { clubErrors } from '@ghatline/domain/clubs/errors';
 import type { DecisionResult } from '@ghatline/domain/clubs/membership';
 import { listUserIds } from '@ghatline/domain/rides/participants';
 import { canManageRide, countFreeSlots } from '@ghatline/domain/rides/policy';
+import type { RideHeader } from '@ghatline/domain/rides/schemas';
 import type { Transaction } from '../../ports/Database';
 import type { UseCase } from '../common/UseCase';
 import { notifyApproval, notifyDecline } from './participantNotices';
@@ -23,6 +24,30 @@ async function selectPendingRiders(
   };
 }
 
+async function admitRiders(
+  transaction: Transaction,
+  ride: RideHeader,
+  userIds: string[],
+): Promise<void> {
+  const freeSlotCount = countFreeSlots(ride);
+  for (const [status, approvedIds] of [
+    ['joined', userIds.slice(0, freeSlotCount)],
+    ['waitlisted', userIds.slice(freeSlotCount)],
+  ] as const) {
+    await transaction.participants.moveParticipants(ride.id, approvedIds, status);
+    await notifyApproval(transaction, ride, approvedIds, status);
+  }
+  publishParticipantChanges(transaction, ride.id, userIds);
+}
+
+/** When a ride stops needing approval, those who already asked go ahead of later arrivals. */
+export async function admitPendingRiders(transaction: Transaction, rideId: string): Promise<void> {
+  const ride = await transaction.rides.findRide(rideId, null);
+  const roster = await transaction.participants.listParticipants(rideId);
+  const eligibleRiders = roster.filter(({ needsApproval }) => !needsApproval);
+  if (ride) await admitRiders(transaction, ride, listUserIds(eligibleRiders, 'pending'));
+}
+
 export const listRideRequests: UseCase<'listRideRequests'> = async (
   { database },
   { rideId, ...page },
@@ -40,15 +65,7 @@ export const approveParticipants: UseCase<'approveParticipants'> = (
   database.runInTransaction(async (transaction) => {
     const ride = await lockManagedRide(transaction, rideId, caller.userId);
     const decision = await selectPendingRiders(transaction, rideId, userIds);
-    const freeSlotCount = countFreeSlots(ride);
-    for (const [status, approvedIds] of [
-      ['joined', decision.decidedUserIds.slice(0, freeSlotCount)],
-      ['waitlisted', decision.decidedUserIds.slice(freeSlotCount)],
-    ] as const) {
-      await transaction.participants.moveParticipants(rideId, approvedIds, status);
-      await notifyApproval(transaction, ride, approvedIds, status);
-    }
-    publishParticipantChanges(transaction, rideId, decision.decidedUserIds);
+    await admitRiders(transaction, ride, decision.decidedUserIds);
     return decision;
   });
 

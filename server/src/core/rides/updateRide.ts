@@ -22,6 +22,7 @@ import {
 import { assertNoFieldErrors, labelWaypoints, lockSchedulingClub } from './rideFields';
 import { announceClubRide, notifyRideChanges, type RideEdit } from './rideNotices';
 import { getRideDetail } from './rideQueries';
+import { admitPendingRiders } from './rideRequests';
 import { promoteFromWaitlist } from './waitlist';
 
 /** Waypoints and route are saved together, so that concurrent edits cannot mismatch them. */
@@ -118,6 +119,9 @@ export const updateRide: UseCase<'updateRide'> = async (dependencies, input, { u
     await notifyRideChanges(transaction, edits);
     for (const { before, after } of edits) {
       if (after.capacity > before.capacity) await promoteFromWaitlist(transaction, after);
+      if (before.requiresApproval && !after.requiresApproval) {
+        await admitPendingRiders(transaction, after.id);
+      }
     }
 
     const ride = await getRideDetail(transaction, rideId, userId, true);

@@ -3,6 +3,7 @@ import type { RideHeader } from '@ghatline/domain/rides/schemas';
 import type { Transaction } from '../../ports/Database';
 import { notifyPromotion } from './participantNotices';
 import { publishParticipantChanges } from './rideEvents';
+import { ensureLead } from './rideRoles';
 
 /** Gives each free slot of a locked ride to the rider who has waited longest. */
 export async function promoteFromWaitlist(
@@ -16,5 +17,6 @@ export async function promoteFromWaitlist(
 
   await transaction.participants.moveParticipants(ride.id, promotedIds, 'joined');
   publishParticipantChanges(transaction, ride.id, promotedIds);
+  if (promotedIds.includes(ride.creatorId)) await ensureLead(transaction, ride);
   await notifyPromotion(transaction, ride, promotedIds);
 }

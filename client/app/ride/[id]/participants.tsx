@@ -1,0 +1,1 @@
+export { ParticipantsScreen as default } from '../../../src/features/rides/screens/ParticipantsScreen';

@@ -1,0 +1,1 @@
+export { RideRequestsScreen as default } from '../../../src/features/rides/screens/RideRequestsScreen';

@@ -1,0 +1,91 @@
+import { formatCount } from '@ghatline/domain/common/format';
+import { formatAvailability, hasLimitedSlots } from '@ghatline/domain/rides/format';
+import { findOwnEntry, listJoined } from '@ghatline/domain/rides/participants';
+import { canViewParticipants, isRideOpen } from '@ghatline/domain/rides/policy';
+import { isCheckInOpen } from '@ghatline/domain/rides/schedule';
+import type { Ride } from '@ghatline/domain/rides/schemas';
+import { router } from 'expo-router';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Motorbike from 'lucide-react-native/icons/motorbike';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { DividedList } from '../../../components/DividedList';
+import { ListRow } from '../../../components/ListRow';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { Text } from '../../../components/Text';
+import { RiderStack } from '../components/RiderStack';
+import { describeBike } from '../core/rideLabels';
+import { useCurrentTime } from '../hooks/useCurrentTime';
+
+function AttendanceSummary({ ride }: { ride: Ride }): ReactNode {
+  const now = useCurrentTime();
+  const riders = listJoined(ride).filter(({ isAbsent }) => !isAbsent);
+  const isVisible = canViewParticipants(ride);
+  const showsCapacity = isRideOpen(ride) && hasLimitedSlots(ride);
+  const title = isRideOpen(ride)
+    ? formatAvailability(ride)
+    : formatCount(isVisible ? riders.length : ride.joinedCount, 'rider');
+  const pillionCount = riders.filter(({ hasPillion }) => hasPillion).length;
+  const details = [
+    showsCapacity && `${ride.joinedCount} of ${ride.capacity} going`,
+    pillionCount > 0 && formatCount(pillionCount, 'pillion'),
+    isVisible &&
+      isCheckInOpen(ride, now) &&
+      `${riders.filter(({ isCheckedIn }) => isCheckedIn).length} checked in`,
+    !isVisible && 'Only the group sees who',
+  ].filter(Boolean);
+
+  return (
+    <View>
+      <ListRow
+        title={title}
+        accessibilityLabel={`Participants, ${title}`}
+        trailing={<RiderStack riders={riders} maxVisibleCount={3} />}
+        hasChevron={isVisible}
+        onPress={isVisible ? () => router.push(`/ride/${ride.id}/participants`) : undefined}
+      />
+      {details.length > 0 && (
+        <View className={showsCapacity ? 'gap-2 pb-3' : '-mt-2 pb-3'}>
+          {showsCapacity && (
+            <ProgressBar label="Places taken" value={ride.joinedCount} max={ride.capacity} />
+          )}
+          <Text variant="small" color="muted">
+            {details.join(' · ')}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+interface AttendanceCardProps {
+  ride: Ride;
+  onEditParticipation: () => void;
+}
+
+export function AttendanceCard({ ride, onEditParticipation }: AttendanceCardProps): ReactNode {
+  const ownEntry = findOwnEntry(ride);
+  return (
+    <Card padding="rows">
+      <DividedList>
+        <AttendanceSummary ride={ride} />
+        {isRideOpen(ride) && ownEntry && (
+          <ListRow
+            icon={Motorbike}
+            title="Your details"
+            subtitle={describeBike(ownEntry) || 'Bike, pillion and phone number'}
+            onPress={onEditParticipation}
+          />
+        )}
+        {isRideOpen(ride) && hasLimitedSlots(ride) && (
+          <ListRow
+            icon={Hourglass}
+            title="Waitlist"
+            value={ride.waitlistCount > 0 ? `${ride.waitlistCount} waiting` : 'Nobody waiting'}
+          />
+        )}
+      </DividedList>
+    </Card>
+  );
+}

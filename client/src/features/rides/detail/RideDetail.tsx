@@ -1,0 +1,94 @@
+import { canShareRideInvite, isRideOpen } from '@ghatline/domain/rides/policy';
+import type { Ride } from '@ghatline/domain/rides/schemas';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Card } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
+import { FloatingHeader } from '../../../components/layout/FloatingHeader';
+import { Screen } from '../../../components/layout/Screen';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Text } from '../../../components/Text';
+import { ExpandableRouteMap } from '../../maps/components/ExpandableRouteMap';
+import { RequestsBanner } from '../components/RequestsBanner';
+import { type RideSheetName, RideSheets } from '../sheets/RideSheets';
+import { AttendanceCard } from './AttendanceCard';
+import { RideFooter } from './RideFooter';
+import { RideHeading } from './RideHeading';
+import { RideLeadsCard } from './RideLeadsCard';
+import { RideStatusBanner } from './RideStatusBanner';
+import { RouteStops } from './RouteStops';
+
+const MAP_HEIGHT = 260;
+const FLOATING_HEADER_HEIGHT = 56;
+
+interface RideDetailProps {
+  ride: Ride;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function RideDetail({ ride, onRefresh }: RideDetailProps): ReactNode {
+  const [openSheet, setOpenSheet] = useState<RideSheetName | null>(null);
+  const { top: topInset } = useSafeAreaInsets();
+  return (
+    <Screen
+      header={null}
+      body="scrollFullWidth"
+      onRefresh={onRefresh}
+      footer={<RideFooter ride={ride} onOpenSheet={setOpenSheet} />}
+    >
+      <FloatingHeader
+        fallbackHref="/rides"
+        actions={
+          <>
+            {isRideOpen(ride) && canShareRideInvite(ride) && (
+              <IconButton
+                icon={UserPlus}
+                label="Invite riders"
+                variant="round"
+                onPress={() => setOpenSheet('invite')}
+              />
+            )}
+            <IconButton
+              icon={EllipsisVertical}
+              label="Ride options"
+              variant="round"
+              onPress={() => setOpenSheet('menu')}
+            />
+          </>
+        }
+      />
+      <View className="border-b border-border" style={{ height: MAP_HEIGHT + topInset }}>
+        <ExpandableRouteMap
+          title={ride.title}
+          waypoints={ride.waypoints}
+          route={{
+            routePolyline: ride.routePolyline,
+            legs: [{ offRoadRanges: ride.offRoadRanges }],
+          }}
+          padding={{ top: topInset + FLOATING_HEADER_HEIGHT }}
+          className="flex-1"
+        />
+      </View>
+      <View className="gap-3 p-4">
+        <RideHeading ride={ride} />
+        <RideStatusBanner ride={ride} />
+        <RequestsBanner ride={ride} />
+        <RideLeadsCard ride={ride} />
+        <AttendanceCard ride={ride} onEditParticipation={() => setOpenSheet('participation')} />
+        {ride.notes !== '' && (
+          <>
+            <SectionHeader title="Notes" />
+            <Card>
+              <Text selectable>{ride.notes}</Text>
+            </Card>
+          </>
+        )}
+        <RouteStops ride={ride} />
+      </View>
+      <RideSheets ride={ride} openSheet={openSheet} onChange={setOpenSheet} />
+    </Screen>
+  );
+}

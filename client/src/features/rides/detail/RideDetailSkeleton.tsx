@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Skeleton } from '../../../components/feedback/Skeleton';
+import { FloatingHeader } from '../../../components/layout/FloatingHeader';
+import { Screen } from '../../../components/layout/Screen';
+
+export function RideDetailSkeleton(): ReactNode {
+  return (
+    <Screen header={null} body="fixed">
+      <FloatingHeader fallbackHref="/rides" />
+      <View accessible role="progressbar" aria-label="Loading">
+        <Skeleton className="h-[260px] rounded-none" />
+        <View className="gap-3 p-4">
+          <Skeleton className="h-7 w-3/5" />
+          <Skeleton className="h-4 w-4/5" />
+          <Skeleton className="h-10 w-3/5" />
+          <Skeleton className="h-16" />
+          <Skeleton className="h-32" />
+        </View>
+      </View>
+    </Screen>
+  );
+}

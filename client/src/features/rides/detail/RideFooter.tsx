@@ -1,0 +1,90 @@
+import { errorDefinitions } from '@ghatline/domain/contract/errors';
+import { findJoinRefusal, getJoinStatus } from '@ghatline/domain/rides/policy';
+import type { Ride } from '@ghatline/domain/rides/schemas';
+import { router } from 'expo-router';
+import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useApiMutation } from '../../../api/useApiMutation';
+import { Button } from '../../../components/Button';
+import { Text } from '../../../components/Text';
+import { StartRideButton } from '../components/StartRideButton';
+import { listMainActions, type MainAction } from '../core/mainActions';
+import { getLeaveTexts, JOIN_TEXTS } from '../core/signUpTexts';
+import { useCurrentTime } from '../hooks/useCurrentTime';
+import type { RideSheetName } from '../sheets/RideSheets';
+
+interface RideFooterProps {
+  ride: Ride;
+  onOpenSheet: (name: RideSheetName) => void;
+}
+
+export function RideFooter({ ride, onOpenSheet }: RideFooterProps): ReactNode {
+  const rideId = ride.id;
+  const actions = listMainActions(ride, useCurrentTime());
+  const checkIn = useApiMutation('setCheckIn');
+  const join = useApiMutation('joinRide', {
+    successText: ({ status }) => (status === 'left' ? undefined : JOIN_TEXTS[status].result),
+  });
+
+  function renderAction(action: MainAction): ReactNode {
+    const variant = action === actions.at(-1) ? 'primary' : 'tonal';
+    const refusal = findJoinRefusal(ride);
+    switch (action) {
+      case 'join':
+        return refusal ? (
+          <Text variant="small" color="muted" className="text-center">
+            {errorDefinitions[refusal].displayText}
+          </Text>
+        ) : (
+          <Button
+            label={JOIN_TEXTS[getJoinStatus(ride)].action}
+            variant={variant}
+            isLoading={join.isPending}
+            onPress={() => join.mutate({ rideId })}
+          />
+        );
+      case 'checkIn':
+        return (
+          <Button
+            label="I’m here"
+            icon={MapPinCheck}
+            variant={variant}
+            isLoading={checkIn.isPending}
+            onPress={() => checkIn.mutate({ rideId, userId: ride.viewer.userId })}
+          />
+        );
+      case 'start':
+        return <StartRideButton ride={ride} />;
+      case 'end':
+        return <Button label="End ride" variant="outline" onPress={() => onOpenSheet('end')} />;
+      case 'leave':
+        return (
+          <Button
+            label={getLeaveTexts(ride).action}
+            variant="outline"
+            onPress={() => onOpenSheet('leave')}
+          />
+        );
+      case 'rideAgain':
+        return (
+          <Button
+            label="Ride again"
+            icon={RotateCw}
+            onPress={() => router.push(`/ride/new?copyFrom=${rideId}`)}
+          />
+        );
+    }
+  }
+
+  return (
+    <View className="flex-row items-center gap-3">
+      {actions.map((action) => (
+        <View key={action} className="flex-1">
+          {renderAction(action)}
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import { formatCount, formatDayAndTime } from '@ghatline/domain/common/format';
+import { formatMeeting } from '@ghatline/domain/rides/format';
+import type { Ride } from '@ghatline/domain/rides/schemas';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/ListRow';
+import { Pill } from '../../../components/Pill';
+import { Text } from '../../../components/Text';
+import { formatRideDistance, getStateLabel } from '../core/rideLabels';
+import { useCurrentTime } from '../hooks/useCurrentTime';
+
+export function RideHeading({ ride }: { ride: Ride }): ReactNode {
+  const stopCount = ride.waypoints.length - 2;
+  const facts = [
+    ride.clubName,
+    formatRideDistance(ride),
+    stopCount > 0 && formatCount(stopCount, 'stop'),
+  ];
+  return (
+    <View className="-mb-2.5">
+      <View className="flex-row items-start gap-3">
+        <Text role="heading" variant="title" className="flex-1">
+          {ride.title}
+        </Text>
+        <View className="pt-1">
+          <Pill {...getStateLabel(ride, useCurrentTime())} />
+        </View>
+      </View>
+      <Text variant="small" color="muted" className="mb-1">
+        {facts.filter(Boolean).join(' · ')}
+      </Text>
+      <ListRow
+        leading={<IconTile icon={Calendar} />}
+        title={formatDayAndTime(ride.startAt)}
+        titleAccessory={ride.seriesId !== null && <Pill label="Weekly" icon={Repeat} />}
+        subtitle={formatMeeting(ride)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useApiMutation } from '../../../api/useApiMutation';
+import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import type { RideSheetProps } from './rideSheetProps';
+
+export function TakeOverSheet({ ride, onClose }: RideSheetProps): ReactNode {
+  const takeOver = useApiMutation('takeOverRide', {
+    successText: 'You’re in charge of this ride',
+    onSuccess: onClose,
+  });
+  return (
+    <ConfirmSheet
+      isOpen
+      title="Take over this ride?"
+      message="You join it as its organiser, and can cancel it or hand it on. The current organiser keeps their place and is told."
+      confirmLabel="Take over"
+      isDestructive={false}
+      isLoading={takeOver.isPending}
+      onConfirm={() => takeOver.mutate({ rideId: ride.id })}
+      onClose={onClose}
+    />
+  );
+}
