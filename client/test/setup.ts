@@ -19,5 +19,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
+jest.mock('react-native-maps', () => jest.requireActual('./nativeMapsMock'));
+
 // Only Metro compiles global.css.
 jest.mock('../src/theme/useThemeColor', () => ({ useThemeColor: () => 'black' }));
