@@ -6,6 +6,7 @@ import {
   HOUR_MS,
   type Instant,
   toIndiaTime,
+  WEEK_MS,
 } from '../common/time';
 import { isRideOpen } from './policy';
 import type { RideHeader } from './schemas';
@@ -16,7 +17,6 @@ export type ReminderKind = 'eveningBefore' | 'hourBefore' | 'start';
 
 /** Start and check-in open this long before `startAt`. */
 const START_WINDOW_MS = 2 * HOUR_MS;
-const WEEK_MS = 7 * DAY_MS;
 const EVENING_REMINDER_HOUR = 19;
 
 export function getStartWindowOpening({ startAt }: Pick<RideHeader, 'startAt'>): Date {

@@ -20,7 +20,8 @@ interface PlacePickerProps {
   title: string;
   /** Ranks the results and centres the map. The default is the rider's position or city. */
   near?: Coordinate | null;
-  /** Called before `onClose`. */
+  startsOnMap?: boolean;
+  /** The caller then closes the picker, or changes `title` to ask for another place. */
   onSelect: (place: Place) => void;
   onClose: () => void;
 }
@@ -29,23 +30,23 @@ export function PlacePicker({
   isOpen,
   title,
   near,
+  startsOnMap = false,
   onSelect,
   onClose,
 }: PlacePickerProps): ReactNode {
   const nearbyCoordinate = useNearbyCoordinate();
   const recentPlaces = useRecentPlaceStore((state) => state.places);
-  const [isMapOpen, setIsMapOpen] = useState(false);
+  const [isMapOpen, setIsMapOpen] = useState(startsOnMap);
   if (!isOpen) return null;
 
   const origin = near ?? nearbyCoordinate;
   const openMap = (): void => setIsMapOpen(true);
-  const closeMap = (): void => setIsMapOpen(false);
+  const closeMap = startsOnMap ? onClose : (): void => setIsMapOpen(false);
 
   function selectPlace(place: Place): void {
     addRecentPlace(place);
-    closeMap();
+    setIsMapOpen(startsOnMap);
     onSelect(place);
-    onClose();
   }
 
   return (
@@ -60,7 +61,13 @@ export function PlacePicker({
       }
       replacementScreen={
         isMapOpen && (
-          <MapPointPicker title={title} origin={origin} onSelect={selectPlace} onBack={closeMap} />
+          <MapPointPicker
+            key={title}
+            title={title}
+            origin={origin}
+            onSelect={selectPlace}
+            onBack={closeMap}
+          />
         )
       }
     >

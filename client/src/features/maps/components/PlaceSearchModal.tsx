@@ -3,7 +3,7 @@ import { MAX_PLACE_QUERY_LENGTH, type Place } from '@ghatline/domain/maps/placeS
 import { keepPreviousData } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Modal, Platform, type TextInput, View } from 'react-native';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { EmptyState } from '../../../components/feedback/EmptyState';
@@ -40,8 +40,8 @@ interface PlaceSearchModalProps {
   replacementScreen?: ReactNode;
 }
 
-/** A full-screen search that opens with its field focused. It is open while it is mounted. */
-export function PlaceSearchModal({
+function PlaceSearch({
+  isShown,
   title,
   scope,
   origin,
@@ -50,9 +50,8 @@ export function PlaceSearchModal({
   children,
   emptyAction,
   replacementScreen,
-}: PlaceSearchModalProps): ReactNode {
+}: PlaceSearchModalProps & { isShown: boolean }): ReactNode {
   const { fieldLabel, emptyTitle, emptyMessage } = SCOPE_TEXTS[scope];
-  const isFocused = useIsFocused();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const q = text.trim();
@@ -66,6 +65,11 @@ export function PlaceSearchModal({
       placeholderData: q.length > 1 ? keepPreviousData : undefined,
     },
   );
+
+  // With `autoFocus`, Android focuses the field before the modal's window can show a keyboard.
+  useEffect(() => {
+    if (isShown) inputRef.current?.focus();
+  }, [isShown]);
 
   function selectFirstResult(): void {
     const place = search.data?.items[0];
@@ -92,38 +96,47 @@ export function PlaceSearchModal({
   );
 
   return (
+    replacementScreen || (
+      <Screen
+        title={title}
+        navigation="close"
+        onNavigate={onClose}
+        subheader={
+          <SearchField
+            ref={inputRef}
+            label={fieldLabel}
+            value={text}
+            maxLength={MAX_PLACE_QUERY_LENGTH}
+            onChangeText={setText}
+            onSubmitEditing={selectFirstResult}
+            className="px-4"
+          />
+        }
+      >
+        {q === '' ? children : results}
+      </Screen>
+    )
+  );
+}
+
+/** A full-screen search that is open while it is mounted. A new `title` starts a new search. */
+export function PlaceSearchModal(searchProps: PlaceSearchModalProps): ReactNode {
+  const { title, onClose } = searchProps;
+  const isFocused = useIsFocused();
+  const [isShown, setIsShown] = useState(false);
+  return (
     <Modal
       visible={isFocused}
       aria-label={title}
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       statusBarTranslucent
       navigationBarTranslucent
-      // With `autoFocus`, Android focuses the field before the modal's window can show a keyboard.
-      onShow={() => inputRef.current?.focus()}
+      onShow={() => setIsShown(true)}
       onRequestClose={onClose}
     >
       <View className="flex-1 items-center bg-background">
         <View className="w-full max-w-column flex-1">
-          {replacementScreen || (
-            <Screen
-              title={title}
-              navigation="close"
-              onNavigate={onClose}
-              subheader={
-                <SearchField
-                  ref={inputRef}
-                  label={fieldLabel}
-                  value={text}
-                  maxLength={MAX_PLACE_QUERY_LENGTH}
-                  onChangeText={setText}
-                  onSubmitEditing={selectFirstResult}
-                  className="px-4"
-                />
-              }
-            >
-              {q === '' ? children : results}
-            </Screen>
-          )}
+          <PlaceSearch key={title} isShown={isShown} {...searchProps} />{' '}
         </View>
       </View>
     </Modal>

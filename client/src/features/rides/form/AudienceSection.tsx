@@ -1,0 +1,64 @@
+import { hasClubPermission } from '@ghatline/domain/clubs/policy';
+import Globe from 'lucide-react-native/icons/globe';
+import Lock from 'lucide-react-native/icons/lock';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Emblem } from '../../../components/Emblem';
+import { SelectField } from '../../../components/forms/SelectField';
+import { useOwnClubs } from '../../clubs/hooks/useOwnClubs';
+import { getClubChanges } from '../core/rideDraft';
+import type { DraftSectionProps } from './useRideDraft';
+
+const NO_CLUB_OPTION = { value: null, label: 'No club', description: 'Ride solo or with friends' };
+
+const VISIBILITY_OPTIONS = [
+  {
+    value: 'private',
+    label: 'Private',
+    description: 'Only riders you give the code to',
+    icon: Lock,
+  },
+  { value: 'club', label: 'Club only', description: 'Members see it and are told', icon: Users },
+  { value: 'public', label: 'Public', description: 'Any rider can find it', icon: Globe },
+] as const;
+
+export function AudienceSection({
+  draft,
+  errors,
+  onChange,
+  canChangeClub,
+}: DraftSectionProps & { canChangeClub: boolean }): ReactElement {
+  const clubOptions = (useOwnClubs().data?.items ?? [])
+    .filter(
+      ({ id, membership }) => id === draft.clubId || hasClubPermission(membership, 'leadRides'),
+    )
+    .map(({ id, name, emblemUrl }) => ({
+      value: id,
+      label: name,
+      leading: <Emblem id={id} name={name} photoUrl={emblemUrl} size={32} />,
+    }));
+  const hasClub = draft.clubId !== null;
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {canChangeClub && (hasClub || clubOptions.length > 0) && (
+        <SelectField<string | null>
+          label="Club"
+          options={[...clubOptions, NO_CLUB_OPTION]}
+          value={draft.clubId}
+          error={errors.clubId}
+          onChange={(clubId) => clubId !== draft.clubId && onChange(getClubChanges(draft, clubId))}
+          className="grow-[2] basis-48"
+        />
+      )}
+      <SelectField
+        label="Who can join"
+        options={VISIBILITY_OPTIONS.filter(({ value }) => value !== 'club' || hasClub)}
+        value={draft.visibility}
+        onChange={(visibility) => onChange({ visibility })}
+        className="grow basis-32"
+      />
+    </View>
+  );
+}

@@ -1,0 +1,86 @@
+import { MAX_RIDE_CAPACITY } from '@ghatline/domain/rides/inputSchemas';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { DividedList } from '../../../components/DividedList';
+import { SwitchRow } from '../../../components/forms/SwitchRow';
+import { TextField } from '../../../components/forms/TextField';
+import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { Touchable } from '../../../components/Touchable';
+import { MeetingTimeField } from './MeetingTimeField';
+import { RepeatField } from './RepeatField';
+import type { DraftSectionProps } from './useRideDraft';
+
+interface MoreOptionsSectionProps extends DraftSectionProps {
+  canChangeTimes: boolean;
+  canRepeat: boolean;
+}
+
+export function MoreOptionsSection({
+  canChangeTimes,
+  canRepeat,
+  ...sectionProps
+}: MoreOptionsSectionProps): ReactElement {
+  const { draft, errors, onChange } = sectionProps;
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (!isExpanded && (errors.meetAt ?? errors.capacity ?? errors.notes)) setIsExpanded(true);
+
+  return (
+    <View className="gap-3">
+      <Touchable
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        className="-my-1"
+      >
+        <ListRow
+          title="More options"
+          subtitle={[
+            canChangeTimes ? 'Meeting time, capacity' : 'Capacity',
+            'approval',
+            canRepeat && 'repeat',
+            'notes',
+          ]
+            .filter(Boolean)
+            .join(', ')}
+          trailing={<Icon icon={isExpanded ? ChevronUp : ChevronDown} color="muted" />}
+        />
+      </Touchable>
+      {isExpanded && (
+        <>
+          {canChangeTimes && <MeetingTimeField {...sectionProps} />}
+          <TextField
+            label="Capacity"
+            placeholder={`Up to ${MAX_RIDE_CAPACITY} riders`}
+            hint="Counts you. When it’s full, riders join a waitlist."
+            inputMode="numeric"
+            value={draft.capacity}
+            error={errors.capacity}
+            onChangeText={(capacity) => onChange({ capacity })}
+          />
+          <Card padding="rows">
+            <DividedList>
+              <SwitchRow
+                title="Approve each rider"
+                subtitle="Riders ask, and a lead decides"
+                value={draft.requiresApproval}
+                onChange={(requiresApproval) => onChange({ requiresApproval })}
+              />
+              {canRepeat && <RepeatField {...sectionProps} />}
+            </DividedList>
+          </Card>
+          <TextField
+            label="Notes"
+            placeholder="Pace, gear, breakfast stop"
+            multiline
+            value={draft.notes}
+            error={errors.notes}
+            onChangeText={(notes) => onChange({ notes })}
+          />
+        </>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ChoiceChips } from '../../../components/forms/ChoiceChips';
+import { DateTimePicker } from '../../../components/forms/DateTimePicker';
+import type { DateTimePickerProps } from '../../../components/forms/dateTimeValue';
+import { Icon } from '../../../components/Icon';
+
+const CHIP_COUNT = 3;
+
+interface QuickTimeChoicesProps<Value> {
+  label: string;
+  choices: Value[];
+  value: Value | undefined;
+  formatChoice: (value: Value) => string;
+  onChange: (value: Value) => void;
+  picker: Omit<DateTimePickerProps, 'children'>;
+}
+
+/** Three chips beside a picker. A picked value that no chip offers takes the last chip. */
+export function QuickTimeChoices<Value>({
+  choices,
+  formatChoice,
+  picker,
+  ...chipProps
+}: QuickTimeChoicesProps<Value>): ReactElement {
+  const values = choices.slice(0, CHIP_COUNT);
+  const selectedValue = chipProps.value;
+  if (selectedValue !== undefined && !values.includes(selectedValue)) {
+    values[CHIP_COUNT - 1] = selectedValue;
+  }
+
+  return (
+    <View className="flex-row items-center gap-2">
+      <View className="flex-1">
+        <ChoiceChips
+          {...chipProps}
+          layout="fill"
+          options={values.map((value) => ({ value, label: formatChoice(value) }))}
+        />
+      </View>
+      <DateTimePicker {...picker}>
+        <View className="h-12 w-12 items-center justify-center rounded-xl border border-border bg-surface">
+          <Icon icon={picker.mode === 'date' ? Calendar : Clock} />
+        </View>
+      </DateTimePicker>
+    </View>
+  );
+}

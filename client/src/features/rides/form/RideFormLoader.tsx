@@ -1,0 +1,34 @@
+import type { Ride } from '@ghatline/domain/rides/schemas';
+import type { ReactElement, ReactNode } from 'react';
+import { useApiQuery } from '../../../api/useApiQuery';
+import { CardSkeleton } from '../../../components/feedback/CardSkeleton';
+import { ErrorState } from '../../../components/feedback/ErrorState';
+import { Skeleton } from '../../../components/feedback/Skeleton';
+import { Screen } from '../../../components/layout/Screen';
+import type { ScreenHeaderProps } from '../../../components/layout/ScreenHeader';
+
+interface RideFormLoaderProps {
+  rideId: string;
+  headerProps: ScreenHeaderProps;
+  children: (ride: Ride) => ReactElement;
+}
+
+/** Loads the ride that a form edits or copies. */
+export function RideFormLoader({ rideId, headerProps, children }: RideFormLoaderProps): ReactNode {
+  const { data: ride, error, refetch } = useApiQuery('getRide', { rideId });
+  if (ride) return children(ride);
+  return (
+    <Screen {...headerProps}>
+      {error ? (
+        <ErrorState error={error} onRetry={refetch} />
+      ) : (
+        <>
+          <Skeleton className="h-14 rounded-xl" />
+          <CardSkeleton />
+          <Skeleton className="h-12 rounded-xl" />
+          <Skeleton className="h-12 rounded-xl" />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { formatDay, formatTime } from '@ghatline/domain/common/format';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { FieldMessage } from '../../../components/forms/FieldMessage';
+import { Text } from '../../../components/Text';
+import { listEarlyStarts, listWeekendStarts, rollToNextDay } from '../core/startChoices';
+import { useCurrentTime } from '../hooks/useCurrentTime';
+import { QuickTimeChoices } from './QuickTimeChoices';
+import type { DraftSectionProps } from './useRideDraft';
+
+export function StartTimeSection({
+  draft: { startAt, clubId },
+  errors,
+  onChange,
+}: DraftSectionProps): ReactElement {
+  const now = useCurrentTime();
+  const weekendStarts = listWeekendStarts(startAt, now);
+  const pickerValue = { value: new Date(startAt ?? now), isEmpty: startAt === null };
+
+  function changeTime(time: string): void {
+    onChange({ startAt: startAt === null ? rollToNextDay(time, now) : time });
+  }
+
+  return (
+    <View className="gap-2">
+      <Text role="heading" aria-level={2} variant="smallLabel">
+        Start time
+      </Text>
+      <QuickTimeChoices
+        label="Day"
+        choices={clubId ? weekendStarts : [null, ...weekendStarts]}
+        value={startAt}
+        formatChoice={(day) => (day === null ? 'Now' : formatDay(day))}
+        onChange={(day) => onChange({ startAt: day })}
+        picker={{
+          ...pickerValue,
+          mode: 'date',
+          label: 'Pick a date',
+          minimumDate: new Date(now),
+          onChange: (day) => onChange({ startAt: day.toISOString() }),
+        }}
+      />
+      <QuickTimeChoices
+        label="Time"
+        choices={listEarlyStarts(startAt ?? now)}
+        value={startAt ?? undefined}
+        formatChoice={formatTime}
+        onChange={changeTime}
+        picker={{
+          ...pickerValue,
+          mode: 'time',
+          label: 'Pick a start time',
+          onChange: (time) => changeTime(time.toISOString()),
+        }}
+      />
+      <FieldMessage error={errors.startAt} />
+    </View>
+  );
+}

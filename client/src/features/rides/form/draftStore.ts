@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { resetOnSignOut } from '../../../session/sessionStore';
+import type { RideDraft } from '../core/rideDraft';
+
+/** Three drafts with the longest GPX line stay under Android's 2 MB limit for a stored value. */
+const MAX_DRAFT_COUNT = 3;
+
+interface DraftState {
+  /** Latest first. `key` names the form: a new ride, a club's new ride, a copy or an edit. */
+  drafts: { key: string; changes: Partial<RideDraft> }[];
+}
+
+export const useDraftStore = create<DraftState>()(
+  persist((): DraftState => ({ drafts: [] }), {
+    name: 'ghatline.rideDrafts',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+resetOnSignOut(useDraftStore);
+
+export function findDraftChanges(
+  key: string,
+  { drafts } = useDraftStore.getState(),
+): Partial<RideDraft> | undefined {
+  return drafts.find((draft) => draft.key === key)?.changes;
+}
+
+/** Empty `changes` delete the draft. */
+export function storeDraftChanges(key: string, changes: Partial<RideDraft>): void {
+  const drafts = useDraftStore.getState().drafts.filter((draft) => draft.key !== key);
+  if (Object.keys(changes).length > 0) drafts.unshift({ key, changes });
+  useDraftStore.setState({ drafts: drafts.slice(0, MAX_DRAFT_COUNT) });
+}

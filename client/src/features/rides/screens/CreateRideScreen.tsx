@@ -1,0 +1,34 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { createBlankDraft, createCopyDraft } from '../core/rideDraft';
+import { RideForm } from '../form/RideForm';
+import { RideFormLoader } from '../form/RideFormLoader';
+
+const HEADER_PROPS = { title: 'Create ride', navigation: 'close', fallbackHref: '/rides' } as const;
+
+export function CreateRideScreen(): ReactElement {
+  const { clubId, copyFrom } = useLocalSearchParams<{ clubId?: string; copyFrom?: string }>();
+  const [openedAt] = useState(Date.now);
+
+  if (!copyFrom) {
+    return (
+      <RideForm
+        headerProps={HEADER_PROPS}
+        draftKey={`new:${clubId ?? ''}`}
+        baseDraft={createBlankDraft(clubId || null, openedAt)}
+      />
+    );
+  }
+  const headerProps = { ...HEADER_PROPS, title: 'Ride again' };
+  return (
+    <RideFormLoader rideId={copyFrom} headerProps={headerProps}>
+      {(ride) => (
+        <RideForm
+          headerProps={headerProps}
+          draftKey={`copy:${ride.id}`}
+          baseDraft={createCopyDraft(ride, openedAt)}
+        />
+      )}
+    </RideFormLoader>
+  );
+}
