@@ -4,6 +4,7 @@ import { createServer, type RunningServer } from '@ghatline/server/composition/c
 import type { Settings } from '@ghatline/server/composition/settings';
 import { createFakeSmsSender } from '../test/fakes/smsSender';
 import { createDatabase, getDatabaseName, listDatabaseNames } from './database';
+import { substituteBundledRoads } from './demo/bundledRoads';
 import { loadDemoData } from './demo/demoData';
 import { DEMO_CODE, DEMO_LOGINS, generateDevSignInCode } from './demo/logins';
 import { createFakePushSender } from './fakes/pushSender';
@@ -37,7 +38,13 @@ export async function startDevServer(settings: Settings): Promise<RunningServer>
     createPushSender: () => pushSender,
     generateSignInCode: generateDevSignInCode,
     additionalRouters: [createOutboxRouter(smsSender, pushSender)],
-    prepareData: (dependencies) => loadDemoData(dependencies, timeSource, settings.databaseUrl),
+    async prepareData(dependencies) {
+      const demoDependencies = await substituteBundledRoads(
+        dependencies,
+        settings.mapDataDirectory,
+      );
+      await loadDemoData(demoDependencies, timeSource, settings.databaseUrl);
+    },
   });
   console.log(`\nGhatline API: ${settings.publicUrl}\n`);
   printDemoLogins();

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
+import { INDIA_BOUNDS } from '@ghatline/domain/maps/bounds';
 import type { MapDataset } from '../../ports/MapData';
 import { ROAD_SPEEDS } from '../valhalla/config';
 import { buildRoutingTiles } from '../valhalla/tileBuilder';
@@ -9,7 +10,6 @@ import { createDataset, hasDataset, readDataset } from './datasetStore';
 const HIGHWAYS_PATH = fileURLToPath(
   new URL('../../../data/roads/highways.osm.pbf', import.meta.url),
 );
-const BUNDLED_BOUNDS = { west: 68, south: 6.5, east: 97.5, north: 36 };
 
 /** Returns the dataset of the bundled highways, and builds it if its inputs are new. */
 export async function prepareBundledDataset(rootDirectory: string): Promise<MapDataset> {
@@ -21,6 +21,6 @@ export async function prepareBundledDataset(rootDirectory: string): Promise<MapD
 
   return createDataset(rootDirectory, id, async (directory) => {
     await buildRoutingTiles(HIGHWAYS_PATH, directory);
-    return { isImported: false, bounds: BUNDLED_BOUNDS };
+    return { isImported: false, bounds: INDIA_BOUNDS };
   });
 }
