@@ -36,6 +36,8 @@ module.exports = {
         semibold: ['Inter_600SemiBold', 'sans-serif'],
         bold: ['Inter_700Bold', 'sans-serif'],
       },
+      keyframes: { 'slide-up': { from: { transform: 'translateY(100%)' } } },
+      animation: { 'slide-up': 'slide-up 200ms ease-out' },
       maxWidth: { column: '600px' },
     },
   },

@@ -13,7 +13,7 @@ export function SignInArt(): ReactElement {
   const id = useId();
   return (
     <View aria-hidden className="absolute inset-0">
-      <Svg width="100%" height="100%" viewBox="0 0 780 1160" preserveAspectRatio="xMidYMax slice">
+      <Svg width="100%" height="100%" viewBox="0 0 780 1160" preserveAspectRatio="xMidYMid slice">
         <Defs>
           <LinearGradient id={`${id}-dawn`} x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0.1" stopColor="#0f172a" />

@@ -2,8 +2,8 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useColorScheme, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useThemeColor } from '../../theme/useThemeColor';
+import { GestureRoot } from './GestureRoot';
 
 /** Wraps the root navigator: gestures, the navigation theme, and a centred column on wide screens. */
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {
@@ -14,13 +14,13 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
     [baseTheme, background],
   );
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <StatusBar style="auto" />
       <View className="flex-1 items-center bg-background">
         <View className="w-full max-w-column flex-1 overflow-hidden border-border sm:border-x">
           <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
         </View>
       </View>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { KeyboardAvoidingView, Modal } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { GestureRoot } from '../layout/GestureRoot';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
 export interface SheetProps extends SheetPanelProps {
@@ -26,12 +26,12 @@ export function Sheet({ isOpen, onDismissed, ...panelProps }: SheetProps): React
       onRequestClose={() => panelProps.onClose()}
       onDismiss={onDismissed}
     >
-      <GestureHandlerRootView>
+      <GestureRoot>
         {/* The keyboard shrinks the sheet's container, so a plain TextInput works inside it. */}
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <SheetPanel {...panelProps} />
         </KeyboardAvoidingView>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 }

@@ -1,21 +1,14 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastHost } from '../feedback/ToastHost';
-import { IconButton } from '../IconButton';
-import { Text } from '../Text';
+import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 
 const ANIMATION_CONFIG = { duration: 200 };
 
-export interface SheetPanelProps {
-  title: string;
-  subtitle?: string;
-  leading?: ReactNode;
-  /** Pinned under the title, such as a search field. */
-  subheader?: ReactNode;
+export interface SheetPanelProps extends SheetHeaderProps {
   /** Pinned under the scrolling content. */
   footer?: ReactNode;
   /** Takes the full height whatever the content, so that search results do not move the sheet. */
@@ -24,21 +17,17 @@ export interface SheetPanelProps {
   isCloseGuarded?: boolean;
   /** False for content with vertical gestures of its own, such as a map or a wheel. */
   isDraggable?: boolean;
-  onClose: () => void;
   children?: ReactNode;
 }
 
 export function SheetPanel({
-  title,
-  subtitle,
-  leading,
-  subheader,
   footer,
   isTall = false,
   isCloseGuarded = false,
   isDraggable = true,
   onClose,
   children,
+  ...headerProps
 }: SheetPanelProps): ReactElement {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
@@ -86,35 +75,11 @@ export function SheetPanel({
           onClose={onClose}
         >
           <View className="flex-1 rounded-t-3xl bg-surface">
-            <View
-              className="gap-2 px-4 py-2"
-              onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
-            >
-              <View className="h-1 w-10 self-center rounded-full bg-input-border" />
-              <View className="flex-row items-center gap-3">
-                {leading}
-                <View className="flex-1">
-                  <Text role="heading" variant="heading" numberOfLines={3}>
-                    {title}
-                  </Text>
-                  {Boolean(subtitle) && (
-                    <Text variant="small" color="muted">
-                      {subtitle}
-                    </Text>
-                  )}
-                </View>
-                <IconButton
-                  icon={X}
-                  label="Close"
-                  color="muted"
-                  onPress={closeSheet}
-                  className="-mr-3"
-                />
-              </View>
-              {subheader}
+            <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
+              <SheetHeader {...headerProps} onClose={closeSheet} />
             </View>
             <View className="flex-1">
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
                 <View
                   className="gap-3 px-4 pb-3"
                   onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
@@ -133,8 +98,7 @@ export function SheetPanel({
           </View>
         </BottomSheet>
       </View>
-      {/* Last in order, so that a browser's initial focus lands in the sheet. */}
-      <Pressable aria-hidden tabIndex={-1} onPress={closeSheet} className="absolute inset-0" />
+      <Pressable aria-hidden onPress={closeSheet} className="absolute inset-0" />
     </View>
   );
 }

@@ -12,19 +12,22 @@ import { Text } from '../../../components/Text';
 import { useSessionStore } from '../../../session/sessionStore';
 import { PhoneForm } from '../components/PhoneForm';
 
+const MIN_ART_HEIGHT = 560;
+
 function SignInHero(): ReactNode {
   const { top: paddingTop } = useSafeAreaInsets();
   return (
-    <View className="grow" style={{ paddingTop }}>
-      <View className="absolute inset-0">
+    <View className="grow overflow-hidden" style={{ paddingTop }}>
+      {/* On a short screen the form covers the road, and the name stays on the dark sky. */}
+      <View className="absolute inset-0" style={{ minHeight: MIN_ART_HEIGHT + paddingTop }}>
         <SignInArt />
       </View>
       <View className="items-center px-4 pb-12 pt-10">
         <Logo size={64} />
-        <Text variant="display" color="white" className="mt-3">
+        <Text variant="display" color="white" allowFontScaling={false} className="mt-3">
           Ghatline
         </Text>
-        <Text color="white" className="mt-1 text-center">
+        <Text color="white" allowFontScaling={false} className="mt-1 text-center">
           Every bend, together.
         </Text>
       </View>

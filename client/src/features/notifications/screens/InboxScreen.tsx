@@ -1,6 +1,5 @@
 import { formatNumber } from '@ghatline/domain/common/format';
 import type { Notification } from '@ghatline/domain/notifications/schemas';
-import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { useApiInfiniteQuery } from '../../../api/useApiInfiniteQuery';
@@ -10,6 +9,7 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
 import { PagedList } from '../../../components/feedback/PagedList';
 import { Screen } from '../../../components/layout/Screen';
+import { openPath } from '../../../navigation/openPath';
 import { NotificationRow } from '../components/NotificationRow';
 
 export function InboxScreen(): ReactNode {
@@ -21,7 +21,7 @@ export function InboxScreen(): ReactNode {
 
   function openNotification({ id, path, readAt }: Notification): void {
     if (readAt === null) markRead.mutate({ notificationIds: [id] });
-    router.navigate(path);
+    openPath(path);
   }
 
   return (
@@ -57,7 +57,7 @@ export function InboxScreen(): ReactNode {
             title="Nothing new"
             message="Requests, announcements and ride updates from your clubs arrive here."
           >
-            <Button label="Find clubs" size="medium" onPress={() => router.dismissTo('/clubs')} />
+            <Button label="Find clubs" size="medium" onPress={() => openPath('/clubs')} />
           </EmptyState>
         }
       />
