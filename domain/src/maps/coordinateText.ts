@@ -23,6 +23,8 @@ function parseAngle([, degrees, minutes, seconds, hemisphere = '']: RegExpMatchA
 export function parseCoordinateText(rawText: string): Coordinate | null {
   const link = LINK_PATTERNS.map((pattern) => pattern.exec(rawText)).find(Boolean);
   const text = link ? `${link[1]},${link[2]}` : normalizeDigits(rawText);
+  // Two whole numbers without a comma are more likely a name, such as "24/7".
+  if (!/[.°,]/.test(text)) return null;
   const angles = [...text.matchAll(ANGLE_PATTERN)].map(parseAngle);
   if (angles.length !== 2 || !SEPARATOR_PATTERN.test(text.replace(ANGLE_PATTERN, ''))) return null;
 

@@ -18,6 +18,9 @@ export async function resolveCity(
   origin?: Coordinate,
 ): Promise<Place | null> {
   const matches = await findPlaceMatches(places, name, { kinds: CITY_KINDS, origin });
-  const match = matches.find(isWholeNameMatch);
+  // Thousands of small towns sound alike, so only a large city is matched by pronunciation.
+  const match = matches
+    .filter(isWholeNameMatch)
+    .find(({ matchType, place }) => matchType === 'exact' || place.kind === 'city');
   return match ? toPlaceOutput(match.place) : null;
 }
