@@ -7,20 +7,31 @@ const BACKGROUND_COLOR = '#0f172a';
 const LOCATION_PERMISSION_TEXT =
   'Ghatline uses your location to find clubs near you, guide you on a ride, show you to your group if you allow it, and tell helpers where you are in an SOS.';
 
-/** Android's map crashes without a key. A mod runs only when a native project is generated. */
-function withMapsKeyCheck(config: ExpoConfig): ExpoConfig {
-  return withDangerousMod(config, [
-    'android',
-    (modConfig) => {
-      if (process.env.ANDROID_MAPS_API_KEY) return modConfig;
-      throw new Error('ANDROID_MAPS_API_KEY must be set for a native Android build');
-    },
-  ]);
+/** Without these a phone app crashes: at launch, or on its first map. */
+const REQUIRED_BUILD_SETTINGS = [
+  ['android', 'EXPO_PUBLIC_API_URL'],
+  ['android', 'ANDROID_MAPS_API_KEY'],
+  ['ios', 'EXPO_PUBLIC_API_URL'],
+] as const;
+
+/** A mod runs only when a native project is generated, never in development or in an export. */
+function withBuildSettingChecks(config: ExpoConfig): ExpoConfig {
+  return REQUIRED_BUILD_SETTINGS.reduce(
+    (checkedConfig, [platform, name]) =>
+      withDangerousMod(checkedConfig, [
+        platform,
+        (modConfig) => {
+          if (process.env[name]) return modConfig;
+          throw new Error(`${name} must be set for a native ${platform} build`);
+        },
+      ]),
+    config,
+  );
 }
 
 /** `assetDirectory` is relative to the Expo project that uses the configuration. */
 export function createAppConfig(assetDirectory: string): ExpoConfig {
-  return withMapsKeyCheck({
+  return withBuildSettingChecks({
     name: 'Ghatline',
     slug: 'ghatline',
     description: 'Clubs, rides, live tracking, SOS and shared costs for motorcycle riders.',
