@@ -19,8 +19,9 @@ export function createClientConfig(databaseUrl: string): pg.ClientConfig {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
-    // JIT compilation takes longer than any of our statements runs.
-    options: '-c timezone=UTC -c jit=off',
+    // JIT compilation takes longer than any of our statements runs. The default
+    // random_page_cost assumes a spinning disk, and prefers scanning and sorting to an index.
+    options: '-c timezone=UTC -c jit=off -c random_page_cost=1.1',
     types: createTypeParsers(),
   };
 }

@@ -21,6 +21,7 @@ const MAX_PREPARED_STATEMENTS = 1000;
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
 
 const statementNames = new Map<string, string>();
+const keysByColumnName = new Map<string, string>();
 
 function getStatementName(text: string): string | undefined {
   if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
@@ -30,7 +31,12 @@ function getStatementName(text: string): string | undefined {
 }
 
 function toCamelCase(columnName: string): string {
-  return columnName.replace(/_([a-z])/g, (_match, letter: string) => letter.toUpperCase());
+  let key = keysByColumnName.get(columnName);
+  if (key === undefined) {
+    key = columnName.replace(/_([a-z])/g, (_match, letter: string) => letter.toUpperCase());
+    keysByColumnName.set(columnName, key);
+  }
+  return key;
 }
 
 function toRowObjects<Row>({ fields, rows }: pg.QueryArrayResult<unknown[]>): Row[] {

@@ -58,7 +58,7 @@ export interface PlaceRepository {
   ): Promise<PlaceCandidate[]>;
   /** For each coordinate, the nearest places of `kinds` and the nearest bundled towns. */
   listNearestPlaces(coordinates: Coordinate[], kinds: PlaceKind[]): Promise<IndexedPlace[][]>;
-  /** Most important first. */
+  /** Most important first. Bounds over a degree wide list only bundled towns and destinations. */
   listPlacesInBounds(query: {
     bounds: Bounds;
     kinds: PlaceKind[];

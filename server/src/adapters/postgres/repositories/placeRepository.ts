@@ -10,6 +10,11 @@ import type { QueryRunner } from '../queryRunner';
 
 /** A shorter prefix matches too large a share of a country-wide import to be read in time. */
 const MIN_SELECTIVE_KEY_LENGTH = 3;
+/** Wider bounds hold too many imported places to sort, and enough bundled ones to fill a view. */
+const MAX_DETAILED_WIDTH_DEGREES = 1;
+
+/** The condition of a partial index. */
+const IS_MAJOR_PLACE = sql`source = 'bundled' AND locality IS NULL`;
 
 const PLACE_COLUMNS = sql`p.id, p.name, p.kind, p.population, p.importance, p.locality,
   p.district, p.state, p.lat, p.lng`;
@@ -70,7 +75,7 @@ export function createPlaceRepository(db: QueryRunner): PlaceRepository {
         SELECT (
           SELECT coalesce(json_agg(nearest), '[]') FROM (
             ${selectNearest(sql`true`)}
-            UNION ${selectNearest(sql`source = 'bundled' AND locality IS NULL`)}
+            UNION ${selectNearest(IS_MAJOR_PLACE)}
           ) AS nearest)
         FROM unnest(
           ${coordinates.map(({ lat }) => lat)}::float8[],
@@ -84,6 +89,7 @@ export function createPlaceRepository(db: QueryRunner): PlaceRepository {
         SELECT ${PLACE_COLUMNS} FROM places p
         WHERE point(lng, lat) <@ box(point(${west}, ${south}), point(${east}, ${north}))
           AND kind = ANY(${kinds})
+          ${includeIf(east - west > MAX_DETAILED_WIDTH_DEGREES, sql`AND ${IS_MAJOR_PLACE}`)}
         ORDER BY importance DESC, id LIMIT ${limit}`);
     },
   };
