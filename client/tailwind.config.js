@@ -10,6 +10,7 @@ const focusRing = { outline: '2px solid var(--color-foreground)', outlineOffset:
 function addBrowserStyles({ addBase }) {
   addBase({
     html: { colorScheme: 'light dark', backgroundColor: 'var(--color-background)' },
+    'input::placeholder, textarea::placeholder': { color: 'var(--color-input-muted)' },
     'body :focus-visible': focusRing,
     // The field around an input shows its focus.
     'body input:focus-visible, body textarea:focus-visible': { outline: 'none' },

@@ -2,7 +2,8 @@ import { type ReactElement, useId } from 'react';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { useThemeColor } from '../../theme/useThemeColor';
 
-const SIDE_PEAKS_PATH = 'M0 126L48 60Q54 52 60 60L110 126ZM128 126L178 56Q184 48 190 56L240 126Z';
+const SIDE_PEAKS_PATH =
+  'M0 126L48 60Q54 52 60 60L76 81L41.6 126ZM162 78.5L178 56Q184 48 190 56L240 126H198.4Z';
 const MAIN_PEAK_PATH = 'M34 136L112 34Q120 24 128 34L206 136Z';
 /** A disc with a notch where the right peak covers it, because the peaks are translucent. */
 const SUN_PATH = 'M176.5 58.1A16 16 0 1 1 191.5 58.1L190 56Q184 48 178 56Z';

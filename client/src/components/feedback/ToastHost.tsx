@@ -3,10 +3,13 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useCallback, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { dismissToast, useToastStore } from './toastStore';
+import { dismissToast, type ToastLayer, useToastStore } from './toastStore';
+
+const EDGE_MARGIN = 12;
 
 // Only the toast's action takes touches, so the content under the toast stays usable.
 const styles = StyleSheet.create({
@@ -15,23 +18,23 @@ const styles = StyleSheet.create({
 });
 
 /**
- * Draws the toast at the bottom of its parent. Each screen and sheet has a host above its footer,
- * so a toast never covers a pinned action, and it follows the rider through a navigation.
+ * Every screen and sheet has a host, and the frontmost one draws the toast: above a screen's pinned
+ * action, or at the top of the display so that it does not cover a sheet's content.
  */
-export function ToastHost({ layer }: { layer: 'screen' | 'sheet' }): ReactElement | null {
-  const hostId = useId();
-  const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
+export function ToastHost({ layer }: { layer: ToastLayer }): ReactElement | null {
+  const id = useId();
+  const insets = useSafeAreaInsets();
+  const toast = useToastStore((state) => {
+    const frontHost = state.hosts.findLast((host) => host.layer === 'sheet') ?? state.hosts.at(-1);
+    return frontHost?.id === id ? state.toast : null;
+  });
 
   useFocusEffect(
     useCallback(() => {
-      useToastStore.setState(({ hostIds }) => ({
-        hostIds: layer === 'sheet' ? [...hostIds, hostId] : [hostId, ...hostIds],
-      }));
+      useToastStore.setState(({ hosts }) => ({ hosts: [...hosts, { id, layer }] }));
       return () =>
-        useToastStore.setState(({ hostIds }) => ({
-          hostIds: hostIds.filter((id) => id !== hostId),
-        }));
-    }, [hostId, layer]),
+        useToastStore.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host.id !== id) }));
+    }, [id, layer]),
   );
 
   if (!toast) return null;
@@ -39,8 +42,11 @@ export function ToastHost({ layer }: { layer: 'screen' | 'sheet' }): ReactElemen
   return (
     <View
       role={isError ? 'alert' : 'status'}
-      className="absolute bottom-3 left-4 right-4 z-20 flex-row rounded-xl bg-foreground"
-      style={styles.container}
+      className="absolute left-4 right-4 z-20 web:mx-auto web:max-w-column flex-row rounded-xl bg-foreground"
+      style={[
+        styles.container,
+        layer === 'sheet' ? { top: insets.top + EDGE_MARGIN } : { bottom: EDGE_MARGIN },
+      ]}
     >
       <View
         className="min-h-12 flex-1 flex-row items-center gap-3 px-4 py-3"

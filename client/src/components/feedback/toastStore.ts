@@ -11,13 +11,15 @@ interface Toast {
   action?: LabelledAction;
 }
 
+export type ToastLayer = 'screen' | 'sheet';
+
 interface ToastState {
   toast: Toast | null;
-  /** The visible `ToastHost`s from back to front. The last one draws the toast. */
-  hostIds: string[];
+  /** The visible `ToastHost`s in order of appearance. */
+  hosts: { id: string; layer: ToastLayer }[];
 }
 
-export const useToastStore = create<ToastState>(() => ({ toast: null, hostIds: [] }));
+export const useToastStore = create<ToastState>(() => ({ toast: null, hosts: [] }));
 
 let dismissTimer: ReturnType<typeof setTimeout> | undefined;
 

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { type ReactElement, type ReactNode, type RefObject, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { joinClassNames } from '../../theme/classNames';
@@ -6,6 +6,7 @@ import { OfflineBanner } from '../feedback/OfflineBanner';
 import { ToastHost } from '../feedback/ToastHost';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useRefreshControl } from './useRefreshControl';
+import { useRevealFocusedInput } from './useRevealFocusedInput';
 
 interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
@@ -17,7 +18,7 @@ interface ScreenProps extends ScreenHeaderProps {
   /** `fixed` is for a body that scrolls by itself, such as a list, or not at all. */
   body?: 'scroll' | 'scrollFullWidth' | 'fixed';
   onRefresh?: () => Promise<unknown>;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 export function Screen({
@@ -27,11 +28,14 @@ export function Screen({
   footer,
   body = 'scroll',
   onRefresh,
-  scrollRef,
+  scrollRef: callerScrollRef,
   ...headerProps
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
+  const ownScrollRef = useRef<ScrollView>(null);
+  const scrollRef = callerScrollRef ?? ownScrollRef;
+  const revealInputProps = useRevealFocusedInput(scrollRef);
   const hasHeader = header !== null;
   const bottomInset = headerProps.isTab ? 0 : insets.bottom;
 
@@ -52,6 +56,7 @@ export function Screen({
           ) : (
             <ScrollView
               ref={scrollRef}
+              {...revealInputProps}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}

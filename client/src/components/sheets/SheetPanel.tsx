@@ -87,7 +87,6 @@ export function SheetPanel({
                   {children}
                 </View>
               </BottomSheetScrollView>
-              <ToastHost layer="sheet" />
             </View>
             <View
               style={{ paddingBottom: insets.bottom }}
@@ -99,6 +98,7 @@ export function SheetPanel({
         </BottomSheet>
       </View>
       <Pressable aria-hidden onPress={closeSheet} className="absolute inset-0" />
+      <ToastHost layer="sheet" />
     </View>
   );
 }

@@ -49,17 +49,17 @@ export function SheetPanel({
           <ScrollView tabIndex={0} contentContainerClassName="gap-3 px-4 pb-3">
             {children}
           </ScrollView>
-          <ToastHost layer="sheet" />
         </View>
         {Boolean(footer) && <View className="gap-3 px-4 pb-3 pt-1">{footer}</View>}
       </View>
-      {/* Last in order, so that the initial focus lands in the sheet. */}
+      {/* After the panel, so that the initial focus lands in the sheet. */}
       <Pressable
         aria-hidden
         tabIndex={-1}
         onPress={() => headerProps.onClose()}
         className="absolute inset-0"
       />
+      <ToastHost layer="sheet" />
     </View>
   );
 }
