@@ -57,6 +57,9 @@ for (const [q, expectedNames] of [
   ['PUNE', ['Misal Milers']],
   ['Dehli', ['100% Throttle']],
   ['Bengalooru', BENGALURU_CLUB_NAMES],
+  ['Bangalore', BENGALURU_CLUB_NAMES],
+  ['Poona', ['Misal Milers']],
+  ['bengaluru gear', ['Third Gear Sisters']],
   ['%', ['100% Throttle']],
   ['xyzzy', []],
 ]) {

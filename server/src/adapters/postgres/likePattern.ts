@@ -1,4 +1,4 @@
-/** A LIKE pattern that matches any value that contains `text` literally. */
-export function buildContainsPattern(text: string): string {
-  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+/** For each word of `text`, a LIKE pattern that matches any value that contains it literally. */
+export function buildWordPatterns(text: string): string[] {
+  return text.split(/\s+/).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
 }

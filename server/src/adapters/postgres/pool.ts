@@ -19,9 +19,15 @@ export function createClientConfig(databaseUrl: string): pg.ClientConfig {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
-    // JIT compilation takes longer than any of our statements runs. The default
-    // random_page_cost assumes a spinning disk, and prefers scanning and sorting to an index.
-    options: '-c timezone=UTC -c jit=off -c random_page_cost=1.1',
+    options: [
+      '-c timezone=UTC',
+      // JIT compilation takes longer than any of our statements runs.
+      '-c jit=off',
+      // The default assumes a spinning disk, and prefers scanning and sorting to an index.
+      '-c random_page_cost=1.1',
+      // Low enough for two swapped letters in a five-letter word, such as "Dehli".
+      '-c pg_trgm.word_similarity_threshold=0.3',
+    ].join(' '),
     types: createTypeParsers(),
   };
 }

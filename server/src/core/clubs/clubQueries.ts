@@ -2,9 +2,15 @@ import type { Membership, OwnMembership } from '@ghatline/domain/clubs/membershi
 import { hasClubPermission } from '@ghatline/domain/clubs/policy';
 import type { Club } from '@ghatline/domain/clubs/schemas';
 import { calculateDistanceKm, type Coordinate } from '@ghatline/domain/common/geo';
+import type { Page } from '@ghatline/domain/common/paging';
 import type { Repositories } from '../../ports/Database';
-import type { ClubRecord } from '../../ports/repositories/ClubRepository';
+import type {
+  ClubListItem,
+  ClubListQuery,
+  ClubRecord,
+} from '../../ports/repositories/ClubRepository';
 import type { UseCase } from '../common/UseCase';
+import { resolveCity } from '../maps/places/resolveCity';
 import { authorizeClubRead, requireClub } from './clubContext';
 
 /** Orders the list for a rider whose position and city are both unknown. */
@@ -50,6 +56,20 @@ async function findCityCentre({ users }: Repositories, userId: string): Promise<
   return cityLat === null || cityLng === null ? null : { lat: cityLat, lng: cityLng };
 }
 
+/** Reads `text` as typed, else as another name of a city ("Bangalore"), else as misspelt. */
+async function searchClubs(
+  { clubs, places }: Repositories,
+  query: ClubListQuery,
+  text: string,
+): Promise<Page<ClubListItem>> {
+  if (await clubs.hasMatchingClub(text)) return clubs.listNearestClubs(query, text);
+  const city = await resolveCity(places, text, query.origin);
+  if (city && (await clubs.hasMatchingClub(city.label))) {
+    return clubs.listNearestClubs(query, city.label);
+  }
+  return clubs.listSimilarClubs(query, text);
+}
+
 export const listClubs: UseCase<'listClubs'> = async (
   { database },
   { scope, q, lat, lng, ...page },
@@ -62,7 +82,7 @@ export const listClubs: UseCase<'listClubs'> = async (
   const { items, nextCursor } =
     scope === 'mine'
       ? await clubs.listOwnClubs(query, q)
-      : await (q ? clubs.searchClubs(query, q) : clubs.listNearestClubs(query));
+      : await (q ? searchClubs(database, query, q) : clubs.listNearestClubs(query));
   return {
     nextCursor,
     items: items.map((club) => ({

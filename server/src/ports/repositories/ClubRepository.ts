@@ -34,9 +34,11 @@ export interface ClubRepository {
   addRideTotals(clubId: string, rideCount: number, distanceKm: number): Promise<ClubRecord | null>;
   /** Clubs in which the rider is active or pending: by status, then role, then name. */
   listOwnClubs(query: ClubListQuery, searchText?: string): Promise<Page<ClubListItem>>;
-  listNearestClubs(query: ClubListQuery): Promise<Page<ClubListItem>>;
-  /** Best match of name and city first, then nearest first. */
-  searchClubs(query: ClubListQuery, searchText: string): Promise<Page<ClubListItem>>;
+  /** Whether the name and city of any club contain each word of `searchText`. */
+  hasMatchingClub(searchText: string): Promise<boolean>;
+  listNearestClubs(query: ClubListQuery, searchText?: string): Promise<Page<ClubListItem>>;
+  /** Most similar name or city first, then nearest first. */
+  listSimilarClubs(query: ClubListQuery, searchText: string): Promise<Page<ClubListItem>>;
   /** Oldest first. */
   listMilestones(clubId: string): Promise<ReachedMilestone[]>;
   /** Returns those of `milestones` that were not recorded before. */

@@ -68,11 +68,11 @@ export function ClubOverview({
             <EmptyState
               icon={Route}
               title="No upcoming rides"
-              message="Rides that the admins and leads plan appear here."
+              message="The admins and leads plan the club’s rides."
             />
           ) : (
             <Text variant="small" color="muted">
-              None planned. Members also see the club’s own rides.
+              None planned. Join to see the club’s own rides.
             </Text>
           )
         }

@@ -1,5 +1,6 @@
 import { MAX_SEARCH_LENGTH } from '@ghatline/domain/clubs/endpoints';
 import type { ClubMember } from '@ghatline/domain/clubs/membership';
+import { CLUB_ROLE_TEXTS } from '@ghatline/domain/clubs/roles';
 import { getFirstName } from '@ghatline/domain/common/format';
 import { errorDefinitions } from '@ghatline/domain/contract/errors';
 import { keepPreviousData } from '@tanstack/react-query';
@@ -89,8 +90,8 @@ export function HandOverSheet({ club, onClose }: ClubSheetProps): ReactNode {
               onChange={(id) => setSuccessor(candidates.find(({ userId }) => userId === id))}
               options={candidates.map((member) => ({
                 value: member.userId,
-                label: member.role === 'lead' ? `${member.name} (lead)` : member.name,
-                description: describeMemberHistory(member),
+                label: member.name,
+                description: `${CLUB_ROLE_TEXTS[member.role].label} · ${describeMemberHistory(member)}`,
                 leading: (
                   <Avatar id={member.userId} name={member.name} photoUrl={member.photoUrl} />
                 ),

@@ -7,6 +7,7 @@ import { getStatusAfterJoin } from '@ghatline/domain/clubs/policy';
 import { createRequiredTextSchema } from '@ghatline/domain/common/schemas';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { z } from 'zod';
 import { useApiForm } from '../../../api/useApiForm';
 import { Button } from '../../../components/Button';
@@ -14,6 +15,7 @@ import { FormSwitchRow } from '../../../components/forms/FormSwitchRow';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { IconText } from '../../../components/IconText';
 import { FormSheet } from '../../../components/sheets/FormSheet';
+import { Text } from '../../../components/Text';
 import { describeJoinResult } from '../core/clubTexts';
 import type { ClubSheetProps } from './sheetTypes';
 
@@ -49,13 +51,18 @@ export function JoinClubSheet({ club, onClose }: ClubSheetProps): ReactNode {
       }
     >
       {questions.map((question, index) => (
-        <FormTextField
-          key={index}
-          control={form.control}
-          name={`answers.${index}`}
-          label={question}
-          multiline
-        />
+        <View key={index} className="gap-2 pt-1">
+          <Text aria-hidden variant="smallLabel">
+            {question}
+          </Text>
+          <FormTextField
+            control={form.control}
+            name={`answers.${index}`}
+            label={question}
+            multiline
+            isLabelHidden
+          />
+        </View>
       ))}
       <FormSwitchRow
         control={form.control}

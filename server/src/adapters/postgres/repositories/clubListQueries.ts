@@ -5,13 +5,11 @@ import { idSchema } from '@ghatline/domain/common/schemas';
 import sql, { empty, join, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import type { ClubListItem, ClubRepository } from '../../../ports/repositories/ClubRepository';
-import { buildContainsPattern } from '../likePattern';
+import { buildWordPatterns } from '../likePattern';
 import { queryPage } from '../paging';
 import type { QueryRunner } from '../queryRunner';
 
-/** Low enough for two swapped letters in a five-letter word, such as "Dehli". */
-const MIN_SIMILARITY = 0.3;
-/** A match is dropped when the best one is this much better, so an exact name has no noise. */
+/** A match is dropped when the best one is this much more similar. */
 const MAX_SIMILARITY_GAP = 0.25;
 
 const LIST_COLUMNS = sql`id, name, city, lat, lng, privacy, emblem_url, roadside_eligible,
@@ -32,14 +30,20 @@ function buildChordLength({ lat, lng }: Coordinate): Sql {
   return sql`(unit_vector <-> (SELECT to_unit_vector(${lat}, ${lng})))`;
 }
 
-function buildSimilarity(searchText: string): Sql {
-  return sql`CASE WHEN search_text ILIKE ${buildContainsPattern(searchText)} THEN 1
-    ELSE word_similarity(${searchText}, search_text)::float8 END`;
+/** True when the name and city contain each word of `searchText`, or when there is no text. */
+function buildTextFilter(searchText: string | undefined): Sql {
+  if (!searchText) return sql`true`;
+  const patterns = buildWordPatterns(searchText);
+  // The trigram index serves a single pattern, and not ALL.
+  return sql`search_text ILIKE ${patterns[0]} AND search_text ILIKE ALL(${patterns.slice(1)})`;
 }
 
 export function createClubListQueries(
   db: QueryRunner,
-): Pick<ClubRepository, 'listOwnClubs' | 'listNearestClubs' | 'searchClubs'> {
+): Pick<
+  ClubRepository,
+  'listOwnClubs' | 'hasMatchingClub' | 'listNearestClubs' | 'listSimilarClubs'
+> {
   return {
     listOwnClubs({ userId, ...page }, searchText) {
       return queryPage<ClubListItem, unknown[]>(db, page, {
@@ -54,13 +58,19 @@ export function createClubListQueries(
           SELECT ${LIST_COLUMNS}, ${MEMBERSHIP_OBJECT} AS membership
           FROM memberships JOIN clubs ON id = club_id
           WHERE user_id = ${userId} AND status IN ('active', 'pending')
-            ${searchText ? sql`AND ${buildSimilarity(searchText)} >= ${MIN_SIMILARITY}` : empty}
+            AND ${buildTextFilter(searchText)}
             ${lastKey ? sql`AND (status, role, name, id) > (${join(lastKey)})` : empty}
           ORDER BY status, role, name, id`,
       });
     },
 
-    listNearestClubs({ userId, origin, ...page }) {
+    async hasMatchingClub(searchText) {
+      const rowCount = await db.executeStatement(sql`
+        SELECT FROM clubs WHERE ${buildTextFilter(searchText)} LIMIT 1`);
+      return rowCount > 0;
+    },
+
+    listNearestClubs({ userId, origin, ...page }, searchText) {
       const chordLength = buildChordLength(origin);
       return queryPage(db, page, {
         keySchema: z.tuple([z.number(), idSchema]),
@@ -69,22 +79,23 @@ export function createClubListQueries(
         buildStatement: (lastKey) => sql`
           SELECT *, ${selectMembership(userId)} FROM (
             SELECT ${LIST_COLUMNS}, ${chordLength} AS chord_length FROM clubs
-            ${lastKey ? sql`WHERE (${chordLength}, id) > (${join(lastKey)})` : empty}
+            WHERE ${buildTextFilter(searchText)}
+              ${lastKey ? sql`AND (${chordLength}, id) > (${join(lastKey)})` : empty}
             ORDER BY chord_length FETCH FIRST (${page.limit + 1}) ROWS WITH TIES
           ) AS nearest
           ORDER BY chord_length, id`,
       });
     },
 
-    searchClubs({ userId, origin, ...page }, searchText) {
+    listSimilarClubs({ userId, origin, ...page }, searchText) {
       return queryPage(db, page, {
         keySchema: z.tuple([z.number(), z.number(), idSchema]),
         getKey: (row: RankedClub) => [row.textDistance, row.chordLength, row.id],
         buildStatement: (lastKey) => sql`
           WITH matches AS (
             SELECT ${LIST_COLUMNS}, ${buildChordLength(origin)} AS chord_length,
-              1 - ${buildSimilarity(searchText)} AS text_distance
-            FROM clubs WHERE ${buildSimilarity(searchText)} >= ${MIN_SIMILARITY})
+              (${searchText} <<-> search_text)::float8 AS text_distance
+            FROM clubs WHERE ${searchText} <% search_text)
           SELECT *, ${selectMembership(userId)} FROM matches
           WHERE text_distance <= (SELECT min(text_distance) FROM matches) + ${MAX_SIMILARITY_GAP}
             ${lastKey ? sql`AND (text_distance, chord_length, id) > (${join(lastKey)})` : empty}

@@ -9,7 +9,7 @@ import type {
   MembershipRepository,
 } from '../../../ports/repositories/MembershipRepository';
 import { buildAssignments, buildInsertion, includeIf } from '../fragments';
-import { buildContainsPattern } from '../likePattern';
+import { buildWordPatterns } from '../likePattern';
 import { queryPage } from '../paging';
 import type { QueryRunner } from '../queryRunner';
 
@@ -32,7 +32,7 @@ function selectMembers(clubId: string, filter: MemberFilter, lastKey?: unknown[]
       ${includeIf(status, sql`AND status = ${status}`)}
       ${includeIf(role, sql`AND role = ${role}`)}
       ${includeIf(userId, sql`AND user_id = ${userId}`)}
-      ${q ? sql`AND name ILIKE ALL(${q.split(/\s+/).map(buildContainsPattern)})` : empty}
+      ${q ? sql`AND name ILIKE ALL(${buildWordPatterns(q)})` : empty}
       ${lastKey ? sql`AND (role, listed_at, user_id) > (${join(lastKey)})` : empty}
     ORDER BY role, listed_at, user_id`;
 }
