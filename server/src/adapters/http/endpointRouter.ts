@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import {
   type Endpoint,
   type FileOutput,
@@ -13,6 +14,22 @@ import { createInputReader } from './requestInput';
 type UntypedUseCase = (dependencies: Dependencies, input: unknown, caller: object) => unknown;
 
 const BEARER_TOKEN_PATTERN = /^Bearer (\S+)$/i;
+const MIN_GZIP_LENGTH = 1024;
+
+/**
+ * Compresses in place and at the fastest level. The stream of the `compression` middleware, which
+ * skips an encoded response, adds about a quarter to the server's CPU time for a ride detail.
+ */
+function sendJson(response: Response, value: unknown): void {
+  const json = JSON.stringify(value);
+  response.setHeader('Content-Type', 'application/json; charset=utf-8');
+  response.setHeader('Cache-Control', 'no-store');
+  if (json.length >= MIN_GZIP_LENGTH && response.req.acceptsEncodings('gzip')) {
+    response.setHeader('Content-Encoding', 'gzip').end(gzipSync(json, { level: 1 }));
+  } else {
+    response.end(json);
+  }
+}
 
 function sendFile(response: Response, file: FileOutput): void {
   if (file.fileName) response.attachment(file.fileName);
@@ -46,7 +63,7 @@ function createHandler(
     const output = await runUseCase(dependencies, input, { ...session, ipAddress: request.ip });
 
     if (endpoint.output === fileOutputSchema) sendFile(response, output as FileOutput);
-    else response.set('Cache-Control', 'no-store').json(endpoint.output.parse(output));
+    else sendJson(response, endpoint.output.parse(output));
   };
 }
 

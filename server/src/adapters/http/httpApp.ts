@@ -1,4 +1,3 @@
-import { constants as zlibConstants } from 'node:zlib';
 import { ApiError } from '@ghatline/domain/contract/errors';
 import compression from 'compression';
 import cors from 'cors';
@@ -9,11 +8,6 @@ import { createBrowserAppRouter } from './browserAppRouter';
 import { createErrorHandler } from './errorHandler';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
-/** On our JSON, this takes half the CPU time of the default level for 6 to 11% more bytes. */
-const FASTEST_COMPRESSION = {
-  level: 1,
-  brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
-};
 
 interface HttpSettings {
   corsOrigins: string[];
@@ -44,9 +38,10 @@ export function createHttpApp(settings: HttpSettings, routers: Router[], logger:
       exposedHeaders: ['Retry-After', 'Date'],
       maxAge: PREFLIGHT_MAX_AGE_SECONDS,
     }),
+    compression(),
+    ...routers,
   );
-  app.use('/app', compression(), createBrowserAppRouter(settings.appDirectory));
-  app.use(compression(FASTEST_COMPRESSION), ...routers);
+  app.use('/app', createBrowserAppRouter(settings.appDirectory));
   app.use((request) => {
     throw new ApiError('NOT_FOUND', `no ${request.method} endpoint matches the path`);
   });

@@ -5,12 +5,13 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { Screen } from '../../../components/layout/Screen';
 import { ListRow } from '../../../components/ListRow';
 import { useDescribePoint } from '../hooks/useDescribePoint';
+import { MapMarker } from './MapMarker';
 import { MapView } from './MapView';
-import { WaypointMarker } from './WaypointMarker';
 
 /** Shows a city and the towns within a morning's ride of it. */
 const INITIAL_ZOOM = 8;
@@ -20,6 +21,20 @@ interface MapPointPickerProps {
   origin: Coordinate | undefined;
   onSelect: (place: Place) => void;
   onBack: () => void;
+}
+
+/** The pin fills the upper half of its box, so that its tip is on the coordinate. */
+function DroppedPin({ coordinate }: { coordinate: Coordinate }): ReactNode {
+  return (
+    <MapMarker coordinate={coordinate}>
+      <View className="h-24 w-9 items-center">
+        <View className="h-9 w-9 items-center justify-center rounded-full border-2 border-white bg-primary">
+          <Icon icon={MapPin} color="on-primary" />
+        </View>
+        <View className="h-3 w-0.5 bg-foreground" />
+      </View>
+    </MapMarker>
+  );
 }
 
 export function MapPointPicker({
@@ -65,7 +80,7 @@ export function MapPointPicker({
         onPress={(point) => lookup.mutate(point)}
         className="flex-1"
       >
-        {coordinate && <WaypointMarker kind="start" coordinate={coordinate} />}
+        {coordinate && <DroppedPin coordinate={coordinate} />}
       </MapView>
     </Screen>
   );

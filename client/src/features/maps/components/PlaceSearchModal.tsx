@@ -87,7 +87,7 @@ function PlaceSearch({
           <View role="group" aria-label="Results" className="gap-3">
             <PlaceList places={items} onSelect={onSelect} />
             <Text variant="caption" color="muted" className="text-center">
-              © GeoNames · © OpenStreetMap contributors
+              Places ©&nbsp;GeoNames and OpenStreetMap contributors
             </Text>
           </View>
         )
@@ -109,7 +109,7 @@ function PlaceSearch({
             maxLength={MAX_PLACE_QUERY_LENGTH}
             onChangeText={setText}
             onSubmitEditing={selectFirstResult}
-            className="px-4"
+            className="px-4 pt-2"
           />
         }
       >
