@@ -28,6 +28,12 @@ function getBoxAboveSymbol(label: string): Box {
   return { x: 0, y, width: estimateLabelWidth(label), height: LABEL_HEIGHT };
 }
 
+/** A box is wider than its text, so text beside the symbol is aligned towards it. */
+function getTextAlignment({ x, y }: Box): 'left' | 'center' | 'right' {
+  if (Math.abs(y) >= WAYPOINT_SYMBOL_SIZE / 2) return 'center';
+  return x > 0 ? 'left' : 'right';
+}
+
 export function WaypointMarker({
   kind,
   coordinate,
@@ -53,7 +59,7 @@ export function WaypointMarker({
         <WaypointSymbol kind={kind} />
         {label ? (
           <View className="absolute" style={labelStyle}>
-            <MapText weight="semibold" className="text-center">
+            <MapText weight="semibold" style={{ textAlign: getTextAlignment(labelBox) }}>
               {label}
             </MapText>
           </View>

@@ -1,3 +1,4 @@
+import { interpolateZoomStops, type ZoomStops } from '@ghatline/domain/maps/mapLayers';
 import type { PlaceKind } from '@ghatline/domain/maps/placeSchemas';
 import {
   getViewportBounds,
@@ -13,7 +14,9 @@ import { isLatinText } from './latinScript';
 import { POINT_TYPE, TILE_EXTENT, type TileFeature } from './vectorTile';
 
 const MAX_PLACES_PER_TILE = 200;
-const MIN_LABEL_DISTANCE_PIXELS = 52;
+/** Labels are further apart on a street map, which leaves room for the names of roads. */
+// prettier-ignore
+const LABEL_DISTANCE_PIXELS: ZoomStops = [[2, 32], [5, 52], [10, 52], [13, 120]];
 /** At this zoom a town is an area on the screen, and no longer a point. */
 const MIN_DOTLESS_ZOOM = 11;
 const MIN_UNNAMED_DOT_ZOOM = 5;
@@ -28,7 +31,7 @@ const MIN_ZOOM_BY_KIND: [PlaceKind, number][] = [
   ['park', 8],
   ['fort', 8],
   ['neighbourhood', 10],
-  ['landmark', 11],
+  ['landmark', 12],
 ];
 
 export type PlaceSource = Pick<PlaceRepository, 'listPlacesInBounds'>;
@@ -55,14 +58,13 @@ export async function buildPlaceLayer(
   });
 
   const scale = TILE_EXTENT / TILE_SIZE_PIXELS;
+  const minDistance = interpolateZoomStops(LABEL_DISTANCE_PIXELS, address.z);
   const labelPixels: Pixel[] = [];
   return places.flatMap((place, rank): TileFeature[] => {
     const { x, y } = projectToViewport(place, viewport);
     const isNamed =
       isLatinText(place.name) &&
-      labelPixels.every(
-        (label) => Math.hypot(label.x - x, label.y - y) >= MIN_LABEL_DISTANCE_PIXELS,
-      );
+      labelPixels.every((label) => Math.hypot(label.x - x, label.y - y) >= minDistance);
     const hasDot = address.z < MIN_DOTLESS_ZOOM && place.kind !== 'neighbourhood';
     if (isNamed) labelPixels.push({ x, y });
     else if (!hasDot || address.z < MIN_UNNAMED_DOT_ZOOM) return [];
