@@ -44,10 +44,9 @@ export interface PlaceCandidate extends IndexedPlace, PlaceKey {}
 export interface PlaceFilter {
   origin?: Coordinate;
   kinds?: PlaceKind[];
-  limit: number;
 }
 
-/** Candidates are the `limit` most important matches, plus the `limit` nearest to `origin`. */
+/** Candidates are a bounded number of the most important matches and of the nearest to `origin`. */
 export interface PlaceRepository {
   listPrefixCandidates(keys: SearchKeys, filter: PlaceFilter): Promise<PlaceCandidate[]>;
   /** Matches any of `spellingKeys` exactly, and bundled places by trigrams of `phoneticKey`. */

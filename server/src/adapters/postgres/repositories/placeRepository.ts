@@ -28,7 +28,7 @@ export function createPlaceRepository(db: QueryRunner): PlaceRepository {
   /** Each condition has its own limit, so that weak matches never displace strong ones. */
   function listCandidates(
     conditions: Sql[],
-    { origin, kinds, limit }: PlaceFilter,
+    { origin, kinds }: PlaceFilter,
   ): Promise<PlaceCandidate[]> {
     const orderings = [sql`importance DESC`];
     if (origin) orderings.push(sql`point(lng, lat) <-> point(${origin.lng}, ${origin.lat})`);
@@ -37,7 +37,7 @@ export function createPlaceRepository(db: QueryRunner): PlaceRepository {
         (ordering) => sql`(
           SELECT place_id, spelling_key, phonetic_key, name_type FROM place_keys
           WHERE ${condition} ${includeIf(kinds, sql`AND kind = ANY(${kinds})`)}
-          ORDER BY ${ordering}, place_id LIMIT ${limit})`,
+          ORDER BY ${ordering}, place_id LIMIT 20)`,
       ),
     );
     return db.queryRows(sql`

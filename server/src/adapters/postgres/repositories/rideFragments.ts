@@ -3,7 +3,6 @@ import sql, { type Sql } from 'sql-template-tag';
 /** The joins that `buildRideHeaderColumns` reads, for a statement on `rides`. */
 export function buildViewerJoins(viewerId: string | null): Sql {
   return sql`
-    LEFT JOIN clubs ON clubs.id = rides.club_id
     LEFT JOIN ride_participants viewer ON viewer.ride_id = rides.id AND viewer.user_id = ${viewerId}
     LEFT JOIN memberships
       ON memberships.club_id = rides.club_id AND memberships.user_id = ${viewerId}`;
@@ -22,7 +21,8 @@ export function buildViewerObject(userId: Sql): Sql {
 }
 
 export function buildRideHeaderColumns(viewerId: string | null): Sql {
-  return sql`rides.id, rides.title, rides.club_id, clubs.name AS club_name, rides.creator_id,
+  return sql`rides.id, rides.title, rides.club_id, rides.creator_id,
+    (SELECT name FROM clubs WHERE id = rides.club_id) AS club_name,
     rides.series_id, rides.visibility, rides.state, rides.start_at, rides.meet_at, rides.started_at,
     rides.waypoints -> 0 ->> 'label' AS meeting_point, rides.planned_km, rides.is_approximate,
     rides.actual_km, rides.capacity, rides.joined_count, rides.requires_approval,

@@ -4,11 +4,9 @@ import type {
   PlaceFilter,
   PlaceRepository,
 } from '../../../ports/repositories/PlaceRepository';
-import { type PlaceMatch, rankCandidates } from './rankCandidates';
+import { type PlaceMatch, rankCandidates, sortMatches } from './rankCandidates';
 import { createSearchKeys, listSingleEdits, splitWords } from './searchKeys';
 
-/** Ranking needs more candidates than it returns, since the database orders by one factor. */
-const MIN_CANDIDATE_COUNT = 20;
 const MIN_TYPO_KEY_LENGTH = 4;
 const MAX_TYPO_KEY_LENGTH = 30;
 const MAX_AREA_WORD_COUNT = 3;
@@ -23,24 +21,30 @@ function isLiteralMatch({ matchType }: PlaceMatch): boolean {
   return matchType === 'exact' || matchType === 'prefix';
 }
 
-async function findByName(
+function isConfidentMatch(match: PlaceMatch): boolean {
+  return isLiteralMatch(match) || isWholeNameMatch(match);
+}
+
+type NameSearch = (
   places: PlaceRepository,
   words: string[],
   filter: PlaceFilter,
-): Promise<PlaceMatch[]> {
+) => Promise<PlaceMatch[]>;
+
+const findByPrefix: NameSearch = async (places, words, filter) => {
+  const keys = createSearchKeys(words);
+  return rankCandidates(keys, await places.listPrefixCandidates(keys, filter), filter.origin);
+};
+
+/** The slowest search, so it runs only when the others find nothing as typed. */
+const findWithTypos: NameSearch = async (places, words, filter) => {
   const keys = createSearchKeys(words);
   const { length } = keys.spellingKey;
-  if (length === 0) return [];
-
-  const candidates = await places.listPrefixCandidates(keys, filter);
-  const matches = rankCandidates(keys, candidates, filter.origin);
-  const allowsTypos = length >= MIN_TYPO_KEY_LENGTH && length <= MAX_TYPO_KEY_LENGTH;
-  if (!allowsTypos || matches.some(isLiteralMatch)) return matches;
-
+  if (length < MIN_TYPO_KEY_LENGTH || length > MAX_TYPO_KEY_LENGTH) return [];
   const edits = listSingleEdits(keys.spellingKey);
-  const similarCandidates = await places.listSimilarCandidates(edits, keys.phoneticKey, filter);
-  return rankCandidates(keys, [...candidates, ...similarCandidates], filter.origin);
-}
+  const candidates = await places.listSimilarCandidates(edits, keys.phoneticKey, filter);
+  return rankCandidates(keys, candidates, filter.origin);
+};
 
 /** True when `areaKey` starts the place's locality, district or state, or is its initials. */
 function isInNamedArea({ locality, district, state }: IndexedPlace, areaKey: string): boolean {
@@ -59,49 +63,64 @@ async function findInArea(
   areaWords: string[],
   filter: PlaceFilter,
 ): Promise<PlaceMatch[]> {
-  const areaMatches = await findByName(places, areaWords, { ...filter, kinds: undefined });
+  const matches = await findByPrefix(places, nameWords, filter);
+  const matchesInArea = matches.filter(({ place }) => isInNamedArea(place, areaWords.join('')));
+  if (matches.length === 0 || matchesInArea.some(isLiteralMatch)) return matchesInArea;
+
+  const areaMatches = await findByPrefix(places, areaWords, { origin: filter.origin });
   const area = areaMatches.find(isWholeNameMatch)?.place;
-  const matches = await findByName(places, nameWords, { ...filter, origin: area ?? filter.origin });
-  return matches.filter(
-    ({ place }) =>
-      isInNamedArea(place, areaWords.join('')) ||
-      (area && calculateDistanceKm(area, place) <= MAX_AREA_DISTANCE_KM),
-  );
+  if (!area) return matchesInArea;
+  const matchesNearArea = (
+    await findByPrefix(places, nameWords, { ...filter, origin: area })
+  ).filter(({ place }) => calculateDistanceKm(area, place) <= MAX_AREA_DISTANCE_KM);
+  return sortMatches([...matchesInArea, ...matchesNearArea]);
+}
+
+/** The words of each comma-separated part of `query`. */
+function splitSegments(query: string): string[][] {
+  return query
+    .split(',')
+    .map(splitWords)
+    .filter((words) => words.length > 0);
 }
 
 /** Reads `query` as a name or, when no name starts with it, as a name followed by an area. */
+export async function findMatchesAsTyped(
+  places: PlaceRepository,
+  query: string,
+  filter: PlaceFilter,
+): Promise<PlaceMatch[]> {
+  const [words, areaWords] = splitSegments(query);
+  if (!words) return [];
+
+  let areaMatches = areaWords ? await findInArea(places, words, areaWords, filter) : [];
+  if (areaMatches.some(isConfidentMatch)) return areaMatches;
+
+  const prefixMatches = await findByPrefix(places, words, filter);
+  if (prefixMatches.some(isLiteralMatch)) return prefixMatches;
+
+  for (let count = 1; count <= MAX_AREA_WORD_COUNT && count < words.length; count++) {
+    areaMatches = await findInArea(places, words.slice(0, -count), words.slice(-count), filter);
+    if (areaMatches.some(isConfidentMatch)) return sortMatches([...prefixMatches, ...areaMatches]);
+  }
+  return prefixMatches;
+}
+
+/** Like `findMatchesAsTyped`, then as misspelt, then without the last word. */
 export async function findPlaceMatches(
   places: PlaceRepository,
   query: string,
-  { limit = 0, ...criteria }: Partial<PlaceFilter>,
+  filter: PlaceFilter,
 ): Promise<PlaceMatch[]> {
-  const filter = { ...criteria, limit: Math.max(limit, MIN_CANDIDATE_COUNT) };
-  const [words = [], areaWords] = query
-    .split(',')
-    .map(splitWords)
-    .filter((segment) => segment.length > 0);
+  const typedMatches = await findMatchesAsTyped(places, query, filter);
+  if (typedMatches.some(isLiteralMatch)) return typedMatches;
 
-  if (areaWords) {
-    const areaMatches = await findInArea(places, words, areaWords, filter);
-    if (areaMatches.length > 0) return areaMatches;
-  }
-
-  const matches = await findByName(places, words, filter);
-  if (matches.some((match) => isLiteralMatch(match) || isWholeNameMatch(match))) return matches;
-
-  for (let count = 1; count <= MAX_AREA_WORD_COUNT && count < words.length; count++) {
-    const areaMatches = await findInArea(
-      places,
-      words.slice(0, -count),
-      words.slice(-count),
-      filter,
-    );
-    if (areaMatches.length > 0) return areaMatches;
-  }
-  if (matches.length > 0) return matches;
+  const [words = []] = splitSegments(query);
+  const matches = sortMatches([...typedMatches, ...(await findWithTypos(places, words, filter))]);
+  if (matches.length > 0 || words.length <= 1) return matches;
 
   // "Mysuru Palace" is not indexed, but Mysuru is the best start for it.
-  const leadingMatches = await findByName(places, words.slice(0, -1), filter);
+  const leadingMatches = await findByPrefix(places, words.slice(0, -1), filter);
   return leadingMatches
     .filter(isWholeNameMatch)
     .map((match) => ({ ...match, matchType: 'similar' }));

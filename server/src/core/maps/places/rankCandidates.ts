@@ -77,25 +77,31 @@ export function scoreNearness(place: Coordinate, origin: Coordinate | undefined)
   return Math.max(0, MAX_NEARNESS_SCORE - Math.log10(1 + calculateDistanceKm(origin, place)));
 }
 
-/** Orders places by match, size and nearness, each place once. Drops the ones that do not match. */
+/** Best first, each place once. */
+export function sortMatches(matches: PlaceMatch[]): PlaceMatch[] {
+  const listedIds = new Set<number>();
+  return matches
+    .toSorted((first, second) => second.score - first.score || first.place.id - second.place.id)
+    .filter(({ place }) => !listedIds.has(place.id) && listedIds.add(place.id));
+}
+
+/** Orders places by match, size and nearness, and drops the ones that do not match. */
 export function rankCandidates(
   query: SearchKeys,
   candidates: PlaceCandidate[],
   origin?: Coordinate,
 ): PlaceMatch[] {
-  const matchesById = new Map<number, PlaceMatch>();
-  for (const place of candidates) {
+  const matches = candidates.flatMap((place) => {
     const classification = classifyMatch(query, place);
-    if (!classification) continue;
+    if (!classification) return [];
     const [matchType, editCount] = classification;
     const matchScore =
       MATCH_SCORES[matchType] - editCount * EDIT_PENALTY - calculateNamePenalty(query, place);
-    const score = matchScore + place.importance + scoreNearness(place, origin);
-    if (score > (matchesById.get(place.id)?.score ?? -Infinity)) {
-      matchesById.set(place.id, { place, matchType, score });
-    }
-  }
-  return [...matchesById.values()].sort(
-    (first, second) => second.score - first.score || first.place.id - second.place.id,
-  );
+    return {
+      place,
+      matchType,
+      score: matchScore + place.importance + scoreNearness(place, origin),
+    };
+  });
+  return sortMatches(matches);
 }

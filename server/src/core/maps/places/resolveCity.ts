@@ -1,7 +1,7 @@
 import type { Coordinate } from '@ghatline/domain/common/geo';
 import type { Place, PlaceKind } from '@ghatline/domain/maps/placeSchemas';
 import type { PlaceRepository } from '../../../ports/repositories/PlaceRepository';
-import { findPlaceMatches, isWholeNameMatch } from './findPlaceMatches';
+import { findMatchesAsTyped, isWholeNameMatch } from './findPlaceMatches';
 import { toPlaceOutput } from './placeOutput';
 import { TOWN_KINDS } from './placeSize';
 
@@ -17,7 +17,7 @@ export async function resolveCity(
   name: string,
   origin?: Coordinate,
 ): Promise<Place | null> {
-  const matches = await findPlaceMatches(places, name, { kinds: CITY_KINDS, origin });
+  const matches = await findMatchesAsTyped(places, name, { kinds: CITY_KINDS, origin });
   // Thousands of small towns sound alike, so only a large city is matched by pronunciation.
   const match = matches
     .filter(isWholeNameMatch)

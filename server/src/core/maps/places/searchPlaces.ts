@@ -16,7 +16,6 @@ export const searchPlaces: UseCase<'searchPlaces'> = async ({ database }, input)
   const matches = await findPlaceMatches(database.places, q, {
     origin: coordinateSchema.safeParse(input).data,
     kinds: citiesOnly ? CITY_KINDS : undefined,
-    limit,
   });
   const items = matches.slice(0, limit).map(({ place }) => toPlaceOutput(place));
   return { items, nextCursor: null };
