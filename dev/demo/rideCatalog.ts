@@ -101,7 +101,7 @@ export const DEMO_RIDES: DemoRide[] = [
     club: 'Deccan Dawn Riders',
     visibility: 'public',
     creator: 'Arjun Reddy',
-    places: ['Hebbal', 'Kolar'],
+    places: ['Cubbon Park', 'Kolar'],
     schedule: { dayOffset: 6, hour: 5 },
     repeatCount: 4,
     memberCount: 2,
@@ -114,7 +114,7 @@ export const DEMO_RIDES: DemoRide[] = [
     places: ['Cubbon Park', 'Kolar'],
     schedule: { dayOffset: -15, hour: 6 },
     memberCount: 7,
-    cancelReason: 'Thick fog is forecast until 9 am.',
+    cancelReason: 'Thick fog is forecast.',
   },
   {
     title: 'Pasarni ghat and strawberries',

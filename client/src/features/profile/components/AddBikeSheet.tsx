@@ -40,14 +40,14 @@ export function AddBikeSheet({ onAdded, onClose }: AddBikeSheetProps): ReactNode
         control={control}
         name="make"
         label="Make"
-        placeholder="Royal Enfield"
+        hint="For example, Royal Enfield"
         autoCapitalize="words"
       />
       <FormTextField
         control={control}
         name="model"
         label="Model"
-        placeholder="Himalayan 450"
+
         autoCapitalize="words"
       />
       <FormTextField

@@ -29,11 +29,11 @@ function AttendanceSummary({ ride }: { ride: Ride }): ReactNode {
   const pillionCount = riders.filter(({ hasPillion }) => hasPillion).length;
   const details = [
     showsCapacity && `${ride.joinedCount} of ${ride.capacity} going`,
-    pillionCount > 0 && formatCount(pillionCount, 'pillion'),
+    isRideOpen(ride) && pillionCount > 0 && formatCount(pillionCount, 'pillion'),
     isVisible &&
       isCheckInOpen(ride, now) &&
       `${riders.filter(({ isCheckedIn }) => isCheckedIn).length} checked in`,
-    !isVisible && 'Only the group sees who',
+    !isVisible && 'Names are for the group only',
   ].filter(Boolean);
 
   return (

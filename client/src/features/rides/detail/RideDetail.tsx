@@ -36,6 +36,13 @@ export function RideDetail({ ride, onRefresh }: RideDetailProps): ReactNode {
     <Screen
       header={null}
       body="scrollFullWidth"
+      // Keeps the status bar legible over the map, and over text that scrolls beneath it.
+      subheader={
+        <View
+          className="absolute inset-x-0 top-0 z-10 bg-background opacity-90"
+          style={{ height: topInset }}
+        />
+      }
       onRefresh={onRefresh}
       footer={<RideFooter ride={ride} onOpenSheet={setOpenSheet} />}
     >

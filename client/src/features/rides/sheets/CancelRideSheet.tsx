@@ -49,7 +49,7 @@ export function CancelRideSheet({ ride, onClose }: RideSheetProps): ReactNode {
         control={form.control}
         name="reason"
         label="Reason"
-        placeholder="Heavy rain on the ghat"
+        hint="Riders see this with the notice."
         multiline
       />
     </FormSheet>
