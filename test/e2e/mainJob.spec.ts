@@ -1,15 +1,10 @@
-import type { Page } from '@playwright/test';
 import { generateTestPhone } from '../support/testInstance';
 import { expectAccessible } from './support/accessibility';
-import { getVisibleText } from './support/app';
+import { getButton, getVisibleText } from './support/app';
 import { expect, test } from './support/fixtures';
 import { waitForMap } from './support/map';
 import { chooseRouteEnds } from './support/rideForm';
 import { completeProfileSetup, signIn } from './support/signIn';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name });
-}
 
 test('a new rider founds a club, approves a member and schedules a ride that the member joins', async ({
   server,

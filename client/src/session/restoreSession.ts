@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Image } from 'expo-image';
 import { queryClient } from '../api/queryClient';
-import { restoreQueries, startQueryPersistence } from '../api/queryPersistence';
 import { deleteSharedFiles } from '../platform/shareFile';
 import type { TokenStore } from '../ports/TokenStore';
+import { restoreQueries, startQueryPersistence } from './queryPersistence';
 import { useSessionStore } from './sessionStore';
 
 async function clearRiderData(tokenStore: TokenStore): Promise<void> {

@@ -1,4 +1,4 @@
-import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
+import type { Browser, BrowserContextOptions, Locator, Page } from '@playwright/test';
 import { TEST_APP_DIRECTORY } from '../../support/testApp';
 import type { TestInstanceOptions, TestUser } from '../../support/testInstance';
 import { startTestServer } from '../../support/testServer';
@@ -54,6 +54,10 @@ export function isApiUrl(url: URL) {
 export async function blockApi(page: Page) {
   await page.route(isApiUrl, (route) => route.abort('internetdisconnected'));
   return () => page.unroute(isApiUrl);
+}
+
+export function getButton(scope: Page | Locator, name: string | RegExp) {
+  return scope.getByRole('button', { name });
 }
 
 /** Skips the screens that stay in the DOM underneath the open one. */

@@ -6,8 +6,9 @@ import {
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 import { version } from '../../package.json';
-import { queryClient } from './queryClient';
-import { serializeQueryCache } from './serializeQueryCache';
+import { queryClient } from '../api/queryClient';
+import { serializeQueryCache } from '../api/serializeQueryCache';
+import { useSessionStore } from './sessionStore';
 
 const persistenceOptions = {
   queryClient,
@@ -29,8 +30,11 @@ export function startQueryPersistence(): void {
   persistQueryClientSubscribe({
     ...persistenceOptions,
     dehydrateOptions: {
+      // Emptying the cache at sign-out causes a write after each removed query.
       shouldDehydrateQuery: ({ meta, state }) =>
-        meta?.isPersisted === true && state.data !== undefined,
+        useSessionStore.getState().token !== null &&
+        meta?.isPersisted === true &&
+        state.data !== undefined,
     },
   });
 }
