@@ -1,3 +1,5 @@
+import { formatKilometres } from '@ghatline/domain/common/format';
+import { calculateDistanceKm, type Coordinate } from '@ghatline/domain/common/geo';
 import type { Place, PlaceKind } from '@ghatline/domain/maps/placeSchemas';
 import type { LucideIcon } from 'lucide-react-native';
 import BedDouble from 'lucide-react-native/icons/bed-double';
@@ -43,10 +45,20 @@ const KIND_ICONS: Record<PlaceKind, LucideIcon> = {
 
 interface PlaceListProps {
   places: Place[];
+  /** When set, rows show their distance, which tells apart branches of one name. */
+  origin?: Coordinate;
   onSelect: (place: Place) => void;
 }
 
-export function PlaceList({ places, onSelect }: PlaceListProps): ReactNode {
+/** `origin` is accurate to about 1 km, so a shorter distance is left out. */
+function formatSubtitle(place: Place, origin: Coordinate = place): string {
+  const distanceKm = Math.round(calculateDistanceKm(origin, place));
+  return [place.description, distanceKm > 0 && formatKilometres(distanceKm)]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function PlaceList({ places, origin, onSelect }: PlaceListProps): ReactNode {
   return (
     <DividedList>
       {places.map((place) => (
@@ -54,7 +66,7 @@ export function PlaceList({ places, onSelect }: PlaceListProps): ReactNode {
           key={`${place.label} ${place.lat} ${place.lng}`}
           leading={<IconTile icon={KIND_ICONS[place.kind]} />}
           title={place.label}
-          subtitle={place.description}
+          subtitle={formatSubtitle(place, origin)}
           hasChevron={false}
           onPress={() => onSelect(place)}
         />

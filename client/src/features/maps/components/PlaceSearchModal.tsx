@@ -85,7 +85,11 @@ function PlaceSearch({
           </EmptyState>
         ) : (
           <View role="group" aria-label="Results" className="gap-3">
-            <PlaceList places={items} onSelect={onSelect} />
+            <PlaceList
+              places={items}
+              origin={scope === 'places' ? origin : undefined}
+              onSelect={onSelect}
+            />
             <Text variant="caption" color="muted" className="text-center">
               Places ©&nbsp;GeoNames and OpenStreetMap contributors
             </Text>
@@ -136,7 +140,7 @@ export function PlaceSearchModal(searchProps: PlaceSearchModalProps): ReactNode 
     >
       <View className="flex-1 items-center bg-background">
         <View className="w-full max-w-column flex-1">
-          <PlaceSearch key={title} isShown={isShown} {...searchProps} />{' '}
+          <PlaceSearch key={title} isShown={isShown} {...searchProps} />
         </View>
       </View>
     </Modal>
