@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { BUNDLED_PLACE_FILES } from '@ghatline/server/adapters/places/bundledPlaces';
 import {
   MIGRATIONS_DIRECTORY,
   runExclusively,
@@ -21,6 +22,7 @@ function getTemplateName() {
   for (const fileName of readdirSync(MIGRATIONS_DIRECTORY)) {
     hash.update(fileName).update(readFileSync(join(MIGRATIONS_DIRECTORY, fileName)));
   }
+  for (const fileUrl of BUNDLED_PLACE_FILES) hash.update(readFileSync(fileUrl));
   return `ghatline_template_${hash.digest('hex').slice(0, 12)}`;
 }
 
