@@ -1,24 +1,39 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import type { Pixel } from '@ghatline/domain/maps/projection';
-import { create, type Font } from 'fontkit';
+import { create, type Font, type GlyphRun } from 'fontkit';
+import { LRUCache } from 'lru-cache';
 
 const HALO_WIDTH = 3;
+const MAX_CACHED_GLYPH_RUN_COUNT = 1000;
 
-export interface TextStyle {
+const require = createRequire(import.meta.url);
+
+interface TextStyle {
   font: Font;
   fontSize: number;
 }
 
-function readInterFont(weightName: string): Font {
-  const fontPath = createRequire(import.meta.url).resolve(
-    `@expo-google-fonts/inter/${weightName}/Inter_${weightName}.ttf`,
-  );
+function readFont(fontPath: string): Font {
   return create(readFileSync(fontPath)) as Font;
 }
 
-export const MEDIUM_FONT = readInterFont('500Medium');
-export const SEMIBOLD_FONT = readInterFont('600SemiBold');
+export const MEDIUM_FONT = readFont(
+  require.resolve('@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf'),
+);
+export const SEMIBOLD_FONT = readFont(
+  require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
+);
+
+const glyphRuns = new LRUCache<string, GlyphRun>({ max: MAX_CACHED_GLYPH_RUN_COUNT });
+
+/** Cached, because shaping blocks the event loop for milliseconds and the same towns recur. */
+function shapeText(text: string, font: Font): GlyphRun {
+  const key = `${font.postscriptName}:${text}`;
+  const glyphRun = glyphRuns.get(key) ?? font.layout(text);
+  glyphRuns.set(key, glyphRun);
+  return glyphRun;
+}
 
 /** `text` without the symbols that the font lacks, or nothing if it lacks a letter. */
 export function getDrawableText(text: string, { font }: TextStyle): string {
@@ -30,7 +45,7 @@ export function getDrawableText(text: string, { font }: TextStyle): string {
 }
 
 export function measureTextWidth(text: string, { font, fontSize }: TextStyle): number {
-  return (font.layout(text).advanceWidth * fontSize) / font.unitsPerEm;
+  return (shapeText(text, font).advanceWidth * fontSize) / font.unitsPerEm;
 }
 
 /** Draws glyph outlines, so that no system font is needed and no rider's text enters the SVG. */
@@ -40,7 +55,7 @@ export function drawText(
   { font, fontSize, color, haloColor }: TextStyle & { color: string; haloColor: string },
 ): string {
   const scale = fontSize / font.unitsPerEm;
-  const { glyphs, positions, advanceWidth } = font.layout(text);
+  const { glyphs, positions, advanceWidth } = shapeText(text, font);
   const baseline = center.y + (font.capHeight * scale) / 2;
   let x = center.x - (advanceWidth * scale) / 2;
   let path = '';
