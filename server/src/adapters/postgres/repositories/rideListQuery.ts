@@ -9,14 +9,16 @@ import { buildRideHeaderColumns, buildViewerJoins } from './rideFragments';
 
 const KM_PER_DEGREE = 111.2;
 
-const PREVIEW_RIDERS_COLUMN = sql`(
+/** Not read for a viewer with no row in the ride or its club. The policy still decides the rest. */
+const PREVIEW_RIDERS_COLUMN = sql`
+  CASE WHEN viewer.status IS NULL AND memberships.status IS NULL THEN '[]' ELSE (
   SELECT coalesce(json_agg(
     (SELECT json_build_object('userId', id, 'name', name, 'photoUrl', photo_url)
       FROM users WHERE id = user_id)), '[]')
   FROM (
     SELECT user_id FROM ride_participants WHERE ride_id = rides.id AND status = 'joined'
     ORDER BY participant_number LIMIT 4
-  ) first_riders) AS preview_riders`;
+  ) first_riders) END AS preview_riders`;
 
 /** A flat approximation of distance, which an index scan can evaluate without reading the row. */
 function buildAreaCondition({ area }: RideFilter): Sql {
