@@ -150,6 +150,7 @@ test('each kind of bad file is refused with its cause', async () => {
     [cleanFile.replace('lat="12.9736"', 'lat="north"'), 'GPX_DAMAGED'],
     [formatGpx('<a>'.repeat(1000)), 'GPX_DAMAGED'],
     [formatGpx(formatTrack(line) + formatTrack(line.slice(0, 50))), 'GPX_SEPARATE_TRACKS'],
+    [formatGpx('<trk/>'.repeat(1001)), 'GPX_SEPARATE_TRACKS'],
     [formatGpx(formatTrack(alpineLine)), 'ROUTE_NOT_COVERED'],
   ]) {
     await assertRefused(importGpx(content), expectedCode);

@@ -84,6 +84,11 @@ test('an expressway is avoided, whether or not it is tagged motorcycle=no', asyn
   }
 });
 
+test('a passenger boat is not taken, even from a point on its line', async () => {
+  const route = await calculateGridRoute('40.2,4 60,4');
+  assert.deepEqual([...new Set(listRoadNames(route))], ['Old Road']);
+});
+
 test('a tap beside a road that connects to nothing snaps to a connected road', async () => {
   for (const start of ['-2.05,3.5', '-7,4.5']) {
     const route = await calculateGridRoute(`${start} 30,20`);

@@ -40,11 +40,13 @@ export function createTestNetwork() {
   addRoad('North Road', '20,44.2 20,48');
   addRoad('ಪೂರ್ವ ರಸ್ತೆ', '20.2,44 24,44', { 'name:en': 'East Road' });
 
-  addRoad('Old Road', '40,0 50,-20 60,0 60,10 60,20 60,30 60,35 60,40');
+  addRoad('Old Road', '40,0 50,-20 60,0 60,4 60,10 60,20 60,30 60,35 60,40');
   addRoad('Toll Road', '40,10 60,10', { highway: 'motorway' });
   addRoad('Access Controlled Road', '40,20 60,20', { highway: 'trunk', motorroad: 'yes' });
   addRoad('Kunigal Expressway', '40,30 60,30', { highway: 'trunk' });
   addRoad('Elevated Road', '40,35 60,35', { highway: 'trunk', motorcycle: 'no' });
+
+  builder.addWay({ route: 'ferry', name: 'Passenger Boat' }, [40, 4], [60, 4]);
 
   addRoad('Isolated Lane', '-2,3 -2,4');
   // A gated campus, and a town as large as the first. No road leads to either.

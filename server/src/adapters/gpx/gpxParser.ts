@@ -6,6 +6,7 @@ import type { GpxDocument, GpxLine, GpxParser, GpxPoint } from '../../ports/GpxP
 /** A few milliseconds of parsing, so that a large file does not delay pings or an SOS. */
 const CHUNK_BYTES = 32 * 1024;
 const MAX_DEPTH = 50;
+const MAX_LINE_COUNT = 1000;
 
 interface OpenElement {
   tagName: string;
@@ -31,7 +32,9 @@ function appendPoint(
 
 function appendLine(lines: GpxLine[]): GpxLine {
   const line = { points: [] };
-  lines.push(line);
+  if (lines.push(line) > MAX_LINE_COUNT) {
+    throw new ApiError('GPX_SEPARATE_TRACKS', `file has over ${MAX_LINE_COUNT} tracks or routes`);
+  }
   return line;
 }
 

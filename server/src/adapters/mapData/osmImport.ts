@@ -56,6 +56,8 @@ export async function importOsmFile(
       convertOsmFile(options, [coverage, ...createCollectors(directory)]),
       { signal },
     );
+    // Reading leaves about 400 MB of garbage, which V8 would keep while this process waits.
+    globalThis.gc?.();
     await buildRoutingTiles(roadsPath, directory, options);
     await rm(roadsPath);
     signal?.throwIfAborted();

@@ -54,8 +54,7 @@ export function createBuildConfig(datasetDirectory: string, speedsPath: string):
     mjolnir: {
       tile_dir: getRoutingDirectory(datasetDirectory),
       default_speeds_config: speedsPath,
-      include_bicycle: false,
-      include_pedestrian: false,
+      max_cache_size: TILE_CACHE_BYTES_PER_THREAD,
       // Without a database of countries, the side of the road comes from the driving_side tag.
       data_processing: { use_admin_db: false },
     },

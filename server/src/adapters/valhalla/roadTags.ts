@@ -4,6 +4,19 @@ import type { OsmElement } from '../osm/osmElements';
 const EXPRESSWAY_NAME_PATTERN = /\b(express\s?way|freeway)\b/i;
 const SERVICE_ROAD_NAME_PATTERN = /\bservice\b/i;
 const MAJOR_ROAD_PATTERN = /^(trunk|primary)$/;
+const PATH_PATTERN = /^(footway|path|pedestrian|steps|cycleway|bridleway|corridor|platform)$/;
+
+function isAccessGranted(accessValue: string | undefined): boolean {
+  return accessValue === 'yes' || accessValue === 'designated';
+}
+
+/** A ferry or a path must be tagged for vehicles. Valhalla assumes that every boat takes them. */
+function isRoutable(tags: OsmTags): boolean {
+  if (tags.route === 'ferry' || PATH_PATTERN.test(tags.highway ?? '')) {
+    return isAccessGranted(tags.motorcycle ?? tags.motor_vehicle ?? tags.motorcar);
+  }
+  return tags.highway !== undefined;
+}
 
 /**
  * Most Indian expressways ban two-wheelers, and few are tagged so. `expressway=yes` does not count:
@@ -25,8 +38,7 @@ function prepareRoadTags(osmTags: OsmTags): OsmTags {
   );
   tags.name = osmTags['name:en'] ?? osmTags.name;
   tags.driving_side = 'left';
-  const isOpenToMotorcycles = tags.motorcycle === 'yes' || tags.motorcycle === 'designated';
-  if (isExpressway(tags) && !isOpenToMotorcycles) tags.motorcycle = 'no';
+  if (isExpressway(tags) && !isAccessGranted(tags.motorcycle)) tags.motorcycle = 'no';
   return tags;
 }
 
@@ -36,8 +48,7 @@ export function prepareRoadElements(elements: OsmElement[]): OsmElement[] {
     if (element.type === 'node') return element;
     const { tags = {} } = element;
     if (element.type === 'way') {
-      const isRoutable = tags.highway !== undefined || tags.route === 'ferry';
-      return isRoutable ? { ...element, tags: prepareRoadTags(tags) } : [];
+      return isRoutable(tags) ? { ...element, tags: prepareRoadTags(tags) } : [];
     }
     if (!tags.type?.startsWith('restriction')) return [];
     // Valhalla does not read restrictions that name only motorcycles.

@@ -9,6 +9,8 @@ import { toPathSteps, type ValhallaManeuver } from './maneuvers';
 const SHAPE_PRECISION = 6;
 /** Parts of Ladakh, Kutch and the north-east lie this far from a bundled highway. */
 const MAX_SNAP_DISTANCE_M = 150_000;
+/** Below the neutral 0.5, because a group can wait hours for a boat with room for every bike. */
+const FERRY_PREFERENCE = 0.4;
 /** Too long, unconnected regions, no road nearby, location unreachable, and no path. */
 const NO_PATH_ERROR_CODES: unknown[] = [154, 170, 171, 441, 442];
 
@@ -29,11 +31,13 @@ async function searchPath(
 ): Promise<RoadPath | null> {
   const request = {
     costing: 'motorcycle',
+    costing_options: { motorcycle: { use_ferry: FERRY_PREFERENCE } },
     directions_type: 'maneuvers',
     locations: endpoints.map(({ lat, lng }) => ({
       lat,
       lon: lng,
       search_cutoff: MAX_SNAP_DISTANCE_M,
+      search_filter: { exclude_ferry: true },
       minimum_reachability: minimumReachability,
     })),
   };

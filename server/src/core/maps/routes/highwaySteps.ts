@@ -1,20 +1,23 @@
 import { calculateDistanceKm, type Coordinate } from '@ghatline/domain/common/geo';
 import { calculateCumulativeKm, thinLine } from '@ghatline/domain/maps/polyline';
-import type { Maneuver } from '@ghatline/domain/maps/routeSchemas';
+import type { Maneuver, Waypoint } from '@ghatline/domain/maps/routeSchemas';
 import type { Geography } from '../../../ports/Geography';
 import type { PlaceRecord } from '../../../ports/repositories/PlaceRepository';
 import type { RoadPath } from '../../../ports/RoutingEngine';
-import { createStep, type StepDraft } from './instructions';
+import { createStep, getDestinationName, type StepDraft } from './instructions';
 
 /** How far a bundled highway can lie from the real one. Features this close cannot be told apart. */
 const LINE_TOLERANCE_KM = 5;
 const TOWN_SEARCH_SPACING_KM = 1;
 const MIN_TOWN_SPACING_KM = 20;
 
-interface PathPosition {
-  polylineIndex: number;
-  /** The distance along the path. */
+interface LegOffset {
+  /** The distance from the start of the leg. */
   offsetKm: number;
+}
+
+interface PathPosition extends LegOffset {
+  polylineIndex: number;
 }
 
 interface PassedTown extends PathPosition {
@@ -25,7 +28,7 @@ interface Junction extends PathPosition {
   maneuver: Maneuver;
 }
 
-function isWithin(first: PathPosition, second: PathPosition, distanceKm: number): boolean {
+function isWithin(first: LegOffset, second: LegOffset, distanceKm: number): boolean {
   return Math.abs(first.offsetKm - second.offsetKm) < distanceKm;
 }
 
@@ -33,7 +36,7 @@ function isWithin(first: PathPosition, second: PathPosition, distanceKm: number)
 function listPassedTowns(
   geography: Geography,
   positions: (Coordinate & PathPosition)[],
-  ends: PathPosition[],
+  ends: LegOffset[],
 ): PassedTown[] {
   const closestApproaches = new Map<PlaceRecord, PassedTown & { gapKm: number }>();
   for (const position of thinLine(positions, TOWN_SEARCH_SPACING_KM)) {
@@ -84,24 +87,26 @@ function listJunctions({ steps }: RoadPath, positions: PathPosition[]): Junction
 export function createHighwaySteps(
   geography: Geography,
   path: RoadPath,
-  destinationName: string,
+  from: Coordinate,
+  to: Waypoint,
 ): StepDraft[] {
-  const offsetsKm = calculateCumulativeKm(path.points);
+  const [, ...offsetsKm] = calculateCumulativeKm([from, ...path.points, to]);
   const positions = path.points.map((point, polylineIndex) => ({
     ...point,
     polylineIndex,
     offsetKm: offsetsKm[polylineIndex] ?? 0,
   }));
-  const ends = [...positions.slice(0, 1), ...positions.slice(-1)];
-  const towns = listPassedTowns(geography, positions, ends);
+  const legEnds = [{ offsetKm: 0 }, { offsetKm: offsetsKm.at(-1) ?? 0 }];
+  const pathEnds = [...positions.slice(0, 1), ...positions.slice(-1)];
+  const towns = listPassedTowns(geography, positions, legEnds);
   // Near an end, the side from which the rider really meets a junction is unknown.
   const junctions = listJunctions(path, positions).filter(
-    (junction) => !ends.some((end) => isWithin(junction, end, LINE_TOLERANCE_KM)),
+    (junction) => !pathEnds.some((end) => isWithin(junction, end, LINE_TOLERANCE_KM)),
   );
 
   function describeDirection(offsetKm: number): string {
     const next = towns.find((passed) => passed.offsetKm >= offsetKm + LINE_TOLERANCE_KM);
-    return `towards ${next?.town.name ?? destinationName}`;
+    return `towards ${next?.town.name ?? getDestinationName(to)}`;
   }
 
   const junctionSteps = junctions.map(({ maneuver, offsetKm, polylineIndex }) =>

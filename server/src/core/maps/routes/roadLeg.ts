@@ -49,11 +49,16 @@ function describeStreetPath(geography: Geography, path: RoadPath): PathDescripti
   return { roadDataLevel: 'street', durationMinutes, steps };
 }
 
-function describeHighwayPath(geography: Geography, path: RoadPath, to: Waypoint): PathDescription {
+function describeHighwayPath(
+  geography: Geography,
+  path: RoadPath,
+  from: Waypoint,
+  to: Waypoint,
+): PathDescription {
   return {
     roadDataLevel: 'approximate',
     durationMinutes: estimateRidingMinutes(geography, path.points, COARSE_LINE_SPEEDS),
-    steps: createHighwaySteps(geography, path, getDestinationName(to)),
+    steps: createHighwaySteps(geography, path, from, to),
   };
 }
 
@@ -78,7 +83,7 @@ export async function createRoadLeg(
 
   const { roadDataLevel, durationMinutes, steps } = dataset.isImported
     ? describeStreetPath(geography, path)
-    : describeHighwayPath(geography, path, to);
+    : describeHighwayPath(geography, path, from, to);
   const points = [from, ...path.points, to];
   return {
     roadDataLevel,
