@@ -17,7 +17,8 @@ const WAYPOINT_TEXT_STYLE = { font: SEMIBOLD_FONT, fontSize: 12 };
 const TOWN_TEXT_STYLE = { font: MEDIUM_FONT, fontSize: 10 };
 const ATTRIBUTION_TEXT_STYLE = { font: MEDIUM_FONT, fontSize: 7 };
 
-const MAX_TOWN_LABEL_COUNT = 5;
+const MAX_TOWN_LABEL_COUNT = 4;
+const MAX_TOWN_NAME_LENGTH = 14;
 /** The area around a town that must be free of other labels for the town to be named. */
 const TOWN_CLEARANCE = { width: 36, height: 24 };
 /** The top right corner, where a ride card shows a pill. */
@@ -33,6 +34,20 @@ interface Scene {
   attribution: string;
 }
 
+export function listCoveredBoxes(
+  viewport: Viewport,
+  attribution: string,
+): [attributionBox: Box, pillBox: Box] {
+  const width = measureTextWidth(attribution, ATTRIBUTION_TEXT_STYLE);
+  const attributionBox: Box = { x: 8 + width / 2, y: viewport.height - 8, width, height: 8 };
+  const pillBox = {
+    x: viewport.width - PILL_SIZE.width / 2,
+    y: PILL_SIZE.height / 2,
+    ...PILL_SIZE,
+  };
+  return [attributionBox, pillBox];
+}
+
 function drawTowns({ listFeatures, colors }: Scene, surroundings: LabelSurroundings): string {
   const style = { ...TOWN_TEXT_STYLE, color: colors.placeLabel, haloColor: colors.land };
   const towns = listFeatures('places')
@@ -42,7 +57,7 @@ function drawTowns({ listFeatures, colors }: Scene, surroundings: LabelSurroundi
   const labels: string[] = [];
 
   function addLabel(name: string, pixel: Pixel): boolean {
-    if (labels.length === MAX_TOWN_LABEL_COUNT) return false;
+    if (labels.length === MAX_TOWN_LABEL_COUNT || name.length > MAX_TOWN_NAME_LENGTH) return false;
     if (obstacles.some((box) => doBoxesOverlap(box, { ...pixel, ...TOWN_CLEARANCE }))) return false;
     const size = { width: measureTextWidth(name, style), height: style.fontSize };
     const box = placeLabel({ ...pixel, width: 8, height: 8 }, size, { ...surroundings, obstacles });
@@ -63,13 +78,7 @@ function drawTowns({ listFeatures, colors }: Scene, surroundings: LabelSurroundi
 /** The towns, which lie under the route line, and the waypoints and attribution, which lie over it. */
 export function drawAnnotations(scene: Scene): { underLine: string; overLine: string } {
   const { viewport, colors, waypoints, linePixels, attribution } = scene;
-  const width = measureTextWidth(attribution, ATTRIBUTION_TEXT_STYLE);
-  const attributionBox: Box = { x: 8 + width / 2, y: viewport.height - 8, width, height: 8 };
-  const pillBox = {
-    x: viewport.width - PILL_SIZE.width / 2,
-    y: PILL_SIZE.height / 2,
-    ...PILL_SIZE,
-  };
+  const [attributionBox, pillBox] = listCoveredBoxes(viewport, attribution);
   const surroundings = { obstacles: [attributionBox, pillBox], linePixels, frame: viewport };
 
   const placedWaypoints = layOutWaypoints(
