@@ -44,6 +44,8 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     ios: {
       bundleIdentifier: APPLICATION_ID,
       config: { usesNonExemptEncryption: false },
+      // An SOS notification is shown during a Focus, such as Driving.
+      entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
       infoPlist: {
         NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       },
@@ -97,6 +99,8 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
           motionUsagePermission: false,
+          isIosBackgroundLocationEnabled: true,
+          isAndroidForegroundServiceEnabled: true,
         },
       ],
       ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_API_KEY }],

@@ -1,5 +1,6 @@
 import { formatPhone } from '@ghatline/domain/auth/phone';
 import { createLogger } from '@ghatline/server/adapters/system/logger';
+import { createSocketPushSender } from '@ghatline/server/adapters/websocket/pushSender';
 import { createServer, type RunningServer } from '@ghatline/server/composition/createServer';
 import type { Settings } from '@ghatline/server/composition/settings';
 import { createFakeSmsSender } from '../test/fakes/smsSender';
@@ -28,14 +29,20 @@ export async function startDevServer(settings: Settings): Promise<RunningServer>
   const smsSender = createFakeSmsSender();
   const pushSender = createFakePushSender();
   smsSender.onSend = ({ phone, text }) => console.log(`SMS to ${formatPhone(phone)}: ${text}`);
-  pushSender.onSend = ({ userIds, title }) => console.log(`Push to ${userIds.length}: ${title}`);
 
   const server = await createServer({
     settings,
     logger: createLogger(settings.logLevel),
     timeSource,
     smsSender,
-    createPushSender: () => pushSender,
+    createPushSender(database) {
+      const socketPushSender = createSocketPushSender(database);
+      pushSender.onSend = ({ userIds, ...message }) => {
+        console.log(`Push to ${userIds.length}: ${message.title}`);
+        return socketPushSender.send(userIds, message);
+      };
+      return pushSender;
+    },
     generateSignInCode: generateDevSignInCode,
     additionalRouters: [createOutboxRouter(smsSender, pushSender)],
     async prepareData(dependencies) {

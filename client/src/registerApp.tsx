@@ -7,6 +7,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
 import { startConnectivityMonitor } from './api/connectivity';
 import { queryClient } from './api/queryClient';
+import { startTrackingServices } from './features/tracking/startTrackingServices';
 import { type Ports, PortsContext } from './ports/Ports';
 import { restoreSession } from './session/restoreSession';
 import { useAppFonts } from './theme/useAppFonts';
@@ -16,6 +17,7 @@ export function registerApp(ports: Ports): void {
   void preventAutoHideAsync();
   startConnectivityMonitor(ports.serverUrl);
   const sessionRestoration = restoreSession(ports.tokenStore);
+  startTrackingServices(ports, sessionRestoration);
 
   function App(): ReactNode {
     const areFontsLoaded = useAppFonts();

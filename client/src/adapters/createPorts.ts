@@ -1,7 +1,10 @@
+import { synchronizeClock } from '../api/serverClock';
 import type { Ports } from '../ports/Ports';
 import { endSession, useSessionStore } from '../session/sessionStore';
 import { createHttpApiClient } from './httpApiClient';
 import { locationProvider } from './locationProvider';
+import { locationUpdates } from './locationUpdates';
+import { createNotifier } from './notifier';
 import { tokenStore } from './tokenStore';
 import { createWebSocketChannel } from './webSocketChannel';
 
@@ -12,9 +15,12 @@ export function createPorts(serverUrl: string): Ports {
     apiClient: createHttpApiClient(serverUrl, {
       getToken: () => useSessionStore.getState().token,
       onTokenRejected: endSession,
+      onServerTime: synchronizeClock,
     }),
     realtimeChannel: createWebSocketChannel(serverUrl),
     tokenStore,
     locationProvider,
+    locationUpdates,
+    notifier: createNotifier(),
   };
 }

@@ -8,9 +8,11 @@ const REQUEST_TIMEOUT_MS = 15_000;
 /** An upload gets extra time for its size, at the speed of a weak mobile signal. */
 const MIN_UPLOAD_BYTES_PER_MS = 25;
 
-interface Credentials {
+interface HttpApiClientOptions {
   getToken: () => string | null;
   onTokenRejected: () => void;
+  /** Receives the time of each response, and this phone's time at the start of its request. */
+  onServerTime: (headerTimeMs: number, requestTimeMs: number) => void;
 }
 
 /** Refuses an oversized file before it costs the rider any mobile data. */
@@ -25,17 +27,23 @@ function assertUploadSize({ uploadLimitBytes }: Endpoint, file: Uint8Array | und
 /** Each function of the returned client rejects with either `ApiError` or `NetworkError`. */
 export function createHttpApiClient(
   serverUrl: string,
-  { getToken, onTokenRejected }: Credentials,
+  { getToken, onTokenRejected, onServerTime }: HttpApiClientOptions,
 ): ApiClient {
-  const client = createApiClient(({ method, path, headers, body }) => {
+  const client = createApiClient(async ({ method, path, headers, body }) => {
     const token = getToken();
     const uploadTimeMs = Math.ceil((body?.length ?? 0) / MIN_UPLOAD_BYTES_PER_MS);
-    return fetch(serverUrl + path, {
+    const requestTimeMs = Date.now();
+    const response = await fetch(serverUrl + path, {
       method,
       body,
       headers: token ? { ...headers, Authorization: `Bearer ${token}` } : headers,
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS + uploadTimeMs),
     });
+    // A response that may be cached can carry an old date.
+    const date =
+      response.headers.get('Cache-Control') === 'no-store' && response.headers.get('Date');
+    if (date) onServerTime(Date.parse(date), requestTimeMs);
+    return response;
   });
 
   // Errors are translated around the whole call, since a connection can also fail during the body.

@@ -1,12 +1,17 @@
+import { normalizeReading } from '@ghatline/domain/tracking/pings';
 import type { LocationObject } from 'expo-location';
 import type { LocationFix } from '../ports/LocationProvider';
+
+const KMH_PER_METRE_PER_SECOND = 3.6;
 
 /** Converts a position from expo-location or from a browser, which have the same fields. */
 export function toLocationFix({ coords, timestamp }: LocationObject): LocationFix {
   return {
     lat: coords.latitude,
     lng: coords.longitude,
-    accuracyM: coords.accuracy,
+    speedKmh: normalizeReading(coords.speed && coords.speed * KMH_PER_METRE_PER_SECOND),
+    heading: normalizeReading(coords.heading),
+    accuracyM: normalizeReading(coords.accuracy),
     timestampMs: timestamp,
   };
 }

@@ -8,6 +8,8 @@ import { createStore } from 'zustand/vanilla';
 import type { ConnectionStatus, RealtimeChannel } from '../ports/RealtimeChannel';
 
 const CONNECT_TIMEOUT_MS = 15_000;
+const HEARTBEAT_INTERVAL_MS = 15_000;
+const HEARTBEAT_TIMEOUT_MS = 10_000;
 const INITIAL_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 20_000;
 
@@ -21,7 +23,7 @@ export function createWebSocketChannel(serverUrl: string): RealtimeChannel {
   const statusStore = createStore<ConnectionStatus>(() => 'closed');
   const messageListeners = new Set<(message: ServerMessage) => void>();
   let socket: WebSocket | undefined;
-  /** The connect timeout while a socket exists, and the retry delay while none does. */
+  /** The connect timeout, the next step of the heartbeat, or the retry delay. */
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
 
@@ -44,9 +46,17 @@ export function createWebSocketChannel(serverUrl: string): RealtimeChannel {
     socket?.send(JSON.stringify(message));
   }
 
+  /** A socket that loses its signal stays open, so the server is probed after each silence. */
+  function scheduleHeartbeat(token: string): void {
+    clearTimeout(timer);
+    timer = setTimeout(() => {
+      writeMessage({ type: 'heartbeat' });
+      timer = setTimeout(() => scheduleRetry(token), HEARTBEAT_TIMEOUT_MS);
+    }, HEARTBEAT_INTERVAL_MS);
+  }
+
   function handleMessage(message: ServerMessage): void {
     if (message.type === 'ready') {
-      clearTimeout(timer);
       failureCount = 0;
       statusStore.setState('connected');
     }
@@ -57,7 +67,10 @@ export function createWebSocketChannel(serverUrl: string): RealtimeChannel {
     timer = setTimeout(() => scheduleRetry(token), CONNECT_TIMEOUT_MS);
     socket = new WebSocket(serverUrl.replace(/^http/, 'ws') + SOCKET_PATH);
     socket.onopen = () => writeMessage({ type: 'auth', token });
-    socket.onmessage = ({ data }) => handleMessage(JSON.parse(data as string) as ServerMessage);
+    socket.onmessage = ({ data }) => {
+      scheduleHeartbeat(token);
+      handleMessage(JSON.parse(data as string) as ServerMessage);
+    };
     socket.onclose = ({ code }) =>
       code === UNAUTHENTICATED_CLOSE_CODE ? closeSocket('rejected') : scheduleRetry(token);
   }
@@ -70,9 +83,9 @@ export function createWebSocketChannel(serverUrl: string): RealtimeChannel {
     },
     close: () => closeSocket('closed'),
     sendMessage(message) {
-      const isConnected = statusStore.getState() === 'connected';
-      if (isConnected) writeMessage(message);
-      return isConnected;
+      const canSend = statusStore.getState() === 'connected' && !socket?.bufferedAmount;
+      if (canSend) writeMessage(message);
+      return canSend;
     },
     getStatus: statusStore.getState,
     subscribeToStatus: statusStore.subscribe,

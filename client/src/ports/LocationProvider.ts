@@ -1,13 +1,9 @@
-import type { Coordinate } from '@ghatline/domain/common/geo';
+import type { Fix } from '@ghatline/domain/tracking/pings';
 
 /** `denied` means that the system no longer prompts, so only its settings can change the answer. */
 export type LocationPermission = 'granted' | 'undetermined' | 'denied';
 
-export interface LocationFix extends Coordinate {
-  accuracyM: number | null;
-  /** When the device took the fix, by its own clock. */
-  timestampMs: number;
-}
+export type LocationFix = Fix;
 
 /** Only `requestPermission` prompts. A position is null without permission or without a fix. */
 export interface LocationProvider {

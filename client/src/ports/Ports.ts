@@ -1,6 +1,8 @@
 import type { ApiClient } from '@ghatline/domain/contract/apiClient';
 import { createContext, useContext } from 'react';
 import type { LocationProvider } from './LocationProvider';
+import type { LocationUpdates } from './LocationUpdates';
+import type { Notifier } from './Notifier';
 import type { RealtimeChannel } from './RealtimeChannel';
 import type { TokenStore } from './TokenStore';
 
@@ -12,6 +14,8 @@ export interface Ports {
   realtimeChannel: RealtimeChannel;
   tokenStore: TokenStore;
   locationProvider: LocationProvider;
+  locationUpdates: LocationUpdates;
+  notifier: Notifier;
 }
 
 export const PortsContext = createContext<Ports | null>(null);

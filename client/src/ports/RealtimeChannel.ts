@@ -7,7 +7,7 @@ export interface RealtimeChannel {
   /** Connects at once, replacing any connection or pending retry, and reconnects until closed. */
   open: (token: string) => void;
   close: () => void;
-  /** Returns false, and drops `message`, unless the status is `connected`. */
+  /** Returns false, and drops `message`, unless it can be sent at once. */
   sendMessage: (message: ClientMessage) => boolean;
   getStatus: () => ConnectionStatus;
   /** Both subscriptions return a function that unsubscribes. */

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useApiQuery } from '../api/useApiQuery';
+import { usePushNotifications } from '../features/notifications/push/usePushNotifications';
 import { setCurrentUser } from './sessionStore';
 import { useLiveRefresh } from './useLiveRefresh';
 import { useRealtimeConnection } from './useRealtimeConnection';
@@ -16,6 +17,7 @@ function useCurrentUserRefresh(): void {
 export function SessionServices({ token }: { token: string }): null {
   useRealtimeConnection(token);
   useLiveRefresh();
+  usePushNotifications();
   useCurrentUserRefresh();
   return null;
 }

@@ -4,6 +4,7 @@ import { queryClient } from '../api/queryClient';
 import { deleteSharedFiles } from '../platform/shareFile';
 import type { TokenStore } from '../ports/TokenStore';
 import { restoreQueries, startQueryPersistence } from './queryPersistence';
+import { waitForPersistedStores } from './createPersistedStore';
 import { useSessionStore } from './sessionStore';
 
 async function clearRiderData(tokenStore: TokenStore): Promise<void> {
@@ -23,6 +24,7 @@ export async function restoreSession(tokenStore: TokenStore): Promise<void> {
     // Android cannot decrypt the token once its keystore has been reset.
     tokenStore.readToken().catch(() => null),
     useSessionStore.persist.rehydrate(),
+    waitForPersistedStores(),
   ]);
   // The iOS keychain outlives an uninstall, so a token alone is not a session.
   if (token && useSessionStore.getState().user) {

@@ -1,6 +1,8 @@
 import { z } from 'zod';
-import type { PushMessage } from '../notifications/schemas';
+import type { Push } from '../notifications/pushes';
 import type { RideState } from '../rides/schemas';
+import { pingSchema, type PositionTuple } from '../tracking/pings';
+import type { ErrorCode } from './errors';
 
 export const SOCKET_PATH = '/ws';
 export const MAX_SOCKET_MESSAGE_BYTES = 2048;
@@ -10,14 +12,22 @@ export const UNAUTHENTICATED_CLOSE_CODE = 4401;
 
 export const clientMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('auth'), token: z.string().max(128) }),
+  pingSchema.extend({ type: z.literal('ping') }),
+  /** Answered in kind, since an app cannot observe the protocol's own ping frames. */
+  z.object({ type: z.literal('heartbeat') }),
 ]);
 
 export type ClientMessage = z.infer<typeof clientMessageSchema>;
 
 export type ServerMessage =
   | { type: 'ready' }
+  | { type: 'heartbeat' }
+  /** The last message was refused. */
+  | { type: 'error'; code: ErrorCode; message: string }
+  | { type: 'ping'; rideId: string; positions: PositionTuple[] }
+  | { type: 'sharing_off'; rideId: string; userId: string; participantNumber: number }
   /** Server data that this rider can see has changed, so open screens fetch it again. */
   | { type: 'changed'; resource: 'inbox' }
   | { type: 'changed'; resource: 'club' | 'ride' | 'expenses'; id: string }
   | { type: 'ride_state'; rideId: string; state: RideState }
-  | ({ type: 'push' } & PushMessage);
+  | ({ type: 'push' } & Push);

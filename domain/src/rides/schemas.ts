@@ -59,6 +59,9 @@ const participantSchema = riderSummarySchema.extend({
   bikeName: z.string().nullable(),
   hasPillion: z.boolean(),
   isCheckedIn: z.boolean(),
+  hasPinged: z.boolean(),
+  /** The rider has stopped tracking before the end. The ride still counts for them. */
+  hasFinished: z.boolean(),
   isAbsent: z.boolean(),
   /** Null unless the participant shows it to the caller. */
   phone: z.string().nullable(),

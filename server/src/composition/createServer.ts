@@ -19,6 +19,8 @@ import { createAuthenticator } from '../core/auth/authenticator';
 import type { Dependencies } from '../core/common/Dependencies';
 import type { EventHandler } from '../core/common/Feature';
 import { features } from '../core/features';
+import { createPushRelay } from '../core/notifications/pushRelay';
+import { createPingRelay } from '../core/tracking/relay/pingRelay';
 import type { Database } from '../ports/Database';
 import type { PushSender } from '../ports/PushSender';
 import { openMap } from './mapData';
@@ -76,11 +78,12 @@ export async function createServer(options: ServerOptions): Promise<RunningServe
     (dataset) => openMap(dataset, settings.databaseUrl, database),
     logger,
   );
+  const relayDependencies = { database, eventBus, sockets: registry, logger, timeSource };
   const dependencies: Dependencies = {
     ...providedDependencies,
-    database,
-    eventBus,
-    sockets: registry,
+    ...relayDependencies,
+    pingRelay: createPingRelay(relayDependencies),
+    pushRelay: createPushRelay(relayDependencies),
     rateLimiter: createRateLimiter(pool, settings.secretKey),
     imageProcessor: sharpImageProcessor,
     mapData,
@@ -109,6 +112,7 @@ export async function createServer(options: ServerOptions): Promise<RunningServe
       stopSockets();
       await stopHttpServer(httpServer);
       await Promise.all(workerStopFunctions.map((stopWorkers) => stopWorkers()));
+      await dependencies.pingRelay.close();
       await mapData.close();
       await eventBus.close();
       await pool.end();

@@ -15,6 +15,7 @@ import type { ParticipantRepository } from './repositories/ParticipantRepository
 import type { PhotoRepository } from './repositories/PhotoRepository';
 import type { PlaceRepository } from './repositories/PlaceRepository';
 import type { PrivacyRepository } from './repositories/PrivacyRepository';
+import type { PushRepository } from './repositories/PushRepository';
 import type { RideRepository } from './repositories/RideRepository';
 import type { RoadsideRepository } from './repositories/RoadsideRepository';
 import type { SessionRepository } from './repositories/SessionRepository';
@@ -41,6 +42,7 @@ export interface Repositories {
   photos: PhotoRepository;
   places: PlaceRepository;
   privacy: PrivacyRepository;
+  pushes: PushRepository;
   rides: RideRepository;
   roadside: RoadsideRepository;
   sessions: SessionRepository;

@@ -16,6 +16,7 @@ import { createParticipantRepository } from './repositories/participantRepositor
 import { createPhotoRepository } from './repositories/photoRepository';
 import { createPlaceRepository } from './repositories/placeRepository';
 import { createPrivacyRepository } from './repositories/privacyRepository';
+import { createPushRepository } from './repositories/pushRepository';
 import { createRideRepository } from './repositories/rideRepository';
 import { createRoadsideRepository } from './repositories/roadsideRepository';
 import { createSessionRepository } from './repositories/sessionRepository';
@@ -43,6 +44,7 @@ export function createRepositories(db: QueryRunner): Repositories {
     photos: createPhotoRepository(db),
     places: createPlaceRepository(db),
     privacy: createPrivacyRepository(db),
+    pushes: createPushRepository(db),
     rides: createRideRepository(db),
     roadside: createRoadsideRepository(db),
     sessions: createSessionRepository(db),

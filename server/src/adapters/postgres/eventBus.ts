@@ -9,11 +9,6 @@ const RECONNECT_DELAY_MS = 500;
 /** A connection that the network dropped silently is detected only by using it. */
 const HEARTBEAT_INTERVAL_MS = 3000;
 
-interface EventEnvelope {
-  instanceId: string;
-  event: ServerEvent;
-}
-
 export interface PostgresEventBus extends EventBus {
   /** SQL that sends the event to the other instances when its transaction commits. */
   buildNotifyStatement(event: ServerEvent): string;
@@ -28,6 +23,7 @@ export async function connectEventBus(
   const instanceId = randomUUID();
   const listeners: ((event: ServerEvent) => void)[] = [];
   let listeningClient: pg.Client | null = null;
+  let lastQuery: Promise<unknown> = Promise.resolve();
   let isClosed = false;
 
   function dispatchLocally(event: ServerEvent): void {
@@ -35,8 +31,9 @@ export async function connectEventBus(
   }
 
   function handleNotification({ payload = '' }: pg.Notification): void {
-    const envelope = JSON.parse(payload) as EventEnvelope;
-    if (envelope.instanceId !== instanceId) dispatchLocally(envelope.event);
+    // A payload starts with its sender's id, so that an instance need not parse its own events.
+    if (payload.startsWith(instanceId)) return;
+    dispatchLocally(JSON.parse(payload.slice(instanceId.length)) as ServerEvent);
   }
 
   function handleConnectionError(client: pg.Client, error: unknown): void {
@@ -71,19 +68,27 @@ export async function connectEventBus(
     }
   }
 
-  await startListening();
-  const heartbeatTimer = setInterval(() => {
+  function runOnListeningClient(statements: string): void {
     const client = listeningClient;
-    client?.query('SELECT 1').catch((error: unknown) => handleConnectionError(client, error));
-  }, HEARTBEAT_INTERVAL_MS);
+    if (!client) return;
+    // A client runs one query at a time.
+    lastQuery = lastQuery
+      .then(() => client.query(statements))
+      .catch((error: unknown) => handleConnectionError(client, error));
+  }
+
+  function buildNotifyStatement(event: ServerEvent): string {
+    return `NOTIFY ${CHANNEL}, ${pg.escapeLiteral(instanceId + JSON.stringify(event))}`;
+  }
+
+  await startListening();
+  const heartbeatTimer = setInterval(() => runOnListeningClient('SELECT 1'), HEARTBEAT_INTERVAL_MS);
 
   return {
     isConnected: () => listeningClient !== null,
     addListener: (listener) => void listeners.push(listener),
-    buildNotifyStatement(event) {
-      const envelope: EventEnvelope = { instanceId, event };
-      return `NOTIFY ${CHANNEL}, ${pg.escapeLiteral(JSON.stringify(envelope))}`;
-    },
+    broadcastEvents: (events) => runOnListeningClient(events.map(buildNotifyStatement).join(';')),
+    buildNotifyStatement,
     dispatchLocally,
     async close() {
       const client = listeningClient;

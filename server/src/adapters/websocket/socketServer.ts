@@ -4,7 +4,7 @@ import { type WebSocket, WebSocketServer } from 'ws';
 import { handleConnection, type SocketContext } from './socketConnection';
 import { SERVICE_RESTART_CLOSE_CODE } from './socketRegistry';
 
-const HEARTBEAT_INTERVAL_MS = 30_000;
+const HEARTBEAT_INTERVAL_MS = 20_000;
 
 /** Accepts WebSockets on `httpServer`. Returns a function that closes them all. */
 export function startSocketServer(httpServer: Server, context: SocketContext): () => void {
@@ -13,21 +13,21 @@ export function startSocketServer(httpServer: Server, context: SocketContext): (
     path: SOCKET_PATH,
     maxPayload: MAX_SOCKET_MESSAGE_BYTES,
   });
-  const socketsAwaitingPong = new WeakSet<WebSocket>();
+  const silentIntervalCounts = new WeakMap<WebSocket, number>();
 
   server.on('connection', (socket) => {
-    socket.on('pong', () => socketsAwaitingPong.delete(socket));
+    const recordActivity = (): void => void silentIntervalCounts.set(socket, 0);
+    socket.on('pong', recordActivity).on('message', recordActivity);
     handleConnection(socket, context);
   });
 
+  // Only silent sockets are probed, so riders who send pings cost no heartbeat traffic.
   const heartbeatTimer = setInterval(() => {
     for (const socket of server.clients) {
-      if (socketsAwaitingPong.has(socket)) {
-        socket.terminate();
-      } else {
-        socketsAwaitingPong.add(socket);
-        socket.ping();
-      }
+      const silentIntervalCount = silentIntervalCounts.get(socket) ?? 0;
+      silentIntervalCounts.set(socket, silentIntervalCount + 1);
+      if (silentIntervalCount === 1) socket.ping();
+      else if (silentIntervalCount > 1) socket.terminate();
     }
   }, HEARTBEAT_INTERVAL_MS);
 

@@ -10,6 +10,8 @@ import type { RateLimiter } from '../../ports/RateLimiter';
 import type { SmsSender } from '../../ports/SmsSender';
 import type { SocketRegistry } from '../../ports/SocketRegistry';
 import type { TimeSource } from '../../ports/TimeSource';
+import type { PushRelay } from '../notifications/pushRelay';
+import type { PingRelay } from '../tracking/relay/pingRelay';
 
 /** The settings that use cases read. `.env.example` describes each. */
 interface CoreSettings {
@@ -27,6 +29,8 @@ export interface Dependencies {
   database: Database;
   eventBus: EventBus;
   sockets: SocketRegistry;
+  pingRelay: PingRelay;
+  pushRelay: PushRelay;
   rateLimiter: RateLimiter;
   imageProcessor: ImageProcessor;
   mapData: MapData;

@@ -2,9 +2,13 @@ import type { notificationEndpoints } from '@ghatline/domain/notifications/endpo
 import type { Feature } from '../common/Feature';
 import { broadcastInboxChange, listNotifications, markNotificationsRead } from './inbox';
 import { sendPushJob, sendUrgentPushJob } from './notifyUsers';
+import { deleteExpiredPushesJob } from './pushRelay';
 
 export const notificationFeature: Feature<typeof notificationEndpoints> = {
   useCases: { listNotifications, markNotificationsRead },
-  jobs: [sendPushJob, sendUrgentPushJob],
-  eventHandlers: { notifications_created: broadcastInboxChange },
+  jobs: [sendPushJob, sendUrgentPushJob, deleteExpiredPushesJob],
+  eventHandlers: {
+    notifications_created: broadcastInboxChange,
+    push_created: ({ pushRelay }, { pushId }) => pushRelay.deliverPush(pushId),
+  },
 };

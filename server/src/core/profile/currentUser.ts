@@ -2,6 +2,7 @@ import type { User } from '@ghatline/domain/profile/schemas';
 import type { Repositories } from '../../ports/Database';
 import type { UseCase } from '../common/UseCase';
 import { resolveCity } from '../maps/places/resolveCity';
+import { stopSharingInAllRides } from '../tracking/consent';
 
 export const getCurrentUser: UseCase<'getCurrentUser'> = ({ database }, _input, { userId }) =>
   database.users.getUser(userId);
@@ -21,6 +22,10 @@ async function locateCity(
 export const updateProfile: UseCase<'updateProfile'> = ({ database }, input, { userId }) =>
   database.runInTransaction(async (transaction) => {
     const { cityLat, cityLng, ...changes } = input;
+    if (changes.locationSharing === false) {
+      await transaction.users.lockUser(userId);
+      await stopSharingInAllRides(transaction, userId);
+    }
     if (!changes.city) return transaction.users.updateUser(userId, changes);
 
     const centre =

@@ -3,6 +3,7 @@ import { isSignedUp } from '@ghatline/domain/rides/policy';
 import type { RideHeader } from '@ghatline/domain/rides/schemas';
 import type { Transaction } from '../../ports/Database';
 import type { UseCase } from '../common/UseCase';
+import { stopSharing } from '../tracking/consent';
 import { notifyRemoval } from './participantNotices';
 import { assertRideState, assertVisible, lockManagedRide } from './rideAccess';
 import { publishParticipantChanges } from './rideEvents';
@@ -16,10 +17,10 @@ export async function releaseParticipant(
   userId: string,
   { isRemoval }: { isRemoval: boolean },
 ): Promise<void> {
+  await stopSharing(transaction, ride.id, userId);
   await transaction.participants.updateParticipants(ride.id, [userId], {
     status: 'left',
     role: 'rider',
-    sharing: false,
     isCheckedIn: false,
     phoneVisibility: 'none',
     ...(isRemoval && { needsApproval: true }),

@@ -45,6 +45,8 @@ export const setCheckIn: UseCase<'setCheckIn'> = (
     }
     await getJoinedParticipant(transaction, rideId, userId);
     await transaction.participants.updateParticipants(rideId, [userId], { isCheckedIn });
+    if (isCheckedIn && userId === caller.userId)
+      await transaction.tracking.beginSharing(rideId, userId);
     publishParticipantChanges(transaction, rideId, [userId]);
     return getRideDetail(transaction, rideId, caller.userId);
   });

@@ -53,6 +53,18 @@ export async function lockVisibleRide(
   return getVisibleRide(transaction, rideId, userId, hasCode);
 }
 
+/** For a change that also updates the club's totals. It checks no access. */
+export async function lockRideAndClub(
+  { clubs, rides }: Transaction,
+  rideId: string,
+  viewerId: string | null,
+): Promise<RideRecord | null> {
+  const clubId = (await rides.findRide(rideId, viewerId))?.clubId;
+  if (clubId) await clubs.lockClub(clubId);
+  await rides.lockRide(rideId);
+  return rides.findRide(rideId, viewerId);
+}
+
 /** Locks a planned or active ride that the rider manages. */
 export async function lockManagedRide(
   transaction: Transaction,

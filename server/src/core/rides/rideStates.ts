@@ -4,12 +4,13 @@ import { canManageRide, hasJoinedRide, isRideCreator } from '@ghatline/domain/ri
 import { getStartWindowOpening, isStartWindowOpen } from '@ghatline/domain/rides/schedule';
 import type { RideHeader } from '@ghatline/domain/rides/schemas';
 import type { Transaction } from '../../ports/Database';
-import { recordCompletedClubRide } from '../clubs/milestones';
 import type { UseCase } from '../common/UseCase';
+import { creditRide } from '../tracking/rideCredit';
 import {
   assertAllowed,
   assertRideState,
-  getVisibleRide,
+  assertVisible,
+  lockRideAndClub,
   lockRidesInScope,
   lockVisibleRide,
 } from './rideAccess';
@@ -30,6 +31,7 @@ export const startRide: UseCase<'startRide'> = ({ database }, { rideId }, { user
       await rides.updateRide(rideId, { state: 'active', startedAt: now });
       if (hasJoinedRide(ride)) {
         await participants.updateParticipants(rideId, [userId], { isCheckedIn: true });
+        await transaction.tracking.beginSharing(rideId, userId);
       }
       transaction.publishEvent({ type: 'ride_state_changed', rideId, state: 'active' });
       await notifyRideStart(transaction, ride);
@@ -49,25 +51,22 @@ export async function completeRide(
   const { rides, participants, now } = transaction;
   const joinedIds = listUserIds(await participants.listParticipants(ride.id), 'joined');
   const absentIds = joinedIds.filter((userId) => absentUserIds.includes(userId));
-  await participants.updateParticipants(ride.id, joinedIds, { sharing: false });
+  await transaction.tracking.clearSharing(ride.id, joinedIds);
   await participants.updateParticipants(ride.id, absentIds, { isAbsent: true });
   await rides.updateRide(ride.id, { state: 'completed', endedAt: now });
   transaction.publishEvent({ type: 'ride_state_changed', rideId: ride.id, state: 'completed' });
-  if (ride.clubId) {
-    await recordCompletedClubRide(transaction, {
-      clubId: ride.clubId,
-      distanceKm: ride.actualKm ?? 0,
-      userIds: joinedIds.filter((userId) => !absentIds.includes(userId)),
-      endedAt: now,
-    });
-  }
+  await creditRide(transaction, ride);
 }
 
-export const endRide: UseCase<'endRide'> = ({ database }, { rideId, absentUserIds }, { userId }) =>
-  database.runInTransaction(async (transaction) => {
-    const { clubId } = await getVisibleRide(transaction, rideId, userId);
-    if (clubId) await transaction.clubs.lockClub(clubId);
-    const ride = await lockVisibleRide(transaction, rideId, userId);
+export const endRide: UseCase<'endRide'> = async (
+  { database, pingRelay },
+  { rideId, absentUserIds },
+  { userId },
+) => {
+  await pingRelay.flushRide(rideId);
+  return database.runInTransaction(async (transaction) => {
+    const ride = await lockRideAndClub(transaction, rideId, userId);
+    assertVisible(ride, rideId);
     assertAllowed(ride, canManageRide);
     if (ride.state !== 'completed') {
       assertRideState(ride, 'active');
@@ -75,6 +74,7 @@ export const endRide: UseCase<'endRide'> = ({ database }, { rideId, absentUserId
     }
     return getRideDetail(transaction, rideId, userId);
   });
+};
 
 /** Cancels locked, planned rides. Their participants stay, so that expenses can be settled. */
 export async function cancelRides(

@@ -14,8 +14,14 @@ export interface ParticipantRecord extends RideViewer {
 }
 
 export type ParticipantChanges = Partial<
-  Pick<Participant, 'role' | 'hasPillion' | 'isCheckedIn' | 'isAbsent' | 'sharing'> &
-    Pick<Ride['viewer'], 'bikeId' | 'phoneVisibility' | 'needsApproval'> & { status: 'left' }
+  Pick<
+    Participant,
+    'role' | 'hasPillion' | 'isCheckedIn' | 'isAbsent' | 'sharing' | 'hasFinished'
+  > &
+    Pick<Ride['viewer'], 'bikeId' | 'phoneVisibility' | 'needsApproval'> & {
+      status: 'left';
+      hasDeclinedSharing: boolean;
+    }
 >;
 
 /** Every change needs the ride's lock. */

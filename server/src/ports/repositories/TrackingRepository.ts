@@ -1,1 +1,50 @@
-export interface TrackingRepository {}
+import type { RideState } from '@ghatline/domain/rides/schemas';
+import type { RideTotals } from '@ghatline/domain/tracking/achievements';
+import type { RideTimeline } from '@ghatline/domain/tracking/completion';
+import type { Fix } from '@ghatline/domain/tracking/pings';
+import type { CreditedRide } from '@ghatline/domain/tracking/stats';
+import type { TrackingStatus } from '@ghatline/domain/tracking/status';
+
+export interface ReceivedPing extends Fix {
+  /** By the server's clock. */
+  receivedAtMs: number;
+}
+
+export interface RosterEntry {
+  userId: string;
+  participantNumber: number;
+  rideState: RideState;
+  sharing: boolean;
+  lastPing: ReceivedPing | null;
+  pingDistanceKm: number;
+}
+
+export interface PingRecord extends Pick<RosterEntry, 'userId' | 'lastPing' | 'pingDistanceKm'> {
+  rideId: string;
+}
+
+/** A ride is credited to its joined riders who were not marked absent. */
+export interface TrackingRepository {
+  /** The joined riders. */
+  listRoster(rideId: string): Promise<RosterEntry[]>;
+  listActiveRideIds(userId: string): Promise<string[]>;
+  getStatus(rideId: string, userId: string): Promise<TrackingStatus>;
+  /** Turns sharing on, unless the rider's privacy setting or their choice in this ride forbids it. */
+  beginSharing(rideId: string, userId: string): Promise<void>;
+  /** Turns sharing off and erases the last ping. Returns the participant numbers that it changed. */
+  clearSharing(rideId: string, userIds: string[]): Promise<number[]>;
+  /**
+   * Saves the records and their rides' `lastPingAt` in one statement. It skips locked rows, so it
+   * can neither wait nor deadlock, and returns the number of records that it saved.
+   */
+  savePings(records: PingRecord[]): Promise<number>;
+  /** Returns false if the stored distance was already at least `distanceKm`. */
+  raiseDistance(rideId: string, userId: string, distanceKm: number): Promise<boolean>;
+  /** The active rides whose last ping, or else whose start, is not after `cutoff`. */
+  listIdleRideIds(cutoff: Date): Promise<string[]>;
+  /** For a ride that has started. `endedAt` is `now` while it is active. */
+  getTimeline(rideId: string, now: Date): Promise<RideTimeline>;
+  listCreditedRiders(rideId: string): Promise<{ userId: string; distanceKm: number }[]>;
+  listCreditedRides(userId: string): Promise<CreditedRide[]>;
+  listRideTotals(userIds: string[]): Promise<(RideTotals & { userId: string })[]>;
+}

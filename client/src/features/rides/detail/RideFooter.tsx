@@ -9,6 +9,8 @@ import { View } from 'react-native';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
+import { usePorts } from '../../../ports/Ports';
+import { trackAfterCheckIn } from '../../tracking/tracker/trackerControls';
 import { StartRideButton } from '../components/StartRideButton';
 import { listMainActions, type MainAction } from '../core/mainActions';
 import { getLeaveTexts, JOIN_TEXTS } from '../core/signUpTexts';
@@ -22,8 +24,11 @@ interface RideFooterProps {
 
 export function RideFooter({ ride, onOpenSheet }: RideFooterProps): ReactNode {
   const rideId = ride.id;
+  const ports = usePorts();
   const actions = listMainActions(ride, useCurrentTime());
-  const checkIn = useApiMutation('setCheckIn');
+  const checkIn = useApiMutation('setCheckIn', {
+    onSuccess: () => trackAfterCheckIn(ports, rideId),
+  });
   const join = useApiMutation('joinRide', {
     successText: ({ status }) => (status === 'left' ? undefined : JOIN_TEXTS[status].result),
   });

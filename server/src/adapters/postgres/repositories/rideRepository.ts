@@ -15,7 +15,8 @@ const PARTICIPANTS_COLUMN = sql`(
     SELECT users.id AS "userId", name, users.photo_url AS "photoUrl", phone, role, status, sharing,
       participant_number AS "participantNumber", distance_km AS "distanceKm", bike_id AS "bikeId",
       make || ' ' || model AS "bikeName", has_pillion AS "hasPillion", is_absent AS "isAbsent",
-      is_checked_in AS "isCheckedIn", phone_visibility AS "phoneVisibility"
+      is_checked_in AS "isCheckedIn", phone_visibility AS "phoneVisibility",
+      has_pinged AS "hasPinged", has_finished AS "hasFinished"
     FROM ride_participants
     JOIN users ON users.id = user_id
     LEFT JOIN bikes ON bikes.id = bike_id

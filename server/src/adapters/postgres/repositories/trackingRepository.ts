@@ -1,6 +1,106 @@
+import sql from 'sql-template-tag';
 import type { TrackingRepository } from '../../../ports/repositories/TrackingRepository';
 import type { QueryRunner } from '../queryRunner';
 
+const PARTICIPANTS_WITH_RIDES = sql`ride_participants JOIN rides ON rides.id = ride_id`;
+const IS_CREDITED = sql`state = 'completed' AND status = 'joined' AND NOT is_absent`;
+
 export function createTrackingRepository(db: QueryRunner): TrackingRepository {
-  return {};
+  return {
+    listRoster(rideId) {
+      return db.queryRows(sql`
+        SELECT user_id, participant_number, state AS ride_state, sharing, last_ping, ping_distance_km
+        FROM ${PARTICIPANTS_WITH_RIDES} WHERE ride_id = ${rideId} AND status = 'joined'`);
+    },
+
+    listActiveRideIds(userId) {
+      return db.queryValues(sql`
+        SELECT ride_id FROM ${PARTICIPANTS_WITH_RIDES}
+        WHERE user_id = ${userId} AND status = 'joined' AND state = 'active'`);
+    },
+
+    getStatus(rideId, userId) {
+      return db.queryRow(sql`
+        SELECT state, sharing, has_finished, distance_km FROM ${PARTICIPANTS_WITH_RIDES}
+        WHERE ride_id = ${rideId} AND user_id = ${userId}`);
+    },
+
+    async beginSharing(rideId, userId) {
+      await db.executeStatement(sql`
+        UPDATE ride_participants SET sharing = true FROM users
+        WHERE ride_id = ${rideId} AND user_id = ${userId} AND users.id = user_id
+          AND location_sharing AND NOT has_declined_sharing AND NOT has_finished`);
+    },
+
+    clearSharing(rideId, userIds) {
+      return db.queryValues(sql`
+        UPDATE ride_participants SET sharing = false, last_ping = NULL
+        WHERE ride_id = ${rideId} AND user_id = ANY(${userIds}) AND sharing
+        RETURNING participant_number`);
+    },
+
+    savePings(records) {
+      return db.executeStatement(sql`
+        WITH records AS (
+          SELECT * FROM json_to_recordset(${JSON.stringify(records)})
+            AS record("rideId" uuid, "userId" uuid, "lastPing" json, "pingDistanceKm" float8)
+        ), ride_times AS (
+          SELECT id, pinged_at FROM (
+            SELECT "rideId", to_timestamp(max(("lastPing" ->> 'receivedAtMs')::float8) / 1000) AS pinged_at
+            FROM records GROUP BY "rideId"
+          ) latest,
+          LATERAL (SELECT id FROM rides WHERE id = "rideId" FOR NO KEY UPDATE SKIP LOCKED) locked
+        ), updated_rides AS (
+          UPDATE rides SET last_ping_at = greatest(last_ping_at, pinged_at)
+          FROM ride_times WHERE rides.id = ride_times.id
+        ), locked_records AS MATERIALIZED (
+          SELECT records.* FROM records, LATERAL (
+            SELECT FROM ride_participants WHERE ride_id = "rideId" AND user_id = "userId"
+            FOR NO KEY UPDATE SKIP LOCKED) locked
+        )
+        UPDATE ride_participants SET has_pinged = true,
+          last_ping = CASE WHEN sharing THEN "lastPing" END,
+          ping_distance_km = greatest(ping_distance_km, "pingDistanceKm"),
+          distance_km = greatest(distance_km, "pingDistanceKm")
+        FROM locked_records WHERE ride_id = "rideId" AND user_id = "userId"`);
+    },
+
+    async raiseDistance(rideId, userId, distanceKm) {
+      const updatedCount = await db.executeStatement(sql`
+        UPDATE ride_participants SET distance_km = ${distanceKm}
+        WHERE ride_id = ${rideId} AND user_id = ${userId} AND distance_km < ${distanceKm}`);
+      return updatedCount > 0;
+    },
+
+    listIdleRideIds(cutoff) {
+      return db.queryValues(sql`
+        SELECT id FROM rides
+        WHERE state = 'active' AND coalesce(last_ping_at, started_at) <= ${cutoff}`);
+    },
+
+    getTimeline(rideId, now) {
+      return db.queryRow(sql`
+        SELECT started_at, last_ping_at, coalesce(ended_at, ${now}) AS ended_at
+        FROM rides WHERE id = ${rideId}`);
+    },
+
+    listCreditedRiders(rideId) {
+      return db.queryRows(sql`
+        SELECT user_id, distance_km FROM ${PARTICIPANTS_WITH_RIDES}
+        WHERE ride_id = ${rideId} AND ${IS_CREDITED}`);
+    },
+
+    listCreditedRides(userId) {
+      return db.queryRows(sql`
+        SELECT started_at, distance_km FROM ${PARTICIPANTS_WITH_RIDES}
+        WHERE user_id = ${userId} AND ${IS_CREDITED}`);
+    },
+
+    listRideTotals(userIds) {
+      return db.queryRows(sql`
+        SELECT user_id, sum(distance_km) AS total_km, count(*) AS completed_ride_count
+        FROM ${PARTICIPANTS_WITH_RIDES} WHERE user_id = ANY(${userIds}) AND ${IS_CREDITED}
+        GROUP BY user_id ORDER BY user_id`);
+    },
+  };
 }

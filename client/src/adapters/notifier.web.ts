@@ -1,0 +1,39 @@
+import type { PushMessage } from '@ghatline/domain/notifications/schemas';
+import { showToast, useToastStore } from '../components/feedback/toastStore';
+import type { Notifier } from '../ports/Notifier';
+
+/**
+ * Shows a toast, once the page is visible and no other toast is. Of several that wait, only the
+ * most urgent and recent is shown: the inbox has them all.
+ */
+export function createNotifier(): Notifier {
+  const tapListeners = new Set<(path: string) => void>();
+  let pendingMessage: PushMessage | null = null;
+
+  function showPendingMessage(): void {
+    if (!pendingMessage || document.hidden || useToastStore.getState().toast) return;
+    const { title, path } = pendingMessage;
+    pendingMessage = null;
+    const onPress = (): void => tapListeners.forEach((listener) => listener(path));
+    showToast(title, { action: { label: 'Open', onPress } });
+  }
+
+  document.addEventListener('visibilitychange', showPendingMessage);
+  useToastStore.subscribe(showPendingMessage);
+
+  return {
+    requestPermission: () => Promise.resolve(),
+    showNotification(message) {
+      if (pendingMessage?.priority !== 'high' || message.priority === 'high')
+        pendingMessage = message;
+      return Promise.resolve(showPendingMessage());
+    },
+    subscribeToTaps(listener) {
+      tapListeners.add(listener);
+      return () => {
+        tapListeners.delete(listener);
+        pendingMessage = null;
+      };
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import { calculateDistanceKm } from '@ghatline/domain/common/geo';
+import { HOUR_MS, SECOND_MS } from '@ghatline/domain/common/time';
+import { advanceOdometer, type Odometer } from '@ghatline/domain/tracking/distance';
+import type { Fix } from '@ghatline/domain/tracking/pings';
+
+const MOVING_PING_INTERVAL_MS = 5 * SECOND_MS;
+const STOPPED_PING_INTERVAL_MS = 30 * SECOND_MS;
+/** Fixes come about once a second, so one that is slightly early must not delay the ping. */
+const PING_TOLERANCE_MS = 200;
+const PARKED_TIMEOUT_MS = 3 * HOUR_MS;
+/** Walking around a house or a hotel is still being parked. */
+const PARKED_RADIUS_M = 250;
+
+/** The ride that this phone tracks. */
+export interface TrackedRide {
+  rideId: string;
+  /** By the server's clock. */
+  trackedSince: string;
+  /** False until the phone learns that the ride has started. */
+  isActive: boolean;
+  isSharing: boolean;
+  odometer: Odometer;
+  /** The fix since which the phone has stayed within `PARKED_RADIUS_M`. */
+  parkingAnchor?: Fix;
+}
+
+function hasLeftParking(anchor: Fix, fix: Fix): boolean {
+  const uncertaintyM = (anchor.accuracyM ?? 0) + (fix.accuracyM ?? 0);
+  return calculateDistanceKm(anchor, fix) * 1000 > PARKED_RADIUS_M + uncertaintyM;
+}
+
+export function applyFix(ride: TrackedRide, fix: Fix): TrackedRide {
+  const { odometer, parkingAnchor } = ride;
+  return {
+    ...ride,
+    odometer: advanceOdometer(odometer, fix),
+    parkingAnchor: !parkingAnchor || hasLeftParking(parkingAnchor, fix) ? fix : parkingAnchor,
+  };
+}
+
+/** Whether the phone has been parked for 3 hours at `fix`, the last one that was applied. */
+export function isParkingExpired({ parkingAnchor }: TrackedRide, fix: Fix): boolean {
+  return fix.timestampMs - (parkingAnchor ?? fix).timestampMs >= PARKED_TIMEOUT_MS;
+}
+
+/** Both are stabilised positions. The first ping after stopping still uses the short interval. */
+export function isPingDue(lastPing: Fix | null, position: Fix): boolean {
+  if (!lastPing) return true;
+  const isStopped = calculateDistanceKm(lastPing, position) === 0 && !lastPing.speedKmh;
+  const intervalMs = isStopped ? STOPPED_PING_INTERVAL_MS : MOVING_PING_INTERVAL_MS;
+  // The absolute value keeps pings going after the phone's clock has been set back.
+  return Math.abs(position.timestampMs - lastPing.timestampMs) >= intervalMs - PING_TOLERANCE_MS;
+}
+
+export function isSendingPings({ isActive, isSharing }: TrackedRide): boolean {
+  return isActive && isSharing;
+}

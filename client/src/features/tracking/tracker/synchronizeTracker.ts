@@ -1,0 +1,85 @@
+import { isRideOpen } from '@ghatline/domain/rides/policy';
+import type { TrackingStatus } from '@ghatline/domain/tracking/status';
+import { isAccessError, isTransientError } from '../../../api/queryClient';
+import type { Ports } from '../../../ports/Ports';
+import {
+  clearTrackedRide,
+  setTrackedRide,
+  updateTrackedRide,
+  useTrackerStore,
+} from './trackerStore';
+
+let runningSynchronization: Promise<void> | null = null;
+let isRepeatNeeded = false;
+
+/** A refused request is dropped: the status that is fetched afterwards corrects the phone. */
+async function sendPendingRequests({ apiClient }: Ports): Promise<void> {
+  for (;;) {
+    const [request] = useTrackerStore.getState().pendingRequests;
+    if (!request) return;
+    await apiClient[request.name](request.input as never).catch((error: unknown) => {
+      if (isTransientError(error)) throw error;
+    });
+    useTrackerStore.setState(({ pendingRequests }) => ({
+      pendingRequests: pendingRequests.filter((pending) => pending !== request),
+    }));
+  }
+}
+
+/** Returns null if the rider is no longer on the ride. */
+function fetchStatus({ apiClient }: Ports, rideId: string): Promise<TrackingStatus | null> {
+  return apiClient.getTrackingStatus({ rideId }).catch((error: unknown) => {
+    if (isAccessError(error)) return null;
+    throw error;
+  });
+}
+
+async function refreshTrackedRide(ports: Ports): Promise<void> {
+  const rideId = useTrackerStore.getState().trackedRide?.rideId;
+  if (!rideId) return;
+  const status = await fetchStatus(ports, rideId);
+  const { trackedRide, pendingRequests } = useTrackerStore.getState();
+  // What the rider did during the request is newer than its response.
+  if (trackedRide?.rideId !== rideId || pendingRequests.length > 0) return;
+
+  if (!status || !isRideOpen(status)) clearTrackedRide('closed');
+  else if (status.hasFinished) clearTrackedRide('finished');
+  else
+    updateTrackedRide(rideId, { isActive: status.state === 'active', isSharing: status.sharing });
+}
+
+async function refreshCheckedInRide(ports: Ports): Promise<void> {
+  const rideId = useTrackerStore.getState().checkedInRideId;
+  if (!rideId) return;
+  const status = await fetchStatus(ports, rideId);
+  const { checkedInRideId, trackedRide } = useTrackerStore.getState();
+  if (status?.state === 'planned' || checkedInRideId !== rideId) return;
+
+  useTrackerStore.setState({ checkedInRideId: null });
+  const isUnderWay = status?.state === 'active' && !status.hasFinished;
+  if (isUnderWay && trackedRide?.rideId !== rideId) setTrackedRide(rideId, status);
+}
+
+async function runSynchronization(ports: Ports): Promise<void> {
+  while (isRepeatNeeded) {
+    isRepeatNeeded = false;
+    try {
+      await sendPendingRequests(ports);
+      await refreshTrackedRide(ports);
+      await refreshCheckedInRide(ports);
+      await sendPendingRequests(ports);
+    } catch {
+      // The requests stay pending for the next reconnection or the next periodic call.
+    }
+  }
+  runningSynchronization = null;
+}
+
+/**
+ * Sends the pending requests, then makes the tracker follow the server. It never rejects. A call
+ * during a run makes that run repeat once, so requests are always sent in order.
+ */
+export function synchronizeTracker(ports: Ports): Promise<void> {
+  isRepeatNeeded = true;
+  return (runningSynchronization ??= runSynchronization(ports));
+}

@@ -1,0 +1,12 @@
+import { z } from 'zod';
+import { rideStateSchema } from '../rides/schemas';
+
+/** What a phone needs to decide whether it tracks a ride, and whether it sends pings. */
+export const trackingStatusSchema = z.object({
+  state: rideStateSchema,
+  sharing: z.boolean(),
+  hasFinished: z.boolean(),
+  distanceKm: z.number(),
+});
+
+export type TrackingStatus = z.infer<typeof trackingStatusSchema>;
