@@ -20,6 +20,9 @@ function addBrowserStyles({ addBase }) {
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   content: [path.join(__dirname, '{app,src}/**/*.{ts,tsx}')],
+  // With the default, NativeWind throws in a browser's development build. The tokens follow the
+  // system through the media query in global.css, and nothing uses the `dark:` variant.
+  darkMode: 'class',
   presets: [require('nativewind/preset')],
   // The kit builds these class names from a `ColorToken` prop.
   safelist: colorTokens.flatMap((token) => [`text-${token}`, `bg-${token}`]),

@@ -29,9 +29,10 @@ export function loadDemoData(
       await runStep(context);
       timeSource.resetTime();
       await client.query('INSERT INTO demo_steps VALUES ($1)', [runStep.name]);
-      // The inbox keeps the step's notifications, and pushing them would flood the terminal.
+      // The inbox keeps the step's notifications, and sending them would flood the terminal.
       await client.query(`SELECT FROM graphile_worker.complete_jobs(
-        ARRAY(SELECT id FROM graphile_worker.jobs WHERE task_identifier = 'sendPush'))`);
+        ARRAY(SELECT id FROM graphile_worker.jobs
+          WHERE task_identifier IN ('sendPush', 'sendRideSms', 'sendUnreadNoticeSms')))`);
     }
   });
 }

@@ -5,15 +5,17 @@ import { Logo } from '../../../components/art/Logo';
 import { Text } from '../../../components/Text';
 import { useCurrentUser } from '../../../session/sessionStore';
 import { InboxButton } from '../../notifications/components/InboxButton';
+import { useCurrentTime } from '../../rides/hooks/useCurrentTime';
 
 export function HomeHeader(): ReactNode {
   const { name, city } = useCurrentUser();
+  const now = useCurrentTime();
   return (
     <View className="flex-row items-center gap-3 px-4 py-2">
       <Logo size={40} />
       <View className="flex-1">
         <Text variant="caption" color="muted" numberOfLines={1}>
-          {formatDay(Date.now())} · {city}
+          {formatDay(now)} · {city}
         </Text>
         <Text role="heading" variant="heading" numberOfLines={1}>
           Hi, {getFirstName(name)}
