@@ -11,6 +11,7 @@ export interface Decision {
   decision: 'approve' | 'decline';
   userIds: string[];
   reason?: string;
+  ban?: boolean;
 }
 
 /** "Aditya" for a single request, otherwise "3 riders". */

@@ -14,19 +14,20 @@ import { describeJoinResult } from '../core/clubTexts';
 
 function MembershipNotice({ membership }: Pick<Club, 'membership'>): ReactNode {
   const { invitedTo } = useLocalSearchParams<{ invitedTo?: string }>();
+  const reasonText = membership?.declineReason ? ` “${membership.declineReason}”` : '';
   switch (membership?.status) {
     case 'pending':
       return <Banner icon={Hourglass} message="Your request is waiting for an admin" />;
-    case 'declined': {
-      const reasonText = membership.declineReason ? `: “${membership.declineReason}”` : '';
+    case 'declined':
       return (
-        <Banner tone="neutral" icon={Info} message={`Your request was declined${reasonText}`} />
+        <Banner tone="neutral" icon={Info} message={`Your request was declined.${reasonText}`} />
       );
-    }
     case 'removed':
       return <Banner tone="neutral" icon={Info} message="An admin removed you from this club" />;
     case 'banned':
-      return <Banner tone="red" icon={Ban} message={errorDefinitions.BANNED.displayText} />;
+      return (
+        <Banner tone="red" icon={Ban} message={errorDefinitions.BANNED.displayText + reasonText} />
+      );
   }
   if (!invitedTo) return null;
   const message =

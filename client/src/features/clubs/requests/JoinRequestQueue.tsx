@@ -28,6 +28,8 @@ interface JoinRequestQueueProps {
   subjectName: string | undefined;
   waitingCount: number | undefined;
   fallbackHref?: Href;
+  /** Offers a ban when a single request is declined. */
+  canBan?: boolean;
   query: UseInfiniteQueryResult<{ items: JoinRequest[] }> & { loadMore: () => void };
   decideRequests: (decision: Decision, apiClient: ApiClient) => Promise<DecisionResult>;
 }
@@ -37,6 +39,7 @@ export function JoinRequestQueue({
   subjectName,
   waitingCount = 0,
   fallbackHref,
+  canBan = false,
   query,
   decideRequests,
 }: JoinRequestQueueProps): ReactNode {
@@ -116,8 +119,9 @@ export function JoinRequestQueue({
       {decliningIds && (
         <DeclineSheet
           requesters={describeRequesters(decliningIds, requests)}
-          declineRequests={(reason, apiClient) =>
-            submitDecision({ decision: 'decline', userIds: decliningIds, reason }, apiClient)
+          canBan={canBan && decliningIds.length === 1}
+          declineRequests={(values, apiClient) =>
+            submitDecision({ decision: 'decline', userIds: decliningIds, ...values }, apiClient)
           }
           onClose={() => setDecliningIds(null)}
         />

@@ -17,9 +17,13 @@ export function ClubRequestsScreen(): ReactNode {
       waitingCount={clubQuery.data?.pendingCount}
       fallbackHref={`/club/${clubId}`}
       query={query}
-      decideRequests={({ decision, ...input }, apiClient) =>
-        apiClient[`${decision}Members`]({ clubId, ...input })
-      }
+      canBan
+      decideRequests={async ({ decision, ban, ...input }, apiClient) => {
+        const result = await apiClient[`${decision}Members`]({ clubId, ...input });
+        const [userId] = result.decidedUserIds;
+        if (ban && userId) await apiClient.removeMember({ clubId, userId, ban });
+        return result;
+      }}
     />
   );
 }

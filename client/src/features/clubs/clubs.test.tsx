@@ -1,0 +1,79 @@
+import { ApiError } from '@ghatline/domain/contract/errors';
+import { expect, jest, test } from '@jest/globals';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Share } from 'react-native';
+import { renderScreen } from '../../../test/renderScreen';
+import { ClubRequestsScreen } from './screens/ClubRequestsScreen';
+import { ClubScreen } from './screens/ClubScreen';
+
+const club = {
+  id: 'club-1',
+  name: 'Kaapi & Corners',
+  city: 'Bengaluru',
+  privacy: 'approval',
+  memberCount: 86,
+  pendingCount: 0,
+  completedRideCount: 42,
+  totalKm: 8640,
+  pinnedAnnouncement: null,
+  membership: { role: 'member', status: 'active' },
+};
+const requests = ['Aditya', 'Pooja'].map((name) => ({
+  userId: name,
+  name,
+  city: 'Pune',
+  bikes: [],
+  requestedAt: null,
+}));
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+function renderRequests(approveMembers) {
+  renderScreen(<ClubRequestsScreen />, {
+    apiClient: {
+      getClub: async () => club,
+      listClubMembers: async () => ({ items: requests, nextCursor: null }),
+      approveMembers,
+    },
+  });
+}
+
+test('a member shares the invitation through the phone’s share sheet, and cannot reset it', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+  const invite = { code: 'K7MQX4HT', url: 'https://ghatline.test/i/K7MQX4HT' };
+  renderScreen(<ClubScreen />, {
+    apiClient: {
+      getClub: async () => club,
+      listRides: async () => ({ items: [], nextCursor: null }),
+      getClubInvite: async () => invite,
+    },
+  });
+  expect(await screen.findByText('8,640 km')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Create ride' })).toBeNull();
+
+  await pressButton('Invite riders');
+  await pressButton('Share');
+  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(invite.url) });
+  expect(screen.queryByText('Reset invitation')).toBeNull();
+});
+
+test('an admin is told which request of a selection another admin decided first', async () => {
+  renderRequests(async () => ({
+    decidedUserIds: ['Aditya'],
+    skipped: [{ userId: 'Pooja', explanation: 'Vikram already declined Pooja.' }],
+  }));
+  await pressButton('Select all');
+  await pressButton('Approve 2');
+  expect(
+    await screen.findByText('Aditya approved. Vikram already declined Pooja.'),
+  ).toBeOnTheScreen();
+});
+
+test('an admin is told who decided a single request first', async () => {
+  const fields = { userIds: 'Vikram already approved Aditya.' };
+  renderRequests(() => Promise.reject(new ApiError('REQUEST_ALREADY_DECIDED', '', { fields })));
+  await pressButton('Approve Aditya');
+  expect(await screen.findByText(fields.userIds)).toBeOnTheScreen();
+});
