@@ -4,6 +4,7 @@ import type { AdjustableTimeSource } from '../fakes/timeSource';
 import { createDemoClubs } from './clubs';
 import { createDemoBikes } from './bikes';
 import type { DemoContext } from './demoContext';
+import { createDemoRideHistory } from './rideHistory';
 import { createDemoProfiles, loadDemoRiders } from './riders';
 import { createDemoRides } from './rides';
 
@@ -12,6 +13,7 @@ const DEMO_STEPS: ((context: DemoContext) => Promise<void>)[] = [
   createDemoProfiles,
   createDemoClubs,
   createDemoBikes,
+  createDemoRideHistory,
   createDemoRides,
 ];
 
