@@ -13,6 +13,8 @@ export interface FieldValueProps {
   leading?: ReactNode;
   trailingIcon?: LucideIcon;
   error?: string | null;
+  /** Smaller text, for fields that share a row. */
+  isCompact?: boolean;
 }
 
 /** The look of a field whose value is chosen and not typed. */
@@ -23,6 +25,7 @@ export function FieldValue({
   leading,
   trailingIcon = ChevronDown,
   error,
+  isCompact = false,
 }: FieldValueProps): ReactElement {
   return (
     <View
@@ -37,6 +40,7 @@ export function FieldValue({
           {label}
         </Text>
         <Text
+          variant={isCompact ? 'small' : 'body'}
           weight={value ? 'medium' : 'regular'}
           color={value ? 'foreground' : 'input-muted'}
           numberOfLines={1}

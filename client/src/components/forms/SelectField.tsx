@@ -7,6 +7,7 @@ import { RadioGroup } from './RadioGroup';
 
 export interface SelectFieldProps<Value> extends ChoiceProps<Value>, FieldMessageProps {
   placeholder?: string;
+  isCompact?: boolean;
   className?: string;
 }
 

@@ -2,6 +2,8 @@ import {
   type ReactElement,
   type ReactNode,
   type Ref,
+  useContext,
+  useEffect,
   useImperativeHandle,
   useRef,
   useState,
@@ -9,6 +11,7 @@ import {
 import { Pressable, TextInput, type TextInputProps, View } from 'react-native';
 import { joinClassNames } from '../../theme/classNames';
 import { useThemeColor } from '../../theme/useThemeColor';
+import { SheetStatusContext } from '../sheets/SheetStatusContext';
 import { Text } from '../Text';
 import { FieldMessage, type FieldMessageProps } from './FieldMessage';
 
@@ -34,6 +37,7 @@ export function TextField({
   hint,
   className,
   ref,
+  autoFocus = false,
   onFocus,
   onBlur,
   ...inputProps
@@ -44,6 +48,13 @@ export function TextField({
   const cursorColor = useThemeColor('primary');
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
   const validBorderClass = isFocused ? 'border-primary' : 'border-input-border';
+
+  // In a sheet, focus waits for the modal: before that Android shows no keyboard, and a browser
+  // hands the focus back to whatever opened the previous sheet.
+  const sheetStatus = useContext(SheetStatusContext);
+  useEffect(() => {
+    if (autoFocus && sheetStatus === 'shown') inputRef.current?.focus();
+  }, [autoFocus, sheetStatus]);
 
   return (
     <View className={joinClassNames('gap-1.5', className)}>
@@ -72,6 +83,7 @@ export function TextField({
           )}
           <TextInput
             ref={inputRef}
+            autoFocus={autoFocus && sheetStatus === null}
             aria-label={label}
             aria-invalid={Boolean(error)}
             placeholderTextColor={placeholderColor}

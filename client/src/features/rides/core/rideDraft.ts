@@ -84,6 +84,14 @@ export function getClubChanges(
   return { clubId, visibility: clubId ? 'club' : 'private' };
 }
 
+/** An active ride's times and club cannot change, even in a draft made before it started. */
+export function revertLockedFields(
+  draft: RideDraft,
+  { startAt, meetingLeadMs, clubId }: RideDraft,
+): RideDraft {
+  return { ...draft, startAt, meetingLeadMs, clubId };
+}
+
 export function getDraftTitle({ title, routePlan }: RideDraft): string {
   return title ?? suggestRideTitle(routePlan);
 }

@@ -39,12 +39,14 @@ export function AudienceSection({
       leading: <Emblem id={id} name={name} photoUrl={emblemUrl} size={32} />,
     }));
   const hasClub = draft.clubId !== null;
+  const hasClubField = canChangeClub && (hasClub || clubOptions.length > 0);
 
   return (
     <View className="flex-row flex-wrap gap-2">
-      {canChangeClub && (hasClub || clubOptions.length > 0) && (
+      {hasClubField && (
         <SelectField<string | null>
           label="Club"
+          isCompact
           options={[...clubOptions, NO_CLUB_OPTION]}
           value={draft.clubId}
           error={errors.clubId}
@@ -54,6 +56,8 @@ export function AudienceSection({
       )}
       <SelectField
         label="Who can join"
+        isCompact={hasClubField}
+        error={hasClubField ? undefined : errors.clubId}
         options={VISIBILITY_OPTIONS.filter(({ value }) => value !== 'club' || hasClub)}
         value={draft.visibility}
         onChange={(visibility) => onChange({ visibility })}

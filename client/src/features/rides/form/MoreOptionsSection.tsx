@@ -1,3 +1,4 @@
+import { formatCount, formatTime } from '@ghatline/domain/common/format';
 import { MAX_RIDE_CAPACITY } from '@ghatline/domain/rides/inputSchemas';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -10,6 +11,7 @@ import { TextField } from '../../../components/forms/TextField';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { Touchable } from '../../../components/Touchable';
+import { type RideDraft, toRideFields } from '../core/rideDraft';
 import { MeetingTimeField } from './MeetingTimeField';
 import { RepeatField } from './RepeatField';
 import type { DraftSectionProps } from './useRideDraft';
@@ -17,6 +19,22 @@ import type { DraftSectionProps } from './useRideDraft';
 interface MoreOptionsSectionProps extends DraftSectionProps {
   canChangeTimes: boolean;
   canRepeat: boolean;
+}
+
+/** Names the options that are set, so that a copied ride hides none under the fold. */
+function describeOptions(draft: RideDraft, canRepeat: boolean): string {
+  const { meetAt, capacity, requiresApproval, notes } = toRideFields(draft, Date.now());
+  const descriptions = [
+    meetAt && `Meet at ${formatTime(meetAt)}`,
+    capacity && formatCount(capacity, 'rider'),
+    requiresApproval && 'Lead approves',
+    draft.repeatCount > 1 && 'Weekly',
+    notes && 'Notes',
+  ];
+  return (
+    descriptions.filter(Boolean).join(' · ') ||
+    `Meeting time, capacity, ${canRepeat ? 'repeat weekly' : 'approval'}, notes`
+  );
 }
 
 export function MoreOptionsSection({
@@ -37,14 +55,7 @@ export function MoreOptionsSection({
       >
         <ListRow
           title="More options"
-          subtitle={[
-            canChangeTimes ? 'Meeting time, capacity' : 'Capacity',
-            'approval',
-            canRepeat && 'repeat',
-            'notes',
-          ]
-            .filter(Boolean)
-            .join(', ')}
+          subtitle={describeOptions(draft, canRepeat)}
           trailing={<Icon icon={isExpanded ? ChevronUp : ChevronDown} color="muted" />}
         />
       </Touchable>

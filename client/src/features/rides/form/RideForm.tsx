@@ -13,6 +13,7 @@ import type { ScreenHeaderProps } from '../../../components/layout/ScreenHeader'
 import { ActionSheet } from '../../../components/sheets/ActionSheet';
 import {
   getDraftTitle,
+  revertLockedFields,
   type RideDraft,
   type RideFieldErrors,
   validateRideDraft,
@@ -41,10 +42,15 @@ export function RideForm({
   baseDraft,
   savedRide,
 }: RideFormProps): ReactElement {
-  const { draft, isRestored, updateDraft, clearDraft, markSaved } = useRideDraft(
-    draftKey,
-    baseDraft,
-  );
+  const {
+    draft: storedDraft,
+    isRestored,
+    updateDraft,
+    clearDraft,
+    markSaved,
+  } = useRideDraft(draftKey, baseDraft);
+  const isPlanned = savedRide?.state !== 'active';
+  const draft = isPlanned ? storedDraft : revertLockedFields(storedDraft, baseDraft);
   /** What the last save was refused for. Null before the first attempt, and empty after a change. */
   const [saveErrors, setSaveErrors] = useState<RideFieldErrors | null>(null);
   const [isAskingScope, setIsAskingScope] = useState(false);
@@ -63,7 +69,6 @@ export function RideForm({
   const { title, waypoints, ...immediateErrors } = draftErrors;
   const errors = saveErrors ? { ...saveErrors, ...draftErrors } : immediateErrors;
   const sectionProps = { draft, errors, onChange: changeDraft };
-  const isPlanned = savedRide?.state !== 'active';
 
   useEffect(() => {
     const fieldNames = Object.keys(saveErrors ?? {});
@@ -136,13 +141,13 @@ export function RideForm({
         )}
         <TextField
           label="Title"
-          placeholder="Suggested from the destination"
+          placeholder={draft.title === null ? 'Suggested from the destination' : undefined}
           selectTextOnFocus={draft.title === null}
           value={getDraftTitle(draft)}
           error={errors.title}
           onChangeText={(text) => changeDraft({ title: text })}
         />
-        <RouteSection {...sectionProps} />
+        <RouteSection {...sectionProps} savedRide={savedRide} />
       </View>
       {isPlanned && <StartTimeSection {...sectionProps} />}
       <AudienceSection

@@ -72,6 +72,7 @@ export function RoutePreviewMap({
             variant="smallLabel"
             color={status === 'current' ? 'foreground' : 'muted'}
             maxFontSizeMultiplier={1.3}
+            numberOfLines={1}
             className="shrink"
           >
             {route

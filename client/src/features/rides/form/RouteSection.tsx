@@ -1,4 +1,5 @@
 import { MAX_WAYPOINT_COUNT } from '@ghatline/domain/maps/routeSchemas';
+import type { Ride } from '@ghatline/domain/rides/schemas';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import Plus from 'lucide-react-native/icons/plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -22,9 +23,10 @@ export function RouteSection({
   draft: { routePlan },
   errors: formErrors,
   onChange,
-}: DraftSectionProps): ReactElement {
+  savedRide,
+}: DraftSectionProps & { savedRide: Ride | undefined }): ReactElement {
   const { waypoints, routePolyline } = routePlan;
-  const preview = useRoutePreview(routePlan);
+  const preview = useRoutePreview(routePlan, savedRide);
   const [overlay, setOverlay] = useState<OverlayState | null>(null);
   const errors = { ...preview.errors, ...formErrors };
 
@@ -82,7 +84,7 @@ export function RouteSection({
       </Card>
       <FieldMessage error={errors.waypoints ?? errors.routePolyline} />
       {routePolyline !== null && (
-        <IconText icon={FileCheck}>Follows the exact line of the GPX file</IconText>
+        <IconText icon={FileCheck}>Follows the line of the GPX file</IconText>
       )}
       {preview.status === 'failed' && (
         <Banner
