@@ -1,7 +1,7 @@
 import { ApiError } from '@ghatline/domain/contract/errors';
 import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { renderScreen } from '../../../../test/component/renderScreen';
+import { renderScreen } from '../../../test/renderScreen';
 import { NetworkError } from '../../api/NetworkError';
 import { useSessionStore } from '../../session/sessionStore';
 import { SignInScreen } from './screens/SignInScreen';
