@@ -56,3 +56,15 @@ test('does not retry a rejected token', (context) => {
   context.mock.timers.tick(60_000);
   assert.deepEqual([channel.getStatus(), sockets.length], ['rejected', 1]);
 });
+
+test('probes a silent socket, and reconnects only if the probe is not answered', (context) => {
+  const { channel, sockets } = openChannel(context);
+  for (const type of ['ready', 'heartbeat']) {
+    sockets[0].onmessage({ data: JSON.stringify({ type }) });
+    context.mock.timers.tick(15_000);
+    assert.deepEqual(sockets[0].send.mock.calls.at(-1).arguments, ['{"type":"heartbeat"}']);
+    assert.equal(channel.getStatus(), 'connected');
+  }
+  context.mock.timers.tick(10_000);
+  assert.equal(channel.getStatus(), 'reconnecting');
+});

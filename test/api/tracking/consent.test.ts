@@ -36,7 +36,10 @@ test('a rider’s own check-in begins sharing, and a check-in by the lead does n
   await joinTestRide({ id: rideId }, [rider]);
   await lead.api.setCheckIn({ rideId, userId: rider.id });
   assert.equal(await isSharing(rider, rideId), false);
-  await rider.api.setCheckIn({ rideId, userId: rider.id });
+  for (const isCheckedIn of [true, false, true]) {
+    await rider.api.setCheckIn({ rideId, userId: rider.id, isCheckedIn });
+    assert.equal(await isSharing(rider, rideId), isCheckedIn);
+  }
   await assertRefused(rider.api.sendPing(createPing(rideId)), 'INVALID_RIDE_STATE');
   await lead.api.startRide({ rideId });
   await rider.api.sendPing(createPing(rideId));

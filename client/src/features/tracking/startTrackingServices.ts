@@ -10,8 +10,7 @@ import { enqueueRequest, updateTrackedRide, useTrackerStore } from './tracker/tr
 function affectsTracker(message: ServerMessage): boolean {
   if (message.type === 'ready' || message.type === 'error') return true;
   if (message.type !== 'changed' || message.resource !== 'ride') return false;
-  const { trackedRide, checkedInRideId } = useTrackerStore.getState();
-  return message.id === trackedRide?.rideId || message.id === checkedInRideId;
+  return message.id === useTrackerStore.getState().trackedRide?.rideId;
 }
 
 function applyPrivacySetting(ports: Ports, isAllowed: boolean): void {

@@ -55,6 +55,7 @@ export async function connectEventBus(
   async function startListening(): Promise<void> {
     const client = new pg.Client({
       ...createClientConfig(databaseUrl),
+      application_name: CHANNEL,
       query_timeout: 2 * HEARTBEAT_INTERVAL_MS,
     });
     client.on('error', (error) => handleConnectionError(client, error));

@@ -2,6 +2,7 @@ import { ApiError } from '@ghatline/domain/contract/errors';
 import { canCheckInOthers, hasJoinedRide, isSignedUp } from '@ghatline/domain/rides/policy';
 import { getStartWindowOpening, isStartWindowOpen } from '@ghatline/domain/rides/schedule';
 import type { UseCase } from '../common/UseCase';
+import { stopSharing } from '../tracking/consent';
 import { assertAllowed, assertRideState, lockVisibleRide } from './rideAccess';
 import { publishParticipantChanges } from './rideEvents';
 import { assertNoFieldErrors } from './rideFields';
@@ -45,8 +46,10 @@ export const setCheckIn: UseCase<'setCheckIn'> = (
     }
     await getJoinedParticipant(transaction, rideId, userId);
     await transaction.participants.updateParticipants(rideId, [userId], { isCheckedIn });
-    if (isCheckedIn && userId === caller.userId)
-      await transaction.tracking.beginSharing(rideId, userId);
+    if (userId === caller.userId) {
+      if (isCheckedIn) await transaction.tracking.beginSharing(rideId, userId);
+      else await stopSharing(transaction, rideId, userId);
+    }
     publishParticipantChanges(transaction, rideId, [userId]);
     return getRideDetail(transaction, rideId, caller.userId);
   });

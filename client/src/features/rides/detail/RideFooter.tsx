@@ -27,7 +27,7 @@ export function RideFooter({ ride, onOpenSheet }: RideFooterProps): ReactNode {
   const ports = usePorts();
   const actions = listMainActions(ride, useCurrentTime());
   const checkIn = useApiMutation('setCheckIn', {
-    onSuccess: () => trackAfterCheckIn(ports, rideId),
+    onSuccess: (updatedRide) => void trackAfterCheckIn(ports, updatedRide),
   });
   const join = useApiMutation('joinRide', {
     successText: ({ status }) => (status === 'left' ? undefined : JOIN_TEXTS[status].result),

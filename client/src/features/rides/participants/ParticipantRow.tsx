@@ -8,6 +8,8 @@ import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
+import { usePorts } from '../../../ports/Ports';
+import { trackAfterCheckIn } from '../../tracking/tracker/trackerControls';
 import { canChangeCheckIn, listParticipantActions } from '../core/participantActions';
 import { describeBike, ROLE_NAMES } from '../core/rideLabels';
 
@@ -28,7 +30,12 @@ export function ParticipantRow({
   onSelect,
 }: ParticipantRowProps): ReactNode {
   const { userId, name, photoUrl, role, status, isCheckedIn } = participant;
-  const checkIn = useApiMutation('setCheckIn');
+  const ports = usePorts();
+  const checkIn = useApiMutation('setCheckIn', {
+    onSuccess(updatedRide, input) {
+      if (input.userId === updatedRide.viewer.userId) void trackAfterCheckIn(ports, updatedRide);
+    },
+  });
   const hasActions = listParticipantActions(ride, participant).length > 0;
   const canCheckIn = isCheckInOpen && !isCheckedIn && canChangeCheckIn(ride, participant);
 

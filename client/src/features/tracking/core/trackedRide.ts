@@ -1,13 +1,17 @@
 import { calculateDistanceKm } from '@ghatline/domain/common/geo';
-import { HOUR_MS, SECOND_MS } from '@ghatline/domain/common/time';
+import { getElapsedMs, HOUR_MS, SECOND_MS } from '@ghatline/domain/common/time';
 import { advanceOdometer, type Odometer } from '@ghatline/domain/tracking/distance';
 import type { Fix } from '@ghatline/domain/tracking/pings';
+import type { TrackingStatus } from '@ghatline/domain/tracking/status';
 
 const MOVING_PING_INTERVAL_MS = 5 * SECOND_MS;
 const STOPPED_PING_INTERVAL_MS = 30 * SECOND_MS;
 /** Fixes come about once a second, so one that is slightly early must not delay the ping. */
 const PING_TOLERANCE_MS = 200;
 const PARKED_TIMEOUT_MS = 3 * HOUR_MS;
+const START_TIMEOUT_MS = 6 * HOUR_MS;
+/** After a longer time without fixes, the way travelled is unlikely to be part of the ride. */
+const MAX_FIX_GAP_MS = 3 * HOUR_MS;
 /** Walking around a house or a hotel is still being parked. */
 const PARKED_RADIUS_M = 250;
 
@@ -31,9 +35,10 @@ function hasLeftParking(anchor: Fix, fix: Fix): boolean {
 
 export function applyFix(ride: TrackedRide, fix: Fix): TrackedRide {
   const { odometer, parkingAnchor } = ride;
+  const hasGap = fix.timestampMs - (odometer.anchor ?? fix).timestampMs > MAX_FIX_GAP_MS;
   return {
     ...ride,
-    odometer: advanceOdometer(odometer, fix),
+    odometer: advanceOdometer(hasGap ? { distanceKm: odometer.distanceKm } : odometer, fix),
     parkingAnchor: !parkingAnchor || hasLeftParking(parkingAnchor, fix) ? fix : parkingAnchor,
   };
 }
@@ -52,6 +57,19 @@ export function isPingDue(lastPing: Fix | null, position: Fix): boolean {
   return Math.abs(position.timestampMs - lastPing.timestampMs) >= intervalMs - PING_TOLERANCE_MS;
 }
 
-export function isSendingPings({ isActive, isSharing }: TrackedRide): boolean {
-  return isActive && isSharing;
+/** Distance from a time when the ride is known not to have started does not count. */
+export function applyStatus(ride: TrackedRide, { state, sharing }: TrackingStatus): TrackedRide {
+  const isActive = state === 'active';
+  const odometer = isActive ? ride.odometer : { ...ride.odometer, distanceKm: 0 };
+  return { ...ride, isActive, isSharing: sharing, odometer };
+}
+
+/** Whether the ride has ended, or has still not started hours after tracking began. */
+export function isTrackingOver(
+  ride: TrackedRide,
+  { state }: TrackingStatus,
+  serverTimeMs: number,
+): boolean {
+  if (state !== 'planned') return state !== 'active';
+  return getElapsedMs(ride.trackedSince, serverTimeMs) >= START_TIMEOUT_MS;
 }

@@ -29,6 +29,10 @@ export function useRiderPosition(
   return useLiveStore((state) => state[rideId]?.get(participantNumber));
 }
 
+export function clearRidePositions(rideId: string): void {
+  useLiveStore.setState({ [rideId]: NO_POSITIONS });
+}
+
 function retainPositions(rideId: string, isKept: (position: RiderPosition) => boolean): void {
   useLiveStore.setState({ [rideId]: filterPositions(getRidePositions(rideId), isKept) });
 }
@@ -52,7 +56,7 @@ export function updateLiveStore(message: ServerMessage): void {
     const { rideId, participantNumber } = message;
     retainPositions(rideId, (position) => position.participantNumber !== participantNumber);
   } else if (message.type === 'ride_state' && message.state !== 'active') {
-    useLiveStore.setState({ [message.rideId]: NO_POSITIONS });
+    clearRidePositions(message.rideId);
   } else if (message.type === 'ready') {
     expireUnconfirmedPositions();
   }

@@ -1,32 +1,26 @@
 import { MINUTE_MS } from '@ghatline/domain/common/time';
+import type { Ping } from '@ghatline/domain/tracking/pings';
 import { AppState } from 'react-native';
 import { isTransientError } from '../../../api/queryClient';
 import type { LocationFix } from '../../../ports/LocationProvider';
 import type { Ports } from '../../../ports/Ports';
 import { listKnownPushIds, raisePush } from '../../notifications/push/raisePush';
-import {
-  applyFix,
-  isParkingExpired,
-  isPingDue,
-  isSendingPings,
-  type TrackedRide,
-} from '../core/trackedRide';
+import { applyFix, isParkingExpired, isPingDue, type TrackedRide } from '../core/trackedRide';
 import type { LocationConsumer } from '../location/locationService';
 import { synchronizeTracker } from './synchronizeTracker';
 import { enqueueDistanceReport, finishTrackedRide, useTrackerStore } from './trackerStore';
 
 const DISTANCE_REPORT_INTERVAL_MS = 5 * MINUTE_MS;
-/** A phone that sends no pings gets no refusal, so it must ask whether the ride has ended. */
+/** A phone that sends no pings gets no refusal, so it must ask whether the ride's state changed. */
 const STATUS_CHECK_INTERVAL_MS = MINUTE_MS;
 
-/** A ping that cannot be sent is dropped. In the background the socket may be dead unnoticed. */
-async function sendPing(ports: Ports, ride: TrackedRide, position: LocationFix): Promise<void> {
-  const { timestampMs, ...readings } = position;
-  const ping = { rideId: ride.rideId, ...readings, ts: new Date(timestampMs).toISOString() };
-  if (AppState.currentState === 'active') {
-    ports.realtimeChannel.sendMessage({ type: 'ping', ...ping });
-    return;
-  }
+/** A ping that overtook a pending change of consent would be refused. */
+function canSendPings({ isActive, isSharing }: TrackedRide): boolean {
+  const { pendingRequests } = useTrackerStore.getState();
+  return isActive && isSharing && pendingRequests.every(({ name }) => name === 'reportDistance');
+}
+
+async function postPing(ports: Ports, ride: TrackedRide, ping: Ping): Promise<void> {
   try {
     const pushFilter = { pushesSince: ride.trackedSince, knownPushIds: listKnownPushIds() };
     const { pushes } = await ports.apiClient.sendPing({ ...ping, ...pushFilter });
@@ -54,20 +48,32 @@ export function createRideConsumer(): LocationConsumer {
   let lastPing: LocationFix | null = null;
   let lastSynchronizationMs = 0;
 
+  /** A ping that cannot be sent is dropped, never queued. */
   async function pingIfDue(ports: Ports, ride: TrackedRide, position: LocationFix): Promise<void> {
-    if (!isSendingPings(ride)) lastPing = null;
-    else if (isPingDue(lastPing, position)) await sendPing(ports, ride, (lastPing = position));
+    if (!canSendPings(ride) || !isPingDue(lastPing, position)) return;
+    const { timestampMs, ...readings } = position;
+    const ping = { rideId: ride.rideId, ...readings, ts: new Date(timestampMs).toISOString() };
+    if (AppState.currentState !== 'active') {
+      // In the background, the system may cut the socket without closing it.
+      lastPing = position;
+      await postPing(ports, ride, ping);
+    } else if (ports.realtimeChannel.sendMessage({ type: 'ping', ...ping })) {
+      lastPing = position;
+    }
   }
 
   async function synchronizeIfDue(ports: Ports, ride: TrackedRide, nowMs: number): Promise<void> {
-    const intervalMs = isSendingPings(ride)
-      ? DISTANCE_REPORT_INTERVAL_MS
-      : STATUS_CHECK_INTERVAL_MS;
+    const intervalMs = canSendPings(ride) ? DISTANCE_REPORT_INTERVAL_MS : STATUS_CHECK_INTERVAL_MS;
     if (Math.abs(nowMs - lastSynchronizationMs) < intervalMs) return;
     lastSynchronizationMs = nowMs;
     if (ride.isActive) enqueueDistanceReport(ride);
     await synchronizeTracker(ports);
   }
+
+  // The server erases the last ping when sharing stops, so the next one is due at once.
+  useTrackerStore.subscribe(({ trackedRide }) => {
+    if (!trackedRide?.isSharing) lastPing = null;
+  });
 
   return {
     needsLocation: () => useTrackerStore.getState().trackedRide !== null,

@@ -1,14 +1,14 @@
-import { isRideOpen } from '@ghatline/domain/rides/policy';
 import type { TrackingStatus } from '@ghatline/domain/tracking/status';
 import { isAccessError, isTransientError } from '../../../api/queryClient';
+import { getServerTimeMs } from '../../../api/serverClock';
 import type { Ports } from '../../../ports/Ports';
-import {
-  clearTrackedRide,
-  setTrackedRide,
-  updateTrackedRide,
-  useTrackerStore,
-} from './trackerStore';
+import { applyStatus, isTrackingOver } from '../core/trackedRide';
+import { clearRidePositions } from '../positions/liveStore';
+import { clearTrackedRide, useTrackerStore } from './trackerStore';
 
+const RETRY_DELAY_MS = 15_000;
+
+let retryTimer: ReturnType<typeof setTimeout> | undefined;
 let runningSynchronization: Promise<void> | null = null;
 let isRepeatNeeded = false;
 
@@ -42,34 +42,22 @@ async function refreshTrackedRide(ports: Ports): Promise<void> {
   // What the rider did during the request is newer than its response.
   if (trackedRide?.rideId !== rideId || pendingRequests.length > 0) return;
 
-  if (!status || !isRideOpen(status)) clearTrackedRide('closed');
+  if (!status) clearRidePositions(rideId);
+  if (!status || isTrackingOver(trackedRide, status, getServerTimeMs())) clearTrackedRide('closed');
   else if (status.hasFinished) clearTrackedRide('finished');
-  else
-    updateTrackedRide(rideId, { isActive: status.state === 'active', isSharing: status.sharing });
-}
-
-async function refreshCheckedInRide(ports: Ports): Promise<void> {
-  const rideId = useTrackerStore.getState().checkedInRideId;
-  if (!rideId) return;
-  const status = await fetchStatus(ports, rideId);
-  const { checkedInRideId, trackedRide } = useTrackerStore.getState();
-  if (status?.state === 'planned' || checkedInRideId !== rideId) return;
-
-  useTrackerStore.setState({ checkedInRideId: null });
-  const isUnderWay = status?.state === 'active' && !status.hasFinished;
-  if (isUnderWay && trackedRide?.rideId !== rideId) setTrackedRide(rideId, status);
+  else useTrackerStore.setState({ trackedRide: applyStatus(trackedRide, status) });
 }
 
 async function runSynchronization(ports: Ports): Promise<void> {
   while (isRepeatNeeded) {
     isRepeatNeeded = false;
+    clearTimeout(retryTimer);
     try {
       await sendPendingRequests(ports);
       await refreshTrackedRide(ports);
-      await refreshCheckedInRide(ports);
       await sendPendingRequests(ports);
     } catch {
-      // The requests stay pending for the next reconnection or the next periodic call.
+      retryTimer = setTimeout(() => void synchronizeTracker(ports), RETRY_DELAY_MS);
     }
   }
   runningSynchronization = null;

@@ -23,10 +23,12 @@ export function startTracking(ports: Ports, ride: Ride): void {
   void synchronizeTracker(ports);
 }
 
-/** After the rider's own check-in: tracks the ride now if it is active, and else from its start. */
-export function trackAfterCheckIn(ports: Ports, rideId: string): void {
-  useTrackerStore.setState({ checkedInRideId: rideId });
-  void synchronizeTracker(ports);
+/**
+ * Location updates cannot start once the phone is in a pocket, so they start at the rider's own
+ * check-in. No position leaves the phone until the ride is active.
+ */
+export async function trackAfterCheckIn(ports: Ports, ride: Ride): Promise<void> {
+  if ((await ports.locationProvider.getPermission()) === 'granted') startTracking(ports, ride);
 }
 
 export function finishTracking(ports: Ports, rideId: string): void {

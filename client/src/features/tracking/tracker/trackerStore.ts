@@ -17,8 +17,6 @@ interface TrackerState {
   trackedRide: TrackedRide | null;
   /** The ride that was tracked last, so that resuming it continues its distance. */
   stoppedRide: { rideId: string; distanceKm: number; reason: StopReason } | null;
-  /** A planned ride to which the rider checked in on this phone. It is tracked once it starts. */
-  checkedInRideId: string | null;
   /** What the server has yet to confirm, oldest first. Unlike pings, these wait for a signal. */
   pendingRequests: TrackingRequest[];
 }
@@ -26,7 +24,6 @@ interface TrackerState {
 export const useTrackerStore = createPersistedStore<TrackerState>('tracker', {
   trackedRide: null,
   stoppedRide: null,
-  checkedInRideId: null,
   pendingRequests: [],
 });
 
@@ -71,7 +68,7 @@ export function finishTrackedRide(reason: StopReason): void {
 
 /** A phone tracks one ride at a time, so this finishes any other. */
 export function setTrackedRide(rideId: string, status: Omit<TrackingStatus, 'hasFinished'>): void {
-  const { stoppedRide, checkedInRideId } = useTrackerStore.getState();
+  const { stoppedRide } = useTrackerStore.getState();
   const resumedKm = stoppedRide?.rideId === rideId ? stoppedRide.distanceKm : 0;
   finishTrackedRide('closed');
   useTrackerStore.setState({
@@ -82,6 +79,5 @@ export function setTrackedRide(rideId: string, status: Omit<TrackingStatus, 'has
       isSharing: status.sharing,
       odometer: { distanceKm: Math.max(status.distanceKm, resumedKm) },
     },
-    checkedInRideId: checkedInRideId === rideId ? null : checkedInRideId,
   });
 }

@@ -2,8 +2,8 @@ import type { EventBus, ForwardedPing } from '../../../ports/EventBus';
 
 /** Pings of all rides share one statement in this time. */
 const FORWARDING_DELAY_MS = 100;
-/** A ping takes at most 320 bytes of an event's 8,000. */
-const MAX_PINGS_PER_EVENT = 24;
+/** A ping takes at most 370 bytes of an event's 8,000. */
+const MAX_PINGS_PER_EVENT = 20;
 
 export interface PingForwarder {
   forwardPing(ping: ForwardedPing): void;

@@ -59,6 +59,7 @@ export function createPingRelay(
     max: 50_000,
     memoMethod: () => createMessageLimiter(PING_LIMIT),
   });
+  const previousRosters = new LRUCache<string, Roster>({ max: 1000 });
 
   function logFailure(error: unknown): void {
     logger.error({ error }, 'relaying positions failed');
@@ -78,11 +79,22 @@ export function createPingRelay(
       });
   }
 
+  /** A rider who joins while connected has missed the positions of riders who are now silent. */
+  function sendSnapshotToNewRiders(rideId: string, roster: Roster): void {
+    const previousRoster = previousRosters.get(rideId);
+    previousRosters.set(rideId, roster);
+    if (!previousRoster || previousRoster === roster) return;
+    const newUserIds = [...roster.keys()].filter((userId) => !previousRoster.has(userId));
+    const positions = listPositions(rideId, roster, roster.keys());
+    sockets.sendToUsers(newUserIds, { type: 'ping', rideId, positions });
+  }
+
   /** A batch holds only user ids, so consent and the audience are those at the moment of sending. */
   async function sendBatch(rideId: string, userIds: Set<string>): Promise<void> {
     const roster = await getRoster(rideId);
     const positions = listPositions(rideId, roster, userIds);
     if (positions.length === 0) return;
+    sendSnapshotToNewRiders(rideId, roster);
     sockets.sendUnlessCongested(
       roster.keys(),
       { type: 'ping', rideId, positions },
@@ -129,6 +141,8 @@ export function createPingRelay(
       hideRider(event.rideId, event.userId, event.participantNumber).catch(logFailure);
     } else if (event.type === 'ride_state_changed' && event.state !== 'active') {
       tracks.deleteRide(event.rideId);
+    } else if (event.type === 'bus_restored') {
+      tracks.deleteSavedTracks();
     }
   });
 

@@ -26,6 +26,8 @@ export interface TrackStore {
   getLastPing(rideId: string, entry: RosterEntry): ReceivedPing | null;
   erasePosition(rideId: string, userId: string): void;
   deleteRide(rideId: string): void;
+  /** Makes the database the source again, after events may have been missed. */
+  deleteSavedTracks(): void;
   /** Saves all that this instance knows of one ride. */
   flushRide(rideId: string): Promise<void>;
   close(): Promise<void>;
@@ -100,6 +102,12 @@ export function createTrackStore({
     },
 
     deleteRide: (rideId) => void tracksByRideId.delete(rideId),
+
+    deleteSavedTracks() {
+      for (const tracks of tracksByRideId.values()) {
+        for (const [userId, track] of tracks) if (!unsavedTracks.has(track)) tracks.delete(userId);
+      }
+    },
 
     flushRide: (rideId) =>
       runSerially(() => saveTracks([...(tracksByRideId.get(rideId)?.values() ?? [])])),

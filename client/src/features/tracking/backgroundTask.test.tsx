@@ -1,0 +1,216 @@
+import { beforeEach, expect, jest, test } from '@jest/globals';
+import { createFakePhone } from '../../../test/fakePhone';
+
+const RIDE = { id: 'ride', state: 'active', participants: [], viewer: { userId: 'rider' } };
+const HOUR_SECONDS = 3600;
+
+let phone;
+let server;
+let app;
+
+const loadControls = () => jest.requireActual('./tracker/trackerControls');
+const flushPromises = () => jest.advanceTimersByTimeAsync(0);
+
+function createFakeServer() {
+  const status = { state: 'active', sharing: false, hasFinished: false, distanceKm: 0 };
+  const state = { status, isReachable: true, pings: [], pushes: [] };
+  const handlers = {
+    getTrackingStatus: () => ({ ...status }),
+    beginTracking: () => Object.assign(status, { sharing: true, hasFinished: false }),
+    finishTracking: () => Object.assign(status, { sharing: false, hasFinished: true }),
+    setSharing: ({ sharing }) => Object.assign(status, { sharing }),
+    reportDistance: ({ distanceKm }) => Object.assign(status, { distanceKm }),
+    sendPing(ping) {
+      const { ApiError } = jest.requireActual('@ghatline/domain/contract/errors');
+      state.pings.push(ping);
+      if (status.state !== 'active') throw new ApiError('INVALID_RIDE_STATE', '');
+      return { pushes: state.pushes };
+    },
+  };
+  const entries = Object.entries(handlers).map(([name, handleRequest]) => [
+    name,
+    jest.fn(async (input) => {
+      const { NetworkError } = jest.requireActual('../../api/NetworkError');
+      if (!state.isReachable) throw new NetworkError(name);
+      return handleRequest(input);
+    }),
+  ]);
+  return Object.assign(state, { apiClient: Object.fromEntries(entries) });
+}
+
+async function startRide(ride = RIDE) {
+  loadControls().startTracking(app.ports, ride);
+  await flushPromises();
+}
+
+function listIntervalSeconds(pings) {
+  return pings
+    .slice(1)
+    .map(({ ts }, index) => (Date.parse(ts) - Date.parse(pings[index].ts)) / 1000);
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  phone = createFakePhone();
+  server = createFakeServer();
+  app = phone.launchApp(server.apiClient, 'active');
+  await flushPromises();
+});
+
+test('with the screen locked, pings go over HTTP every 5 s moving and every 30 s stopped', async () => {
+  await startRide();
+  expect(phone.updates.options).toMatchObject({
+    distanceInterval: 0,
+    pausesUpdatesAutomatically: false,
+    foregroundService: expect.any(Object),
+  });
+  app.lockScreen();
+  await phone.deliverFixes({ seconds: 11 });
+  await phone.deliverFixes({ seconds: 70, metresPerSecond: 0 });
+
+  expect(listIntervalSeconds(server.pings)).toEqual([5, 5, 5, 30, 30]);
+  expect(server.pings[0]).toMatchObject({ rideId: 'ride', speedKmh: 72, heading: null });
+  expect(new Set(server.pings.slice(2).map(({ lat }) => lat)).size).toBe(1);
+  expect(app.ports.realtimeChannel.sentMessages).toEqual([]);
+});
+
+test('in the foreground, pings use the socket and are dropped while it is down', async () => {
+  const { realtimeChannel } = app.ports;
+  await startRide();
+  await phone.deliverFixes({ seconds: 6 });
+  realtimeChannel.setStatus('reconnecting');
+  await phone.deliverFixes({ seconds: 20 });
+  realtimeChannel.setStatus('connected');
+  await phone.deliverFixes({ seconds: 1 });
+  expect(listIntervalSeconds(realtimeChannel.sentMessages)).toEqual([5, 21]);
+  expect(server.pings).toEqual([]);
+});
+
+test('a launch by the system resumes the ride, and its end stops the task', async () => {
+  await startRide();
+  await phone.deliverFixes({ seconds: 50 });
+  phone.launchApp(server.apiClient, 'background');
+  await phone.deliverFixes({ seconds: 50 });
+  expect(server.pings).toHaveLength(10);
+
+  server.status.state = 'completed';
+  await phone.deliverFixes({ seconds: 20 });
+  expect(phone.updates).toBeNull();
+  expect(server.status.distanceKm).toBeCloseTo(2);
+});
+
+test('without a signal, sharing goes off at once, and the distance is reported after the end', async () => {
+  await startRide();
+  app.lockScreen();
+  server.isReachable = false;
+  loadControls().setSharing(app.ports, RIDE.id, false);
+  await phone.deliverFixes({ seconds: HOUR_SECONDS, intervalSeconds: 10 });
+  server.status.state = 'completed';
+  server.isReachable = true;
+  app.ports.realtimeChannel.setStatus('connected');
+  await flushPromises();
+
+  expect(server.apiClient.sendPing).not.toHaveBeenCalled();
+  expect(server.status.sharing).toBe(false);
+  expect(server.status.distanceKm).toBeCloseTo(71.8);
+  expect(phone.updates).toBeNull();
+});
+
+test('after a check-in, nothing is sent or counted until the ride starts', async () => {
+  server.status.state = 'planned';
+  await startRide({ ...RIDE, state: 'planned' });
+  app.lockScreen();
+  await phone.deliverFixes({ seconds: 121 });
+  expect(server.pings).toEqual([]);
+
+  server.status.state = 'active';
+  await phone.deliverFixes({ seconds: 100 });
+  loadControls().finishTracking(app.ports, RIDE.id);
+  await flushPromises();
+  expect(server.pings).toHaveLength(8);
+  expect(server.status.distanceKm).toBeCloseTo(2);
+  expect([server.status.hasFinished, phone.updates]).toEqual([true, null]);
+});
+
+test('tracking stops after 3 hours parked, and resuming continues the distance', async () => {
+  await startRide();
+  app.lockScreen();
+  await phone.deliverFixes({ seconds: 51 });
+  const parked = { metresPerSecond: 0, intervalSeconds: 60 };
+  await phone.deliverFixes({ ...parked, seconds: 3 * HOUR_SECONDS - 60 });
+  expect(phone.updates).not.toBeNull();
+  await phone.deliverFixes({ ...parked, seconds: 60 });
+  expect([phone.updates, server.status.sharing]).toEqual([null, false]);
+  expect(phone.notifications[0].content.title).toBe('Tracking has stopped');
+
+  await startRide();
+  await phone.deliverFixes({ seconds: 51 });
+  await startRide({ ...RIDE, id: 'other' });
+  expect(server.apiClient.finishTracking.mock.calls).toEqual([
+    [{ rideId: 'ride' }],
+    [{ rideId: 'ride' }],
+  ]);
+  expect(server.status.distanceKm).toBeCloseTo(2);
+});
+
+test('the privacy setting stops and resumes pings, and signing out stops the task', async () => {
+  await startRide();
+  app.lockScreen();
+  server.status.sharing = false;
+  for (const [locationSharing, expectedPingCount] of [
+    [false, 0],
+    [true, 1],
+  ]) {
+    app.session.setCurrentUser({ id: 'rider', locationSharing });
+    await phone.deliverFixes({ seconds: 3 });
+    expect(server.pings).toHaveLength(expectedPingCount);
+  }
+  app.session.endSession();
+  await flushPromises();
+  expect(phone.updates).toBeNull();
+});
+
+test('a missing permission is reported, and updates start once it is granted', async () => {
+  const { useLocationStore } = jest.requireActual('./location/locationService');
+  phone.hasPermission = false;
+  await startRide();
+  expect(useLocationStore.getState()).toEqual({ isBlocked: true, position: null });
+  phone.hasPermission = true;
+  await phone.deliverFixes({ seconds: 3 });
+  expect(useLocationStore.getState()).toMatchObject({ isBlocked: false, position: { lng: 77 } });
+});
+
+test('a push in the reply to a ping is raised once, urgently, and a tap opens its path', async () => {
+  const sentAt = new Date().toISOString();
+  server.pushes = [
+    {
+      id: 'push',
+      sentAt,
+      title: 'SOS',
+      body: 'Farhan needs help',
+      priority: 'high',
+      path: '/alert',
+    },
+  ];
+  await startRide();
+  app.lockScreen();
+  await phone.deliverFixes({ seconds: 6 });
+  const { ports } = phone.launchApp(server.apiClient, 'background');
+  await phone.deliverFixes({ seconds: 1 });
+
+  expect(server.pings.at(-1).knownPushIds).toEqual(['push']);
+  expect(phone.notifications).toHaveLength(1);
+  const [request] = phone.notifications;
+  if (jest.requireActual('react-native').Platform.OS === 'android') {
+    expect(phone.channels.get(request.trigger.channelId).importance).toBe('high');
+  } else {
+    expect(request).toMatchObject({
+      trigger: null,
+      content: { interruptionLevel: 'timeSensitive' },
+    });
+  }
+  const openPath = jest.fn();
+  phone.lastResponse = { notification: { request } };
+  for (let index = 0; index < 2; index++) ports.notifier.subscribeToTaps(openPath);
+  expect(openPath.mock.calls).toEqual([['/alert']]);
+});
