@@ -72,10 +72,14 @@ test('a burst of the longest possible pings crosses instances', async () => {
 test('distance counts once when pings alternate between instances, and survives a restart', async () => {
   const { rideId, riders } = await createLiveTestRide(first, 1);
   const [rider] = riders;
-  for (let northKm = 0; northKm <= 5; northKm++) {
-    await (northKm % 2 === 0 ? rider.api : connectToSecond(rider)).sendPing(
-      createPing(rideId, northKm),
-    );
+  const routes = [
+    { api: rider.api, otherSocket: await second.openSocket(rider) },
+    { api: connectToSecond(rider), otherSocket: await first.openSocket(rider) },
+  ];
+  for (const [northKm, { api, otherSocket }] of [...routes, ...routes].entries()) {
+    await api.sendPing(createPing(rideId, northKm, { heading: northKm }));
+    // A phone's pings are seconds apart, so each has crossed before the next is sent.
+    await otherSocket.waitForMessage('ping', ({ positions }) => positions[0][4] === northKm);
   }
   await second.stop();
   second = await startInstance();
