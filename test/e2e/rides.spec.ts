@@ -10,12 +10,8 @@ import {
   joinTestRide,
 } from '../support/rides';
 import { expectAccessible } from './support/accessibility';
-import { getVisibleText, goToRoute } from './support/app';
+import { getButton, getVisibleText, goToRoute } from './support/app';
 import { expect, test } from './support/fixtures';
-
-function getButton(scope, name) {
-  return scope.getByRole('button', { name });
-}
 
 function getSheetButton(page, name) {
   return getButton(page.getByRole('dialog'), name);
@@ -64,7 +60,7 @@ test('an outsider waits, is promoted, sees who is going, adds details and leaves
   openApp,
 }) => {
   const [lead, first, rider] = await createTestRiders(server, 3);
-  const ride = await createTestRide(lead, { capacity: 2 });
+  const ride = await createTestRide(lead, { capacity: 2, startAt: getTimeFromNow(DAY_MS) });
   const rideId = ride.id;
   await joinTestRide(ride, [first]);
 
@@ -99,7 +95,10 @@ test('a lead approves, assigns the sweep, removes a rider and hands over', async
   openApp,
 }) => {
   const [lead, sweep, rider] = await createTestRiders(server, 3);
-  const ride = await createTestRide(lead, { requiresApproval: true });
+  const ride = await createTestRide(lead, {
+    requiresApproval: true,
+    startAt: getTimeFromNow(DAY_MS),
+  });
   const rideId = ride.id;
   await joinTestRide(ride, [sweep, rider]);
 
@@ -179,7 +178,7 @@ test('a ride is shared and exported, and a series is cancelled from one ride on'
   });
   await expect(getButton(page, 'Start opens Sun 11 Jan, 4:00 am')).toBeDisabled();
   await getButton(page, 'Invite riders').click();
-  await getSheetButton(page, 'Share').click();
+  await getSheetButton(page, /^Share$/).click();
   const readClipboard = () => page.evaluate(() => navigator.clipboard.readText());
   await expect.poll(readClipboard).toContain(url);
   expect(await readClipboard()).toMatch(/Sun 11 Jan, 6:00 am\nMeet at 6:00 am · Bengaluru\n.+ km/);

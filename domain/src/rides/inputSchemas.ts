@@ -12,8 +12,8 @@ import { rideVisibilitySchema } from './schemas';
 export const MAX_RIDE_CAPACITY = 100;
 export const MAX_REPEAT_COUNT = 12;
 export const MAX_RIDE_TITLE_LENGTH = 100;
-export const MAX_RIDE_NOTES_LENGTH = 2000;
-export const MAX_REASON_LENGTH = 300;
+const MAX_RIDE_NOTES_LENGTH = 2000;
+const MAX_REASON_LENGTH = 300;
 
 const PAST_START_TOLERANCE_MS = 15 * MINUTE_MS;
 

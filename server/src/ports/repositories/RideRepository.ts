@@ -14,7 +14,7 @@ export type RideRecord = RideHeader &
   Pick<Ride, 'notes' | 'waypoints' | 'routeSource' | 'durationMinutes'>;
 
 /** A ride's detail before the policy has removed what its viewer may not see. */
-export interface RideDetailRecord extends Omit<Ride, 'participants' | 'viewer' | 'waitlistCount'> {
+interface RideDetailRecord extends Omit<Ride, 'participants' | 'viewer' | 'waitlistCount'> {
   viewer: RideHeader['viewer'];
   participants: (Participant & { bikeId: string | null; phoneVisibility: PhoneVisibility })[];
 }

@@ -18,6 +18,8 @@ import { useCurrentTime } from '../hooks/useCurrentTime';
 import { RiderStack } from './RiderStack';
 import { ViewerStatus } from './ViewerStatus';
 
+const FACT_PROPS = { color: 'foreground', iconColor: 'muted' } as const;
+
 interface RideCardProps {
   ride: RideSummary;
   /** Marks the rider's next ride with a countdown. */
@@ -26,35 +28,33 @@ interface RideCardProps {
 
 export function RideCard({ ride, isNext = false }: RideCardProps): ReactNode {
   const now = useCurrentTime();
-  const facts = [
-    { icon: Calendar, text: formatDayAndTime(ride.startAt) },
-    { icon: MapPin, text: ride.meetingPoint },
-    { icon: Route, text: formatRideDistance(ride) },
-    { icon: Users, text: formatAvailability(ride) },
-  ];
   return (
     <Card padding="none" onPress={() => router.push(`/ride/${ride.id}`)}>
       <RouteThumbnail url={ride.thumbnailUrl} size="wide" />
       <View className="gap-3 p-4">
-        <View className="flex-row items-start gap-3">
-          <Text variant="subheading" numberOfLines={2} className="flex-1">
+        <View className="flex-row flex-wrap-reverse items-center justify-between gap-x-3 gap-y-1">
+          <Text variant="subheading" numberOfLines={2} className="shrink">
             {ride.title}
           </Text>
           <Pill {...getStateLabel(ride, now)} />
         </View>
-        <View className="flex-row flex-wrap gap-y-2">
-          {facts.map(({ icon, text }, index) => (
-            <IconText
-              key={index}
-              icon={icon}
-              color="foreground"
-              iconColor="muted"
-              numberOfLines={2}
-              className={index % 2 === 0 ? 'w-[57%] pr-2' : 'w-[43%]'}
-            >
-              {text}
+        <View className="flex-row flex-wrap gap-x-5 gap-y-2">
+          <View className="shrink gap-2">
+            <IconText icon={Calendar} {...FACT_PROPS}>
+              {formatDayAndTime(ride.startAt)}
             </IconText>
-          ))}
+            <IconText icon={Route} {...FACT_PROPS}>
+              {formatRideDistance(ride)}
+            </IconText>
+          </View>
+          <View className="grow basis-28 gap-2">
+            <IconText icon={MapPin} numberOfLines={1} {...FACT_PROPS}>
+              {ride.meetingPoint}
+            </IconText>
+            <IconText icon={Users} {...FACT_PROPS}>
+              {formatAvailability(ride)}
+            </IconText>
+          </View>
         </View>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
           <RiderStack riders={ride.previewRiders} totalCount={ride.joinedCount} />

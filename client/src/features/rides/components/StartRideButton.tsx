@@ -3,7 +3,6 @@ import { listJoined } from '@ghatline/domain/rides/participants';
 import { getStartWindowOpening, isStartWindowOpen } from '@ghatline/domain/rides/schedule';
 import type { Ride } from '@ghatline/domain/rides/schemas';
 import { router } from 'expo-router';
-import Clock from 'lucide-react-native/icons/clock';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { type ReactNode, useState } from 'react';
 import { useApiMutation } from '../../../api/useApiMutation';
@@ -43,7 +42,7 @@ export function StartRideButton({ ride }: { ride: Ride }): ReactNode {
 
   if (!isStartWindowOpen(ride, now)) {
     const label = `Start opens ${formatDayAndTime(getStartWindowOpening(ride))}`;
-    return <Button isDisabled label={label} icon={Clock} onPress={() => undefined} />;
+    return <Button isDisabled label={label} onPress={() => undefined} />;
   }
   return (
     <>

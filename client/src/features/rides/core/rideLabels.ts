@@ -23,7 +23,7 @@ import type {
 } from '@ghatline/domain/rides/schemas';
 import type { Tone } from '../../../theme/colors';
 
-export interface StatusLabel {
+interface StatusLabel {
   label: string;
   tone: Tone;
 }

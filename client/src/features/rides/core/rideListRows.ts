@@ -2,7 +2,7 @@ import type { Instant } from '@ghatline/domain/common/time';
 import type { RideSummary } from '@ghatline/domain/rides/schemas';
 import { formatDayHeading } from './rideLabels';
 
-export interface RideListRow {
+interface RideListRow {
   ride: RideSummary;
   /** Set on the first ride of each group. */
   heading?: string;

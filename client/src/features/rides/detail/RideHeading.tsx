@@ -21,13 +21,11 @@ export function RideHeading({ ride }: { ride: Ride }): ReactNode {
   ];
   return (
     <View className="-mb-2.5">
-      <View className="flex-row items-start gap-3">
-        <Text role="heading" variant="title" className="flex-1">
+      <View className="flex-row flex-wrap-reverse items-center justify-between gap-x-3 gap-y-1">
+        <Text role="heading" variant="title" className="shrink">
           {ride.title}
         </Text>
-        <View className="pt-1">
-          <Pill {...getStateLabel(ride, useCurrentTime())} />
-        </View>
+        <Pill {...getStateLabel(ride, useCurrentTime())} />
       </View>
       <Text variant="small" color="muted" className="mb-1">
         {facts.filter(Boolean).join(' · ')}

@@ -95,6 +95,7 @@ export function RidesScreen(): ReactNode {
         <Button
           label="Join by code"
           icon={Ticket}
+          className="max-w-[55%]"
           variant="text"
           onPress={() => setIsEnteringCode(true)}
         />
