@@ -4,6 +4,7 @@ import { version } from './package.json';
 
 const APPLICATION_ID = 'com.ghatline.app';
 const BACKGROUND_COLOR = '#0f172a';
+const BRAND_COLOR = '#22c55e';
 const LOCATION_PERMISSION_TEXT =
   'Ghatline uses your location to find clubs near you, guide you on a ride, show you to your group if you allow it, and tell helpers where you are in an SOS.';
 
@@ -56,7 +57,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       allowBackup: false,
       adaptiveIcon: {
         foregroundImage: `${assetDirectory}/adaptive-icon.png`,
-        backgroundColor: '#22c55e',
+        backgroundColor: BRAND_COLOR,
       },
       blockedPermissions: [
         'android.permission.READ_EXTERNAL_STORAGE',
@@ -103,6 +104,8 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
           isAndroidForegroundServiceEnabled: true,
         },
       ],
+      // Android draws only the shape of a notification icon, so it needs a transparent background.
+      ['expo-notifications', { icon: `${assetDirectory}/adaptive-icon.png`, color: BRAND_COLOR }],
       ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_API_KEY }],
     ],
   });
