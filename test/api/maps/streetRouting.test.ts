@@ -77,6 +77,13 @@ test('roundabout exits are counted clockwise', async () => {
   }
 });
 
+test('a route that starts on a roundabout says where to leave it', async () => {
+  assert.deepEqual(
+    listSteps(await calculateGridRoute('19.86,43.86 20,47')).map((step) => step.instruction),
+    ['Set off along Clock Circle', 'Keep left onto North Road', 'Arrive at your stop'],
+  );
+});
+
 test('an expressway is avoided, whether or not it is tagged motorcycle=no', async () => {
   for (const north of [10, 20, 30, 35]) {
     const route = await calculateGridRoute(`39,${north} 60,${north}`);

@@ -13,8 +13,9 @@ export interface ValhallaManeuver {
 }
 
 const ROUNDABOUT_ENTER_TYPE = 26;
+const ROUNDABOUT_EXIT_TYPE = 27;
 
-/** Valhalla's maneuver types. Arrivals, changes of name and roundabout exits need no step. */
+/** Valhalla's maneuver types. Arrivals and changes of name need no step. */
 const MANEUVERS_BY_TYPE: Record<number, Maneuver> = {
   1: 'depart',
   2: 'depart',
@@ -38,6 +39,7 @@ const MANEUVERS_BY_TYPE: Record<number, Maneuver> = {
   24: 'keep_left',
   25: 'merge',
   [ROUNDABOUT_ENTER_TYPE]: 'roundabout',
+  [ROUNDABOUT_EXIT_TYPE]: 'keep_left',
   28: 'ferry',
   29: 'straight',
   37: 'merge',
@@ -55,12 +57,15 @@ function getRoadName(maneuver: ValhallaManeuver | undefined): string | null {
 export function toPathSteps(maneuvers: ValhallaManeuver[]): PathStep[] {
   return maneuvers.flatMap((source, index) => {
     const maneuver = MANEUVERS_BY_TYPE[source.type];
-    if (!maneuver) return [];
+    // The step that enters a roundabout also describes its exit, and the road beyond it.
+    const isDescribedExit =
+      source.type === ROUNDABOUT_EXIT_TYPE && maneuvers[index - 1]?.type === ROUNDABOUT_ENTER_TYPE;
+    if (!maneuver || isDescribedExit) return [];
+    const isRoundabout = maneuver === 'roundabout';
     return {
       maneuver,
-      // A roundabout's step names the road that its exit leads onto.
-      roadName: getRoadName(source.type === ROUNDABOUT_ENTER_TYPE ? maneuvers[index + 1] : source),
-      roundaboutExit: source.roundabout_exit_count ?? null,
+      roadName: getRoadName(isRoundabout ? maneuvers[index + 1] : source),
+      roundaboutExit: isRoundabout ? (source.roundabout_exit_count ?? null) : null,
       polylineIndex: source.begin_shape_index,
     };
   });
