@@ -4,7 +4,7 @@ import { routeLegSchema, routeSchema, waypointOutputSchema } from '../maps/route
 import { riderSummarySchema } from '../profile/schemas';
 
 export const rideVisibilitySchema = z.enum(['private', 'club', 'public'], 'Choose who can join');
-const rideStateSchema = z.enum(['planned', 'active', 'completed', 'cancelled']);
+export const rideStateSchema = z.enum(['planned', 'active', 'completed', 'cancelled']);
 export const rideRoleSchema = z.enum(['lead', 'sweep', 'rider']);
 export const participantStatusSchema = z.enum(['joined', 'waitlisted', 'pending', 'left']);
 /** `leads` means the lead and the sweep. `all` counts as `leads` for any other participant. */

@@ -13,7 +13,6 @@ export interface ParticipantRecord extends RideViewer {
   status: ParticipantStatus;
 }
 
-<<<<<<< Updated upstream
 export type ParticipantChanges = Partial<
   Pick<
     Participant,
@@ -23,11 +22,6 @@ export type ParticipantChanges = Partial<
       status: 'left';
       hasDeclinedSharing: boolean;
     }
-=======
-type ParticipantChanges = Partial<
-  Pick<Participant, 'role' | 'hasPillion' | 'isCheckedIn' | 'isAbsent' | 'sharing'> &
-    Pick<Ride['viewer'], 'bikeId' | 'phoneVisibility' | 'needsApproval'> & { status: 'left' }
->>>>>>> Stashed changes
 >;
 
 /** Every change needs the ride's lock. */
