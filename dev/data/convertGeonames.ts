@@ -10,7 +10,7 @@ const MAX_RECORD_OFFSET_KM = 15;
 
 /** Skips airport codes, machine transliterations (in lower case) and scripts not used in India. */
 const SEARCHABLE_NAME_PATTERN =
-  /^(?:[A-Z][a-z][A-Za-z .-]*|[\u0600-\u06ff\u0900-\u0d7f\p{Cf} ]+)$/u;
+  /^(?:[A-Z][a-z][A-Za-z .-]*|[\u0900-\u0d7f\u0600-\u06ff\p{Cf} ]+)$/u;
 
 interface SourcePlace extends Coordinate {
   name: string;

@@ -30,7 +30,7 @@ definePickerScene('offline', (page) => page.getByText('No connection').waitFor()
 definePickerScene('map', async (page) => {
   const picker = page.getByRole('dialog');
   await picker.getByRole('button', { name: 'Choose on map' }).click();
-  await (await waitForMap(picker)).click({ position: { x: 120, y: 140 } });
+  await (await waitForMap(picker)).click({ position: { x: 150, y: 240 } });
 });
 
 defineScene('city-picker', {

@@ -35,7 +35,7 @@ function formatCompassDirection(bearing: number): string | undefined {
 /** Prefers a well-known place to an obscure one that is a little nearer. */
 function findReferencePlace(point: Coordinate, places: IndexedPlace[]): IndexedPlace | undefined {
   const getWeightedDistance = (place: IndexedPlace): number =>
-    calculateDistanceKm(point, place) / place.importance ** 3;
+    calculateDistanceKm(point, place) / place.importance ** 2;
   return places
     .filter(
       (place) => !place.locality && calculateDistanceKm(point, place) <= MAX_REFERENCE_DISTANCE_KM,
