@@ -51,7 +51,8 @@ export function createFakePhone() {
     /** Loads the app's services afresh on its real native adapters, without any screen. */
     launchApp(apiClient, appState) {
       jest.resetModules();
-      jest.clearAllTimers();
+      // Discards the timers of the previous launch, and keeps the time.
+      jest.useFakeTimers({ now: Date.now() });
       mockNativeModules(phone);
       const { AppState } = jest.requireActual('react-native');
       const session = jest.requireActual('../src/session/sessionStore');
