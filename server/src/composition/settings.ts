@@ -7,7 +7,7 @@ export const PROJECT_DIRECTORY = fileURLToPath(new URL('../../..', import.meta.u
 
 export type Environment = Record<string, string | undefined>;
 
-const httpUrlSchema = z
+export const httpUrlSchema = z
   .url({ protocol: /^https?$/, error: 'must be an http or https URL' })
   .transform((url) => url.replace(/\/+$/, ''));
 
@@ -20,7 +20,9 @@ export const databaseUrlSchema = z.url({
   error: 'must have the form postgres://USER:PASSWORD@HOST:5432/DATABASE',
 });
 
-function createListSchema(itemSchema: z.ZodType<string, string>): z.ZodType<string[], string> {
+export function createListSchema(
+  itemSchema: z.ZodType<string, string>,
+): z.ZodType<string[], string> {
   return z
     .string()
     .transform((list) => list.split(/[\s,]+/).filter(Boolean))
