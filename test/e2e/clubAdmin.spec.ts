@@ -100,13 +100,13 @@ test('an announcement is pinned on the club’s page, and does not notify a memb
   await getButton(page, 'New announcement').click();
   await page.getByRole('textbox', { name: 'Message' }).fill('Tank up tonight.');
   await page.getByRole('switch', { name: 'Pin' }).click();
-  await getButton(page, 'Post').click();
+  await getButton(page, /^Post$/).click();
   await expect(getButton(memberPage, /Tank up tonight/)).toBeVisible();
   expect((await member.api.listNotifications({})).items).toEqual([]);
   await expectAccessible(page);
 
   await getButton(page, 'Announcement options').click();
-  await getButton(page, 'Delete').click();
+  await getButton(page, /^Delete$/).click();
   await getButton(page, 'Delete announcement').click();
   await expect(getVisibleText(page, 'No announcements yet')).toBeVisible();
   await expect(getButton(memberPage, /Tank up tonight/)).toBeHidden();

@@ -41,7 +41,7 @@ test('a club is created within 4 taps from Home, then edited and deleted', async
     await page.getByRole('textbox', { name: `Join question ${index + 1}` }).fill(question);
   }
   await getButton(page, 'Remove question 1').click();
-  await getButton(page, 'Save').click();
+  await getButton(page, /^Save$/).click();
   await expect(getVisibleText(page, 'Pune · You’re an admin')).toBeVisible();
   const [{ id: clubId }] = (await founder.api.listClubs({ scope: 'mine' })).items;
   expect(await founder.api.getClub({ clubId })).toMatchObject({
@@ -131,7 +131,7 @@ test('requests are declined with a reason, approved together, withdrawn and bann
   await getButton(adminPage, /Sameer and 2 others want to join/).click();
   await getButton(adminPage, 'Decline Aditya').click();
   await adminPage.getByRole('textbox', { name: 'Reason' }).fill('We are full.');
-  await getButton(adminPage, 'Decline').click();
+  await getButton(adminPage, /^Decline$/).click();
   await expect(getVisibleText(adminPage, '2 waiting')).toBeVisible();
   await getButton(adminPage, 'Select all').click();
   await getButton(adminPage, 'Approve 2').click();
@@ -170,7 +170,7 @@ test('an admin resets, copies and saves the invitation', async ({ server, openAp
   const page = await openApp(admin, path, { permissions: ['clipboard-read', 'clipboard-write'] });
   await getButton(page, 'Invite riders').click();
   await getButton(page, 'Reset invitation').click();
-  await getButton(page, 'Reset').click();
+  await getButton(page, /^Reset$/).click();
   await expect(getVisibleText(page, 'New invitation ready')).toBeVisible();
 
   const { code, url } = await admin.api.getClubInvite({ clubId });

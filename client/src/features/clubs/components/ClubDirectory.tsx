@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Divider } from '../../../components/Divider';
 import { EmptyState } from '../../../components/feedback/EmptyState';
+import { ErrorState } from '../../../components/feedback/ErrorState';
 import { PagedList } from '../../../components/feedback/PagedList';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { joinClassNames } from '../../../theme/classNames';
@@ -35,10 +36,13 @@ function renderRow({ club, isLast }: DirectoryRow, index: number): ReactNode {
   );
 }
 
-function DirectoryHeader(): ReactNode {
-  const ownClubs = useOwnClubs().data?.items ?? [];
+/** Until `isListLoaded`, the list's own skeleton or error stands for the whole screen. */
+function DirectoryHeader({ isListLoaded }: { isListLoaded: boolean }): ReactNode {
+  const { data, error, refetch } = useOwnClubs();
+  const ownClubs = data?.items ?? [];
   return (
     <View className="gap-3 pb-3">
+      {isListLoaded && !data && error && <ErrorState error={error} onRetry={refetch} />}
       {ownClubs.length > 0 && (
         <>
           <SectionHeader title="My clubs" />
@@ -70,7 +74,7 @@ export function ClubDirectory({ searchText }: { searchText: string }): ReactNode
       renderItem={renderRow}
       getKey={({ club }) => club.id}
       separator="none"
-      header={!isSearching && <DirectoryHeader />}
+      header={!isSearching && <DirectoryHeader isListLoaded={query.data !== undefined} />}
       empty={
         isSearching ? (
           <EmptyState

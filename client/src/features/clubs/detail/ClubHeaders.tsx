@@ -53,7 +53,7 @@ export function CompactClubHeader(props: ClubHeaderProps): ReactNode {
   return (
     <View style={{ paddingTop: useSafeAreaInsets().top }}>
       <ClubCover clubId={club.id} />
-      <View className="absolute inset-0 bg-ink opacity-50" />
+      <View className="absolute inset-0 bg-ink opacity-60" />
       <ScreenHeader
         title={club.name}
         subtitle={formatCount(club.memberCount, 'member')}

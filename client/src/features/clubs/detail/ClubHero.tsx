@@ -10,6 +10,8 @@ import { StatRow } from '../../../components/StatRow';
 import { Text } from '../../../components/Text';
 
 const COVER_HEIGHT = 132;
+/** A longer name is set smaller, so that it stays within three lines on most phones. */
+const MAX_TITLE_LENGTH = 30;
 
 export function ClubHero({ club }: { club: Club }): ReactNode {
   const { top } = useSafeAreaInsets();
@@ -24,7 +26,7 @@ export function ClubHero({ club }: { club: Club }): ReactNode {
           <Emblem id={id} name={name} photoUrl={club.emblemUrl} size={68} />
         </View>
         <View className="flex-1 pt-2">
-          <Text role="heading" variant="title">
+          <Text role="heading" variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
             {name}
           </Text>
           <Text variant="small" color="muted">
