@@ -16,7 +16,7 @@ async function awardAchievements(
   const riders = await tracking.listRideTotals(userIds);
   for (const code of achievementCodeSchema.options) {
     const eligibleIds = riders
-      .filter((totals) => isAchievementSatisfied(code, totals))
+      .filter((rider) => !rider.earnedCodes.includes(code) && isAchievementSatisfied(code, rider))
       .map(({ userId }) => userId);
     if (eligibleIds.length === 0) continue;
     const awardedIds = await achievements.awardAchievement(eligibleIds, code, now, rideId);
@@ -69,8 +69,9 @@ export async function reviseRideCredit(
 ): Promise<void> {
   const { actualKm } = await updateActualKm(transaction, ride.id);
   await awardAchievements(transaction, ride.id, [userId]);
-  const addedKm = actualKm - (ride.actualKm ?? 0);
-  const club = ride.clubId && (await transaction.clubs.addRideTotals(ride.clubId, 0, addedKm));
-  if (club) await recordMilestones(transaction, club);
   transaction.publishEvent({ type: 'participant_changed', rideId: ride.id, userId });
+  const addedKm = actualKm - (ride.actualKm ?? 0);
+  if (!ride.clubId || addedKm === 0) return;
+  const club = await transaction.clubs.addRideTotals(ride.clubId, 0, addedKm);
+  if (club) await recordMilestones(transaction, club);
 }

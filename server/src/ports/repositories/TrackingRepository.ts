@@ -1,3 +1,4 @@
+import type { AchievementCode } from '@ghatline/domain/profile/schemas';
 import type { RideState } from '@ghatline/domain/rides/schemas';
 import type { RideTotals } from '@ghatline/domain/tracking/achievements';
 import type { RideTimeline } from '@ghatline/domain/tracking/completion';
@@ -46,5 +47,7 @@ export interface TrackingRepository {
   getTimeline(rideId: string, now: Date): Promise<RideTimeline>;
   listCreditedRiders(rideId: string): Promise<{ userId: string; distanceKm: number }[]>;
   listCreditedRides(userId: string): Promise<CreditedRide[]>;
-  listRideTotals(userIds: string[]): Promise<(RideTotals & { userId: string })[]>;
+  listRideTotals(
+    userIds: string[],
+  ): Promise<(RideTotals & { userId: string; earnedCodes: AchievementCode[] })[]>;
 }

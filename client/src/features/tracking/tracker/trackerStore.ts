@@ -6,12 +6,12 @@ import type { TrackedRide } from '../core/trackedRide';
 
 type RequestName = 'beginTracking' | 'finishTracking' | 'setSharing' | 'reportDistance';
 
-export type TrackingRequest = {
+type TrackingRequest = {
   [Name in RequestName]: { name: Name; input: RequestInput<Name> };
 }[RequestName];
 
 /** `closed` covers the end of the ride, leaving it, and tracking another. */
-export type StopReason = 'finished' | 'parked' | 'closed';
+type StopReason = 'finished' | 'parked' | 'closed';
 
 interface TrackerState {
   trackedRide: TrackedRide | null;

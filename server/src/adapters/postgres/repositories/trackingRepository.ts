@@ -98,7 +98,9 @@ export function createTrackingRepository(db: QueryRunner): TrackingRepository {
 
     listRideTotals(userIds) {
       return db.queryRows(sql`
-        SELECT user_id, sum(distance_km) AS total_km, count(*) AS completed_ride_count
+        SELECT user_id, sum(distance_km) AS total_km, count(*) AS completed_ride_count,
+          ARRAY(SELECT code FROM achievements WHERE user_id = ride_participants.user_id)
+            AS earned_codes
         FROM ${PARTICIPANTS_WITH_RIDES} WHERE user_id = ANY(${userIds}) AND ${IS_CREDITED}
         GROUP BY user_id ORDER BY user_id`);
     },
