@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import sharp from 'sharp';
 import sql from 'sql-template-tag';
+import { createTestPhoto } from '../support/images';
 import { generateTestPhone } from '../support/testInstance';
 import { expectAccessible } from './support/accessibility';
 import { getVisibleText } from './support/app';
@@ -26,8 +26,7 @@ test('profile setup saves a photo and the consent to share location', async ({
 
   await addPhoto(page, Buffer.from('not an image'));
   await expect(getVisibleText(page, 'Choose a JPEG, PNG or WebP photo')).toBeVisible();
-  const image = sharp({ create: { width: 64, height: 64, channels: 3, background: 'teal' } });
-  await addPhoto(page, await image.png().toBuffer());
+  await addPhoto(page, await createTestPhoto());
   await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible();
 
   await expect(getVisibleText(page, 'Allowed')).toBeVisible();

@@ -15,3 +15,10 @@ export async function measureColorShare(image: Buffer, color: string) {
   }
   return matchCount / (pixels.length / 3);
 }
+
+/** A small PNG of one colour. */
+export function createTestPhoto(background = 'teal') {
+  return sharp({ create: { width: 64, height: 64, channels: 3, background } })
+    .png()
+    .toBuffer();
+}

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createRequiredTextSchema, createTextSchema } from '../common/schemas';
+import { parseRegistrationNumber } from './registrationNumber';
 
 export const MAX_BIKE_COUNT = 5;
 
@@ -9,7 +10,14 @@ export const bikeInputSchema = z.object({
   make: createRequiredTextSchema(40, 'Enter the make'),
   model: createRequiredTextSchema(60, 'Enter the model'),
   year: z.int(YEAR_MESSAGE).min(1900, YEAR_MESSAGE).max(2100, YEAR_MESSAGE),
-  regNumber: createTextSchema(20).nullish(),
+  /** Empty text becomes null. */
+  regNumber: createTextSchema(40)
+    .refine(
+      (text) => text === '' || parseRegistrationNumber(text) !== null,
+      'Enter it as on the plate: KA 01 AB 1234, or 22 BH 1234 AA',
+    )
+    .transform(parseRegistrationNumber)
+    .nullish(),
 });
 
 export const bikeSchema = z.object({

@@ -1,9 +1,15 @@
 import { z } from 'zod';
-import { createPageSchema } from '../common/paging';
-import { idSchema } from '../common/schemas';
+import { coordinateSchema } from '../common/geo';
+import { createPageSchema, pageInputSchema } from '../common/paging';
+import { createTextSchema, idSchema } from '../common/schemas';
 import { bytesSchema, emptySchema, type EndpointMap, fileOutputSchema } from '../contract/endpoint';
+import { rideSummarySchema } from '../rides/schemas';
 import { bikeInputSchema, bikeSchema } from './bikes';
+import { MAX_RIDER_SEARCH_LENGTH, nearbyRiderSchema, riderProfileSchema } from './riders';
 import { MAX_PHOTO_BYTES, profileInputSchema, userSchema } from './schemas';
+
+const bikePathSchema = z.object({ bikeId: idSchema });
+const riderPathSchema = z.object({ userId: idSchema });
 
 export const profileEndpoints = {
   getCurrentUser: {
@@ -46,8 +52,61 @@ export const profileEndpoints = {
     method: 'POST',
     path: '/me/bikes',
     summary: 'Add a bike. A garage holds up to 5.',
-    input: bikeInputSchema,
+    input: bikeInputSchema.extend({ id: idSchema.optional() }),
     output: bikeSchema,
+  },
+  updateBike: {
+    method: 'PATCH',
+    path: '/me/bikes/:bikeId',
+    summary: 'Change the given fields of a bike.',
+    input: bikePathSchema.extend(bikeInputSchema.partial().shape),
+    output: bikeSchema,
+  },
+  deleteBike: {
+    method: 'DELETE',
+    path: '/me/bikes/:bikeId',
+    summary: 'Delete a bike and its photo.',
+    input: bikePathSchema,
+    output: emptySchema,
+  },
+  setBikePhoto: {
+    method: 'PUT',
+    path: '/me/bikes/:bikeId/photo',
+    summary: 'Replace the photo of a bike.',
+    uploadLimitBytes: MAX_PHOTO_BYTES,
+    input: bikePathSchema.extend({ file: bytesSchema }),
+    output: bikeSchema,
+  },
+  deleteBikePhoto: {
+    method: 'DELETE',
+    path: '/me/bikes/:bikeId/photo',
+    summary: 'Delete the photo of a bike.',
+    input: bikePathSchema,
+    output: bikeSchema,
+  },
+  listNearbyRiders: {
+    method: 'GET',
+    path: '/users',
+    summary: 'List visible riders, nearest city first. The default origin is the caller’s city.',
+    input: pageInputSchema.extend({
+      ...coordinateSchema.partial().shape,
+      q: createTextSchema(MAX_RIDER_SEARCH_LENGTH).optional(),
+    }),
+    output: createPageSchema(nearbyRiderSchema),
+  },
+  getRiderProfile: {
+    method: 'GET',
+    path: '/users/:userId',
+    summary: 'Get a rider’s profile, if its visibility includes the caller.',
+    input: riderPathSchema,
+    output: riderProfileSchema,
+  },
+  listRiderRides: {
+    method: 'GET',
+    path: '/users/:userId/rides',
+    summary: 'List the upcoming public rides that a visible rider has joined.',
+    input: riderPathSchema.extend(pageInputSchema.shape),
+    output: createPageSchema(rideSummarySchema),
   },
   getPhoto: {
     method: 'GET',

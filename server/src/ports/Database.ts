@@ -17,6 +17,7 @@ import type { PlaceRepository } from './repositories/PlaceRepository';
 import type { PrivacyRepository } from './repositories/PrivacyRepository';
 import type { PushRepository } from './repositories/PushRepository';
 import type { RideRepository } from './repositories/RideRepository';
+import type { RiderProfileRepository } from './repositories/RiderProfileRepository';
 import type { RoadsideRepository } from './repositories/RoadsideRepository';
 import type { SessionRepository } from './repositories/SessionRepository';
 import type { SettlementRepository } from './repositories/SettlementRepository';
@@ -43,6 +44,7 @@ export interface Repositories {
   places: PlaceRepository;
   privacy: PrivacyRepository;
   pushes: PushRepository;
+  riderProfiles: RiderProfileRepository;
   rides: RideRepository;
   roadside: RoadsideRepository;
   sessions: SessionRepository;

@@ -1,10 +1,8 @@
-import sharp from 'sharp';
+import { createTestPhoto } from '../../support/images';
 import { generateTestPhone } from '../../support/testInstance';
 import { definePermissionTable } from './permissionTable';
 
-const file = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
-  .png()
-  .toBuffer();
+const file = await createTestPhoto();
 
 export const accountTable = definePermissionTable({
   name: 'own account',
@@ -35,6 +33,7 @@ export const accountTable = definePermissionTable({
       },
       expected: { others: 200 },
     },
+    requestDeletion: { expected: { others: 200 } },
     listNotifications: { expected: { others: 200 } },
     markNotificationsRead: { expected: { others: 200 } },
   },

@@ -18,6 +18,7 @@ import { createPlaceRepository } from './repositories/placeRepository';
 import { createPrivacyRepository } from './repositories/privacyRepository';
 import { createPushRepository } from './repositories/pushRepository';
 import { createRideRepository } from './repositories/rideRepository';
+import { createRiderProfileRepository } from './repositories/riderProfileRepository';
 import { createRoadsideRepository } from './repositories/roadsideRepository';
 import { createSessionRepository } from './repositories/sessionRepository';
 import { createSettlementRepository } from './repositories/settlementRepository';
@@ -45,6 +46,7 @@ export function createRepositories(db: QueryRunner): Repositories {
     places: createPlaceRepository(db),
     privacy: createPrivacyRepository(db),
     pushes: createPushRepository(db),
+    riderProfiles: createRiderProfileRepository(db),
     rides: createRideRepository(db),
     roadside: createRoadsideRepository(db),
     sessions: createSessionRepository(db),

@@ -91,7 +91,7 @@ export const setClubEmblem: UseCase<'setClubEmblem'> = async (
 export const deleteClubEmblem: UseCase<'deleteClubEmblem'> = ({ database }, { clubId }, caller) =>
   replaceEmblem(database, clubId, caller.userId, null);
 
-async function deleteLockedClub({ transaction, club, actorId }: ClubContext): Promise<void> {
+export async function deleteLockedClub({ transaction, club, actorId }: ClubContext): Promise<void> {
   const clubId = club.id;
   const riderIds = await transaction.memberships.listActiveAndPendingIds(clubId);
   await transaction.notifications.deleteBySubject(clubId);

@@ -1,7 +1,7 @@
 import type { Membership, OwnMembership } from '@ghatline/domain/clubs/membership';
 import { hasClubPermission } from '@ghatline/domain/clubs/policy';
 import type { Club } from '@ghatline/domain/clubs/schemas';
-import { calculateDistanceKm, type Coordinate } from '@ghatline/domain/common/geo';
+import { calculateDistanceKm } from '@ghatline/domain/common/geo';
 import type { Page } from '@ghatline/domain/common/paging';
 import type { Repositories } from '../../ports/Database';
 import type {
@@ -11,10 +11,8 @@ import type {
 } from '../../ports/repositories/ClubRepository';
 import type { UseCase } from '../common/UseCase';
 import { resolveCity } from '../maps/places/resolveCity';
+import { CENTRE_OF_INDIA, findSearchOrigin } from '../profile/searchOrigin';
 import { authorizeClubRead, requireClub } from './clubContext';
-
-/** Orders the list for a rider whose position and city are both unknown. */
-const CENTRE_OF_INDIA: Coordinate = { lat: 21.15, lng: 79.09 };
 
 function getVisiblePendingCount(pendingCount: number, membership: Membership | null): number {
   return hasClubPermission(membership, 'manageMembers') ? pendingCount : 0;
@@ -51,11 +49,6 @@ export async function loadClub(
 export const getClub: UseCase<'getClub'> = ({ database }, { clubId }, { userId }) =>
   loadClub(database, clubId, userId);
 
-async function findCityCentre({ users }: Repositories, userId: string): Promise<Coordinate | null> {
-  const { cityLat, cityLng } = await users.getUser(userId);
-  return cityLat === null || cityLng === null ? null : { lat: cityLat, lng: cityLng };
-}
-
 /** Reads `text` as typed, else as another name of a city ("Bangalore"), else as misspelt. */
 async function searchClubs(
   { clubs, places }: Repositories,
@@ -76,8 +69,7 @@ export const listClubs: UseCase<'listClubs'> = async (
   { userId },
 ) => {
   const { clubs } = database;
-  const position = lat === undefined || lng === undefined ? null : { lat, lng };
-  const origin = scope === 'mine' ? null : (position ?? (await findCityCentre(database, userId)));
+  const origin = scope === 'mine' ? null : await findSearchOrigin(database, userId, { lat, lng });
   const query = { ...page, userId, origin: origin ?? CENTRE_OF_INDIA };
   const { items, nextCursor } =
     scope === 'mine'

@@ -1,8 +1,9 @@
 import type { profileEndpoints } from '@ghatline/domain/profile/endpoints';
 import type { Feature } from '../common/Feature';
-import { addBike, listBikes } from './bikes';
+import { addBike, deleteBike, deleteBikePhoto, listBikes, setBikePhoto, updateBike } from './bikes';
 import { getCurrentUser, updateProfile } from './currentUser';
 import { deleteProfilePhoto, getPhoto, setProfilePhoto } from './photos';
+import { getRiderProfile, listNearbyRiders, listRiderRides } from './riders';
 
 export const profileFeature: Feature<typeof profileEndpoints> = {
   useCases: {
@@ -13,5 +14,12 @@ export const profileFeature: Feature<typeof profileEndpoints> = {
     getPhoto,
     listBikes,
     addBike,
+    updateBike,
+    deleteBike,
+    setBikePhoto,
+    deleteBikePhoto,
+    listNearbyRiders,
+    getRiderProfile,
+    listRiderRides,
   },
 };

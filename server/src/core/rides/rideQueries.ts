@@ -1,3 +1,4 @@
+import type { Page, PageInput } from '@ghatline/domain/common/paging';
 import {
   canViewParticipant,
   canViewParticipants,
@@ -5,10 +6,11 @@ import {
   hasJoinedRide,
 } from '@ghatline/domain/rides/policy';
 import { getExpiryCutoff } from '@ghatline/domain/rides/schedule';
-import type { Ride } from '@ghatline/domain/rides/schemas';
+import type { Ride, RideSummary } from '@ghatline/domain/rides/schemas';
 import type { Repositories } from '../../ports/Database';
 import type { RideFilter } from '../../ports/repositories/RideRepository';
 import type { UseCase } from '../common/UseCase';
+import { findSearchOrigin } from '../profile/searchOrigin';
 import { assertVisible, getVisibleRide } from './rideAccess';
 
 const NEARBY_RADIUS_KM = 150;
@@ -51,17 +53,17 @@ export const getRideRoute: UseCase<'getRideRoute'> = async ({ database }, { ride
   return database.rides.getRoute(rideId);
 };
 
-/** Around the given position, or else the rider's city. With neither, the area is unlimited. */
-async function findNearbyArea(
-  { users }: Repositories,
-  userId: string,
-  { lat, lng }: { lat?: number; lng?: number },
-): Promise<RideFilter['area']> {
-  const radiusKm = NEARBY_RADIUS_KM;
-  if (lat !== undefined && lng !== undefined) return { center: { lat, lng }, radiusKm };
-  const { cityLat, cityLng } = await users.getUser(userId);
-  if (cityLat === null || cityLng === null) return undefined;
-  return { center: { lat: cityLat, lng: cityLng }, radiusKm };
+/** Lists rides, without the riders whom the filter's viewer may not see. */
+export async function loadRidePage(
+  { rides }: Repositories,
+  filter: RideFilter,
+  page: PageInput,
+): Promise<Page<RideSummary>> {
+  const { items, nextCursor } = await rides.listRides(filter, page);
+  return {
+    items: items.map((ride) => (canViewParticipants(ride) ? ride : { ...ride, previewRiders: [] })),
+    nextCursor,
+  };
 }
 
 export const listRides: UseCase<'listRides'> = async (
@@ -71,14 +73,8 @@ export const listRides: UseCase<'listRides'> = async (
 ) => {
   const { clubId, scope = clubId ? 'discover' : 'mine' } = input;
   const expiryCutoff = getExpiryCutoff(timeSource.getCurrentTime());
-  const area =
-    scope === 'discover' && !clubId ? await findNearbyArea(database, userId, input) : undefined;
-  const { items, nextCursor } = await database.rides.listRides(
-    { scope, clubId, viewerId: userId, expiryCutoff, area },
-    input,
-  );
-  return {
-    items: items.map((ride) => (canViewParticipants(ride) ? ride : { ...ride, previewRiders: [] })),
-    nextCursor,
-  };
+  const center =
+    scope === 'discover' && !clubId ? await findSearchOrigin(database, userId, input) : null;
+  const area = center ? { center, radiusKm: NEARBY_RADIUS_KM } : undefined;
+  return loadRidePage(database, { scope, clubId, viewerId: userId, expiryCutoff, area }, input);
 };

@@ -1,1 +1,11 @@
-export interface PrivacyRepository {}
+export interface PrivacyRepository {
+  /** The clubs in which the rider is active or pending, in lock order. */
+  listClubIds(userId: string): Promise<string[]>;
+  /**
+   * Makes the rider's row a tombstone, and deletes their photos, bikes and sign-in code. A
+   * tombstone keeps its first `deletionRequestedAt`.
+   */
+  eraseProfile(userId: string, now: Date): Promise<void>;
+  /** Deletes the rider's own records, and the rides that nobody else signed up for. */
+  purgeRecords(userId: string): Promise<void>;
+}

@@ -46,6 +46,8 @@ export interface RideFilter {
   /** Planned rides that start after this time are upcoming, and the others are history. */
   expiryCutoff: Date;
   clubId?: string;
+  /** Limits `discover` to the upcoming public rides that this rider has joined. */
+  participantId?: string;
   /** Limits the public rides of `discover` to those that start in this area. */
   area?: { center: Coordinate; radiusKm: number };
 }

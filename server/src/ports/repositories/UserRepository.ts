@@ -13,5 +13,6 @@ export interface UserRepository {
   getUser(userId: string): Promise<UserRecord>;
   /** Serialises the transactions that count or replace the rider's own rows. */
   lockUser(userId: string): Promise<UserRecord>;
+  /** Throws UNAUTHENTICATED for a deleted rider, so a request in flight cannot refill a tombstone. */
   updateUser(userId: string, changes: UserChanges): Promise<UserRecord>;
 }

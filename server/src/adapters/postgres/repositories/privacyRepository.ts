@@ -1,6 +1,72 @@
+import sql, { raw } from 'sql-template-tag';
 import type { PrivacyRepository } from '../../../ports/repositories/PrivacyRepository';
 import type { QueryRunner } from '../queryRunner';
 
+/** Every list joins `users` for names, so this is what other riders see. */
+const TOMBSTONE_NAME = 'Deleted rider';
+
+/** Tables whose rows belong to the rider in `user_id` alone. */
+const PERSONAL_TABLES = [
+  'achievements',
+  'emergency_contacts',
+  'memberships',
+  'notifications',
+  'roadside_requests',
+  'sos_alerts',
+  'sos_confirmations',
+  'sos_recipients',
+];
+
+/** Tables whose `ride_id` prevents the deletion of a ride, in deletion order. */
+const RIDE_CHILD_TABLES = ['ride_participants'];
+
+/** The route of a solo ride is the rider's own data, and often starts at their home. */
+async function deleteSoloRides(db: QueryRunner, userId: string): Promise<void> {
+  const rideIds = await db.queryValues<string>(sql`
+    SELECT ride_id FROM ride_participants own
+    WHERE user_id = ${userId} AND NOT EXISTS (
+      SELECT FROM ride_participants WHERE ride_id = own.ride_id AND user_id <> own.user_id)`);
+  for (const table of RIDE_CHILD_TABLES) {
+    await db.executeStatement(sql`DELETE FROM ${raw(table)} WHERE ride_id = ANY(${rideIds})`);
+  }
+  await db.executeStatement(sql`DELETE FROM rides WHERE id = ANY(${rideIds})`);
+  await db.executeStatement(sql`DELETE FROM notifications WHERE subject_ids && ${rideIds}`);
+}
+
 export function createPrivacyRepository(db: QueryRunner): PrivacyRepository {
-  return {};
+  return {
+    listClubIds(userId) {
+      return db.queryValues(sql`
+        SELECT club_id FROM memberships
+        WHERE user_id = ${userId} AND status IN ('active', 'pending') ORDER BY club_id`);
+    },
+
+    async eraseProfile(userId, now) {
+      await db.executeStatement(sql`
+        DELETE FROM sign_in_codes WHERE phone = (SELECT phone FROM users WHERE id = ${userId})`);
+      const bikePhotoIds = await db.queryValues<string | null>(sql`
+        DELETE FROM bikes WHERE user_id = ${userId} RETURNING photo_id`);
+      await db.executeStatement(sql`
+        DELETE FROM photos
+        WHERE id = ANY(${bikePhotoIds}) OR id = (SELECT photo_id FROM users WHERE id = ${userId})`);
+      await db.executeStatement(sql`
+        UPDATE users SET phone = NULL, name = ${TOMBSTONE_NAME}, city = '', city_lat = NULL,
+          city_lng = NULL, visibility = 'private', location_sharing = false,
+          deletion_requested_at = coalesce(deletion_requested_at, ${now})
+        WHERE id = ${userId}`);
+    },
+
+    async purgeRecords(userId) {
+      for (const table of PERSONAL_TABLES) {
+        await db.executeStatement(sql`DELETE FROM ${raw(table)} WHERE user_id = ${userId}`);
+      }
+      await db.executeStatement(sql`DELETE FROM announcements WHERE author_id = ${userId}`);
+      await deleteSoloRides(db, userId);
+      // Only finished rides still have this creator. Notes often give the organiser's number.
+      await db.executeStatement(sql`
+        UPDATE rides SET notes = '', cancel_reason = NULL
+        WHERE creator_id = ${userId}
+          AND id IN (SELECT ride_id FROM ride_participants WHERE user_id = ${userId})`);
+    },
+  };
 }

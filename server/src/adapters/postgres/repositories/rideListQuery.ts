@@ -31,7 +31,7 @@ function buildAreaCondition({ area }: RideFilter): Sql {
 
 /** A list is the union of these conditions, each of which one index serves. */
 function listScopeConditions(filter: RideFilter): Sql[] {
-  const { scope, viewerId, clubId, expiryCutoff } = filter;
+  const { scope, viewerId, clubId, participantId, expiryCutoff } = filter;
   const isUpcoming = sql`state = 'planned' AND start_at > ${expiryCutoff}`;
   const isCurrent = sql`(state = 'active' OR ${isUpcoming})`;
   const isSignedUp = sql`id = ANY(ARRAY(
@@ -42,6 +42,13 @@ function listScopeConditions(filter: RideFilter): Sql[] {
 
   if (scope === 'mine') return [sql`${isSignedUp} AND ${isCurrent}`];
   if (scope === 'history') return [sql`${isSignedUp} AND NOT ${isCurrent}`];
+  if (participantId) {
+    return [
+      sql`visibility = 'public' AND ${isUpcoming} AND id = ANY(ARRAY(
+        SELECT ride_id FROM ride_participants
+        WHERE user_id = ${participantId} AND status = 'joined'))`,
+    ];
+  }
   if (clubId) {
     return [sql`${isCurrent} AND (visibility = 'public' OR ${hasClubAccess} OR ${isSignedUp})`];
   }

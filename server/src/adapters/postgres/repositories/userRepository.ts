@@ -1,5 +1,6 @@
+import { ApiError } from '@ghatline/domain/contract/errors';
 import sql from 'sql-template-tag';
-import type { UserRepository } from '../../../ports/repositories/UserRepository';
+import type { UserRecord, UserRepository } from '../../../ports/repositories/UserRepository';
 import { buildAssignments } from '../fragments';
 import type { QueryRunner } from '../queryRunner';
 
@@ -24,10 +25,13 @@ export function createUserRepository(db: QueryRunner): UserRepository {
         SELECT ${USER_COLUMNS} FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
     },
 
-    updateUser(userId, changes) {
-      return db.queryRow(sql`
-        UPDATE users SET ${buildAssignments(changes)} WHERE id = ${userId}
+    async updateUser(userId, changes) {
+      const user = await db.queryOptionalRow<UserRecord>(sql`
+        UPDATE users SET ${buildAssignments(changes)}
+        WHERE id = ${userId} AND deletion_requested_at IS NULL
         RETURNING ${USER_COLUMNS}`);
+      if (!user) throw new ApiError('UNAUTHENTICATED', `user ${userId} is deleted`);
+      return user;
     },
   };
 }

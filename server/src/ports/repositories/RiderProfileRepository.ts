@@ -1,0 +1,27 @@
+import type { Coordinate } from '@ghatline/domain/common/geo';
+import type { Page, PageInput } from '@ghatline/domain/common/paging';
+import type { NearbyRider, RiderProfile } from '@ghatline/domain/profile/riders';
+import type { User } from '@ghatline/domain/profile/schemas';
+
+export type RiderProfileRecord = Omit<RiderProfile, 'bikes' | 'stats' | 'achievementCodes'> &
+  Pick<User, 'visibility'>;
+
+/** The coordinate is the centre of the rider's city. */
+export type NearbyRiderRecord = Omit<NearbyRider, 'distanceKm'> & Coordinate;
+
+interface NearbyRiderFilter {
+  viewerId: string;
+  origin: Coordinate;
+  /** Words that the name and city must contain, in any order and case. */
+  searchText?: string;
+  /** The current name of a city that `searchText` names. Its riders match too. */
+  cityName?: string;
+}
+
+/** Other riders as a viewer finds them. No method returns a deleted rider. */
+export interface RiderProfileRepository {
+  /** Checks no access. */
+  findProfile(userId: string, viewerId: string): Promise<RiderProfileRecord | null>;
+  /** The other riders for whom `canViewProfile` holds, by distance and then by name. */
+  listNearbyRiders(filter: NearbyRiderFilter, page: PageInput): Promise<Page<NearbyRiderRecord>>;
+}
