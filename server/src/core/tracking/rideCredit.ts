@@ -32,18 +32,18 @@ async function awardAchievements(
 
 async function updateActualKm(
   { rides, tracking }: Transaction,
-  rideId: string,
+  ride: RideHeader,
 ): Promise<{ actualKm: number; userIds: string[] }> {
-  const riders = await tracking.listCreditedRiders(rideId);
+  const riders = await tracking.listCreditedRiders(ride.id);
   const actualKm = calculateActualKm(riders.map(({ distanceKm }) => distanceKm));
-  await rides.updateRide(rideId, { actualKm });
+  if (actualKm !== ride.actualKm) await rides.updateRide(ride.id, { actualKm });
   return { actualKm, userIds: riders.map(({ userId }) => userId) };
 }
 
 /** Credits a ride that this transaction has completed to its riders and to its club. */
 export async function creditRide(transaction: Transaction, ride: RideHeader): Promise<void> {
   const { id: rideId, clubId } = ride;
-  const { actualKm, userIds } = await updateActualKm(transaction, rideId);
+  const { actualKm, userIds } = await updateActualKm(transaction, ride);
   const figures = [formatCount(userIds.length, 'rider')];
   if (actualKm > 0) figures.unshift(formatKilometres(actualKm));
   const recipientIds = userIds.filter((userId) => userId !== ride.viewer.userId);
@@ -67,7 +67,7 @@ export async function reviseRideCredit(
   ride: RideHeader,
   userId: string,
 ): Promise<void> {
-  const { actualKm } = await updateActualKm(transaction, ride.id);
+  const { actualKm } = await updateActualKm(transaction, ride);
   await awardAchievements(transaction, ride.id, [userId]);
   transaction.publishEvent({ type: 'participant_changed', rideId: ride.id, userId });
   const addedKm = actualKm - (ride.actualKm ?? 0);
