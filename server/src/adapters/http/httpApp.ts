@@ -13,6 +13,7 @@ interface HttpSettings {
   corsOrigins: string[];
   trustedProxies: string[];
   appDirectory: string;
+  appUrl: string;
 }
 
 export function createHttpApp(settings: HttpSettings, routers: Router[], logger: Logger): Express {
@@ -41,6 +42,7 @@ export function createHttpApp(settings: HttpSettings, routers: Router[], logger:
     compression(),
     ...routers,
   );
+  app.get('/', (_request, response) => response.redirect(settings.appUrl));
   app.use('/app', createBrowserAppRouter(settings.appDirectory));
   app.use((request) => {
     throw new ApiError('NOT_FOUND', `no ${request.method} endpoint matches the path`);

@@ -1,0 +1,24 @@
+import { createKannelSmsSender } from './adapters/kannel/smsSender';
+import { createLogger } from './adapters/system/logger';
+import { systemTimeSource } from './adapters/system/timeSource';
+import { createSocketPushSender } from './adapters/websocket/pushSender';
+import { createServer } from './composition/createServer';
+import { parseKannelSettings } from './composition/kannelSettings';
+import { handleShutdownSignals, runProgram } from './composition/program';
+import { parseSettings } from './composition/settings';
+import { generateRandomSignInCode } from './core/auth/secrets';
+
+await runProgram(async () => {
+  const settings = parseSettings(process.env);
+  const logger = createLogger(settings.logLevel);
+  const server = await createServer({
+    settings,
+    logger,
+    timeSource: systemTimeSource,
+    smsSender: createKannelSmsSender(parseKannelSettings(process.env)),
+    createPushSender: createSocketPushSender,
+    generateSignInCode: generateRandomSignInCode,
+  });
+  handleShutdownSignals(() => server.stop());
+  logger.info({ host: settings.host, port: server.port }, 'server is listening');
+});
