@@ -2,7 +2,7 @@ import type { DemoContext } from './demoContext';
 
 /** In the order of the demo riders, and then again from the top. */
 const BIKES = [
-  { make: 'Royal Enfield', model: 'Himalayan 450', year: 2024 },
+  { make: 'Royal Enfield', model: 'Himalayan 450', year: 2024, regNumber: 'KA 00 MH 7316' },
   { make: 'KTM', model: '390 Adventure', year: 2022 },
   { make: 'Royal Enfield', model: 'Interceptor 650', year: 2021 },
   { make: 'Kawasaki', model: 'Versys 650', year: 2019 },
@@ -21,7 +21,7 @@ const BIKES = [
   { make: 'Honda', model: 'H’ness CB350', year: 2021 },
 ];
 
-const SECOND_BIKE = { make: 'Yamaha', model: 'RX 100', year: 1994 };
+const SECOND_BIKE = { make: 'Yamaha', model: 'RX 100', year: 1994, regNumber: 'KA 00 E 4417' };
 
 export async function createDemoBikes({ riders }: DemoContext): Promise<void> {
   await Promise.all(

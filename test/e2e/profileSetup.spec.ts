@@ -1,18 +1,12 @@
-import type { Page } from '@playwright/test';
 import sql from 'sql-template-tag';
 import { createTestPhoto } from '../support/images';
 import { generateTestPhone } from '../support/testInstance';
 import { expectAccessible } from './support/accessibility';
 import { getVisibleText } from './support/app';
 import { expect, test } from './support/fixtures';
+import { addPhoto } from './support/photos';
 import { chooseCity } from './support/places';
 import { completeProfileSetup, signIn } from './support/signIn';
-
-async function addPhoto(page: Page, buffer: Buffer) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Add a photo' }).click();
-  await (await fileChooser).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
-}
 
 test('profile setup saves a photo and the consent to share location', async ({
   server,

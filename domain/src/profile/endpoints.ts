@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { MAX_SEARCH_LENGTH } from '../clubs/endpoints';
 import { coordinateSchema } from '../common/geo';
 import { createPageSchema, pageInputSchema } from '../common/paging';
 import { createTextSchema, idSchema } from '../common/schemas';
 import { bytesSchema, emptySchema, type EndpointMap, fileOutputSchema } from '../contract/endpoint';
 import { rideSummarySchema } from '../rides/schemas';
 import { bikeInputSchema, bikeSchema } from './bikes';
-import { MAX_RIDER_SEARCH_LENGTH, nearbyRiderSchema, riderProfileSchema } from './riders';
+import { nearbyRiderSchema, riderProfileSchema } from './riders';
 import { MAX_PHOTO_BYTES, profileInputSchema, userSchema } from './schemas';
 
 const bikePathSchema = z.object({ bikeId: idSchema });
@@ -90,7 +91,7 @@ export const profileEndpoints = {
     summary: 'List visible riders, nearest city first. The default origin is the caller’s city.',
     input: pageInputSchema.extend({
       ...coordinateSchema.partial().shape,
-      q: createTextSchema(MAX_RIDER_SEARCH_LENGTH).optional(),
+      q: createTextSchema(MAX_SEARCH_LENGTH).optional(),
     }),
     output: createPageSchema(nearbyRiderSchema),
   },

@@ -3,8 +3,6 @@ import { riderStatsSchema } from '../tracking/stats';
 import { bikeSchema } from './bikes';
 import { achievementCodeSchema, userSchema } from './schemas';
 
-export const MAX_RIDER_SEARCH_LENGTH = 80;
-
 const riderIdentitySchema = userSchema.pick({ id: true, name: true, city: true, photoUrl: true });
 
 /** What a rider who passes `canViewProfile` sees of another. */

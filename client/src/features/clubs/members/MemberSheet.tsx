@@ -2,6 +2,8 @@ import { type ClubMember, type ClubRole, clubRoleSchema } from '@ghatline/domain
 import { hasClubPermission } from '@ghatline/domain/clubs/policy';
 import { CLUB_ROLE_TEXTS } from '@ghatline/domain/clubs/roles';
 import { getFirstName } from '@ghatline/domain/common/format';
+import { router } from 'expo-router';
+import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Flag from 'lucide-react-native/icons/flag';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -39,6 +41,11 @@ export function MemberSheet({
     onSuccess: onClose,
   });
 
+  function openProfile(): void {
+    onClose();
+    router.push(`/rider/${userId}`);
+  }
+
   return (
     <Sheet
       isOpen
@@ -58,6 +65,13 @@ export function MemberSheet({
       }
     >
       <MemberFacts member={member} />
+      <Button
+        label="View profile"
+        icon={CircleUserRound}
+        variant="outline"
+        size="medium"
+        onPress={openProfile}
+      />
       {canManage ? (
         <DividedList>
           <RadioGroup

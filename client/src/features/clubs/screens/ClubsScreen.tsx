@@ -6,13 +6,23 @@ import { useDebouncedValue } from '../../../api/useDebouncedValue';
 import { Button } from '../../../components/Button';
 import { SearchField } from '../../../components/forms/SearchField';
 import { Screen } from '../../../components/layout/Screen';
+import { SegmentedTabs } from '../../../components/SegmentedTabs';
 import { JoinByCodeSheet } from '../../invites/components/JoinByCodeSheet';
+import { RiderDirectory } from '../../profile/riders/RiderDirectory';
 import { ClubDirectory } from '../components/ClubDirectory';
 
+const TABS = [
+  { value: 'clubs', label: 'Clubs' },
+  { value: 'riders', label: 'Riders' },
+] as const;
+
 export function ClubsScreen(): ReactNode {
+  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('clubs');
   const [searchText, setSearchText] = useState('');
   const [isCodeSheetOpen, setIsCodeSheetOpen] = useState(false);
   const debouncedSearchText = useDebouncedValue(searchText.trim());
+  const isClubsTab = tab === 'clubs';
+  const Directory = isClubsTab ? ClubDirectory : RiderDirectory;
   return (
     <Screen
       isTab
@@ -22,17 +32,24 @@ export function ClubsScreen(): ReactNode {
         <Button label="Join by code" variant="text" onPress={() => setIsCodeSheetOpen(true)} />
       }
       subheader={
-        <SearchField
-          label="Search by club or city"
-          value={searchText}
-          onChangeText={setSearchText}
-          maxLength={MAX_SEARCH_LENGTH}
-          className="px-4 pb-3"
-        />
+        <>
+          <SegmentedTabs tabs={TABS} value={tab} onChange={setTab} />
+          <SearchField
+            label={isClubsTab ? 'Search by club or city' : 'Search by name or city'}
+            value={searchText}
+            onChangeText={setSearchText}
+            maxLength={MAX_SEARCH_LENGTH}
+            className="px-4 py-3"
+          />
+        </>
       }
-      footer={<Button label="Create club" icon={Plus} onPress={() => router.push('/club/new')} />}
+      footer={
+        isClubsTab && (
+          <Button label="Create club" icon={Plus} onPress={() => router.push('/club/new')} />
+        )
+      }
     >
-      <ClubDirectory searchText={debouncedSearchText} />
+      <Directory searchText={debouncedSearchText} />
       <JoinByCodeSheet isOpen={isCodeSheetOpen} onClose={() => setIsCodeSheetOpen(false)} />
     </Screen>
   );

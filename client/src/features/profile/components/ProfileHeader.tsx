@@ -1,27 +1,34 @@
-import { formatMonth } from '@ghatline/domain/common/format';
+import { formatCount } from '@ghatline/domain/common/format';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Avatar } from '../../../components/Avatar';
 import { IconButton } from '../../../components/IconButton';
-import { Text } from '../../../components/Text';
 import { useCurrentUser } from '../../../session/sessionStore';
+import { useOwnClubs } from '../../clubs/hooks/useOwnClubs';
+import { RiderIdentity } from './RiderIdentity';
 
 export function ProfileHeader(): ReactNode {
-  const { id, name, city, photoUrl, createdAt } = useCurrentUser();
+  const user = useCurrentUser();
+  const ownClubs = useOwnClubs().data?.items ?? [];
+  const clubCount = ownClubs.filter(({ membership }) => membership?.status === 'active').length;
   return (
-    <View className="flex-row items-center gap-3 py-3 pl-4 pr-2">
-      <Avatar id={id} name={name} photoUrl={photoUrl} size={56} />
-      <View className="flex-1">
-        <Text role="heading" variant="heading" numberOfLines={2}>
-          {name}
-        </Text>
-        <Text variant="small" color="muted" numberOfLines={2}>
-          {city} · Since {formatMonth(createdAt)}
-        </Text>
-      </View>
-      <IconButton icon={Pencil} label="Edit profile" onPress={() => router.push('/edit-profile')} />
+    <View className="py-3 pl-4 pr-1">
+      <RiderIdentity
+        rider={user}
+        subtitle={clubCount > 0 ? `${user.city} · ${formatCount(clubCount, 'club')}` : user.city}
+        actions={
+          <>
+            <IconButton
+              icon={Pencil}
+              label="Edit profile"
+              onPress={() => router.push('/edit-profile')}
+            />
+            <IconButton icon={Settings} label="Settings" onPress={() => router.push('/privacy')} />
+          </>
+        }
+      />
     </View>
   );
 }

@@ -1,24 +1,39 @@
 import { formatPhone } from '@ghatline/domain/auth/phone';
-import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { Card } from '../../../components/Card';
-import { DividedList } from '../../../components/DividedList';
+import { useApiQuery } from '../../../api/useApiQuery';
+import { QueryView } from '../../../components/feedback/QueryView';
 import { Screen } from '../../../components/layout/Screen';
-import { ListRow } from '../../../components/ListRow';
+import { Text } from '../../../components/Text';
 import { useCurrentUser } from '../../../session/sessionStore';
-import { SignOutRow } from '../../auth/components/SignOutRow';
+import { AchievementsSection } from '../components/AchievementsSection';
+import { MonthlyDistanceCard } from '../components/MonthlyDistanceCard';
+import { OwnBikesSection } from '../components/OwnBikesSection';
 import { ProfileHeader } from '../components/ProfileHeader';
+import { ProfileMenu } from '../components/ProfileMenu';
+import { ProfileSkeleton } from '../components/ProfileSkeleton';
+import { TotalsCard } from '../components/TotalsCard';
 
 export function ProfileScreen(): ReactNode {
   const { phone } = useCurrentUser();
+  const queryClient = useQueryClient();
+  const statsQuery = useApiQuery('getStats', {});
   return (
-    <Screen isTab header={<ProfileHeader />}>
-      <Card padding="rows">
-        <DividedList>
-          <ListRow icon={Smartphone} title="Mobile number" subtitle={formatPhone(phone)} />
-          <SignOutRow />
-        </DividedList>
-      </Card>
+    <Screen isTab header={<ProfileHeader />} onRefresh={() => queryClient.invalidateQueries()}>
+      <QueryView query={statsQuery} skeleton={<ProfileSkeleton />}>
+        {(stats) => (
+          <>
+            <TotalsCard stats={stats} />
+            <MonthlyDistanceCard months={stats.monthlyDistances} />
+            <OwnBikesSection />
+            <AchievementsSection achievements={stats.achievementProgress} />
+          </>
+        )}
+      </QueryView>
+      <ProfileMenu />
+      <Text variant="caption" color="muted" className="text-center">
+        Signed in as {formatPhone(phone)}
+      </Text>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import type { Participant, Ride } from '@ghatline/domain/rides/schemas';
+import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactNode } from 'react';
@@ -70,7 +71,7 @@ export function ParticipantRow({
           />
         )
       }
-      onPress={hasActions ? onSelect : undefined}
+      onPress={hasActions ? onSelect : () => router.push(`/rider/${userId}`)}
     />
   );
 }

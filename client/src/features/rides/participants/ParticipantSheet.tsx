@@ -1,6 +1,8 @@
 import { formatPhone } from '@ghatline/domain/auth/phone';
 import { getFirstName } from '@ghatline/domain/common/format';
 import type { Participant, Ride, RideRole } from '@ghatline/domain/rides/schemas';
+import { router } from 'expo-router';
+import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Flag from 'lucide-react-native/icons/flag';
 import Phone from 'lucide-react-native/icons/phone';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -73,7 +75,14 @@ export function ParticipantSheet({ ride, participant, onClose }: ParticipantShee
         onPress: () => setRemovalTarget(target),
       },
     };
-    return listParticipantActions(ride, target).map((action) => actions[action]);
+    return [
+      {
+        label: 'View profile',
+        icon: CircleUserRound,
+        onPress: () => router.push(`/rider/${userId}`),
+      },
+      ...listParticipantActions(ride, target).map((action) => actions[action]),
+    ];
   }
 
   return (

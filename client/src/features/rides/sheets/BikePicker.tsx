@@ -8,7 +8,7 @@ import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { RadioGroup } from '../../../components/forms/RadioGroup';
 import { ListRow } from '../../../components/ListRow';
-import { AddBikeSheet } from '../../profile/components/AddBikeSheet';
+import { BikeSheet } from '../../profile/garage/BikeSheet';
 
 interface BikePickerProps {
   value: string | null;
@@ -47,15 +47,7 @@ export function BikePicker({ value, onChange }: BikePickerProps): ReactNode {
           </DividedList>
         )}
       </QueryView>
-      {isAdding && (
-        <AddBikeSheet
-          onAdded={({ id }) => {
-            onChange(id);
-            setIsAdding(false);
-          }}
-          onClose={() => setIsAdding(false)}
-        />
-      )}
+      {isAdding && <BikeSheet onSaved={onChange} onClose={() => setIsAdding(false)} />}
     </>
   );
 }

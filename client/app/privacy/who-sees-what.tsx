@@ -1,0 +1,1 @@
+export { AudienceGuideScreen as default } from '../../src/features/privacy/screens/AudienceGuideScreen';

@@ -1,0 +1,1 @@
+export { RideHistoryScreen as default } from '../src/features/rides/screens/RideHistoryScreen';

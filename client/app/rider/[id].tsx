@@ -1,0 +1,1 @@
+export { RiderScreen as default } from '../../src/features/profile/screens/RiderScreen';

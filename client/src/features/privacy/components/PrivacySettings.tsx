@@ -1,0 +1,49 @@
+import { profileVisibilitySchema } from '@ghatline/domain/profile/schemas';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { useApiMutation } from '../../../api/useApiMutation';
+import { Card } from '../../../components/Card';
+import { RadioGroup } from '../../../components/forms/RadioGroup';
+import { SwitchRow } from '../../../components/forms/SwitchRow';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { setCurrentUser, useCurrentUser } from '../../../session/sessionStore';
+import { VISIBILITY_TEXTS } from './visibilityTexts';
+
+const VISIBILITY_OPTIONS = profileVisibilitySchema.options.map((value) => ({
+  value,
+  ...VISIBILITY_TEXTS[value],
+}));
+
+/** A control shows its new value while that is saved, and the old one again if the save fails. */
+export function PrivacySettings(): ReactNode {
+  const update = useApiMutation('updateProfile', {
+    successText(user, changes) {
+      if (changes.visibility) return 'Profile visibility saved';
+      return `Location sharing is ${user.locationSharing ? 'on' : 'off'}`;
+    },
+    onSuccess: setCurrentUser,
+  });
+  const settings = { ...useCurrentUser(), ...(update.isPending && update.variables) };
+  return (
+    <>
+      <Card padding="rows">
+        <SwitchRow
+          icon={MapPin}
+          title="Share my location on rides"
+          subtitle="Only with your group, while the ride is on. Turning it off hides you at once."
+          value={settings.locationSharing}
+          onChange={(locationSharing) => update.mutate({ locationSharing })}
+        />
+      </Card>
+      <SectionHeader title="Who can see my profile" />
+      <Card padding="rows">
+        <RadioGroup
+          label="Who can see my profile"
+          options={VISIBILITY_OPTIONS}
+          value={settings.visibility}
+          onChange={(visibility) => update.mutate({ visibility })}
+        />
+      </Card>
+    </>
+  );
+}

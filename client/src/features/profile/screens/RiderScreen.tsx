@@ -1,0 +1,56 @@
+import { getFirstName } from '@ghatline/domain/common/format';
+import { useLocalSearchParams } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { isAccessError } from '../../../api/queryClient';
+import { useApiInfiniteQuery } from '../../../api/useApiInfiniteQuery';
+import { useApiQuery } from '../../../api/useApiQuery';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { PagedList } from '../../../components/feedback/PagedList';
+import { QueryView } from '../../../components/feedback/QueryView';
+import { Screen } from '../../../components/layout/Screen';
+import { Text } from '../../../components/Text';
+import { RideRow } from '../../rides/components/RideRow';
+import { ProfileSkeleton } from '../components/ProfileSkeleton';
+import { RiderOverview } from '../riders/RiderOverview';
+
+export function RiderScreen(): ReactNode {
+  const { id: userId } = useLocalSearchParams<{ id: string }>();
+  const profileQuery = useApiQuery('getRiderProfile', { userId }, { staleTime: 0 });
+  const ridesQuery = useApiInfiniteQuery('listRiderRides', { userId });
+  return (
+    <Screen title="Rider" body="fixed" fallbackHref="/clubs">
+      {isAccessError(profileQuery.error) ? (
+        <EmptyState
+          icon={Lock}
+          title="Profile not available"
+          message="This rider doesn’t share their profile with you, or has left Ghatline."
+        />
+      ) : (
+        <QueryView
+          query={profileQuery}
+          skeleton={
+            <View className="px-4">
+              <ProfileSkeleton />
+            </View>
+          }
+        >
+          {(rider) => (
+            <PagedList
+              query={ridesQuery}
+              getKey={({ id }) => id}
+              renderItem={(ride) => <RideRow ride={ride} />}
+              header={<RiderOverview rider={rider} />}
+              empty={
+                <Text variant="small" color="muted">
+                  {getFirstName(rider.name)} has no public rides coming up.
+                </Text>
+              }
+            />
+          )}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import Compass from 'lucide-react-native/icons/compass';
+import History from 'lucide-react-native/icons/history';
+import Route from 'lucide-react-native/icons/route';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useApiInfiniteQuery } from '../../../api/useApiInfiniteQuery';
+import { Button } from '../../../components/Button';
+import { CardSkeleton } from '../../../components/feedback/CardSkeleton';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
+import { PagedList } from '../../../components/feedback/PagedList';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { useNearbyCoordinate } from '../../profile/hooks/useNearbyCoordinate';
+import { RideCard } from './RideCard';
+import { RideRow } from './RideRow';
+import { groupRidesByDay } from '../core/rideListRows';
+import { useCurrentTime } from '../hooks/useCurrentTime';
+
+export type RideScope = keyof typeof EMPTY_STATES;
+
+const EMPTY_STATES = {
+  mine: {
+    icon: Route,
+    title: 'Nothing planned',
+    message: 'Join a ride near you, or create your own.',
+  },
+  discover: {
+    icon: Compass,
+    title: 'No rides nearby',
+    message: 'Your clubs’ rides and public rides near you show up here.',
+  },
+  history: {
+    icon: History,
+    title: 'No past rides',
+    message: 'Each ride is kept here once it’s over.',
+  },
+};
+
+export function RideList({
+  scope,
+  onDiscover,
+}: {
+  scope: RideScope;
+  onDiscover: () => void;
+}): ReactNode {
+  const now = useCurrentTime();
+  const coordinate = useNearbyCoordinate();
+  const query = useApiInfiniteQuery('listRides', {
+    scope,
+    ...(scope === 'discover' && coordinate),
+  });
+  const isHistory = scope === 'history';
+  const nextAction =
+    scope === 'discover'
+      ? { label: 'Find clubs', onPress: () => router.navigate('/clubs') }
+      : { label: 'Discover rides', onPress: onDiscover };
+  return (
+    <PagedList
+      query={query}
+      toRows={(rides) => groupRidesByDay(rides, now)}
+      getKey={({ ride }) => ride.id}
+      renderItem={({ ride, heading }) => (
+        <View className={isHistory ? 'gap-1' : 'gap-3'}>
+          {heading !== undefined && <SectionHeader title={heading} />}
+          {isHistory ? <RideRow ride={ride} /> : <RideCard ride={ride} />}
+        </View>
+      )}
+      separator="gap"
+      header={<View className="h-3" />}
+      skeleton={isHistory ? <ListSkeleton /> : <CardSkeleton />}
+      empty={
+        <EmptyState {...EMPTY_STATES[scope]}>
+          <Button variant="outline" size="medium" {...nextAction} />
+        </EmptyState>
+      }
+    />
+  );
+}
