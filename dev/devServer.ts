@@ -8,6 +8,7 @@ import { createDatabase, getDatabaseName, listDatabaseNames } from './database';
 import { substituteBundledRoads } from './demo/bundledRoads';
 import { loadDemoData } from './demo/demoData';
 import { DEMO_CODE, DEMO_LOGINS, generateDevSignInCode } from './demo/logins';
+import { type RideSimulation, startRideSimulation } from './demo/rideSimulation';
 import { createFakePushSender } from './fakes/pushSender';
 import { createAdjustableTimeSource } from './fakes/timeSource';
 import { createOutboxRouter } from './outboxRouter';
@@ -29,6 +30,7 @@ export async function startDevServer(settings: Settings): Promise<RunningServer>
   const smsSender = createFakeSmsSender();
   const pushSender = createFakePushSender();
   smsSender.onSend = ({ phone, text }) => console.log(`SMS to ${formatPhone(phone)}: ${text}`);
+  let rideSimulation: RideSimulation | undefined;
 
   const server = await createServer({
     settings,
@@ -51,9 +53,16 @@ export async function startDevServer(settings: Settings): Promise<RunningServer>
         settings.mapDataDirectory,
       );
       await loadDemoData(demoDependencies, timeSource, settings.databaseUrl);
+      rideSimulation = await startRideSimulation(demoDependencies);
     },
   });
   console.log(`\nGhatline API: ${settings.publicUrl}\n`);
   printDemoLogins();
-  return server;
+  return {
+    ...server,
+    async stop() {
+      await rideSimulation?.stop();
+      await server.stop();
+    },
+  };
 }

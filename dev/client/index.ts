@@ -1,5 +1,7 @@
 import { createPorts } from '@ghatline/client/src/adapters/createPorts';
 import { registerApp } from '@ghatline/client/src/registerApp';
 import { getDevServerUrl } from './serverUrl';
+import { createLocationFakes } from './simulatedLocation';
 
-registerApp(createPorts(getDevServerUrl()));
+const ports = createPorts(getDevServerUrl());
+registerApp({ ...ports, ...createLocationFakes(ports) });

@@ -43,7 +43,7 @@ export function createUseCaseClient(dependencies: Dependencies, userId: string):
   return Object.fromEntries(entries) as UseCaseClient;
 }
 
-export function getDemoRider({ riders }: DemoContext, name: string): DemoRider {
+export function getDemoRider({ riders }: Pick<DemoContext, 'riders'>, name: string): DemoRider {
   const rider = riders.find((candidate) => candidate.name === name);
   if (!rider) throw new Error(`no demo rider has name ${name}`);
   return rider;

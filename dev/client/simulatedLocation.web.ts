@@ -1,0 +1,68 @@
+import { queryClient } from '@ghatline/client/src/api/queryClient';
+import { createQueryOptions } from '@ghatline/client/src/api/queryOptions';
+import { getServerTimeMs } from '@ghatline/client/src/api/serverClock';
+import { useTrackerStore } from '@ghatline/client/src/features/tracking/tracker/trackerStore';
+import type { LocationFix, LocationPermission } from '@ghatline/client/src/ports/LocationProvider';
+import type { Ports } from '@ghatline/client/src/ports/Ports';
+import { useSessionStore } from '@ghatline/client/src/session/sessionStore';
+import { findOwnEntry } from '@ghatline/domain/rides/participants';
+import { createRouteMotion } from '../demo/routeMotion';
+
+const FIX_INTERVAL_MS = 1000;
+
+/** On the route of the tracked ride, or else at the centre of the rider's city. */
+async function getSimulatedFix({ apiClient }: Ports): Promise<LocationFix | null> {
+  const rideId = useTrackerStore.getState().trackedRide?.rideId;
+  if (rideId) {
+    const ride = await queryClient.ensureQueryData(
+      createQueryOptions(apiClient, 'getRide', { rideId }),
+    );
+    const participantNumber = findOwnEntry(ride)?.participantNumber ?? 1;
+    return {
+      ...createRouteMotion(ride)(participantNumber, getServerTimeMs()),
+      timestampMs: Date.now(),
+    };
+  }
+  const { cityLat: lat, cityLng: lng } = useSessionStore.getState().user ?? {};
+  if (!lat || !lng) return null;
+  return { lat, lng, speedKmh: 0, heading: null, accuracyM: 5, timestampMs: Date.now() };
+}
+
+/** Only under `npm run dev`: in the export that tests use, Playwright sets the browser's location. */
+export function createLocationFakes(ports: Ports): Partial<Ports> {
+  if (!process.env.EXPO_PUBLIC_DEV_API_PORT) return {};
+  let handleFixes: ((fixes: LocationFix[]) => Promise<void>) | undefined;
+  let timer: ReturnType<typeof setInterval> | undefined;
+
+  /** It never prompts. Blocking location in the browser shows the app's denied states. */
+  async function getPermission(): Promise<LocationPermission> {
+    return (await ports.locationProvider.getPermission()) === 'denied' ? 'denied' : 'granted';
+  }
+
+  async function getPosition(): Promise<LocationFix | null> {
+    return (await getPermission()) === 'granted' ? getSimulatedFix(ports).catch(() => null) : null;
+  }
+
+  async function emitFix(): Promise<void> {
+    const fix = await getPosition();
+    if (fix) await handleFixes?.([fix]);
+  }
+
+  return {
+    locationProvider: {
+      getPermission,
+      requestPermission: getPermission,
+      getCurrentPosition: getPosition,
+      getLastKnownPosition: getPosition,
+    },
+    locationUpdates: {
+      setHandler: (handler) => void (handleFixes = handler),
+      async start() {
+        if ((await getPermission()) === 'denied') throw new Error('location permission is denied');
+        clearInterval(timer);
+        timer = setInterval(() => void emitFix(), FIX_INTERVAL_MS);
+      },
+      stop: () => Promise.resolve(clearInterval(timer)),
+    },
+  };
+}
