@@ -49,6 +49,8 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
       infoPlist: {
         NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+        // Turns are spoken with the screen locked.
+        UIBackgroundModes: ['audio'],
       },
     },
     android: {

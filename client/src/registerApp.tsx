@@ -7,6 +7,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
 import { startConnectivityMonitor } from './api/connectivity';
 import { queryClient } from './api/queryClient';
+import { startGuidanceService } from './features/guidance/guidanceService';
 import { startTrackingServices } from './features/tracking/startTrackingServices';
 import { type Ports, PortsContext } from './ports/Ports';
 import { restoreSession } from './session/restoreSession';
@@ -18,6 +19,7 @@ export function registerApp(ports: Ports): void {
   startConnectivityMonitor(ports.serverUrl);
   const sessionRestoration = restoreSession(ports.tokenStore);
   startTrackingServices(ports, sessionRestoration);
+  startGuidanceService(ports.apiClient);
 
   function App(): ReactNode {
     const areFontsLoaded = useAppFonts();

@@ -15,6 +15,8 @@ interface ScreenProps extends ScreenHeaderProps {
   subheader?: ReactNode;
   /** The main action, pinned above the bottom inset and the keyboard. */
   footer?: ReactNode;
+  /** Replaces the offline banner and the bottom inset, on a screen that handles both itself. */
+  bottomPanel?: ReactNode;
   /** `fixed` is for a body that scrolls by itself, such as a list, or not at all. */
   body?: 'scroll' | 'scrollFullWidth' | 'fixed';
   onRefresh?: () => Promise<unknown>;
@@ -26,6 +28,7 @@ export function Screen({
   header,
   subheader,
   footer,
+  bottomPanel,
   body = 'scroll',
   onRefresh,
   scrollRef: callerScrollRef,
@@ -37,7 +40,7 @@ export function Screen({
   const scrollRef = callerScrollRef ?? ownScrollRef;
   const revealInputProps = useRevealFocusedInput(scrollRef);
   const hasHeader = header !== null;
-  const bottomInset = headerProps.isTab ? 0 : insets.bottom;
+  const bottomInset = headerProps.isTab || bottomPanel ? 0 : insets.bottom;
 
   return (
     <View role="main" className="flex-1 bg-background" style={{ paddingBottom: bottomInset }}>
@@ -71,7 +74,7 @@ export function Screen({
           )}
           <ToastHost layer="screen" />
         </View>
-        {!hasHeader && <OfflineBanner />}
+        {bottomPanel ?? (!hasHeader && <OfflineBanner />)}
         {Boolean(footer) && (
           <View
             className={joinClassNames(

@@ -4,11 +4,6 @@ import {
   type MilestoneProgress,
 } from '@ghatline/domain/clubs/milestones';
 import { formatMonth, formatNumber } from '@ghatline/domain/common/format';
-import type { LucideIcon } from 'lucide-react-native';
-import Flag from 'lucide-react-native/icons/flag';
-import Motorbike from 'lucide-react-native/icons/motorbike';
-import MountainSnow from 'lucide-react-native/icons/mountain-snow';
-import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useApiQuery } from '../../../api/useApiQuery';
@@ -19,12 +14,7 @@ import { QueryView } from '../../../components/feedback/QueryView';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
-
-const KIND_ICONS = { members: Users, rides: Motorbike, km: MountainSnow };
-
-function getIcon({ kind, threshold }: MilestoneProgress): LucideIcon {
-  return threshold === 1 ? Flag : KIND_ICONS[kind];
-}
+import { getMilestoneIcon } from './milestoneIcons';
 
 function getProgress({ reachedAt, value, threshold }: MilestoneProgress): number {
   return reachedAt ? 1 : value / threshold;
@@ -37,7 +27,7 @@ function NextMilestoneCard({ milestone }: { milestone: MilestoneProgress }): Rea
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
-        <Badge icon={getIcon(milestone)} progress={getProgress(milestone)} />
+        <Badge icon={getMilestoneIcon(milestone)} progress={getProgress(milestone)} />
         <View className="flex-1">
           <Text variant="caption" color="muted">
             Next up
@@ -63,7 +53,7 @@ function MilestoneTile({ milestone }: { milestone: MilestoneProgress }): ReactNo
   return (
     <View accessible className="w-1/3 p-1.5">
       <Card padding="none" className="grow items-center px-1 py-5">
-        <Badge icon={getIcon(milestone)} progress={getProgress(milestone)} />
+        <Badge icon={getMilestoneIcon(milestone)} progress={getProgress(milestone)} />
         <Text variant="smallLabel" maxFontSizeMultiplier={1.3} className="mt-3 text-center">
           {formatMilestone(milestone)}
         </Text>

@@ -1,4 +1,4 @@
-import type { Map as MapLibreMap, StyleSpecification } from 'maplibre-gl';
+import type { CameraOptions, Map as MapLibreMap, StyleSpecification } from 'maplibre-gl';
 import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { MapSurfaceProps } from '../components/mapProps';
 import type { CameraTarget } from '../core/camera';
@@ -9,11 +9,7 @@ const MAX_ZOOM = 18;
 /** A ratio of 3 more than doubles the pixels to draw, for little visible gain. */
 const MAX_PIXEL_RATIO = 2;
 
-interface CameraPosition {
-  center: CameraTarget['center'];
-  zoom: number;
-  bearing: number;
-}
+type CameraPosition = Pick<CameraTarget, 'center' | 'zoom' | 'heading'>;
 
 interface MapInstance {
   containerRef: RefObject<HTMLDivElement | null>;
@@ -22,7 +18,11 @@ interface MapInstance {
   isUnsupported: boolean;
 }
 
-function toCameraPosition({ center, zoom, heading }: CameraTarget): CameraPosition {
+function readCameraPosition(map: MapLibreMap): CameraPosition {
+  return { center: map.getCenter(), zoom: map.getZoom(), heading: map.getBearing() };
+}
+
+function toCameraOptions({ center, zoom, heading }: CameraPosition): CameraOptions {
   return { center, zoom, bearing: heading };
 }
 
@@ -56,7 +56,7 @@ export function useMapInstance(
       map = new library.Map({
         container: containerRef.current,
         style,
-        ...(lastPositionRef.current ?? toCameraPosition(getLatestProps().target)),
+        ...toCameraOptions(lastPositionRef.current ?? getLatestProps().target),
         interactive: isInteractive,
         maxZoom: MAX_ZOOM,
         maxPitch: 0,
@@ -83,14 +83,13 @@ export function useMapInstance(
       getLatestProps().onPress?.({ lat: lngLat.lat, lng: lngLat.wrap().lng });
     });
     map.on('movestart', ({ originalEvent }) => originalEvent && getLatestProps().onUserMove?.());
-    map.on('moveend', () => getLatestProps().onZoomChange?.(map.getZoom()));
+    map.on('moveend', () => {
+      const latestProps = getLatestProps();
+      latestProps.onViewChange?.({ ...latestProps.target, ...readCameraPosition(map) });
+    });
 
     return () => {
-      lastPositionRef.current = {
-        center: map.getCenter(),
-        zoom: map.getZoom(),
-        bearing: map.getBearing(),
-      };
+      lastPositionRef.current = readCameraPosition(map);
       setContext(null);
       map.remove();
     };
@@ -98,7 +97,7 @@ export function useMapInstance(
 
   useEffect(() => {
     if (!context || !isCameraControlled) return;
-    context.map.easeTo({ ...toCameraPosition(target), padding, animate: hasLoadedRef.current });
+    context.map.easeTo({ ...toCameraOptions(target), padding, animate: hasLoadedRef.current });
   }, [context, isCameraControlled, target, padding]);
 
   useEffect(() => {

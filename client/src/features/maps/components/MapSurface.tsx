@@ -13,7 +13,7 @@ export function MapSurface({
   padding,
   isInteractive,
   onPress,
-  onZoomChange,
+  onViewChange,
   onUserMove,
   children,
 }: MapSurfaceProps): ReactNode {
@@ -33,10 +33,25 @@ export function MapSurface({
       onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
   }
 
-  function reportZoom(): void {
-    if (!onZoomChange) return;
+  function handleReady(): void {
+    setIsReady(true);
+    // A camera that is already at its target reports no change.
+    onViewChange?.(target);
+  }
+
+  function reportView(): void {
+    if (!onViewChange) return;
     mapRef.current?.getCamera().then(
-      (camera) => onZoomChange(getCameraZoom(camera, mapHeight)),
+      (camera) => {
+        const { center, heading } = camera;
+        const zoom = getCameraZoom(camera, mapHeight);
+        onViewChange({
+          ...target,
+          center: { lat: center.latitude, lng: center.longitude },
+          zoom,
+          heading,
+        });
+      },
       // It rejects when the map was unmounted in the meantime.
       () => undefined,
     );
@@ -70,10 +85,10 @@ export function MapSurface({
         poiClickEnabled={false}
         showsCompass={false}
         showsPointsOfInterests={false}
-        onMapReady={() => setIsReady(true)}
+        onMapReady={handleReady}
         onPress={handlePress}
         onRegionChangeStart={(_region, { isGesture }) => isGesture && onUserMove?.()}
-        onRegionChangeComplete={reportZoom}
+        onRegionChangeComplete={reportView}
       >
         {children}
       </NativeMapView>

@@ -61,7 +61,7 @@ export function RouteMap(props: RouteMapProps): ReactNode {
           coveredCorners={coveredCorners}
           isInteractive={isInteractive}
           onPress={onPress}
-          onZoomChange={isInteractive ? setZoom : undefined}
+          onViewChange={isInteractive ? (view) => setZoom(view.zoom) : undefined}
           className="flex-1"
         >
           {route && <RouteLine route={route} />}

@@ -3,8 +3,8 @@ import type { Box } from '@ghatline/domain/maps/labelPlacement';
 import { LABEL_HEIGHT } from '@ghatline/domain/maps/waypointLayout';
 import { WAYPOINT_SYMBOL_SIZE, type WaypointKind } from '@ghatline/domain/maps/waypointSymbols';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { estimateLabelWidth } from '../core/routeMarkers';
+import { LabelledSymbol } from './LabelledSymbol';
 import { MapMarker } from './MapMarker';
 import { MapText } from './MapText';
 import { WaypointSymbol } from './WaypointSymbol';
@@ -28,43 +28,27 @@ function getBoxAboveSymbol(label: string): Box {
   return { x: 0, y, width: estimateLabelWidth(label), height: LABEL_HEIGHT };
 }
 
-/** A box is wider than its text, so text beside the symbol is aligned towards it. */
-function getTextAlignment({ x, y }: Box): 'left' | 'center' | 'right' {
-  if (Math.abs(y) >= WAYPOINT_SYMBOL_SIZE / 2) return 'center';
-  return x > 0 ? 'left' : 'right';
-}
-
 export function WaypointMarker({
   kind,
   coordinate,
   label,
   labelBox = label ? getBoxAboveSymbol(label) : SYMBOL_BOX,
 }: WaypointMarkerProps): ReactNode {
-  // Symmetric about the symbol, because a marker is centred on its coordinate.
-  const width = Math.max(WAYPOINT_SYMBOL_SIZE, 2 * Math.abs(labelBox.x) + labelBox.width);
-  const height = Math.max(WAYPOINT_SYMBOL_SIZE, 2 * Math.abs(labelBox.y) + labelBox.height);
-  const labelStyle = {
-    left: (width - labelBox.width) / 2 + labelBox.x,
-    top: (height - labelBox.height) / 2 + labelBox.y,
-    width: labelBox.width,
-  };
-
   return (
     <MapMarker
       coordinate={coordinate}
       zIndex={Z_INDEXES[kind]}
       reservedBoxes={[SYMBOL_CLEARANCE_BOX, labelBox]}
     >
-      <View className="items-center justify-center" style={{ width, height }}>
-        <WaypointSymbol kind={kind} />
-        {label ? (
-          <View className="absolute" style={labelStyle}>
-            <MapText weight="semibold" style={{ textAlign: getTextAlignment(labelBox) }}>
-              {label}
-            </MapText>
-          </View>
-        ) : null}
-      </View>
+      <LabelledSymbol
+        symbol={<WaypointSymbol kind={kind} />}
+        symbolSize={WAYPOINT_SYMBOL_SIZE}
+        labelBox={label ? labelBox : null}
+      >
+        <MapText weight="semibold" className="shrink">
+          {label}
+        </MapText>
+      </LabelledSymbol>
     </MapMarker>
   );
 }

@@ -100,8 +100,8 @@ test('the camera moves only when its value changes, and stays for null', () => {
 });
 
 test('the reported zoom is the requested zoom on both platforms', async () => {
-  const onZoomChange = jest.fn();
-  renderReadyMapView({ onZoomChange });
+  const onViewChange = jest.fn();
+  renderReadyMapView({ onViewChange });
   const { zoom, altitude, ...camera } = nativeMapHandle.animateCamera.mock.lastCall[0];
   nativeMapHandle.getCamera.mockResolvedValue({
     ...camera,
@@ -109,7 +109,8 @@ test('the reported zoom is the requested zoom on both platforms', async () => {
   });
 
   await act(async () => getMapProps().onRegionChangeComplete());
-  expect(onZoomChange.mock.lastCall[0]).toBeCloseTo(14);
+  expect(onViewChange).toHaveBeenCalledTimes(2);
+  expect(onViewChange.mock.lastCall[0].zoom).toBeCloseTo(14);
 });
 
 test('a tap on the map gives its coordinate, and a tap on a marker does not', () => {

@@ -12,8 +12,8 @@ export type MapRoute = Parameters<typeof splitRouteLine>[0];
 
 export interface MapEventProps {
   onPress?: (coordinate: Coordinate) => void;
-  /** Called when the camera comes to rest. `projectToWorld` gives pixel distances at this zoom. */
-  onZoomChange?: (zoom: number) => void;
+  /** Called when the camera comes to rest. */
+  onViewChange?: (view: CameraTarget) => void;
   /** Called when the rider, and not the `camera` prop, moves the map. */
   onUserMove?: () => void;
 }

@@ -9,6 +9,8 @@ import { DividedList } from '../../../components/DividedList';
 import { CardSkeleton } from '../../../components/feedback/CardSkeleton';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { useDownloadedRoute } from '../../guidance/useDownloadedRoute';
+import { LiveRideButton } from './LiveRideButton';
 import { NoRidesCard } from './NoRidesCard';
 import { RideCard } from './RideCard';
 import { RideRow } from './RideRow';
@@ -20,6 +22,18 @@ function NoUpcomingRides(): ReactNode {
   return <NoRidesCard title={history?.items.length ? 'No rides coming up' : 'No rides yet'} />;
 }
 
+/** Downloads the ride and its turns, since there may be no signal at the meeting point. */
+function FirstRide({ ride }: { ride: RideSummary }): ReactNode {
+  const isJoined = hasJoinedRide(ride);
+  useDownloadedRoute(useApiQuery('getRide', { rideId: ride.id }, { enabled: isJoined }).data);
+  return (
+    <>
+      <RideCard ride={ride} isNext={ride.state === 'planned'} />
+      {isJoined && ride.state === 'active' && <LiveRideButton ride={ride} />}
+    </>
+  );
+}
+
 function UpcomingRides({ rides }: { rides: RideSummary[] }): ReactNode {
   const joinedRides = rides.filter(hasJoinedRide);
   const firstRide =
@@ -29,7 +43,7 @@ function UpcomingRides({ rides }: { rides: RideSummary[] }): ReactNode {
   const laterRides = rides.filter((ride) => ride !== firstRide).slice(0, MAX_ROW_COUNT);
   return (
     <>
-      <RideCard ride={firstRide} isNext={firstRide.state === 'planned'} />
+      <FirstRide ride={firstRide} />
       {laterRides.length > 0 && (
         <>
           <SectionHeader

@@ -1,32 +1,47 @@
 import { formatCount, formatDayAndTime } from '@ghatline/domain/common/format';
 import { listJoined } from '@ghatline/domain/rides/participants';
+import { hasJoinedRide } from '@ghatline/domain/rides/policy';
 import { getStartWindowOpening, isStartWindowOpen } from '@ghatline/domain/rides/schedule';
 import type { Ride } from '@ghatline/domain/rides/schemas';
 import { router } from 'expo-router';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { type ReactNode, useState } from 'react';
-import { useApiMutation } from '../../../api/useApiMutation';
+import { isTransientError } from '../../../api/queryClient';
+import { showRequestError, useApiMutation } from '../../../api/useApiMutation';
 import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { DividedList } from '../../../components/DividedList';
+import { showToast } from '../../../components/feedback/toastStore';
 import { ListRow } from '../../../components/ListRow';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { usePorts } from '../../../ports/Ports';
 import { LocationDeniedSheet } from '../../profile/components/LocationDeniedSheet';
 import { useLocationPermission } from '../../profile/hooks/useLocationPermission';
+import { startRideOffline, startTracking } from '../../tracking/tracker/trackerControls';
 import { describeBike } from '../core/rideLabels';
 import { useCurrentTime } from '../hooks/useCurrentTime';
 import { CallButton } from './CallButton';
 
 export function StartRideButton({ ride }: { ride: Ride }): ReactNode {
+  const ports = usePorts();
   const now = useCurrentTime();
   const { permission, requestPermission } = useLocationPermission();
   const [openSheet, setOpenSheet] = useState<'locationDenied' | 'missingRiders' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const start = useApiMutation('startRide', {
     successText: 'Ride started',
-    onSuccess() {
+    onSuccess(startedRide) {
       closeSheet();
-      router.dismissTo(`/ride/${ride.id}`);
+      if (!hasJoinedRide(startedRide)) return router.dismissTo(`/ride/${ride.id}`);
+      startTracking(ports, startedRide);
+      router.push(`/ride/${ride.id}/live`);
+    },
+    onError(error) {
+      if (!isTransientError(error) || !hasJoinedRide(ride)) return showRequestError(error);
+      closeSheet();
+      startRideOffline(ports, ride);
+      showToast('No signal. The ride starts for everyone once you’re connected.');
+      router.push(`/ride/${ride.id}/live`);
     },
   });
   const missingRiders = listJoined(ride).filter(

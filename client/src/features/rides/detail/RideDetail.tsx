@@ -1,6 +1,7 @@
 import { canShareRideInvite, isRideOpen } from '@ghatline/domain/rides/policy';
 import type { Ride } from '@ghatline/domain/rides/schemas';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Share2 from 'lucide-react-native/icons/share-2';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -11,10 +12,14 @@ import { FloatingHeader } from '../../../components/layout/FloatingHeader';
 import { Screen } from '../../../components/layout/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
+import { shareText } from '../../../platform/shareText';
+import { useDownloadedRoute } from '../../guidance/useDownloadedRoute';
 import { ExpandableRouteMap } from '../../maps/components/ExpandableRouteMap';
 import { RequestsBanner } from '../components/RequestsBanner';
+import { buildSummaryMessage } from '../core/completionTexts';
 import { type RideSheetName, RideSheets } from '../sheets/RideSheets';
 import { AttendanceCard } from './AttendanceCard';
+import { CompletionSummary } from './CompletionSummary';
 import { RideFooter } from './RideFooter';
 import { RideHeading } from './RideHeading';
 import { RideLeadsCard } from './RideLeadsCard';
@@ -32,6 +37,7 @@ interface RideDetailProps {
 export function RideDetail({ ride, onRefresh }: RideDetailProps): ReactNode {
   const [openSheet, setOpenSheet] = useState<RideSheetName | null>(null);
   const { top: topInset } = useSafeAreaInsets();
+  useDownloadedRoute(ride);
   return (
     <Screen
       header={null}
@@ -58,6 +64,14 @@ export function RideDetail({ ride, onRefresh }: RideDetailProps): ReactNode {
                 onPress={() => setOpenSheet('invite')}
               />
             )}
+            {ride.state === 'completed' && (
+              <IconButton
+                icon={Share2}
+                label="Share this ride"
+                variant="round"
+                onPress={() => void shareText(buildSummaryMessage(ride))}
+              />
+            )}
             <IconButton
               icon={EllipsisVertical}
               label="Ride options"
@@ -81,9 +95,10 @@ export function RideDetail({ ride, onRefresh }: RideDetailProps): ReactNode {
       </View>
       <View className="gap-3 p-4">
         <RideHeading ride={ride} />
+        {ride.state === 'completed' && <CompletionSummary ride={ride} />}
         <RideStatusBanner ride={ride} />
         <RequestsBanner ride={ride} />
-        <RideLeadsCard ride={ride} />
+        {ride.state !== 'completed' && <RideLeadsCard ride={ride} />}
         <AttendanceCard ride={ride} onEditParticipation={() => setOpenSheet('participation')} />
         {ride.notes !== '' && (
           <>

@@ -11,6 +11,7 @@ import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
 import { usePorts } from '../../../ports/Ports';
 import { trackAfterCheckIn } from '../../tracking/tracker/trackerControls';
+import { LiveRideButton } from '../components/LiveRideButton';
 import { StartRideButton } from '../components/StartRideButton';
 import { listMainActions, type MainAction } from '../core/mainActions';
 import { getLeaveTexts, JOIN_TEXTS } from '../core/signUpTexts';
@@ -62,6 +63,8 @@ export function RideFooter({ ride, onOpenSheet }: RideFooterProps): ReactNode {
         );
       case 'start':
         return <StartRideButton ride={ride} />;
+      case 'live':
+        return <LiveRideButton ride={ride} variant={variant} />;
       case 'end':
         return <Button label="End ride" variant="outline" onPress={() => onOpenSheet('end')} />;
       case 'leave':

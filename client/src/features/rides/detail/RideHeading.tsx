@@ -9,18 +9,18 @@ import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
+import { formatRiddenPeriod } from '../core/completionTexts';
 import { formatRideDistance, getStateLabel } from '../core/rideLabels';
 import { useCurrentTime } from '../hooks/useCurrentTime';
 
 export function RideHeading({ ride }: { ride: Ride }): ReactNode {
   const stopCount = ride.waypoints.length - 2;
-  const facts = [
-    ride.clubName,
-    formatRideDistance(ride),
-    stopCount > 0 && formatCount(stopCount, 'stop'),
-  ];
+  const isCompleted = ride.state === 'completed';
+  const facts = isCompleted
+    ? [ride.clubName, formatRiddenPeriod(ride)]
+    : [ride.clubName, formatRideDistance(ride), stopCount > 0 && formatCount(stopCount, 'stop')];
   return (
-    <View className="-mb-2.5">
+    <View className={isCompleted ? undefined : '-mb-2.5'}>
       <View className="flex-row flex-wrap-reverse items-center justify-between gap-x-3 gap-y-1">
         <Text role="heading" variant="title" className="shrink">
           {ride.title}
@@ -30,12 +30,14 @@ export function RideHeading({ ride }: { ride: Ride }): ReactNode {
       <Text variant="small" color="muted" className="mb-1">
         {facts.filter(Boolean).join(' · ')}
       </Text>
-      <ListRow
-        leading={<IconTile icon={Calendar} />}
-        title={formatDayAndTime(ride.startAt)}
-        titleAccessory={ride.seriesId !== null && <Pill label="Weekly" icon={Repeat} />}
-        subtitle={formatMeeting(ride)}
-      />
+      {!isCompleted && (
+        <ListRow
+          leading={<IconTile icon={Calendar} />}
+          title={formatDayAndTime(ride.startAt)}
+          titleAccessory={ride.seriesId !== null && <Pill label="Weekly" icon={Repeat} />}
+          subtitle={formatMeeting(ride)}
+        />
+      )}
     </View>
   );
 }

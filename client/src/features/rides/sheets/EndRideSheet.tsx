@@ -1,18 +1,34 @@
 import { listJoined } from '@ghatline/domain/rides/participants';
+import type { Participant } from '@ghatline/domain/rides/schemas';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, useState } from 'react';
 import { useApiMutation } from '../../../api/useApiMutation';
+import { useApiQuery } from '../../../api/useApiQuery';
 import { Avatar } from '../../../components/Avatar';
 import { DividedList } from '../../../components/DividedList';
 import { CheckboxRow } from '../../../components/forms/CheckboxRow';
+import { IconText } from '../../../components/IconText';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import type { RideSheetProps } from './rideSheetProps';
 
+const UNSEEN_NOTE = (
+  <IconText icon={CircleAlert} color="amber-text">
+    Not checked in, never on the map
+  </IconText>
+);
+
+function wasSeen({ isCheckedIn, hasPinged }: Participant): boolean {
+  return isCheckedIn || hasPinged;
+}
+
 export function EndRideSheet({ ride, onClose }: RideSheetProps): ReactNode {
   const [absentUserIds, setAbsentUserIds] = useState<string[]>([]);
   const end = useApiMutation('endRide', { successText: 'Ride completed', onSuccess: onClose });
-  const riders = listJoined(ride).sort(
-    (first, second) => Number(first.isCheckedIn) - Number(second.isCheckedIn),
+  // A first ping causes no `changed` message, so `hasPinged` is fetched when the sheet opens.
+  const { data: latestRide = ride } = useApiQuery('getRide', { rideId: ride.id }, { staleTime: 0 });
+  const riders = listJoined(latestRide).sort(
+    (first, second) => Number(wasSeen(first)) - Number(wasSeen(second)),
   );
 
   function setAbsence(userId: string, isAbsent: boolean): void {
@@ -36,14 +52,14 @@ export function EndRideSheet({ ride, onClose }: RideSheetProps): ReactNode {
         <>
           <SectionHeader title="Tick anyone who didn’t ride" />
           <DividedList>
-            {riders.map(({ userId, name, photoUrl, isCheckedIn }) => (
+            {riders.map((rider) => (
               <CheckboxRow
-                key={userId}
-                leading={<Avatar id={userId} name={name} photoUrl={photoUrl} />}
-                title={name}
-                subtitle={isCheckedIn ? '' : 'Never checked in'}
-                isChecked={absentUserIds.includes(userId)}
-                onChange={(isAbsent) => setAbsence(userId, isAbsent)}
+                key={rider.userId}
+                leading={<Avatar id={rider.userId} name={rider.name} photoUrl={rider.photoUrl} />}
+                title={rider.name}
+                subtitle={!wasSeen(rider) && UNSEEN_NOTE}
+                isChecked={absentUserIds.includes(rider.userId)}
+                onChange={(isAbsent) => setAbsence(rider.userId, isAbsent)}
               />
             ))}
           </DividedList>

@@ -23,6 +23,12 @@ export function startTracking(ports: Ports, ride: Ride): void {
   void synchronizeTracker(ports);
 }
 
+/** For a Start that did not reach the server. It is sent before anything that depends on it. */
+export function startRideOffline(ports: Ports, ride: Ride): void {
+  enqueueRequest({ name: 'startRide', input: { rideId: ride.id } });
+  startTracking(ports, ride);
+}
+
 /**
  * Location updates cannot start once the phone is in a pocket, so they start at the rider's own
  * check-in. No position leaves the phone until the ride is active.

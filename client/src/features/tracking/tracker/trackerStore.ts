@@ -4,7 +4,8 @@ import { getServerTimeMs } from '../../../api/serverClock';
 import { createPersistedStore } from '../../../session/createPersistedStore';
 import type { TrackedRide } from '../core/trackedRide';
 
-type RequestName = 'beginTracking' | 'finishTracking' | 'setSharing' | 'reportDistance';
+type RequestName =
+  'startRide' | 'beginTracking' | 'finishTracking' | 'setSharing' | 'reportDistance';
 
 type TrackingRequest = {
   [Name in RequestName]: { name: Name; input: RequestInput<Name> };

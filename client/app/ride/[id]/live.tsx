@@ -1,0 +1,1 @@
+export { LiveRideScreen as default } from '../../../src/features/live/screens/LiveRideScreen';

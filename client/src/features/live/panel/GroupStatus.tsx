@@ -1,0 +1,32 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Banner } from '../../../components/Banner';
+import { Pill } from '../../../components/Pill';
+import { countByFreshness } from '../core/group';
+import { FRESHNESS_NAMES, summarizeAlerts } from '../core/groupTexts';
+import { useGroup } from '../GroupProvider';
+
+const FRESHNESS_TONES = [
+  ['live', 'green'],
+  ['stale', 'amber'],
+  ['offline', 'neutral'],
+] as const;
+
+export function FreshnessCounts(): ReactNode {
+  const members = useGroup();
+  return (
+    <View className="shrink flex-row flex-wrap gap-1">
+      {FRESHNESS_TONES.map(([freshness, tone]) => {
+        const count = countByFreshness(members, freshness);
+        const label = `${count} ${FRESHNESS_NAMES[freshness]}`;
+        return count > 0 && <Pill key={freshness} label={label} tone={tone} />;
+      })}
+    </View>
+  );
+}
+
+export function GroupAlertBanner(): ReactNode {
+  const message = summarizeAlerts(useGroup());
+  return message && <Banner icon={TriangleAlert} message={message} />;
+}
