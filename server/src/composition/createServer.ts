@@ -7,6 +7,7 @@ import { createHttpApp } from '../adapters/http/httpApp';
 import { startHttpServer, stopHttpServer } from '../adapters/http/httpServer';
 import { startJobWorkers } from '../adapters/jobs/jobRunner';
 import { watchActiveMap } from '../adapters/mapData/mapWatcher';
+import { renderDocument } from '../adapters/pdfium/documentRenderer';
 import { createDatabase } from '../adapters/postgres/database';
 import { connectEventBus } from '../adapters/postgres/eventBus';
 import { migrateDatabase } from '../adapters/postgres/migrations';
@@ -29,7 +30,7 @@ import type { Settings } from './settings';
 /** What an entry point decides. The production, dev and test entry points differ only in these. */
 export interface ServerOptions extends Pick<
   Dependencies,
-  'logger' | 'timeSource' | 'smsSender' | 'generateSignInCode'
+  'logger' | 'timeSource' | 'smsSender' | 'lockerClient' | 'generateSignInCode'
 > {
   settings: Settings;
   createPushSender: (database: Database) => PushSender;
@@ -89,6 +90,7 @@ export async function createServer(options: ServerOptions): Promise<RunningServe
     mapData,
     geography: loadGeography(),
     parseGpx,
+    renderDocument,
     pushSender: createPushSender(database),
   };
   const authenticateToken = createAuthenticator(dependencies);

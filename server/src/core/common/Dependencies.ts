@@ -1,8 +1,10 @@
 import type { Database } from '../../ports/Database';
+import type { DocumentRenderer } from '../../ports/DocumentRenderer';
 import type { EventBus } from '../../ports/EventBus';
 import type { Geography } from '../../ports/Geography';
 import type { GpxParser } from '../../ports/GpxParser';
 import type { ImageProcessor } from '../../ports/ImageProcessor';
+import type { LockerClient } from '../../ports/LockerClient';
 import type { Logger } from '../../ports/Logger';
 import type { MapData } from '../../ports/MapData';
 import type { PushSender } from '../../ports/PushSender';
@@ -36,6 +38,9 @@ export interface Dependencies {
   mapData: MapData;
   geography: Geography;
   parseGpx: GpxParser;
+  renderDocument: DocumentRenderer;
+  /** Absent when the server has no credentials for a locker. */
+  lockerClient?: LockerClient;
   smsSender: SmsSender;
   pushSender: PushSender;
   generateSignInCode: (phone: string) => string;

@@ -1,6 +1,24 @@
 import type { documentEndpoints } from '@ghatline/domain/documents/endpoints';
 import type { Feature } from '../common/Feature';
+import {
+  completeLockerConnection,
+  getLockerConnection,
+  startLockerConnection,
+} from './connectLocker';
+import { getDocumentFile, getDocumentPages, listDocuments } from './documents';
+import { handleLockerCallback } from './lockerCallback';
+import { disconnectLocker, revokeLockerTokensJob } from './revokeLocker';
 
 export const documentFeature: Feature<typeof documentEndpoints> = {
-  useCases: {},
+  useCases: {
+    getLockerConnection,
+    startLockerConnection,
+    handleLockerCallback,
+    completeLockerConnection,
+    disconnectLocker,
+    listDocuments,
+    getDocumentFile,
+    getDocumentPages,
+  },
+  jobs: [revokeLockerTokensJob],
 };
