@@ -1,0 +1,86 @@
+import { MINUTE_MS } from '@ghatline/domain/common/time';
+import { buildGuidedRoute, findPointAt } from '../../client/src/features/guidance/core/guidedRoute';
+import { getButton } from '../e2e/support/app';
+import { createLocationOptions, moveTo } from '../e2e/support/location';
+import { BENGALURU, createActiveTestRide, MANDYA, MYSURU } from '../support/rides';
+import { defineScene, defineStateScenes } from './support/scenes';
+
+const LEAD_KM = 6;
+const FIRST_NAMES = ['Anil', 'Bhavana', 'Chetan', 'Deepa', 'Imran', 'Leela', 'Venkataramanan'];
+const LAST_NAMES = ['Rao', 'Shetty', 'Gowda', 'Nair', 'Pinto'];
+
+function createCrowd(riderCount, gapKm, spacingKm) {
+  return Array.from({ length: riderCount }, (_, index) => ({
+    name: `${FIRST_NAMES[index % FIRST_NAMES.length]} ${LAST_NAMES[index % LAST_NAMES.length]}`,
+    gapKm: gapKm + index * spacingKm,
+  }));
+}
+
+const GROUP = [
+  { name: 'Farhan Ali', gapKm: 0.12 },
+  ...createCrowd(17, 0.22, 0.002),
+  { name: 'Divya Menon', gapKm: 1.1, ageMinutes: 2 },
+  { name: 'Rohan D’Souza', gapKm: 1.9, ageMinutes: 6 },
+  { name: 'Kiran Shetty', gapKm: 2.8, role: 'sweep' },
+  { name: 'Nisha Kamath' },
+];
+
+/** A ride that the scene's rider leads. Each of `riders` is `gapKm` behind, or has no position. */
+function getLivePath(riders) {
+  return async ({ server, api }) => {
+    await api.updateProfile({ locationSharing: true });
+    const users = await Promise.all(
+      riders.map(({ name }) => server.createTestUser({ name, locationSharing: true })),
+    );
+    const { id: rideId } = await createActiveTestRide({ api }, users, {
+      waypoints: [BENGALURU, MANDYA, MYSURU],
+    });
+    // Other scenes list the public rides of the same server.
+    await api.updateRide({ rideId, visibility: 'private' });
+    const route = buildGuidedRoute(await api.getRideRoute({ rideId }));
+    for (const [index, { gapKm, ageMinutes = 0, role }] of riders.entries()) {
+      const user = users[index];
+      if (role) await api.setParticipantRole({ rideId, userId: user.id, role });
+      if (gapKm === undefined) continue;
+      await user.api.beginTracking({ rideId });
+      server.timeSource.advanceTime(-ageMinutes * MINUTE_MS);
+      const readings = { speedKmh: 0, heading: -1, ts: new Date().toISOString() };
+      await user.api.sendPing({ rideId, ...findPointAt(route, LEAD_KM - gapKm), ...readings });
+      server.timeSource.advanceTime(ageMinutes * MINUTE_MS);
+    }
+    return `/ride/${rideId}/live`;
+  };
+}
+
+function createLiveScene(riders, ...buttonNames) {
+  return {
+    login: 'emptyRider',
+    path: getLivePath(riders),
+    contextOptions: createLocationOptions(BENGALURU),
+    async prepare({ page, api }) {
+      const [{ id: rideId }] = (await api.listRides({})).items;
+      const route = buildGuidedRoute(await api.getRideRoute({ rideId }));
+      await page.getByText('to go').waitFor();
+      for (const alongKm of [LEAD_KM - 0.06, LEAD_KM]) {
+        await moveTo(page, findPointAt(route, alongKm));
+        await page.waitForTimeout(1100);
+      }
+      for (const name of buttonNames) await getButton(page, name).click();
+    },
+  };
+}
+
+defineScene('live-follow', createLiveScene(GROUP));
+defineScene('live-group', createLiveScene(GROUP, 'Show the whole group'));
+defineScene('live-riders', createLiveScene(GROUP, 'Show 23 riders'));
+defineScene('live-end-ride', createLiveScene(GROUP, 'End ride'));
+defineScene('live-fuel-stop', createLiveScene(createCrowd(99, 0, 0.0004), 'Show the whole group'));
+defineScene('live-no-location', { login: 'emptyRider', path: getLivePath(GROUP) });
+defineStateScenes('live', createLiveScene(GROUP));
+
+defineScene('live-summary', {
+  async path({ api }) {
+    const { items } = await api.listRides({ scope: 'history' });
+    return `/ride/${items.find(({ title }) => title === 'New Year in Coorg').id}`;
+  },
+});
