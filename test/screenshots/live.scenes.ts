@@ -1,5 +1,9 @@
 import { MINUTE_MS } from '@ghatline/domain/common/time';
-import { buildGuidedRoute, findPointAt } from '../../client/src/features/guidance/core/guidedRoute';
+import {
+  calculateCumulativeKm,
+  decodePolyline,
+  interpolateCoordinate,
+} from '@ghatline/domain/maps/polyline';
 import { getButton } from '../e2e/support/app';
 import { createLocationOptions, moveTo } from '../e2e/support/location';
 import { BENGALURU, createActiveTestRide, MANDYA, MYSURU } from '../support/rides';
@@ -8,6 +12,18 @@ import { defineScene, defineStateScenes } from './support/scenes';
 const LEAD_KM = 6;
 const FIRST_NAMES = ['Anil', 'Bhavana', 'Chetan', 'Deepa', 'Imran', 'Leela', 'Venkataramanan'];
 const LAST_NAMES = ['Rao', 'Shetty', 'Gowda', 'Nair', 'Pinto'];
+
+function findPointAt({ routePolyline }, alongKm) {
+  const points = decodePolyline(routePolyline);
+  const cumulativeKm = calculateCumulativeKm(points);
+  const index = cumulativeKm.findLastIndex((km) => km <= alongKm);
+  const [fromKm, toKm] = cumulativeKm.slice(index);
+  return interpolateCoordinate(
+    points[index],
+    points[index + 1],
+    (alongKm - fromKm) / (toKm - fromKm),
+  );
+}
 
 function createCrowd(riderCount, gapKm, spacingKm) {
   return Array.from({ length: riderCount }, (_, index) => ({
@@ -37,7 +53,7 @@ function getLivePath(riders) {
     });
     // Other scenes list the public rides of the same server.
     await api.updateRide({ rideId, visibility: 'private' });
-    const route = buildGuidedRoute(await api.getRideRoute({ rideId }));
+    const route = await api.getRideRoute({ rideId });
     for (const [index, { gapKm, ageMinutes = 0, role }] of riders.entries()) {
       const user = users[index];
       if (role) await api.setParticipantRole({ rideId, userId: user.id, role });
@@ -59,7 +75,7 @@ function createLiveScene(riders, ...buttonNames) {
     contextOptions: createLocationOptions(BENGALURU),
     async prepare({ page, api }) {
       const [{ id: rideId }] = (await api.listRides({})).items;
-      const route = buildGuidedRoute(await api.getRideRoute({ rideId }));
+      const route = await api.getRideRoute({ rideId });
       await page.getByText('to go').waitFor();
       for (const alongKm of [LEAD_KM - 0.06, LEAD_KM]) {
         await moveTo(page, findPointAt(route, alongKm));
