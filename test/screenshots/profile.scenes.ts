@@ -2,8 +2,12 @@ import { getButton } from '../e2e/support/app';
 import { defineScene, defineStateScenes } from './support/scenes';
 
 const riderScene = {
-  login: 'member',
-  path: async ({ api }) => `/rider/${(await api.listNearbyRiders({ q: 'Meera' })).items[0].id}`,
+  async path({ api }) {
+    for (const { id: userId } of (await api.listNearbyRiders({})).items) {
+      if ((await api.listRiderRides({ userId })).items.length > 0) return `/rider/${userId}`;
+    }
+    throw new Error('no nearby demo rider has an upcoming public ride');
+  },
 };
 const nearbyRidersScene = {
   path: '/clubs',

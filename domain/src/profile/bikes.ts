@@ -14,7 +14,7 @@ export const bikeInputSchema = z.object({
   regNumber: createTextSchema(40)
     .refine(
       (text) => text === '' || parseRegistrationNumber(text) !== null,
-      'Enter it as on the plate: KA 01 AB 1234, or 22 BH 1234 AA',
+      'Enter it as on the plate: KA 01 AB 1234',
     )
     .transform(parseRegistrationNumber)
     .nullish(),

@@ -7,6 +7,7 @@ import { deleteLockedClub } from '../clubs/clubEditing';
 import { leaveLockedClub } from '../clubs/joining';
 import type { Job } from '../common/Job';
 import type { UseCase } from '../common/UseCase';
+import { revokeLocker } from '../documents/revokeLocker';
 import { releaseUserRides } from '../rides/releaseRides';
 
 /** Outlasts requests in flight, and leaves nearly all of the 30-day limit for retries. */
@@ -43,6 +44,7 @@ async function closeAccount(transaction: Transaction, userId: string): Promise<v
     await releaseMembership(transaction, clubId, userId);
   }
   await releaseUserRides(transaction, userId);
+  await revokeLocker(transaction, userId);
   await revokeSessions(transaction, userId);
 }
 

@@ -6,6 +6,6 @@ export interface PrivacyRepository {
    * tombstone keeps its first `deletionRequestedAt`.
    */
   eraseProfile(userId: string, now: Date): Promise<void>;
-  /** Deletes the rider's own records, and the rides that nobody else signed up for. */
+  /** Deletes the records of a tombstone, and its rides that no remaining rider shares. */
   purgeRecords(userId: string): Promise<void>;
 }

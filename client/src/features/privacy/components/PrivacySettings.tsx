@@ -6,6 +6,7 @@ import { Card } from '../../../components/Card';
 import { RadioGroup } from '../../../components/forms/RadioGroup';
 import { SwitchRow } from '../../../components/forms/SwitchRow';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { Text } from '../../../components/Text';
 import { setCurrentUser, useCurrentUser } from '../../../session/sessionStore';
 import { VISIBILITY_TEXTS } from './visibilityTexts';
 
@@ -30,12 +31,15 @@ export function PrivacySettings(): ReactNode {
         <SwitchRow
           icon={MapPin}
           title="Share my location on rides"
-          subtitle="Only with your group, while the ride is on. Turning it off hides you at once."
+          subtitle="Only with your group. Turning it off hides you at once."
           value={settings.locationSharing}
           onChange={(locationSharing) => update.mutate({ locationSharing })}
         />
       </Card>
       <SectionHeader title="Who can see my profile" />
+      <Text variant="small" color="muted">
+        It shows your city, bikes, totals and the public rides you’re going on.
+      </Text>
       <Card padding="rows">
         <RadioGroup
           label="Who can see my profile"

@@ -18,14 +18,16 @@ const PERSONAL_TABLES = [
 ];
 
 /** Tables whose `ride_id` prevents the deletion of a ride, in deletion order. */
-const RIDE_CHILD_TABLES = ['ride_participants'];
+const RIDE_CHILD_TABLES = ['expenses', 'settlements', 'ride_participants'];
 
-/** The route of a solo ride is the rider's own data, and often starts at their home. */
-async function deleteSoloRides(db: QueryRunner, userId: string): Promise<void> {
+/** A route often starts at the rider's home, so it stays only for others' history or ledger. */
+async function deleteUnsharedRides(db: QueryRunner, userId: string): Promise<void> {
   const rideIds = await db.queryValues<string>(sql`
     SELECT ride_id FROM ride_participants own
     WHERE user_id = ${userId} AND NOT EXISTS (
-      SELECT FROM ride_participants WHERE ride_id = own.ride_id AND user_id <> own.user_id)`);
+      SELECT FROM ride_participants JOIN users ON users.id = user_id
+      WHERE ride_id = own.ride_id AND deletion_requested_at IS NULL
+        AND (status <> 'left' OR balance_minor IS NOT NULL))`);
   for (const table of RIDE_CHILD_TABLES) {
     await db.executeStatement(sql`DELETE FROM ${raw(table)} WHERE ride_id = ANY(${rideIds})`);
   }
@@ -61,7 +63,7 @@ export function createPrivacyRepository(db: QueryRunner): PrivacyRepository {
         await db.executeStatement(sql`DELETE FROM ${raw(table)} WHERE user_id = ${userId}`);
       }
       await db.executeStatement(sql`DELETE FROM announcements WHERE author_id = ${userId}`);
-      await deleteSoloRides(db, userId);
+      await deleteUnsharedRides(db, userId);
       // Only finished rides still have this creator. Notes often give the organiser's number.
       await db.executeStatement(sql`
         UPDATE rides SET notes = '', cancel_reason = NULL
