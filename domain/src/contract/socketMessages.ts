@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Push } from '../notifications/pushes';
 import type { RideState } from '../rides/schemas';
+import type { SosAlert } from '../sos/schemas';
 import { pingSchema, type PositionTuple } from '../tracking/pings';
 import type { ErrorCode } from './errors';
 
@@ -30,4 +31,6 @@ export type ServerMessage =
   | { type: 'changed'; resource: 'inbox' }
   | { type: 'changed'; resource: 'club' | 'ride' | 'expenses'; id: string }
   | { type: 'ride_state'; rideId: string; state: RideState }
+  /** An alert that the rider sent or received was created, moved, answered or ended. */
+  | { type: 'sos'; alert: SosAlert }
   | ({ type: 'push' } & Push);

@@ -6,6 +6,12 @@ export const smsTemplates = {
     'Ghatline: {title} changed. Starts {startTime}. Meet {meetingTime} at {meetingPoint}.',
   ridePromoted:
     'Ghatline: you are off the waitlist for {title}, {startTime}. Meet {meetingTime} at {meetingPoint}.',
+  sosAlert:
+    'Ghatline SOS: {name} needs help. {place}, {fixAge}. Live location: {publicUrl}/s?t={token}',
+  sosAlertWithoutFix:
+    'Ghatline SOS: {name} needs help. Location unknown. It will appear at {publicUrl}/s?t={token}',
+  sosResolved: 'Ghatline: {name} is safe. The SOS is over.',
+  sosCancelled: 'Ghatline: {name} cancelled the SOS. It was a false alarm.',
 } as const;
 
 export type SmsTemplateKey = keyof typeof smsTemplates;

@@ -102,10 +102,7 @@ export async function createServer(options: ServerOptions): Promise<RunningServe
   const stopSockets = startSocketServer(httpServer, { dependencies, registry, authenticateToken });
 
   const jobs = features.flatMap((feature) => feature.jobs ?? []);
-  const jobGroups = [jobs.filter((job) => job.isUrgent), jobs.filter((job) => !job.isUrgent)];
-  const workerStopFunctions = await Promise.all(
-    jobGroups.map((group) => startJobWorkers(group, settings.databaseUrl, dependencies)),
-  );
+  const stopJobWorkers = await startJobWorkers(jobs, settings.databaseUrl, dependencies);
 
   return {
     port: (httpServer.address() as AddressInfo).port,
@@ -113,7 +110,7 @@ export async function createServer(options: ServerOptions): Promise<RunningServe
     async stop() {
       stopSockets();
       await stopHttpServer(httpServer);
-      await Promise.all(workerStopFunctions.map((stopWorkers) => stopWorkers()));
+      await stopJobWorkers();
       await dependencies.pingRelay.close();
       await mapData.close();
       await eventBus.close();

@@ -6,6 +6,7 @@ import helmet from 'helmet';
 import type { Logger } from '../../ports/Logger';
 import { createBrowserAppRouter } from './browserAppRouter';
 import { createErrorHandler } from './errorHandler';
+import { createPageAssetRouter } from './pageAssetRouter';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
@@ -43,6 +44,7 @@ export function createHttpApp(settings: HttpSettings, routers: Router[], logger:
     ...routers,
   );
   app.get('/', (_request, response) => response.redirect(settings.appUrl));
+  app.use('/assets', createPageAssetRouter());
   app.use('/app', createBrowserAppRouter(settings.appDirectory));
   app.use((request) => {
     throw new ApiError('NOT_FOUND', `no ${request.method} endpoint matches the path`);

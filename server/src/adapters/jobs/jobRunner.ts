@@ -1,18 +1,28 @@
+import { EventEmitter } from 'node:events';
 import {
   Logger as WorkerLogger,
   parseCronItems,
   run as runWorkers,
   type Runner,
   type Task,
+  type WorkerEvents,
 } from 'graphile-worker';
 import type pg from 'pg';
 import type { Dependencies } from '../../core/common/Dependencies';
-import type { Job } from '../../core/common/Job';
+import { type Job, URGENT_RETRY_INTERVAL_MS, type UrgentQueue } from '../../core/common/Job';
+import { acquireWorkerLock, retryFailedJobs, unlockOrphanedJobs } from '../postgres/jobRecovery';
 import { createPool } from '../postgres/pool';
+import { createQueryRunner } from '../postgres/queryRunner';
 
-const CONCURRENCY = 4;
-/** One connection listens for new jobs, and the rest fetch and complete them. */
-const POOL_SIZE = CONCURRENCY + 1;
+/** A job that waits for the SMS gateway holds no connection, so many can wait at once. */
+const CONCURRENCY_BY_QUEUE: Record<UrgentQueue | 'default', number> = {
+  default: 4,
+  push: 8,
+  contactSms: 25,
+  riderSms: 10,
+};
+/** Each queue listens for new jobs on one connection, and the rest fetch and complete them. */
+const POOL_SIZE = Object.keys(CONCURRENCY_BY_QUEUE).length + 4;
 const POLL_INTERVAL_MS = 1000;
 
 function createTask(job: Job<never>, dependencies: Dependencies): Task {
@@ -29,16 +39,30 @@ function createTask(job: Job<never>, dependencies: Dependencies): Task {
 
 function startRunner(
   jobs: Job<never>[],
+  concurrency: number,
   pgPool: pg.Pool,
   dependencies: Dependencies,
 ): Promise<Runner> {
+  const { logger } = dependencies;
+  const events: WorkerEvents = new EventEmitter();
+  events.on('pool:listen:success', ({ client, workerPool }) => {
+    // Deferred, because the runner sends its LISTEN on this client right after the event.
+    setImmediate(() => {
+      acquireWorkerLock(createQueryRunner(client), workerPool.id).catch((error: unknown) =>
+        logger.warn({ error }, 'worker lock was not acquired'),
+      );
+    });
+  });
   return runWorkers({
     pgPool,
-    concurrency: CONCURRENCY,
+    events,
+    concurrency,
     pollInterval: POLL_INTERVAL_MS,
+    // With a local queue, the runner polls once for all of its workers.
+    preset: { worker: { localQueue: { size: concurrency } } },
     noHandleSignals: true,
     logger: new WorkerLogger((scope) => (level, message) => {
-      if (String(level) === 'error') dependencies.logger.warn({ scope: scope.label }, message);
+      if (String(level) === 'error') logger.warn({ scope: scope.label }, message);
     }),
     taskList: Object.fromEntries(jobs.map((job) => [job.name, createTask(job, dependencies)])),
     parsedCronItems: parseCronItems(
@@ -47,16 +71,35 @@ function startRunner(
   });
 }
 
-/** Starts workers that run only `jobs`, on connections of their own. Returns a stop function. */
+/** Starts the workers of every queue, on connections of their own. Returns a stop function. */
 export async function startJobWorkers(
   jobs: Job<never>[],
   databaseUrl: string,
   dependencies: Dependencies,
 ): Promise<() => Promise<void>> {
   const pool = createPool(databaseUrl, POOL_SIZE, dependencies.logger);
-  const runner = await startRunner(jobs, pool, dependencies);
+  const runners = await Promise.all(
+    Object.entries(CONCURRENCY_BY_QUEUE).map(([queue, concurrency]) => {
+      const queueJobs = jobs.filter(({ urgentQueue = 'default' }) => urgentQueue === queue);
+      return startRunner(queueJobs, concurrency, pool, dependencies);
+    }),
+  );
+
+  const db = createQueryRunner(pool);
+  const urgentJobNames = jobs.filter((job) => job.urgentQueue).map((job) => job.name);
+  const recoverJobs = (): Promise<unknown> =>
+    Promise.all([unlockOrphanedJobs(db), retryFailedJobs(db, urgentJobNames)]).catch(
+      (error: unknown) => dependencies.logger.warn({ error }, 'job recovery failed'),
+    );
+  let lastRecovery = recoverJobs();
+  const recoveryTimer = setInterval(
+    () => void (lastRecovery = recoverJobs()),
+    URGENT_RETRY_INTERVAL_MS,
+  );
+
   return async () => {
-    await runner.stop();
+    clearInterval(recoveryTimer);
+    await Promise.all([lastRecovery, ...runners.map((runner) => runner.stop())]);
     await pool.end();
   };
 }

@@ -1,6 +1,7 @@
+import { PUSH_RETENTION_MS } from '@ghatline/domain/notifications/pushes';
 import type { Transaction } from '../../ports/Database';
 import type { NotificationDraft } from '../../ports/repositories/NotificationRepository';
-import type { Job } from '../common/Job';
+import { type Job, URGENT_RETRY_INTERVAL_MS } from '../common/Job';
 
 export const sendPushJob: Job<{ batchId: string }> = {
   name: 'sendPush',
@@ -16,7 +17,8 @@ export const sendPushJob: Job<{ batchId: string }> = {
 export const sendUrgentPushJob: typeof sendPushJob = {
   ...sendPushJob,
   name: 'sendUrgentPush',
-  isUrgent: true,
+  urgentQueue: 'push',
+  maxAttempts: PUSH_RETENTION_MS / URGENT_RETRY_INTERVAL_MS,
 };
 
 /**

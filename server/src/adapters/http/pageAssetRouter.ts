@@ -1,0 +1,14 @@
+import { createRequire } from 'node:module';
+import { dirname } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import express, { Router } from 'express';
+
+const PUBLIC_DIRECTORY = fileURLToPath(new URL('../../../public', import.meta.url));
+const MAP_LIBRARY_DIRECTORY = dirname(createRequire(import.meta.url).resolve('maplibre-gl'));
+
+/** Serves the scripts of the pages that need no app. Their policy allows no inline script. */
+export function createPageAssetRouter(): Router {
+  return Router()
+    .use(express.static(PUBLIC_DIRECTORY))
+    .get(/^\/maplibre-gl\.(?:js|css)$/, express.static(MAP_LIBRARY_DIRECTORY, { maxAge: '1d' }));
+}

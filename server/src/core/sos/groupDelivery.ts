@@ -1,0 +1,93 @@
+import { PUSH_RETENTION_MS } from '@ghatline/domain/notifications/pushes';
+import type { PushMessage } from '@ghatline/domain/notifications/schemas';
+import { END_STATE_TEXTS, formatAlertHeadline } from '@ghatline/domain/sos/format';
+import type { SosState } from '@ghatline/domain/sos/schemas';
+import type { Transaction } from '../../ports/Database';
+import type { SosAlertRecord } from '../../ports/repositories/SosRepository';
+import type { RiderSocket } from '../../ports/SocketRegistry';
+import type { Dependencies } from '../common/Dependencies';
+import type { EventHandler } from '../common/Feature';
+import { type Job, URGENT_RETRY_INTERVAL_MS } from '../common/Job';
+import { toGroupView } from './alertAccess';
+
+/** The inbox rows of a larger group are written by a job, so that they delay no SMS or push. */
+const MAX_INLINE_INBOX_COUNT = 50;
+
+/** It names no place, since the inbox keeps its text after the alert has ended. */
+function buildMessage(alert: SosAlertRecord): PushMessage {
+  const headline = formatAlertHeadline(alert);
+  const path = `/sos/${alert.id}`;
+  return alert.state === 'active'
+    ? { title: `SOS: ${headline}`, body: 'Open to see where they are.', priority: 'high', path }
+    : { title: headline, body: END_STATE_TEXTS[alert.state], priority: 'normal', path };
+}
+
+async function addInboxEntries(transaction: Transaction, alert: SosAlertRecord): Promise<void> {
+  const kind = alert.state === 'active' ? 'sos_alert' : 'sos_ended';
+  const batchId = await transaction.notifications.insertBatch(
+    alert.groupUserIds,
+    { ...buildMessage(alert), kind, subjectIds: [alert.userId], groupKey: `${kind}:${alert.id}` },
+    transaction.now,
+  );
+  transaction.publishEvent({ type: 'notifications_created', batchId });
+}
+
+/** A job does nothing once the alert has left `state`, so "needs help" never follows "is safe". */
+type GroupJob = Job<{ alertId: string; state: SosState }>;
+
+export const sendSosPushJob: GroupJob = {
+  name: 'sendSosPush',
+  urgentQueue: 'push',
+  maxAttempts: PUSH_RETENTION_MS / URGENT_RETRY_INTERVAL_MS,
+  async run({ database, pushSender }, { alertId, state }) {
+    const alert = await database.sos.findAlert(alertId);
+    if (alert?.state === state) await pushSender.send(alert.groupUserIds, buildMessage(alert));
+  },
+};
+
+export const addSosInboxEntriesJob: GroupJob = {
+  name: 'addSosInboxEntries',
+  urgentQueue: 'push',
+  run: ({ database }, { alertId, state }) =>
+    database.runInTransaction(async (transaction) => {
+      const alert = await transaction.sos.findAlert(alertId);
+      if (alert?.state === state) await addInboxEntries(transaction, alert);
+    }),
+};
+
+/** Tells the group of the alert's current state: by the `sos` event, a push and the inbox. */
+export async function notifyGroup(transaction: Transaction, alertId: string): Promise<void> {
+  transaction.publishEvent({ type: 'sos_changed', alertId });
+  const alert = await transaction.sos.findAlert(alertId);
+  if (!alert?.groupUserIds.length) return;
+
+  const payload = { alertId, state: alert.state };
+  transaction.enqueueJob(sendSosPushJob, payload);
+  if (alert.groupUserIds.length > MAX_INLINE_INBOX_COUNT) {
+    transaction.enqueueJob(addSosInboxEntriesJob, payload);
+  } else {
+    await addInboxEntries(transaction, alert);
+  }
+}
+
+export const broadcastAlert: EventHandler<'sos_changed'> = async (
+  { database, sockets, timeSource },
+  { alertId },
+) => {
+  const alert = sockets.hasSockets() && (await database.sos.findAlert(alertId));
+  if (!alert) return;
+  sockets.sendToUsers([...alert.groupUserIds, alert.userId], {
+    type: 'sos',
+    alert: toGroupView(alert, timeSource.getCurrentTime()),
+  });
+};
+
+export async function sendLiveAlerts(
+  { database, timeSource }: Dependencies,
+  socket: RiderSocket,
+): Promise<void> {
+  const now = timeSource.getCurrentTime();
+  for (const alert of await database.sos.listLiveAlerts(socket.userId, now)) {
+    socket.sendMessage({ type: 'sos', alert: toGroupView(alert, now) });
+  }
+}
