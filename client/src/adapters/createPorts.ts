@@ -5,6 +5,7 @@ import { createHttpApiClient } from './httpApiClient';
 import { locationProvider } from './locationProvider';
 import { locationUpdates } from './locationUpdates';
 import { createNotifier } from './notifier';
+import { smsComposer } from './smsComposer';
 import { tokenStore } from './tokenStore';
 import { createWebSocketChannel } from './webSocketChannel';
 
@@ -22,5 +23,6 @@ export function createPorts(serverUrl: string): Ports {
     locationProvider,
     locationUpdates,
     notifier: createNotifier(),
+    smsComposer,
   };
 }

@@ -1,17 +1,21 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 import { AppFrame } from '../components/layout/AppFrame';
+import { SosHost } from '../features/sos/SosHost';
 import { SessionServices } from '../session/SessionServices';
 import { useSessionStore } from '../session/sessionStore';
 import { RootStack } from './RootStack';
+import { useSessionStage } from './sessionStage';
 
 export function RootLayout(): ReactNode {
   const token = useSessionStore((state) => state.token);
+  const stage = useSessionStage();
   useEffect(() => hideSplashScreen(), []);
   return (
     <AppFrame>
       <RootStack />
       {token && <SessionServices token={token} />}
+      {stage === 'signedIn' && <SosHost />}
     </AppFrame>
   );
 }

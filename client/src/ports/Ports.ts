@@ -4,6 +4,7 @@ import type { LocationProvider } from './LocationProvider';
 import type { LocationUpdates } from './LocationUpdates';
 import type { Notifier } from './Notifier';
 import type { RealtimeChannel } from './RealtimeChannel';
+import type { SmsComposer } from './SmsComposer';
 import type { TokenStore } from './TokenStore';
 
 /** Everything that an entry point hands to the app. */
@@ -16,6 +17,7 @@ export interface Ports {
   locationProvider: LocationProvider;
   locationUpdates: LocationUpdates;
   notifier: Notifier;
+  smsComposer: SmsComposer;
 }
 
 export const PortsContext = createContext<Ports | null>(null);

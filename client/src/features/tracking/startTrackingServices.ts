@@ -1,6 +1,7 @@
 import type { ServerMessage } from '@ghatline/domain/contract/socketMessages';
 import type { Ports } from '../../ports/Ports';
 import { useSessionStore } from '../../session/sessionStore';
+import { createSosConsumer } from '../sos/sending/sosConsumer';
 import { startLocationService } from './location/locationService';
 import { updateLiveStore } from './positions/liveStore';
 import { createRideConsumer } from './tracker/rideConsumer';
@@ -23,7 +24,7 @@ function applyPrivacySetting(ports: Ports, isAllowed: boolean): void {
 
 /** Starts what must run without any screen. `restoration` loads the session and the stores. */
 export function startTrackingServices(ports: Ports, restoration: Promise<void>): void {
-  startLocationService(ports, [createRideConsumer()], restoration);
+  startLocationService(ports, [createRideConsumer(), createSosConsumer()], restoration);
 
   ports.realtimeChannel.subscribeToMessages((message) => {
     updateLiveStore(message);

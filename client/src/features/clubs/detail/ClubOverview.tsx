@@ -8,6 +8,7 @@ import { PagedList } from '../../../components/feedback/PagedList';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import { RideRow } from '../../rides/components/RideRow';
+import { RoadsideCard } from '../../roadside/components/RoadsideCard';
 import { AnnouncementsCard } from '../announcements/AnnouncementsCard';
 import { RequestsBanner } from '../components/RequestsBanner';
 import { ClubAbout } from './ClubAbout';
@@ -52,6 +53,7 @@ export function ClubOverview({
                 <>
                   <RequestsBanner club={club} />
                   <AnnouncementsCard club={club} />
+                  <RoadsideCard club={club} />
                 </>
               ) : (
                 <>

@@ -5,12 +5,20 @@ import { MyClubsSection } from '../../clubs/home/MyClubsSection';
 import { NearbyClubsSection } from '../../clubs/home/NearbyClubsSection';
 import { PendingRequestsBanner } from '../../clubs/home/PendingRequestsBanner';
 import { HomeRidesSection } from '../../rides/components/HomeRidesSection';
+import { HomeSosBanners } from '../../sos/components/HomeSosBanners';
+import { SosButton } from '../../sos/components/SosButton';
 import { HomeHeader } from '../components/HomeHeader';
 
 export function HomeScreen(): ReactNode {
   const queryClient = useQueryClient();
   return (
-    <Screen isTab header={<HomeHeader />} onRefresh={() => queryClient.invalidateQueries()}>
+    <Screen
+      isTab
+      header={<HomeHeader />}
+      footer={<SosButton isWide />}
+      onRefresh={() => queryClient.invalidateQueries()}
+    >
+      <HomeSosBanners />
       <PendingRequestsBanner />
       <HomeRidesSection />
       <MyClubsSection />

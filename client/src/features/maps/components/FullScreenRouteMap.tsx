@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Modal, View } from 'react-native';
@@ -22,9 +23,10 @@ export function FullScreenRouteMap({
   route,
 }: FullScreenRouteMapProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   return (
     <Modal
-      visible={isOpen}
+      visible={isOpen && isFocused}
       onRequestClose={onClose}
       animationType="fade"
       statusBarTranslucent

@@ -1,0 +1,1 @@
+export { RoadsideScreen as default } from '../../../src/features/roadside/screens/RoadsideScreen';

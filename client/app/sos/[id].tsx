@@ -1,0 +1,1 @@
+export { IncomingAlertScreen as default } from '../../src/features/sos/screens/IncomingAlertScreen';

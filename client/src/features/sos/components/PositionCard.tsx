@@ -1,0 +1,65 @@
+import { getElapsedMs } from '@ghatline/domain/common/time';
+import { formatFixAge, type SosFix } from '@ghatline/domain/sos/fix';
+import { getFreshness } from '@ghatline/domain/tracking/freshness';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { Pill } from '../../../components/Pill';
+import { MapMarker } from '../../maps/components/MapMarker';
+import { MapView } from '../../maps/components/MapView';
+import { useServerTime } from '../hooks/useServerTime';
+
+const MAP_ZOOM = 13;
+
+const MARKER = (
+  <View className="h-24 w-24 items-center justify-center">
+    <View className="absolute h-24 w-24 rounded-full bg-danger opacity-20" />
+    <View className="absolute h-14 w-14 rounded-full bg-danger opacity-25" />
+    <View className="h-6 w-6 rounded-full border-[3px] border-white bg-danger" />
+  </View>
+);
+
+interface PositionCardProps {
+  fix: SosFix;
+  title: string;
+  subtitle: string;
+  /** Lets the map take the screen's spare height. */
+  isExpanded?: boolean;
+}
+
+export function PositionCard({
+  fix,
+  title,
+  subtitle,
+  isExpanded = false,
+}: PositionCardProps): ReactNode {
+  const nowMs = useServerTime();
+  const { fixAt, ...center } = fix;
+  const isLive = getFreshness(getElapsedMs(fixAt, nowMs)) === 'live';
+  return (
+    <Card padding="none" className={isExpanded ? 'grow' : undefined}>
+      <MapView
+        accessibilityLabel={`Map: ${title}`}
+        camera={{ center, zoom: MAP_ZOOM }}
+        className={isExpanded ? 'min-h-48 grow' : 'h-36'}
+      >
+        <MapMarker coordinate={center}>{MARKER}</MapMarker>
+      </MapView>
+      <View className="px-4 py-1">
+        <ListRow
+          title={title}
+          subtitle={subtitle}
+          trailing={
+            isLive ? (
+              <Pill label="Live" tone="green" />
+            ) : (
+              <Pill label={formatFixAge(fixAt, nowMs)} tone="amber" icon={Clock} />
+            )
+          }
+        />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+import type { SosAlert } from '@ghatline/domain/sos/schemas';
+import Navigation from 'lucide-react-native/icons/navigation';
+import type { ReactNode } from 'react';
+import { Avatar } from '../../../components/Avatar';
+import { Card } from '../../../components/Card';
+import { DividedList } from '../../../components/DividedList';
+import { ListRow } from '../../../components/ListRow';
+import { Pill } from '../../../components/Pill';
+import { SectionHeader } from '../../../components/SectionHeader';
+
+export function RespondersSection({ responders }: Pick<SosAlert, 'responders'>): ReactNode {
+  if (responders.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title="Coming to help" />
+      <Card padding="rows">
+        <DividedList>
+          {responders.map(({ userId, name, photoUrl }) => (
+            <ListRow
+              key={userId}
+              leading={<Avatar id={userId} name={name} photoUrl={photoUrl} />}
+              title={name}
+              trailing={<Pill label="On the way" tone="blue" icon={Navigation} />}
+            />
+          ))}
+        </DividedList>
+      </Card>
+    </>
+  );
+}

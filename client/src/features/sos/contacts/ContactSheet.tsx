@@ -1,0 +1,82 @@
+import { formatPhone } from '@ghatline/domain/auth/phone';
+import { type EmergencyContact, emergencyContactInputSchema } from '@ghatline/domain/sos/contacts';
+import { type ReactNode, useState } from 'react';
+import { useApiForm } from '../../../api/useApiForm';
+import { useApiMutation } from '../../../api/useApiMutation';
+import { Button } from '../../../components/Button';
+import { FormTextField } from '../../../components/forms/FormTextField';
+import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { FormSheet } from '../../../components/sheets/FormSheet';
+
+interface ContactSheetProps {
+  /** Without it, the sheet adds a contact. */
+  contact?: EmergencyContact;
+  onClose: () => void;
+}
+
+function DeleteContactButton({ contact, onClose }: Required<ContactSheetProps>): ReactNode {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const deletion = useApiMutation('deleteEmergencyContact', {
+    successText: 'Contact deleted',
+    onSuccess: onClose,
+  });
+  return (
+    <>
+      <Button
+        label="Delete contact"
+        variant="dangerOutline"
+        size="medium"
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        title={`Delete ${contact.name}?`}
+        message="They will no longer get an SMS when you send an SOS."
+        confirmLabel="Delete"
+        isLoading={deletion.isPending}
+        onConfirm={() => deletion.mutate({ contactId: contact.id })}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+/** Open while it is mounted, so that each opening starts from the saved contact. */
+export function ContactSheet({ contact, onClose }: ContactSheetProps): ReactNode {
+  const { form, submit, isSaving } = useApiForm({
+    schema: emergencyContactInputSchema,
+    defaultValues: { name: contact?.name ?? '', phone: contact ? formatPhone(contact.phone) : '' },
+    save: (values, apiClient) =>
+      contact
+        ? apiClient.updateEmergencyContact({ contactId: contact.id, ...values })
+        : apiClient.addEmergencyContact(values),
+    successText: 'Contact saved',
+    onSuccess: onClose,
+  });
+  return (
+    <FormSheet
+      isOpen
+      title={contact ? 'Edit contact' : 'Add a contact'}
+      hasChanges={form.formState.isDirty}
+      onClose={onClose}
+      footer={<Button label="Save contact" isLoading={isSaving} onPress={submit} />}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Name"
+        autoCapitalize="words"
+        onSubmitEditing={() => form.setFocus('phone')}
+      />
+      <FormTextField
+        control={form.control}
+        name="phone"
+        label="Mobile number"
+        hint="They don’t need the app."
+        inputMode="tel"
+        onSubmitEditing={submit}
+      />
+      {contact && <DeleteContactButton contact={contact} onClose={onClose} />}
+    </FormSheet>
+  );
+}

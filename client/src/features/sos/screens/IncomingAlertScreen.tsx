@@ -1,0 +1,60 @@
+import {
+  END_STATE_TEXTS,
+  EXPIRED_ALERT_TEXTS,
+  formatAlertHeadline,
+} from '@ghatline/domain/sos/format';
+import { isAlertLive } from '@ghatline/domain/sos/policy';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
+import { useApiQuery } from '../../../api/useApiQuery';
+import { CardSkeleton } from '../../../components/feedback/CardSkeleton';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { QueryView } from '../../../components/feedback/QueryView';
+import { IconTile } from '../../../components/IconTile';
+import { Screen } from '../../../components/layout/Screen';
+import { useCurrentUser } from '../../../session/sessionStore';
+import { useServerTime } from '../hooks/useServerTime';
+import { LiveAlertView } from '../receiving/LiveAlertView';
+import { markAlertShown } from '../receiving/useIncomingAlerts';
+
+/** The socket brings each change at once. Polling covers a signal too weak to hold one. */
+const POLL_INTERVAL_MS = 20_000;
+
+export function IncomingAlertScreen(): ReactNode {
+  const { id: alertId } = useLocalSearchParams<{ id: string }>();
+  const user = useCurrentUser();
+  const nowMs = useServerTime();
+  const alertQuery = useApiQuery(
+    'getSosAlert',
+    { alertId },
+    { refetchInterval: ({ state }) => state.data?.state === 'active' && POLL_INTERVAL_MS },
+  );
+  useEffect(() => markAlertShown(alertId), [alertId]);
+
+  const alert = alertQuery.data;
+  if (alert && isAlertLive(alert, nowMs)) {
+    return alert.userId === user.id ? <Redirect href="/sos" /> : <LiveAlertView alert={alert} />;
+  }
+  return (
+    <Screen title="SOS" navigation="close">
+      <QueryView query={alertQuery} skeleton={<CardSkeleton />}>
+        {({ name, state }) => (
+          <View className="grow justify-center px-4 pb-16">
+            {state === 'active' ? (
+              <EmptyState icon={Clock} {...EXPIRED_ALERT_TEXTS} />
+            ) : (
+              <EmptyState
+                illustration={<IconTile icon={ShieldCheck} tone="green" size={64} isRound />}
+                title={formatAlertHeadline({ name, state })}
+                message={END_STATE_TEXTS[state]}
+              />
+            )}
+          </View>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

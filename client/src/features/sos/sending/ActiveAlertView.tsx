@@ -1,0 +1,108 @@
+import { formatTime } from '@ghatline/domain/common/format';
+import { findAlertFix, formatFixAge } from '@ghatline/domain/sos/fix';
+import type { SosAlert, SosEndState } from '@ghatline/domain/sos/schemas';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { type ReactNode, useEffect } from 'react';
+import { useApiQuery } from '../../../api/useApiQuery';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { QueryView } from '../../../components/feedback/QueryView';
+import { useIsOnline } from '../../../components/feedback/useIsOnline';
+import { Screen } from '../../../components/layout/Screen';
+import { useGoBack } from '../../../components/layout/useGoBack';
+import { ListRow } from '../../../components/ListRow';
+import { usePorts } from '../../../ports/Ports';
+import { AlertHeader } from '../components/AlertHeader';
+import { EmergencyCallButton } from '../components/EmergencyCallButton';
+import { PositionCard } from '../components/PositionCard';
+import { RespondersSection } from '../components/RespondersSection';
+import { useServerTime } from '../hooks/useServerTime';
+import { ComposerSection } from './ComposerSection';
+import { LocationAccessBanner } from './LocationAccessBanner';
+import { RecipientsSection } from './RecipientsSection';
+import { endAlert } from './sosControls';
+import { applyServerAlert, type OwnAlert } from './sosStore';
+
+/** Polled, so that the confirmations of a large club cost one request and not one event each. */
+const STATUS_POLL_INTERVAL_MS = 2000;
+
+function DeliveredAlert({ alert }: { alert: SosAlert }): ReactNode {
+  const fix = findAlertFix(alert);
+  return (
+    <>
+      {fix ? (
+        <PositionCard
+          fix={fix}
+          title={alert.placeLabel ?? ''}
+          subtitle="Shared until you say you’re safe"
+        />
+      ) : (
+        <Card padding="rows">
+          <ListRow
+            icon={MapPinOff}
+            title="Location unknown"
+            subtitle="It will be shared as soon as your phone finds it."
+          />
+        </Card>
+      )}
+      <RespondersSection responders={alert.responders} />
+      <RecipientsSection alert={alert} />
+    </>
+  );
+}
+
+export function ActiveAlertView({ id: alertId, raisedAt, isDelivered, fix }: OwnAlert): ReactNode {
+  const ports = usePorts();
+  const goBack = useGoBack();
+  const isOnline = useIsOnline();
+  const nowMs = useServerTime();
+  const alertQuery = useApiQuery(
+    'getSosAlert',
+    { alertId },
+    { enabled: isDelivered, staleTime: 0, refetchInterval: STATUS_POLL_INTERVAL_MS },
+  );
+  useEffect(() => {
+    if (alertQuery.data) applyServerAlert(alertQuery.data);
+  }, [alertQuery.data]);
+
+  function endAndClose(state: SosEndState): void {
+    void endAlert(ports, state);
+    goBack();
+  }
+
+  return (
+    <Screen
+      header={null}
+      subheader={
+        <AlertHeader
+          title={isDelivered ? 'SOS sent' : 'Not sent yet'}
+          subtitle={
+            isDelivered
+              ? `${formatTime(raisedAt)} · ${formatFixAge(raisedAt, nowMs)}`
+              : 'We’ll keep trying'
+          }
+        />
+      }
+      footer={
+        <>
+          <EmergencyCallButton>
+            <Button
+              label="False alarm"
+              variant="outline"
+              className="flex-1"
+              onPress={() => endAndClose('cancelled')}
+            />
+          </EmergencyCallButton>
+          <Button label="I’m safe" icon={ShieldCheck} onPress={() => endAndClose('resolved')} />
+        </>
+      }
+    >
+      <LocationAccessBanner />
+      {isDelivered && (
+        <QueryView query={alertQuery}>{(alert) => <DeliveredAlert alert={alert} />}</QueryView>
+      )}
+      {(!isDelivered || !isOnline) && <ComposerSection fix={fix} />}
+    </Screen>
+  );
+}

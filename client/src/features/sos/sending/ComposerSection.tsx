@@ -1,0 +1,78 @@
+import { formatPhone } from '@ghatline/domain/auth/phone';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import type { ReactNode } from 'react';
+import { Avatar } from '../../../components/Avatar';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { DividedList } from '../../../components/DividedList';
+import { ListRow } from '../../../components/ListRow';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Text } from '../../../components/Text';
+import { usePorts } from '../../../ports/Ports';
+import { useCurrentUser } from '../../../session/sessionStore';
+import { buildComposerText } from '../core/composerText';
+import { useServerTime } from '../hooks/useServerTime';
+import { composeSosMessage } from './sosControls';
+import { type OwnAlert, useSosStore } from './sosStore';
+
+const ROLE_LABELS = { lead: 'Ride lead', sweep: 'Sweep' };
+
+/** Each person has a button, since some SMS apps keep only the first recipient. */
+export function ComposerSection({ fix }: Pick<OwnAlert, 'fix'>): ReactNode {
+  const ports = usePorts();
+  const user = useCurrentUser();
+  const nowMs = useServerTime();
+  const { contacts = [], leads = [] } = useSosStore((state) => state.audience) ?? {};
+  const people = [
+    ...contacts.map(({ name, phone }) => ({
+      id: phone,
+      name,
+      phone,
+      subtitle: formatPhone(phone),
+    })),
+    ...leads.map(({ userId, name, phone, role }) => ({
+      id: userId,
+      name,
+      phone,
+      subtitle: ROLE_LABELS[role],
+    })),
+  ];
+  return (
+    <>
+      <SectionHeader title="Send it by SMS" detail="Needs no internet" />
+      <Card className="gap-3">
+        <Text variant="small" selectable>
+          {buildComposerText(user.name, fix, nowMs)}
+        </Text>
+        <Button
+          label={contacts.length > 1 ? 'Text all contacts' : 'Open SMS'}
+          icon={MessageSquareText}
+          variant="danger"
+          onPress={() => composeSosMessage(ports)}
+        />
+      </Card>
+      {people.length > 0 && (
+        <Card padding="rows">
+          <DividedList>
+            {people.map(({ id, name, phone, subtitle }) => (
+              <ListRow
+                key={id}
+                leading={<Avatar id={id} name={name} />}
+                title={name}
+                subtitle={subtitle}
+                trailing={
+                  <Button
+                    label="Text"
+                    accessibilityLabel={`Text ${name}`}
+                    variant="neutral"
+                    onPress={() => composeSosMessage(ports, [phone])}
+                  />
+                }
+              />
+            ))}
+          </DividedList>
+        </Card>
+      )}
+    </>
+  );
+}
