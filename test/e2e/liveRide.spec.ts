@@ -76,11 +76,11 @@ test('two riders see each other move, and one vanishes when sharing goes off', a
   await expect(getMarker(meeraPage, 'Farhan')).toBeHidden();
   await sharingSwitch.click();
   await getButton(farhanPage, 'Turn on').click();
-  // A kilometre is 76 pixels at the zoom of an approximate route.
-  await expectPixelsApart(66, 86);
-
-  await Promise.all([moveTo(meeraPage, getPoint(-0.5)), moveTo(farhanPage, getPoint(1.5))]);
+  // A kilometre is 152 pixels at the zoom of an approximate route.
   await expectPixelsApart(142, 162);
+
+  await Promise.all([moveTo(meeraPage, getPoint(-0.25)), moveTo(farhanPage, getPoint(1.25))]);
+  await expectPixelsApart(218, 238);
 
   await sharingSwitch.click();
   await expect(farhanPage.getByText('Location not shared')).toBeVisible();

@@ -33,11 +33,11 @@ function createCrowd(riderCount, gapKm, spacingKm) {
 }
 
 const GROUP = [
-  { name: 'Farhan Ali', gapKm: 0.12 },
-  ...createCrowd(17, 0.22, 0.002),
-  { name: 'Divya Menon', gapKm: 1.1, ageMinutes: 2 },
-  { name: 'Rohan D’Souza', gapKm: 1.9, ageMinutes: 6 },
-  { name: 'Kiran Shetty', gapKm: 2.8, role: 'sweep' },
+  { name: 'Farhan Ali', gapKm: 0.3 },
+  ...createCrowd(17, 0.62, 0.002),
+  { name: 'Divya Menon', gapKm: 0.95, ageMinutes: 2 },
+  { name: 'Rohan D’Souza', gapKm: 1.26, ageMinutes: 6 },
+  { name: 'Kiran Shetty', gapKm: 3.1, role: 'sweep' },
   { name: 'Nisha Kamath' },
 ];
 

@@ -1,41 +1,14 @@
-import type { Browser, BrowserContextOptions, Locator, Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { TEST_APP_DIRECTORY } from '../../support/testApp';
-import type { TestInstanceOptions, TestUser } from '../../support/testInstance';
+import type { TestInstanceOptions } from '../../support/testInstance';
 import { startTestServer } from '../../support/testServer';
 
 export type AppServer = Awaited<ReturnType<typeof startAppServer>>;
-export type AppUser = Pick<TestUser, 'token' | 'api'>;
 
 /** Starts a test server that also serves the exported dev client. */
 export function startAppServer(options: TestInstanceOptions = {}) {
   const environment = { APP_DIRECTORY: TEST_APP_DIRECTORY, ...options.environment };
   return startTestServer({ ...options, environment });
-}
-
-/** What the app keeps in localStorage after a sign-in. */
-async function createSessionStorage({ token, api }: AppUser) {
-  const state = { user: await api.getCurrentUser({}), pendingPath: null };
-  return [
-    { name: 'ghatline.token', value: token },
-    { name: 'ghatline.session', value: JSON.stringify({ state, version: 0 }) },
-  ];
-}
-
-/** Creates a blank page in a browser context of its own, signed in as `user` if there is one. */
-export async function createAppPage(
-  browser: Browser,
-  serverUrl: string,
-  user: AppUser | null,
-  options?: BrowserContextOptions,
-) {
-  const localStorage = user ? await createSessionStorage(user) : [];
-  const context = await browser.newContext({
-    baseURL: serverUrl,
-    reducedMotion: 'reduce',
-    storageState: { cookies: [], origins: [{ origin: serverUrl, localStorage }] },
-    ...options,
-  });
-  return context.newPage();
 }
 
 /** Loads the app afresh at a route such as `/clubs`, as opening a link does. */

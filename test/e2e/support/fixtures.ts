@@ -1,6 +1,7 @@
 import { type BrowserContextOptions, expect, type Page, test as baseTest } from '@playwright/test';
 import type { TestInstanceOptions } from '../../support/testInstance';
-import { type AppServer, type AppUser, createAppPage, goToRoute, startAppServer } from './app';
+import { type AppServer, goToRoute, startAppServer } from './app';
+import { type AppUser, createAppPage } from './appPage';
 
 export { expect };
 

@@ -8,11 +8,11 @@ import { createAdjustableTimeSource } from '../../../dev/fakes/timeSource';
 import {
   type AppServer,
   blockApi,
-  createAppPage,
   goToRoute,
   isApiUrl,
   startAppServer,
 } from '../../e2e/support/app';
+import { createAppPage } from '../../e2e/support/appPage';
 import { createTestApiClient } from '../../support/testInstance';
 import { doubleTextSize, saveScreenshots, takeStableScreenshot, trackActivity } from './capture';
 

@@ -38,7 +38,9 @@ export function describeMember(member: GroupMember): RiderStatus {
   if (kind === 'stale') return { kind, text: `Weak signal · ${lastSeen}` };
   if (alert?.kind === 'farBehind') return { kind: 'alert', text: 'Far behind' };
   if (alert) return { kind: 'alert', text: describeAlert(alert) };
-  return hasLeftRoute(member) ? { kind: 'alert', text: 'Off route' } : { kind, text: 'Seen now' };
+  if (hasLeftRoute(member)) return { kind: 'alert', text: 'Off route' };
+  if (!member.isOwn) return { kind, text: 'Seen now' };
+  return { kind, text: `${formatKilometres(Math.max(0, member.alongKm))} from the start` };
 }
 
 /** The short status on a map label. For several riders it tells the worst case. */

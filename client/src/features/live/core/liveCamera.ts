@@ -5,7 +5,7 @@ import type { MapCamera } from '../../maps/core/camera';
 import type { GroupMember } from './group';
 
 /** A coarse line can be a kilometre from the road, and must still be in view. */
-const FOLLOW_ZOOMS = { street: 15, track: 14, coarse: 12.5 };
+const FOLLOW_ZOOMS = { street: 15, track: 14.5, coarse: 13.5 };
 
 /** `free` leaves the map where the rider dragged it. */
 export type CameraMode =

@@ -12,6 +12,7 @@ import { describeCluster, describeMember, type RiderStatus } from './groupTexts'
 export const RIDER_DOT_SIZE = 36;
 export const RIDER_LABEL_HEIGHT = 26;
 const DOT_CLEARANCE = { width: RIDER_DOT_SIZE + 8, height: RIDER_DOT_SIZE + 8 };
+const OWN_ARROW_SIZE = { width: 28, height: 28 };
 const LABEL_PADDING = 14;
 const STATUS_ICON_WIDTH = 18;
 const MAX_TITLE_WIDTH = 100;
@@ -100,15 +101,20 @@ export function layOutRiderMarkers(
   const obstacles = [
     ...coveredBoxes,
     ...clusters.map(({ box }) => box),
-    ...group.filter(({ isOwn }) => isOwn).map(({ position }) => getDotBox(position, view)),
+    ...group
+      .filter(({ isOwn }) => isOwn)
+      .map(({ position }) => ({ ...getDotBox(position, view), ...OWN_ARROW_SIZE })),
   ];
 
   function placeClusterLabel(cluster: Cluster, labelWidth: number): Box | null {
     const { box } = cluster;
     const size = { width: labelWidth, height: RIDER_LABEL_HEIGHT };
     const linePixels = sampleRouteNear(cluster, view.heading);
-    const frame = doBoxesOverlap(box, frameBox) ? view : null;
-    const labelBox = placeLabel(box, size, { obstacles, linePixels, frame });
+    const isInFrame = doBoxesOverlap({ ...box, width: 0, height: 0 }, frameBox);
+    // A label that is partly cut off by the map's edge is better than none.
+    const labelBox =
+      (isInFrame && placeLabel(box, size, { obstacles, linePixels, frame: view })) ||
+      placeLabel(box, size, { obstacles, linePixels, frame: null });
     if (!labelBox) return null;
     obstacles.push(labelBox);
     return { ...size, x: Math.round(labelBox.x - box.x), y: Math.round(labelBox.y - box.y) };

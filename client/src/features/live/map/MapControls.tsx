@@ -14,20 +14,17 @@ import type { CameraMode } from '../core/liveCamera';
 
 const SIZE = 56;
 const SIDE_MARGIN = 16;
-const TOP_MARGIN = 12;
-/** Leaves the map's attribution visible. */
-const BOTTOM_MARGIN = 28;
+const VERTICAL_MARGIN = 12;
 
-/** Where the controls are in a map area of `size`: one in each corner. */
+/** Where the controls are in a map area of `size`. */
 export function listControlBoxes({ width, height }: Size): Box[] {
-  return [SIDE_MARGIN + SIZE / 2, width - SIDE_MARGIN - SIZE / 2].flatMap((x) =>
-    [TOP_MARGIN + SIZE / 2, height - BOTTOM_MARGIN - SIZE / 2].map((y) => ({
-      x,
-      y,
-      width: SIZE,
-      height: SIZE,
-    })),
-  );
+  const [left, top] = [SIDE_MARGIN + SIZE / 2, VERTICAL_MARGIN + SIZE / 2];
+  const centers = [
+    { x: left, y: top },
+    { x: width - left, y: top },
+    { x: width - left, y: height - top },
+  ];
+  return centers.map((center) => ({ ...center, width: SIZE, height: SIZE }));
 }
 
 function MapControl({
@@ -53,7 +50,8 @@ export function MapControls(props: MapControlsProps): ReactNode {
   const { rideId, topInset, cameraMode, onCameraModeChange } = props;
   const goBack = useGoBack(`/ride/${rideId}`);
   const isMuted = useSavedGuidanceStore((state) => state.isMuted);
-  const top = topInset + TOP_MARGIN;
+  const top = topInset + VERTICAL_MARGIN;
+  const isFollowing = cameraMode.kind === 'follow';
   return (
     <>
       <MapControl
@@ -68,22 +66,12 @@ export function MapControls(props: MapControlsProps): ReactNode {
         label={isMuted ? 'Unmute directions' : 'Mute directions'}
         onPress={() => setMuted(!isMuted)}
       />
-      {cameraMode.kind !== 'follow' && (
-        <MapControl
-          position={{ bottom: BOTTOM_MARGIN, left: SIDE_MARGIN }}
-          icon={LocateFixed}
-          label="Follow me"
-          onPress={() => onCameraModeChange({ kind: 'follow' })}
-        />
-      )}
-      {cameraMode.kind !== 'group' && (
-        <MapControl
-          position={{ bottom: BOTTOM_MARGIN, right: SIDE_MARGIN }}
-          icon={Users}
-          label="Show the whole group"
-          onPress={() => onCameraModeChange({ kind: 'group' })}
-        />
-      )}
+      <MapControl
+        position={{ bottom: VERTICAL_MARGIN, right: SIDE_MARGIN }}
+        icon={isFollowing ? Users : LocateFixed}
+        label={isFollowing ? 'Show the whole group' : 'Follow me'}
+        onPress={() => onCameraModeChange({ kind: isFollowing ? 'group' : 'follow' })}
+      />
     </>
   );
 }
