@@ -14,6 +14,8 @@ CREATE TABLE notifications (
   subject_ids uuid[] NOT NULL,
   group_key text,
   created_at timestamptz NOT NULL,
+  -- The created_at of the last version that was pushed. Set only for kinds with throttled pushes.
+  pushed_at timestamptz,
   read_at timestamptz
 );
 CREATE INDEX ON notifications (user_id, created_at DESC, id DESC);

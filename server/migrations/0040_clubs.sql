@@ -35,6 +35,8 @@ CREATE INDEX ON clubs USING gin (search_text gin_trgm_ops) WITH (fastupdate = of
 CREATE TABLE memberships (
   club_id uuid NOT NULL REFERENCES clubs ON DELETE CASCADE,
   user_id uuid NOT NULL REFERENCES users,
+  -- lower(users.name), kept by triggers, so that a roster search reads no users row that it skips.
+  search_name text NOT NULL,
   role text NOT NULL DEFAULT 'member' CHECK (role IN ('admin', 'lead', 'member')),
   status text NOT NULL
     CHECK (status IN ('pending', 'active', 'declined', 'left', 'removed', 'banned')),
@@ -60,6 +62,22 @@ CREATE TABLE memberships (
 CREATE INDEX ON memberships (user_id);
 -- The roster's order. The role names sort by rank: admin, lead, member.
 CREATE INDEX ON memberships (club_id, status, role, listed_at, user_id);
+
+CREATE FUNCTION set_member_search_name() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  SELECT lower(name) INTO NEW.search_name FROM users WHERE id = NEW.user_id FOR SHARE;
+  RETURN NEW;
+END $$;
+CREATE TRIGGER set_member_search_name BEFORE INSERT ON memberships
+  FOR EACH ROW EXECUTE FUNCTION set_member_search_name();
+
+CREATE FUNCTION update_member_search_names() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE memberships SET search_name = lower(NEW.name) WHERE user_id = NEW.id;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER update_member_search_names AFTER UPDATE OF name ON users
+  FOR EACH ROW WHEN (OLD.name <> NEW.name) EXECUTE FUNCTION update_member_search_names();
 
 CREATE TABLE announcements (
   id uuid PRIMARY KEY,

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { HOUR_MS, SECOND_MS } from '@ghatline/domain/common/time';
 import { setUpApiTest } from '../../support/apiTest';
 import { assertRefused } from '../../support/assertions';
 import { addTestMember, createTestClub } from '../../support/clubs';
@@ -104,6 +105,29 @@ test('of two admins who decide one request at once, the first wins and the secon
       ? ['declined', 'Vikram already declined Aditya.']
       : ['active', 'Meera already approved Aditya.'],
   );
+});
+
+test('a burst of requests is pushed once, and ends with the throttle interval or the queue', async () => {
+  const { admin, clubId } = await createScenario();
+  const userIds = [];
+  async function countPushesAfterRequest(delayMs) {
+    server.timeSource.advanceTime(delayMs);
+    const rider = await server.createTestUser();
+    userIds.push(rider.id);
+    await rider.api.joinClub({ clubId });
+    await server.runDueJobs();
+    return server.pushSender.messages.filter((push) => push.userIds.includes(admin.id)).length;
+  }
+
+  assert.equal(await countPushesAfterRequest(0), 1);
+  assert.equal(await countPushesAfterRequest(SECOND_MS), 1);
+  assert.equal(await countPushesAfterRequest(HOUR_MS), 2);
+
+  await admin.api.approveMembers({ clubId, userIds: userIds.slice(1) });
+  assert.equal((await listInbox(admin, 'club_join_requested'))[0].readAt, null);
+  await admin.api.approveMembers({ clubId, userIds });
+  assert.notEqual((await listInbox(admin, 'club_join_requested'))[0].readAt, null);
+  assert.equal(await countPushesAfterRequest(SECOND_MS), 3);
 });
 
 test('a burst of requests is one inbox entry, and a milestone is announced once', async () => {

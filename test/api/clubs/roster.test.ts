@@ -47,6 +47,19 @@ test('a roster of 2,000 pages without gaps, and the club detail stays under 10 K
   assert.ok(Buffer.byteLength(JSON.stringify(club)) < 10_000);
 });
 
+test('a roster search finds a renamed member by the new name only', async () => {
+  const { id: clubId } = await createTestClub(admin);
+  const rider = await addTestMember(
+    admin,
+    clubId,
+    await server.createTestUser({ name: 'Pooja Rao' }),
+  );
+  await rider.api.updateProfile({ name: 'Pooja Nair' });
+
+  const countMatches = async (q) => (await admin.api.listClubMembers({ clubId, q })).items.length;
+  assert.deepEqual([await countMatches('NAIR'), await countMatches('rao')], [1, 0]);
+});
+
 test('answers and a shown number reach only admins, and the number only while it is shown', async () => {
   const { id: clubId } = await createTestClub(admin, { joinQuestions: ['Why?'] });
   const lead = await addTestMember(admin, clubId, await server.createTestUser(), 'lead');

@@ -21,6 +21,10 @@ export async function notifyAboutClub(
   });
 }
 
+function getRequestGroupKey(clubId: string): string {
+  return `club_requests:${clubId}`;
+}
+
 /** Tells the admins about the actor's request. Unread requests to one club share an inbox entry. */
 export async function notifyAdminsOfRequest({
   transaction,
@@ -42,6 +46,13 @@ export async function notifyAdminsOfRequest({
     body: club.name,
     path: `/club/${club.id}/requests`,
     subjectIds: [actorId],
-    groupKey: `club_requests:${club.id}`,
+    groupKey: getRequestGroupKey(club.id),
   });
+}
+
+/** Ends the burst for every admin, so that no unread entry leads to an empty queue. */
+export async function markRequestEntriesRead({ transaction, club }: ClubContext): Promise<void> {
+  const { memberships, notifications, now } = transaction;
+  const adminIds = await memberships.listActiveMemberIds(club.id, { role: 'admin' });
+  await notifications.markGroupRead(adminIds, getRequestGroupKey(club.id), now);
 }

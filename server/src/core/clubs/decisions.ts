@@ -4,7 +4,7 @@ import { ApiError } from '@ghatline/domain/contract/errors';
 import type { DecisionRecord } from '../../ports/repositories/MembershipRepository';
 import type { UseCase } from '../common/UseCase';
 import { type ClubContext, recordAudit, runWithClubLock } from './clubContext';
-import { notifyAboutClub } from './clubNotifications';
+import { markRequestEntriesRead, notifyAboutClub } from './clubNotifications';
 import { OUTSIDER_VALUES, propagateStatusChange } from './membershipChanges';
 
 type DecisionHandler = (context: ClubContext, userIds: string[], reason?: string) => Promise<void>;
@@ -81,7 +81,8 @@ function createDecisionUseCase(
         .map(({ userId }) => userId);
       if (pendingIds.length > 0) {
         await applyDecision(context, pendingIds, reason);
-        await propagateStatusChange(context, pendingIds);
+        const { pendingCount } = await propagateStatusChange(context, pendingIds);
+        if (pendingCount === 0) await markRequestEntriesRead(context);
       }
       return result;
     });

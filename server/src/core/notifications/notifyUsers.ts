@@ -1,16 +1,25 @@
 import { PUSH_RETENTION_MS } from '@ghatline/domain/notifications/pushes';
+import { MINUTE_MS } from '@ghatline/domain/common/time';
+import type { NotificationKind } from '@ghatline/domain/notifications/schemas';
 import type { Transaction } from '../../ports/Database';
 import type { NotificationDraft } from '../../ports/repositories/NotificationRepository';
 import { type Job, URGENT_RETRY_INTERVAL_MS } from '../common/Job';
 
-export const sendPushJob: Job<{ batchId: string }> = {
+/** A burst of these updates one unread entry, which is pushed at most once in each interval. */
+const THROTTLED_KINDS: NotificationKind[] = ['club_join_requested', 'ride_join_requested'];
+const THROTTLE_INTERVAL_MS = 15 * MINUTE_MS;
+
+export const sendPushJob: Job<{ batchId: string; isThrottled: boolean }> = {
   name: 'sendPush',
   maxAttempts: 8,
-  async run({ database, pushSender }, { batchId }) {
+  async run({ database, pushSender }, { batchId, isThrottled }) {
     const batch = await database.notifications.findBatch(batchId);
     if (!batch) return;
-    const { userIds, title, body, priority, path } = batch;
-    await pushSender.send(userIds, { title, body, priority, path });
+    const { title, body, priority, path } = batch;
+    const userIds = isThrottled
+      ? await database.notifications.claimPushRecipients(batchId, THROTTLE_INTERVAL_MS)
+      : batch.userIds;
+    if (userIds.length > 0) await pushSender.send(userIds, { title, body, priority, path });
   },
 };
 
@@ -32,7 +41,10 @@ export async function notifyUsers(
 ): Promise<string | null> {
   if (userIds.length === 0) return null;
   const batchId = await transaction.notifications.insertBatch(userIds, draft, transaction.now);
-  transaction.enqueueJob(draft.priority === 'high' ? sendUrgentPushJob : sendPushJob, { batchId });
+  transaction.enqueueJob(draft.priority === 'high' ? sendUrgentPushJob : sendPushJob, {
+    batchId,
+    isThrottled: THROTTLED_KINDS.includes(draft.kind),
+  });
   transaction.publishEvent({ type: 'notifications_created', batchId });
   return batchId;
 }

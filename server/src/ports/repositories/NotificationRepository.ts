@@ -24,9 +24,15 @@ export interface NotificationRepository {
   insertBatch(userIds: string[], draft: NotificationDraft, now: Date): Promise<string>;
   /** Returns null if every row of the batch has been replaced or deleted. */
   findBatch(batchId: string): Promise<NotificationBatch | null>;
+  /**
+   * Records a push of the batch and returns its recipients, except those whose replaced entry was
+   * pushed within `minIntervalMs`. Repeating the call returns the same recipients.
+   */
+  claimPushRecipients(batchId: string, minIntervalMs: number): Promise<string[]>;
   listNotifications(userId: string, page: PageInput): Promise<Page<Notification>>;
   countUnread(userId: string): Promise<number>;
   markRead(userId: string, notificationIds: string[] | undefined, now: Date): Promise<void>;
+  markGroupRead(userIds: string[], groupKey: string, now: Date): Promise<void>;
   /** Deletes the notifications about a subject from one inbox, or from all without `userId`. */
   deleteBySubject(subjectId: string, userId?: string): Promise<void>;
 }

@@ -20,6 +20,12 @@ function serializeChanges({ answers, ...changes }: MembershipChanges): object {
   return { ...changes, answers: answers && JSON.stringify(answers) };
 }
 
+/** ILIKE would convert the case of each pattern and each name again for every row. */
+function buildNameFilter(searchText: string): Sql {
+  return sql`AND search_name LIKE ALL(ARRAY(
+    SELECT lower(pattern) FROM unnest(${buildWordPatterns(searchText)}::text[]) AS pattern))`;
+}
+
 function selectMembers(clubId: string, filter: MemberFilter, lastKey?: unknown[]): Sql {
   const { status, role, userId, q } = filter;
   return sql`
@@ -32,7 +38,7 @@ function selectMembers(clubId: string, filter: MemberFilter, lastKey?: unknown[]
       ${includeIf(status, sql`AND status = ${status}`)}
       ${includeIf(role, sql`AND role = ${role}`)}
       ${includeIf(userId, sql`AND user_id = ${userId}`)}
-      ${q ? sql`AND name ILIKE ALL(${buildWordPatterns(q)})` : empty}
+      ${q ? buildNameFilter(q) : empty}
       ${lastKey ? sql`AND (role, listed_at, user_id) > (${join(lastKey)})` : empty}
     ORDER BY role, listed_at, user_id`;
 }

@@ -34,6 +34,17 @@ export function createNotificationRepository(db: QueryRunner): NotificationRepos
         GROUP BY title, body, path, priority`);
     },
 
+    claimPushRecipients(batchId, minIntervalMs) {
+      return db.queryValues(sql`
+        UPDATE notifications SET pushed_at = created_at
+        WHERE id IN (
+          SELECT id FROM notifications
+          WHERE batch_id = ${batchId} AND (pushed_at IS NULL OR pushed_at = created_at
+            OR pushed_at <= created_at - ${minIntervalMs} * interval '1 ms')
+          ORDER BY user_id FOR UPDATE)
+        RETURNING user_id`);
+    },
+
     listNotifications(userId, page) {
       return queryPage(db, page, {
         keySchema: timeAndIdKeySchema,
@@ -57,6 +68,12 @@ export function createNotificationRepository(db: QueryRunner): NotificationRepos
         UPDATE notifications SET read_at = ${now}
         WHERE user_id = ${userId} AND read_at IS NULL
           ${includeIf(notificationIds, sql`AND id = ANY(${notificationIds})`)}`);
+    },
+
+    async markGroupRead(userIds, groupKey, now) {
+      await db.executeStatement(sql`
+        UPDATE notifications SET read_at = ${now}
+        WHERE user_id = ANY(${userIds}) AND group_key = ${groupKey} AND read_at IS NULL`);
     },
 
     async deleteBySubject(subjectId, userId) {
