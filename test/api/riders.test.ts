@@ -88,6 +88,7 @@ test('nearby riders are paged by the distance between cities, whatever their pin
   await sendTestPings(traveller, rideId, 300);
   for (const [name, city] of [
     ['Tourer A', 'Pune'],
+    ['Tourer F', 'Atlantis'],
     ['Tourer D', 'Bengaluru'],
     ['Tourer E', 'Mysuru'],
     ['Tourer C', 'Bengaluru'],
@@ -98,7 +99,7 @@ test('nearby riders are paged by the distance between cities, whatever their pin
   const riders = [];
   let cursor;
   do {
-    const page = await viewer.api.listNearbyRiders({ q: 'tourer', limit: 2, cursor });
+    const page = await viewer.api.listNearbyRiders({ limit: 2, cursor });
     riders.push(...page.items);
     cursor = page.nextCursor;
   } while (cursor);
@@ -112,6 +113,8 @@ test('nearby riders are paged by the distance between cities, whatever their pin
       ['A', 8],
     ],
   );
+
+  assert.deepEqual((await viewer.api.listNearbyRiders({ q: 'tourer' })).items, riders);
 
   const { lat, lng } = MYSURU;
   for (const input of [{ lat, lng }, { q: 'mysore' }]) {

@@ -54,13 +54,9 @@ export const listNearbyRiders: UseCase<'listNearbyRiders'> = async (
 ) => {
   const origin = await findSearchOrigin(database, userId, input);
   const city = input.q ? await resolveCity(database.places, input.q) : null;
+  const searchTexts = [input.q, city?.label].flatMap((text) => text || []);
   const { items, nextCursor } = await database.riderProfiles.listNearbyRiders(
-    {
-      viewerId: userId,
-      origin: origin ?? CENTRE_OF_INDIA,
-      searchText: input.q,
-      cityName: city?.label,
-    },
+    { viewerId: userId, origin: origin ?? CENTRE_OF_INDIA, searchTexts },
     input,
   );
   return {

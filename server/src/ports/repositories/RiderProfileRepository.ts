@@ -12,10 +12,8 @@ export type NearbyRiderRecord = Omit<NearbyRider, 'distanceKm'> & Coordinate;
 interface NearbyRiderFilter {
   viewerId: string;
   origin: Coordinate;
-  /** Words that the name and city must contain, in any order and case. */
-  searchText?: string;
-  /** The current name of a city that `searchText` names. Its riders match too. */
-  cityName?: string;
+  /** Alternatives, if any: the name and city must contain every word of one of them. */
+  searchTexts: string[];
 }
 
 /** Other riders as a viewer finds them. No method returns a deleted rider. */

@@ -5,7 +5,7 @@ import { idSchema } from '@ghatline/domain/common/schemas';
 import sql, { empty, join, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import type { ClubListItem, ClubRepository } from '../../../ports/repositories/ClubRepository';
-import { buildWordPatterns } from '../likePattern';
+import { buildWordMatch } from '../likePattern';
 import { queryPage } from '../paging';
 import type { QueryRunner } from '../queryRunner';
 
@@ -32,10 +32,7 @@ function buildChordLength({ lat, lng }: Coordinate): Sql {
 
 /** True when the name and city contain each word of `searchText`, or when there is no text. */
 function buildTextFilter(searchText: string | undefined): Sql {
-  if (!searchText) return sql`true`;
-  const patterns = buildWordPatterns(searchText);
-  // The trigram index serves a single pattern, and not ALL.
-  return sql`search_text ILIKE ${patterns[0]} AND search_text ILIKE ALL(${patterns.slice(1)})`;
+  return searchText ? buildWordMatch(sql`search_text`, searchText) : sql`true`;
 }
 
 export function createClubListQueries(

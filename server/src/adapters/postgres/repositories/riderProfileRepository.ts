@@ -1,3 +1,4 @@
+import type { Coordinate } from '@ghatline/domain/common/geo';
 import { idSchema } from '@ghatline/domain/common/schemas';
 import { profileInputSchema } from '@ghatline/domain/profile/schemas';
 import sql, { empty, join, type Sql } from 'sql-template-tag';
@@ -6,15 +7,50 @@ import type {
   NearbyRiderRecord,
   RiderProfileRepository,
 } from '../../../ports/repositories/RiderProfileRepository';
-import { buildWordPatterns } from '../likePattern';
+import { buildWordMatch } from '../likePattern';
 import { queryPage } from '../paging';
 import type { QueryRunner } from '../queryRunner';
+
+interface RankedRider extends NearbyRiderRecord {
+  chordLength: number;
+}
+
+/** The distinct city centres of public riders, found with one index probe each. */
+const PUBLIC_CITY_CENTRES = sql`
+  WITH RECURSIVE centres AS (
+    (SELECT city_lat, city_lng FROM users WHERE visibility = 'public'
+      ORDER BY city_lat, city_lng LIMIT 1)
+    UNION ALL
+    SELECT next_centre.* FROM centres, LATERAL (
+      SELECT city_lat, city_lng FROM users
+      WHERE visibility = 'public' AND (city_lat, city_lng) > (centres.city_lat, centres.city_lng)
+      ORDER BY city_lat, city_lng LIMIT 1) AS next_centre)
+  SELECT * FROM centres`;
 
 /** The active memberships, as `peer`, of the clubs in which the viewer is active. */
 function buildPeerMemberships(viewerId: string): Sql {
   return sql`memberships viewer JOIN memberships peer
     ON peer.club_id = viewer.club_id AND peer.status = 'active'
     AND viewer.user_id = ${viewerId} AND viewer.status = 'active'`;
+}
+
+/** Null without a city centre, for which `to_unit_vector` would raise an error. */
+function buildChordLength({ lat, lng }: Coordinate): Sql {
+  return sql`CASE WHEN city_lat IS NOT NULL
+    THEN to_unit_vector(city_lat, city_lng) <-> (SELECT to_unit_vector(${lat}, ${lng})) END`;
+}
+
+/** Reads `candidates` city by city, nearest first, so that a large city costs only one page. */
+function selectByCity(candidates: Sql, chordLength: Sql, rowCount: number): Sql {
+  return sql`
+    SELECT residents.* FROM (
+      SELECT *, ${chordLength} AS chord_length FROM (${PUBLIC_CITY_CENTRES}) AS centres
+      ORDER BY chord_length
+    ) AS centre, LATERAL (
+      ${candidates} AND city_lat = centre.city_lat AND city_lng = centre.city_lng
+      ORDER BY name, id LIMIT ${rowCount}
+    ) AS residents
+    ORDER BY centre.chord_length FETCH FIRST (${rowCount}) ROWS WITH TIES`;
 }
 
 export function createRiderProfileRepository(db: QueryRunner): RiderProfileRepository {
@@ -29,36 +65,30 @@ export function createRiderProfileRepository(db: QueryRunner): RiderProfileRepos
         FROM users WHERE id = ${userId} AND deletion_requested_at IS NULL`);
     },
 
-    listNearbyRiders({ viewerId, origin, searchText, cityName }, page) {
-      const chordLength = sql`(city_vector <-> (SELECT to_unit_vector(${origin.lat}, ${origin.lng})))`;
-      const textFilter = searchText
-        ? sql`AND (name || ' ' || city ILIKE ALL(${buildWordPatterns(searchText)})
-            OR city = ${cityName})`
-        : empty;
+    listNearbyRiders({ viewerId, origin, searchTexts }, page) {
+      const chordLength = buildChordLength(origin);
+      const textMatches = searchTexts.map((text) => buildWordMatch(sql`name || ' ' || city`, text));
+      const isSearch = searchTexts.length > 0;
       return queryPage(db, page, {
         keySchema: z.tuple([z.number(), profileInputSchema.shape.name, idSchema]),
-        getKey: (row: NearbyRiderRecord & { chordLength: number }) => [
-          row.chordLength,
-          row.name,
-          row.id,
-        ],
+        getKey: (row: RankedRider) => [row.chordLength, row.name, row.id],
         buildStatement(lastKey) {
           const candidates = sql`
             SELECT id, name, city, photo_url, city_lat AS lat, city_lng AS lng,
               ${chordLength} AS chord_length
             FROM users
-            WHERE id <> ${viewerId} AND name <> '' AND city_vector IS NOT NULL
-              AND deletion_requested_at IS NULL ${textFilter}
+            WHERE id <> ${viewerId} AND name <> '' AND city_lat IS NOT NULL
+              AND deletion_requested_at IS NULL
+              ${isSearch ? sql`AND (${join(textMatches, ' OR ')})` : empty}
               ${lastKey ? sql`AND (${chordLength}, name, id) > (${join(lastKey)})` : empty}`;
-          // The index orders by distance alone, so each city is fetched whole and then sorted.
+          const publicRiders = sql`${candidates} AND visibility = 'public'`;
           return sql`
             SELECT *, (
               SELECT make || ' ' || model FROM bikes WHERE user_id = riders.id
               ORDER BY created_at LIMIT 1
             ) AS bike_name
             FROM (
-              (${candidates} AND visibility = 'public'
-                ORDER BY chord_length FETCH FIRST (${page.limit + 1}) ROWS WITH TIES)
+              (${isSearch ? publicRiders : selectByCity(publicRiders, chordLength, page.limit + 1)})
               UNION ALL
               (${candidates} AND visibility = 'clubs'
                 AND id IN (SELECT peer.user_id FROM ${buildPeerMemberships(viewerId)}))
