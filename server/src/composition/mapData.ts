@@ -12,7 +12,7 @@ export async function openMap(
   database: Database,
 ): Promise<ActiveMap> {
   const routingEngine = await openRoutingEngine(dataset.directory);
-  const baseMap = await openBaseMap(dataset, database.places);
+  const baseMap = openBaseMap(dataset, database.places);
   // Last, because searches see the places as soon as they are loaded.
   await loadPlaceSources(databaseUrl, listPlaceSources(dataset));
   return { dataset, routingEngine, baseMap };

@@ -24,4 +24,6 @@ export interface BaseMap {
   getTile(address: TileAddress): Promise<Uint8Array>;
   /** A WebP image. */
   getThumbnail(request: ThumbnailRequest): Promise<Uint8Array>;
+  /** Frees its resources after the calls in progress. */
+  close(): Promise<void>;
 }

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
@@ -34,7 +34,7 @@ await collector.finish();
 
 const bounds = { west: 77.2, south: 12.6, east: 78, north: 13.4 };
 let placeQueryCount = 0;
-const baseMap = await openBaseMap(
+const baseMap = openBaseMap(
   { id: 'test', directory, isImported: true, bounds },
   {
     async listPlacesInBounds() {
@@ -43,6 +43,7 @@ const baseMap = await openBaseMap(
     },
   },
 );
+after(() => baseMap.close());
 
 async function readRoads(coordinate, zoom: number) {
   const address = getTileAddress(coordinate, zoom);
@@ -82,4 +83,18 @@ test('concurrent and repeated requests for a tile build it once', async () => {
   await Promise.all([readRoads(BENGALURU, 12), readRoads(BENGALURU, 12)]);
   await readRoads(BENGALURU, 12);
   assert.equal(placeQueryCount, 1);
+});
+
+test('a renderer thread that fails rejects its calls, and the next call starts a new one', async (context) => {
+  const lateDirectory = join(directory, 'late');
+  const lateMap = openBaseMap(
+    { id: 'late', directory: lateDirectory, isImported: true, bounds },
+    { listPlacesInBounds: async () => [] },
+  );
+  context.after(() => lateMap.close());
+  const address = getTileAddress(BENGALURU, 14);
+
+  await assert.rejects(lateMap.getTile(address), /ENOENT/);
+  await symlink(directory, lateDirectory);
+  assert.ok(decodeTile(gunzipSync(await lateMap.getTile(address)), address).roads.length > 0);
 });

@@ -1,12 +1,12 @@
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
+import sharp from 'sharp';
 import type { BaseMap } from '../../ports/BaseMap';
 import type { MapDataset } from '../../ports/MapData';
-import { drawThumbnail } from './thumbnails/thumbnail';
+import { createRendererThread } from './renderer';
 import type { PlaceSource } from './tiles/placeLayer';
-import { openTileSource } from './tiles/tileSource';
-import { encodeTile } from './tiles/vectorTile';
 
 const CACHE_SIZE_BYTES = 32 * 1024 * 1024;
 const CACHE_ENTRY_OVERHEAD_BYTES = 512;
@@ -15,6 +15,8 @@ const BUNDLED_ATTRIBUTION = '© GeoNames · Natural Earth';
 const IMPORTED_ATTRIBUTION = '© OpenStreetMap · GeoNames';
 
 const compress = promisify(gzip);
+/** Routing can take two of libuv's four threads, and the DNS lookup for an SOS message needs one. */
+const limitRasterization = pLimit(1);
 
 type ContentBuilder = () => Promise<Uint8Array>;
 
@@ -30,8 +32,17 @@ function createContentCache(): (key: string, buildContent: ContentBuilder) => Pr
   return (key, buildContent) => cache.forceFetch(key, { context: buildContent });
 }
 
-export async function openBaseMap(dataset: MapDataset, placeSource: PlaceSource): Promise<BaseMap> {
-  const readTile = await openTileSource(dataset, placeSource);
+function rasterizeSvg(svg: string): Promise<Uint8Array> {
+  return limitRasterization(() =>
+    sharp(Buffer.from(svg))
+      .removeAlpha()
+      .webp({ quality: 88, smartSubsample: true, effort: 2 })
+      .toBuffer(),
+  );
+}
+
+export function openBaseMap(dataset: MapDataset, placeSource: PlaceSource): BaseMap {
+  const renderer = createRendererThread(dataset, placeSource);
   const attribution = dataset.isImported ? IMPORTED_ATTRIBUTION : BUNDLED_ATTRIBUTION;
   const getCachedTile = createContentCache();
   const getCachedThumbnail = createContentCache();
@@ -39,12 +50,13 @@ export async function openBaseMap(dataset: MapDataset, placeSource: PlaceSource)
   return {
     attribution,
     getTile: (address) =>
-      getCachedTile(`${address.z}/${address.x}/${address.y}`, async () =>
-        compress(encodeTile(await readTile(address))),
+      getCachedTile(`${address.z}/${address.x}/${address.y}`, () =>
+        renderer.buildTile(address).then(compress),
       ),
     getThumbnail: (request) =>
       getCachedThumbnail(`${request.thumbnailId}/${request.theme}/${request.size}`, () =>
-        drawThumbnail(request, readTile, attribution),
+        renderer.drawThumbnail(request, attribution).then(rasterizeSvg),
       ),
+    close: renderer.close,
   };
 }

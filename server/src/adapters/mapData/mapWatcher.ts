@@ -9,7 +9,7 @@ const POLL_INTERVAL_MS = 500;
 const RETRY_INTERVAL_MS = 10_000;
 
 export interface MapWatcher extends MapData {
-  /** Stops watching, after any switch in progress. */
+  /** Stops watching, after any switch in progress, and closes the active map. */
   close(): Promise<void>;
 }
 
@@ -36,9 +36,11 @@ export async function watchActiveMap(
         intervalMs = POLL_INTERVAL_MS;
         const id = await readActiveDatasetId(rootDirectory);
         if (id === activeId) continue;
+        const previousMap = activeMap;
         activeMap = await openDataset(id);
         activeId = id;
         logger.info({ datasetId: activeMap.dataset.id }, 'map dataset activated');
+        await previousMap.baseMap.close();
       } catch (error) {
         intervalMs = RETRY_INTERVAL_MS;
         logger.error({ error }, 'map dataset failed to open');
@@ -50,9 +52,10 @@ export async function watchActiveMap(
   const polling = pollActiveDataset(abortController.signal);
   return {
     getActiveMap: () => activeMap,
-    close() {
+    async close() {
       abortController.abort();
-      return polling;
+      await polling;
+      await activeMap.baseMap.close();
     },
   };
 }

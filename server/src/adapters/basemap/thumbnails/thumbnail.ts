@@ -10,7 +10,6 @@ import {
   projectToViewport,
   type Viewport,
 } from '@ghatline/domain/maps/projection';
-import sharp from 'sharp';
 import type { ThumbnailRequest } from '../../../ports/BaseMap';
 import type { TileSource } from '../tiles/tileSource';
 import { drawAnnotations, listCoveredBoxes } from './svgAnnotations';
@@ -54,11 +53,12 @@ function drawEndDots(waypointPixels: Pixel[], colors: MapColors): string {
   );
 }
 
+/** Returns an SVG document. */
 export async function drawThumbnail(
   { waypoints, route, theme, size }: ThumbnailRequest,
   readTile: TileSource,
   attribution: string,
-): Promise<Uint8Array> {
+): Promise<string> {
   const colors = MAP_COLORS[theme];
   const { lineScale } = LAYOUTS[size];
   const sections = splitRouteLine(route);
@@ -78,7 +78,7 @@ export async function drawThumbnail(
       : { underLine: '', overLine: drawEndDots(waypointPixels, colors) };
 
   const { width, height, zoom } = viewport;
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}"
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}"
       width="${width * PIXEL_RATIO}" height="${height * PIXEL_RATIO}"
       fill="none" stroke-linecap="round" stroke-linejoin="round">
     <rect width="${width}" height="${height}" fill="${colors.land}"/>
@@ -87,8 +87,4 @@ export async function drawThumbnail(
     ${drawRouteLine(pixelSections, lineScale, colors)}
     ${overLine}
   </svg>`;
-  return sharp(Buffer.from(svg))
-    .removeAlpha()
-    .webp({ quality: 88, smartSubsample: true, effort: 2 })
-    .toBuffer();
 }
