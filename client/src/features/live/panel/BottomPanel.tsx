@@ -11,6 +11,7 @@ import { Text } from '../../../components/Text';
 import { joinClassNames } from '../../../theme/classNames';
 import type { GuidedRoute } from '../../guidance/core/guidedRoute';
 import { EndRideSheet } from '../../rides/sheets/EndRideSheet';
+import { SosButton } from '../../sos/components/SosButton';
 import { useRideTracker } from '../../tracking/tracker/useRideTracker';
 import { FinishRideSheet } from './FinishRideSheet';
 import { GroupList } from './GroupList';
@@ -82,6 +83,7 @@ export function BottomPanel(props: BottomPanelProps): ReactNode {
         />
       )}
       <View className="flex-row gap-3 px-4 py-3">
+        <SosButton className="flex-1" />
         {canEnd ? (
           <Button
             label="End ride"
