@@ -6,6 +6,7 @@ import {
   type RequestInput,
 } from '@ghatline/domain/contract/endpoints';
 import { parseInput } from '@ghatline/domain/contract/parseInput';
+import type { QueryRunner } from '@ghatline/server/adapters/postgres/queryRunner';
 import type { Dependencies } from '@ghatline/server/core/common/Dependencies';
 import { useCases } from '@ghatline/server/core/features';
 import type { AdjustableTimeSource } from '../fakes/timeSource';
@@ -27,6 +28,8 @@ export interface DemoContext {
   /** Set it back before a call to give the demo data a history. */
   timeSource: AdjustableTimeSource;
   riders: DemoRider[];
+  /** Direct SQL, as the operator has it. */
+  db: QueryRunner;
 }
 
 export function createUseCaseClient(dependencies: Dependencies, userId: string): UseCaseClient {

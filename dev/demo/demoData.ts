@@ -1,4 +1,5 @@
 import { runExclusively } from '@ghatline/server/adapters/postgres/migrations';
+import { createQueryRunner } from '@ghatline/server/adapters/postgres/queryRunner';
 import type { Dependencies } from '@ghatline/server/core/common/Dependencies';
 import type { AdjustableTimeSource } from '../fakes/timeSource';
 import { createDemoClubs } from './clubs';
@@ -7,12 +8,14 @@ import type { DemoContext } from './demoContext';
 import { createDemoRideHistory } from './rideHistory';
 import { createDemoProfiles, loadDemoRiders } from './riders';
 import { createDemoRides } from './rides';
+import { createDemoSafetyData } from './safety';
 
 /** In order. Each runs once per database, so a restart keeps what has been changed since. */
 const DEMO_STEPS: ((context: DemoContext) => Promise<void>)[] = [
   createDemoProfiles,
   createDemoClubs,
   createDemoBikes,
+  createDemoSafetyData,
   createDemoRideHistory,
   createDemoRides,
 ];
@@ -25,7 +28,12 @@ export function loadDemoData(
   return runExclusively(databaseUrl, 'demo data', async (client) => {
     await client.query('CREATE TABLE IF NOT EXISTS demo_steps (name text PRIMARY KEY)');
     const { rows: completedSteps } = await client.query<{ name: string }>('TABLE demo_steps');
-    const context = { dependencies, timeSource, riders: await loadDemoRiders(dependencies) };
+    const context = {
+      dependencies,
+      timeSource,
+      db: createQueryRunner(client),
+      riders: await loadDemoRiders(dependencies),
+    };
     for (const runStep of DEMO_STEPS) {
       if (completedSteps.some(({ name }) => name === runStep.name)) continue;
       await runStep(context);

@@ -1,0 +1,140 @@
+import { ApiError } from '@ghatline/domain/contract/errors';
+import { afterEach, expect, jest, test } from '@jest/globals';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
+import { sendSMSAsync } from 'expo-sms';
+import { AccessibilityInfo } from 'react-native';
+import { renderScreen } from '../../../test/renderScreen';
+import { smsComposer } from '../../adapters/smsComposer';
+import { NetworkError } from '../../api/NetworkError';
+import { SosScreen } from './screens/SosScreen';
+import { useSosStore } from './sending/sosStore';
+import { SosHost } from './SosHost';
+
+jest.mock('expo-sms', () => ({ sendSMSAsync: jest.fn(async () => ({ result: 'unknown' })) }));
+jest.mock('expo-crypto', () => ({ randomUUID: () => 'alert' }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(),
+  notificationAsync: jest.fn(),
+}));
+
+const CONTACT = { name: 'Lakshmi Hegde', phone: '+919845023456' };
+const NO_FIX = { lat: null, lng: null, fixAt: null };
+const ALERT = {
+  id: 'alert',
+  state: 'active',
+  expiresAt: '2099-01-01T00:00:00Z',
+  responders: [],
+  ...NO_FIX,
+};
+
+const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+const failWithoutNetwork = () => Promise.reject(new NetworkError('request'));
+const fireButtonEvent = (eventName) =>
+  fireEvent(screen.getByLabelText('Hold to send SOS'), eventName, {});
+
+async function renderSosScreen(handlers = {}, lastKnownFix = null) {
+  const apiClient = {
+    getSosAudience: async () => ({
+      group: { names: [], riderCount: 0 },
+      contacts: [CONTACT],
+      leads: [],
+    }),
+    getSosAlert: async () => ALERT,
+    updateSosLocation: async () => ALERT,
+    sendSosAlert: jest.fn(async () => ALERT),
+    ...handlers,
+  };
+  const locationProvider = {
+    getPermission: async () => 'granted',
+    getLastKnownPosition: async () => lastKnownFix,
+    getCurrentPosition: () => new Promise(() => undefined),
+  };
+  const realtimeChannel = { subscribeToMessages: () => () => undefined };
+  renderScreen(
+    <>
+      <SosScreen />
+      <SosHost />
+    </>,
+    {
+      apiClient,
+      ports: { locationProvider, realtimeChannel, smsComposer },
+      routes: { 'sos/index': SosScreen },
+    },
+  );
+  await advanceTime(10);
+  return apiClient;
+}
+
+async function holdButton(durationMs) {
+  fireButtonEvent('pressIn');
+  await advanceTime(durationMs);
+}
+
+afterEach(async () => {
+  await act(async () => {
+    onlineManager.setOnline(true);
+    useSosStore.setState(useSosStore.getInitialState());
+  });
+  jest.clearAllMocks();
+});
+
+test('letting go in the last second sends nothing, after one haptic pulse a second', async () => {
+  const { sendSosAlert } = await renderSosScreen();
+  await holdButton(4900);
+  fireButtonEvent('pressOut');
+  await advanceTime(10_000);
+  expect(impactAsync).toHaveBeenCalledTimes(5);
+  expect(sendSosAlert).not.toHaveBeenCalled();
+});
+
+test('with a screen reader, one activation sends the alert, also without any fix', async () => {
+  const { sendSosAlert } = await renderSosScreen();
+  jest.spyOn(AccessibilityInfo, 'isScreenReaderEnabled').mockResolvedValueOnce(true);
+  fireButtonEvent('press');
+  await advanceTime(11_000);
+  expect(sendSosAlert.mock.calls).toEqual([[{ id: 'alert' }]]);
+  expect(screen.getByText('Location unknown')).toBeOnTheScreen();
+  expect(sendSMSAsync).not.toHaveBeenCalled();
+});
+
+test('a phone that wrongly reports offline opens the composer at once, and still reaches the server', async () => {
+  await renderSosScreen({}, { lat: 12.9716, lng: 77.5946, timestampMs: Date.now() - 12 * 60_000 });
+  act(() => onlineManager.setOnline(false));
+  await holdButton(5010);
+  expect(sendSMSAsync).toHaveBeenCalledWith(
+    [CONTACT.phone],
+    expect.stringMatching(/12\.97160, 77\.59460 .*12 min ago/),
+  );
+  expect(screen.getByText('SOS sent')).toBeOnTheScreen();
+});
+
+test('a phone that wrongly reports online opens the composer after 5 s, and retries the same alert', async () => {
+  const { sendSosAlert } = await renderSosScreen();
+  sendSosAlert.mockImplementationOnce(() =>
+    new Promise((resolve) => setTimeout(resolve, 15_000)).then(failWithoutNetwork),
+  );
+  await holdButton(9900);
+  expect(sendSMSAsync).not.toHaveBeenCalled();
+  await advanceTime(200);
+  expect(sendSMSAsync).toHaveBeenCalledTimes(1);
+  await advanceTime(14_000);
+  expect(sendSosAlert.mock.calls).toEqual([[{ id: 'alert' }], [{ id: 'alert' }]]);
+  expect(screen.getByText('SOS sent')).toBeOnTheScreen();
+});
+
+test('a rider who is safe before the signal returns sends no alert, and ends any that got through', async () => {
+  const { sendSosAlert, resolveSosAlert } = await renderSosScreen({
+    sendSosAlert: jest.fn(failWithoutNetwork),
+    resolveSosAlert: jest.fn(failWithoutNetwork),
+  });
+  await holdButton(5010);
+  fireEvent.press(screen.getByText('I’m safe'));
+  await advanceTime(10);
+  resolveSosAlert.mockRejectedValue(new ApiError('NOT_FOUND', 'alert does not exist'));
+  await advanceTime(10_000);
+  expect([sendSosAlert.mock.calls.length, resolveSosAlert.mock.calls.length]).toEqual([1, 2]);
+  expect(useSosStore.getState()).toMatchObject({ ownAlert: null, pendingEnds: [] });
+});
