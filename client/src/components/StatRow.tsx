@@ -24,7 +24,7 @@ export function StatRow({ stats }: StatRowProps): ReactElement {
           >
             {value}
           </Text>
-          <Text variant="caption" color="muted" className="text-center">
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3} className="text-center">
             {label}
           </Text>
         </View>
