@@ -5,6 +5,7 @@ import type { AdjustableTimeSource } from '../fakes/timeSource';
 import { createDemoClubs } from './clubs';
 import { createDemoBikes } from './bikes';
 import type { DemoContext } from './demoContext';
+import { createDemoExpenses } from './expenses';
 import { createDemoRideHistory } from './rideHistory';
 import { createDemoProfiles, loadDemoRiders } from './riders';
 import { createDemoRides } from './rides';
@@ -18,6 +19,7 @@ const DEMO_STEPS: ((context: DemoContext) => Promise<void>)[] = [
   createDemoSafetyData,
   createDemoRideHistory,
   createDemoRides,
+  createDemoExpenses,
 ];
 
 export function loadDemoData(

@@ -46,3 +46,21 @@ test('keeps only the first pages of a long list', () => {
     pageParams: [0, 1, 2, 3, 4],
   });
 });
+
+test('newer queries do not evict the data of the rider’s next ride', () => {
+  const queryClient = new QueryClient();
+  const rideList = { pages: [{ items: [{ id: 'next' }] }], pageParams: [null] };
+  queryClient.setQueryData(['listRides', { scope: 'mine' }, 'pages'], rideList);
+  ['next', 'browsed', 'browsedLater'].forEach((rideId, index) => {
+    queryClient.setQueryData(['getRide', { rideId }], 'x'.repeat(800_000), {
+      updatedAt: index + 1,
+    });
+  });
+  const rideQueries = saveAndRestore(queryClient).restoredClient.getQueriesData({
+    queryKey: ['getRide'],
+  });
+  assert.deepEqual(
+    rideQueries.map(([key]) => key[1].rideId),
+    ['next', 'browsedLater'],
+  );
+});

@@ -1,3 +1,4 @@
+import type { Page } from '@ghatline/domain/common/paging';
 import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
@@ -6,6 +7,8 @@ const MAX_CACHE_BYTES = 1_800_000;
 
 /** A restored list refetches each of its pages in turn. */
 const MAX_PAGE_COUNT = 5;
+
+const ESSENTIAL_RIDE_COUNT = 3;
 
 type DehydratedQuery = DehydratedState['queries'][number];
 
@@ -30,13 +33,36 @@ function toStoredQuery(query: DehydratedQuery): DehydratedQuery {
   };
 }
 
-/** Serialises the most recently fetched queries that fit in `MAX_CACHE_BYTES`. */
+function getInput({ queryKey }: DehydratedQuery): { scope?: string; rideId?: string } {
+  return queryKey[1] ?? {};
+}
+
+/** The rider's own lists, and all data of their next rides, which later browsing must not evict. */
+function findEssentialQueries(queries: DehydratedQuery[]): Set<DehydratedQuery> {
+  const ownLists = queries.filter((query) => getInput(query).scope === 'mine');
+  const rideList = ownLists.find(
+    ({ queryKey, state }) => queryKey[0] === 'listRides' && isInfiniteData(state.data),
+  );
+  const ridePages = rideList?.state.data as InfiniteData<Page<{ id: string }>> | undefined;
+  const nextRides = ridePages?.pages[0]?.items.slice(0, ESSENTIAL_RIDE_COUNT) ?? [];
+  const rideQueries = queries.filter((query) =>
+    nextRides.some(({ id }) => id === getInput(query).rideId),
+  );
+  return new Set([...ownLists, ...rideQueries]);
+}
+
+/** Serialises the queries that fit in `MAX_CACHE_BYTES`: essential ones, then the most recent. */
 export function serializeQueryCache(client: PersistedClient): string {
   const encoder = new TextEncoder();
   let remainingBytes = MAX_CACHE_BYTES;
-  const queries = client.clientState.queries
-    .map(toStoredQuery)
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+  const storedQueries = client.clientState.queries.map(toStoredQuery);
+  const essentials = findEssentialQueries(storedQueries);
+  const queries = storedQueries
+    .sort(
+      (first, second) =>
+        Number(essentials.has(second)) - Number(essentials.has(first)) ||
+        second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+    )
     .filter((query) => {
       const byteCount = encoder.encode(JSON.stringify(query)).length;
       if (byteCount > remainingBytes) return false;

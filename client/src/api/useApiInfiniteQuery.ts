@@ -1,5 +1,5 @@
 import type { Page } from '@ghatline/domain/common/paging';
-import type { EndpointName, Output, RequestInput } from '@ghatline/domain/contract/endpoints';
+import type { Output, RequestInput } from '@ghatline/domain/contract/endpoints';
 import {
   type InfiniteData,
   type keepPreviousData,
@@ -8,11 +8,7 @@ import {
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { usePorts } from '../ports/Ports';
-import { getCacheOptions } from './queryOptions';
-
-type PagedEndpointName = {
-  [Name in EndpointName]: Output<Name> extends Page<unknown> ? Name : never;
-}[EndpointName];
+import { createInfiniteQueryOptions, type PagedEndpointName } from './queryOptions';
 
 interface InfiniteQueryOptions {
   enabled?: boolean;
@@ -42,14 +38,9 @@ export function useApiInfiniteQuery<Name extends PagedEndpointName>(
 ): ApiInfiniteQuery<Name> {
   const { apiClient } = usePorts();
   const query = useInfiniteQuery({
-    queryKey: [name, input, 'pages'],
-    queryFn: ({ pageParam }) =>
-      apiClient[name]({ ...input, cursor: pageParam ?? undefined }) as Promise<Page<unknown>>,
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...createInfiniteQueryOptions(apiClient, name, input),
     select: mergePages,
     subscribed: useIsFocused(),
-    ...getCacheOptions(name, input),
     ...options,
   });
 

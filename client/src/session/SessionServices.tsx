@@ -1,8 +1,10 @@
 import { useEffect } from 'react';
 import { useApiQuery } from '../api/useApiQuery';
+import { useExpenseSync } from '../features/expenses/sync/useExpenseSync';
 import { usePushNotifications } from '../features/notifications/push/usePushNotifications';
 import { setCurrentUser } from './sessionStore';
 import { useLiveRefresh } from './useLiveRefresh';
+import { useOfflinePrefetch } from './useOfflinePrefetch';
 import { useRealtimeConnection } from './useRealtimeConnection';
 
 function useCurrentUserRefresh(): void {
@@ -19,5 +21,7 @@ export function SessionServices({ token }: { token: string }): null {
   useLiveRefresh();
   usePushNotifications();
   useCurrentUserRefresh();
+  useExpenseSync();
+  useOfflinePrefetch();
   return null;
 }

@@ -4,20 +4,24 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { resetOnSignOut } from './sessionStore';
 
 const restorations: Promise<void>[] = [];
+const retainedKeys = new Set<string>();
 
-/** A store of rider data that survives a restart, and is reset at sign-out. */
+/** A store of rider data that survives a restart, and by default is reset at sign-out. */
 export function createPersistedStore<State>(
   name: string,
   initialState: State,
+  { survivesSignOut = false } = {},
 ): UseBoundStore<StoreApi<State>> {
+  const key = `ghatline.${name}`;
   const store = create<State>()(
     persist(() => initialState, {
-      name: `ghatline.${name}`,
+      name: key,
       storage: createJSONStorage(() => AsyncStorage),
       skipHydration: true,
     }),
   );
-  resetOnSignOut(store);
+  if (survivesSignOut) retainedKeys.add(key);
+  else resetOnSignOut(store);
   restorations.push(Promise.resolve(store.persist.rehydrate()));
   return store;
 }
@@ -25,4 +29,10 @@ export function createPersistedStore<State>(
 /** Resolves once every store that has been created so far holds its stored state. */
 export async function waitForPersistedStores(): Promise<void> {
   await Promise.all(restorations);
+}
+
+/** Deletes everything in storage except the stores that survive a sign-out. */
+export async function clearStorage(): Promise<void> {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => !retainedKeys.has(key)));
 }

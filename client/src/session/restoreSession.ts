@@ -1,17 +1,16 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Image } from 'expo-image';
 import { queryClient } from '../api/queryClient';
 import { deleteSharedFiles } from '../platform/shareFile';
 import type { TokenStore } from '../ports/TokenStore';
 import { restoreQueries, startQueryPersistence } from './queryPersistence';
-import { waitForPersistedStores } from './createPersistedStore';
+import { clearStorage, waitForPersistedStores } from './createPersistedStore';
 import { useSessionStore } from './sessionStore';
 
 async function clearRiderData(tokenStore: TokenStore): Promise<void> {
   queryClient.clear();
   await Promise.allSettled([
     tokenStore.deleteToken(),
-    AsyncStorage.clear(),
+    clearStorage(),
     Image.clearDiskCache(),
     Image.clearMemoryCache(),
   ]);

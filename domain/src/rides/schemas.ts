@@ -77,7 +77,7 @@ export const rideSchema = rideSummarySchema.omit({ previewRiders: true }).extend
   durationMinutes: z.number(),
   endedAt: z.string().nullable(),
   cancelReason: z.string().nullable(),
-  /** Null unless the caller has joined. */
+  /** Null unless the caller has joined, or has left with a share. */
   expenseTotalMinor: z.number().nullable(),
   waitlistCount: z.number(),
   /** Those whom the caller may see, in order of arrival. Riders who left are omitted. */

@@ -1,5 +1,4 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../Button';
@@ -10,8 +9,18 @@ import { QueryView } from './QueryView';
 
 const SEPARATORS = { divider: <Divider />, gap: <View className="h-3" />, none: null };
 
+/** The result of `useApiInfiniteQuery`. A list that is loaded whole omits the paging fields. */
+interface ListQuery<Item> {
+  data: { items: Item[] } | undefined;
+  error: unknown;
+  refetch: () => Promise<unknown>;
+  hasNextPage?: boolean;
+  isFetchingNextPage?: boolean;
+  loadMore?: () => void;
+}
+
 interface PagedListProps<Item, Row> extends Pick<FlashListProps<Row>, 'onScroll'> {
-  query: UseInfiniteQueryResult<{ items: Item[] }> & { loadMore: () => void };
+  query: ListQuery<Item>;
   /** Derives the rows from the loaded items, for example to insert headings. */
   toRows?: (items: Item[]) => Row[];
   renderItem: (row: NoInfer<Row>, index: number) => ReactNode;
@@ -68,7 +77,7 @@ export function PagedList<Item, Row = Item>({
             <ListSkeleton rowCount={1} />
           ) : (
             query.hasNextPage && (
-              <Button label="Show more" variant="text" onPress={query.loadMore} />
+              <Button label="Show more" variant="text" onPress={() => query.loadMore?.()} />
             )
           )}
           {footer}

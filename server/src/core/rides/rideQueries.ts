@@ -1,4 +1,5 @@
 import type { Page, PageInput } from '@ghatline/domain/common/paging';
+import { isLedgerMember } from '@ghatline/domain/expenses/policy';
 import {
   canViewParticipant,
   canViewParticipants,
@@ -29,9 +30,13 @@ export async function getRideDetail(
   if (!ride || !isAuthorized) assertVisible(ride, rideId);
   const ownEntry = ride.participants.find((participant) => participant.userId === userId);
   const waitlist = ride.participants.filter(({ status }) => status === 'waitlisted');
+  const canViewExpenses = isLedgerMember({
+    isJoined: hasJoinedRide(ride),
+    balanceMinor: ride.viewerBalanceMinor,
+  });
   return {
     ...ride,
-    expenseTotalMinor: hasJoinedRide(ride) ? ride.expenseTotalMinor : null,
+    expenseTotalMinor: canViewExpenses ? ride.expenseTotalMinor : null,
     waitlistCount: waitlist.length,
     participants: ride.participants
       .filter((participant) => canViewParticipant(ride, participant))

@@ -16,6 +16,7 @@ export type RideRecord = RideHeader &
 /** A ride's detail before the policy has removed what its viewer may not see. */
 interface RideDetailRecord extends Omit<Ride, 'participants' | 'viewer' | 'waitlistCount'> {
   viewer: RideHeader['viewer'];
+  viewerBalanceMinor: number | null;
   participants: (Participant & { bikeId: string | null; phoneVisibility: PhoneVisibility })[];
 }
 

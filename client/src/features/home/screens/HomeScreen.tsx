@@ -4,6 +4,8 @@ import { Screen } from '../../../components/layout/Screen';
 import { MyClubsSection } from '../../clubs/home/MyClubsSection';
 import { NearbyClubsSection } from '../../clubs/home/NearbyClubsSection';
 import { PendingRequestsBanner } from '../../clubs/home/PendingRequestsBanner';
+import { OwnBalances } from '../../expenses/components/OwnBalances';
+import { RejectedWriteBanners } from '../../expenses/components/RejectedWriteBanners';
 import { HomeRidesSection } from '../../rides/components/HomeRidesSection';
 import { HomeSosBanners } from '../../sos/components/HomeSosBanners';
 import { SosButton } from '../../sos/components/SosButton';
@@ -20,8 +22,10 @@ export function HomeScreen(): ReactNode {
     >
       <HomeSosBanners />
       <PendingRequestsBanner />
+      <RejectedWriteBanners />
       <HomeRidesSection />
       <MyClubsSection />
+      <OwnBalances scope="unsettled" />
       <NearbyClubsSection />
     </Screen>
   );

@@ -10,6 +10,7 @@ import { IconText } from '../../../components/IconText';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { endSession } from '../../../session/sessionStore';
 import { isNameConfirmed } from '../../clubs/core/nameConfirmation';
+import { discardAllWrites } from '../../expenses/sync/writeQueueStore';
 
 const CONFIRMATION_WORD = 'DELETE';
 
@@ -34,7 +35,10 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactN
   const [typedText, setTypedText] = useState('');
   const deletion = useApiMutation('requestDeletion', {
     successText: 'Your account is deleted',
-    onSuccess: endSession,
+    onSuccess() {
+      discardAllWrites();
+      endSession();
+    },
   });
   return (
     <Sheet

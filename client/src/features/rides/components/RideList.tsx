@@ -11,6 +11,7 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
 import { PagedList } from '../../../components/feedback/PagedList';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { OwnBalances } from '../../expenses/components/OwnBalances';
 import { useNearbyCoordinate } from '../../profile/hooks/useNearbyCoordinate';
 import { RideCard } from './RideCard';
 import { RideRow } from './RideRow';
@@ -67,7 +68,9 @@ export function RideList({
         </View>
       )}
       separator="gap"
-      header={<View className="h-3" />}
+      header={
+        <View className="pt-3">{isHistory && <OwnBalances scope="left" className="mb-3" />}</View>
+      }
       skeleton={isHistory ? <ListSkeleton /> : <CardSkeleton />}
       empty={
         <EmptyState {...EMPTY_STATES[scope]}>

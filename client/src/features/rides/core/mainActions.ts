@@ -9,7 +9,8 @@ import {
 import { isCheckInOpen, isRideExpired } from '@ghatline/domain/rides/schedule';
 import type { Ride, RideHeader } from '@ghatline/domain/rides/schemas';
 
-export type MainAction = 'join' | 'leave' | 'checkIn' | 'start' | 'end' | 'live' | 'rideAgain';
+export type MainAction =
+  'join' | 'leave' | 'checkIn' | 'start' | 'end' | 'live' | 'rideAgain' | 'settleUp';
 
 /** Live ride opens before the start too, so that guidance never depends on Start getting through. */
 export function canOpenLiveRide(ride: RideHeader, now: Instant): boolean {
@@ -18,7 +19,9 @@ export function canOpenLiveRide(ride: RideHeader, now: Instant): boolean {
 
 /** The one or two actions that Ride detail pins. The last one is the primary. */
 export function listMainActions(ride: Ride, now: Instant): MainAction[] {
-  if (!isRideOpen(ride) || isRideExpired(ride, now)) return ['rideAgain'];
+  if (!isRideOpen(ride) || isRideExpired(ride, now)) {
+    return ride.expenseTotalMinor ? ['rideAgain', 'settleUp'] : ['rideAgain'];
+  }
   const ownEntry = findOwnEntry(ride);
   const isRideDay = isCheckInOpen(ride, now);
   const actions: MainAction[] = [];

@@ -14,6 +14,7 @@ import { DividedList } from '../../../components/DividedList';
 import { ListRow } from '../../../components/ListRow';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
+import { RideExpensesRow } from '../../expenses/components/RideExpensesRow';
 import { RiderStack } from '../components/RiderStack';
 import { describeBike } from '../core/rideLabels';
 import { useCurrentTime } from '../hooks/useCurrentTime';
@@ -84,6 +85,9 @@ export function AttendanceCard({ ride, onEditParticipation }: AttendanceCardProp
             title="Waitlist"
             value={ride.waitlistCount > 0 ? `${ride.waitlistCount} waiting` : 'Nobody waiting'}
           />
+        )}
+        {ride.expenseTotalMinor !== null && (
+          <RideExpensesRow rideId={ride.id} totalMinor={ride.expenseTotalMinor} />
         )}
       </DividedList>
     </Card>

@@ -75,11 +75,19 @@ export function RideFooter({ ride, onOpenSheet }: RideFooterProps): ReactNode {
             onPress={() => onOpenSheet('leave')}
           />
         );
+      case 'settleUp':
+        return (
+          <Button
+            label="Settle up"
+            onPress={() => router.push(`/ride/${rideId}/expenses?tab=settle`)}
+          />
+        );
       case 'rideAgain':
         return (
           <Button
             label="Ride again"
             icon={RotateCw}
+            variant={variant}
             onPress={() => router.push(`/ride/new?copyFrom=${rideId}`)}
           />
         );

@@ -92,7 +92,8 @@ export function createRideRepository(db: QueryRunner): RideRepository {
     findRideDetail(rideId, viewerId) {
       return db.queryOptionalRow(sql`
         SELECT ${buildRecordColumns(viewerId)}, rides.route_polyline, rides.off_road_ranges,
-          rides.ended_at, rides.cancel_reason, rides.expense_total_minor, ${PARTICIPANTS_COLUMN}
+          rides.ended_at, rides.cancel_reason, rides.expense_total_minor,
+          viewer.balance_minor AS viewer_balance_minor, ${PARTICIPANTS_COLUMN}
         FROM rides ${buildViewerJoins(viewerId)}
         WHERE rides.id = ${rideId}`);
     },

@@ -1,0 +1,1 @@
+export { ExpenseFormScreen as default } from '../../../src/features/expenses/screens/ExpenseFormScreen';

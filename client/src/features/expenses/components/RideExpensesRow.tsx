@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ListRow } from '../../../components/ListRow';
+import { describeBalance } from '../core/ledgerTexts';
+import { useLedger } from '../sync/useLedger';
+import { Money } from './Money';
+
+interface RideExpensesRowProps {
+  rideId: string;
+  /** Shown until the ledger has loaded. */
+  totalMinor: number;
+}
+
+export function RideExpensesRow({ rideId, totalMinor }: RideExpensesRowProps): ReactNode {
+  const { data: ledger } = useLedger(rideId);
+  return (
+    <ListRow
+      title="Expenses"
+      subtitle={
+        ledger?.balances.length
+          ? describeBalance(ledger.ownBalance.amountMinor)
+          : 'Split fuel, food and rooms'
+      }
+      trailing={<Money amountMinor={ledger?.totalMinor ?? totalMinor} />}
+      hasChevron
+      onPress={() => router.push(`/ride/${rideId}/expenses`)}
+    />
+  );
+}

@@ -1,0 +1,133 @@
+import { isLedgerMember } from '@ghatline/domain/expenses/policy';
+import type { ExpenseFields, LedgerRider } from '@ghatline/domain/expenses/schemas';
+import type { ReactNode } from 'react';
+import { type Control, useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { DividedList } from '../../../components/DividedList';
+import { CheckboxRow } from '../../../components/forms/CheckboxRow';
+import { ChoiceChips } from '../../../components/forms/ChoiceChips';
+import { FieldMessage } from '../../../components/forms/FieldMessage';
+import { TextField } from '../../../components/forms/TextField';
+import { ListRow, type ListRowContent } from '../../../components/ListRow';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Text } from '../../../components/Text';
+import { LedgerAvatar } from '../components/LedgerAvatar';
+import type { ExpenseFormFields } from '../core/expenseForm';
+
+const SPLIT_OPTIONS = [
+  { value: 'equal', label: 'Equal split' },
+  { value: 'custom', label: 'Custom split' },
+] as const;
+
+export type ExpenseFormControl = Control<ExpenseFormFields, unknown, ExpenseFields>;
+
+interface SplitFieldsProps {
+  control: ExpenseFormControl;
+  riders: LedgerRider[];
+}
+
+function getRowContent(rider: LedgerRider): ListRowContent {
+  const attendanceText = rider.isAbsent ? 'Marked absent' : undefined;
+  return {
+    title: rider.name,
+    subtitle: rider.isJoined ? attendanceText : 'Left the ride',
+    leading: <LedgerAvatar rider={rider} size={32} />,
+  };
+}
+
+function EqualSplitFields({ control, riders }: SplitFieldsProps): ReactNode {
+  const { value: selectedIds, onChange } = useController({ control, name: 'participantIds' }).field;
+  const memberIds = riders.filter(isLedgerMember).map(({ userId }) => userId);
+  const action = memberIds.every((userId) => selectedIds.includes(userId))
+    ? { label: 'Clear', onPress: () => onChange([]) }
+    : { label: 'Everyone', onPress: () => onChange(memberIds) };
+  return (
+    <>
+      <SectionHeader title="Who took part" action={action} />
+      <Card padding="rows">
+        <DividedList>
+          {riders.map((rider) => (
+            <CheckboxRow
+              key={rider.userId}
+              {...getRowContent(rider)}
+              isChecked={selectedIds.includes(rider.userId)}
+              onChange={(isChecked) =>
+                onChange(
+                  isChecked
+                    ? [...selectedIds, rider.userId]
+                    : selectedIds.filter((id) => id !== rider.userId),
+                )
+              }
+            />
+          ))}
+        </DividedList>
+      </Card>
+    </>
+  );
+}
+
+function ShareField({
+  control,
+  rider,
+}: {
+  control: ExpenseFormControl;
+  rider: LedgerRider;
+}): ReactNode {
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name: `shareTexts.${rider.userId}` });
+  return (
+    <View className={error && 'pb-2'}>
+      <ListRow
+        {...getRowContent(rider)}
+        trailing={
+          <TextField
+            ref={ref}
+            label={`Share of ${rider.name}`}
+            isLabelHidden
+            isCompact
+            leading={<Text color="input-muted">₹</Text>}
+            placeholder="0"
+            inputMode="decimal"
+            value={value ?? ''}
+            onChangeText={onChange}
+            aria-invalid={Boolean(error)}
+            className="-my-1 w-32"
+          />
+        }
+      />
+      <FieldMessage error={error?.message} />
+    </View>
+  );
+}
+
+export function SplitFields({ control, riders }: SplitFieldsProps): ReactNode {
+  const { value: split, onChange } = useController({ control, name: 'split' }).field;
+  return (
+    <>
+      <ChoiceChips
+        label="Split"
+        layout="fill"
+        options={SPLIT_OPTIONS}
+        value={split}
+        onChange={onChange}
+      />
+      {split === 'equal' ? (
+        <EqualSplitFields control={control} riders={riders} />
+      ) : (
+        <>
+          <SectionHeader title="Each rider’s share" />
+          <Card padding="rows">
+            <DividedList>
+              {riders.map((rider) => (
+                <ShareField key={rider.userId} control={control} rider={rider} />
+              ))}
+            </DividedList>
+          </Card>
+        </>
+      )}
+    </>
+  );
+}

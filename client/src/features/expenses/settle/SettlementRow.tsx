@@ -1,0 +1,112 @@
+import { formatMoney } from '@ghatline/domain/expenses/money';
+import { canSettleTransfer } from '@ghatline/domain/expenses/policy';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { useApiMutation } from '../../../api/useApiMutation';
+import { Button } from '../../../components/Button';
+import { showToast } from '../../../components/feedback/toastStore';
+import { IconText } from '../../../components/IconText';
+import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { Text } from '../../../components/Text';
+import { LedgerAvatar } from '../components/LedgerAvatar';
+import { Money } from '../components/Money';
+import { WaitingPill } from '../components/WaitingPill';
+import { describeSettlement, getRider, getShortName } from '../core/ledgerTexts';
+import type { LedgerHeader, ProjectedSettlement } from '../core/projectLedger';
+
+interface SettlementRowProps {
+  ledger: LedgerHeader;
+  settlement: ProjectedSettlement;
+}
+
+function SettlementButton({
+  ledger,
+  settlement,
+  settlementId,
+}: SettlementRowProps & { settlementId: string }): ReactNode {
+  const { rideId, viewer } = ledger;
+  const { fromUserId, amountMinor } = settlement;
+  const [isConfirmingUndo, setIsConfirmingUndo] = useState(false);
+  const summary = `${describeSettlement(ledger, settlement)} ${formatMoney(amountMinor)}`;
+  const debtorText =
+    fromUserId === viewer.userId ? 'Your' : `${getShortName(ledger, fromUserId)}’s`;
+  const input = { rideId, settlementId, expectedAmountMinor: amountMinor };
+
+  const undoing = useApiMutation('updateSettlement', { successText: 'Payment undone' });
+  function undoPayment(): void {
+    setIsConfirmingUndo(false);
+    undoing.mutate({ ...input, paid: false });
+  }
+  const marking = useApiMutation('updateSettlement', {
+    onSuccess: () =>
+      showToast(`${debtorText} ${formatMoney(amountMinor)} marked paid`, {
+        action: { label: 'Undo', onPress: undoPayment },
+      }),
+  });
+
+  if (!settlement.paid) {
+    return (
+      <Button
+        label="Mark paid"
+        accessibilityLabel={`Mark paid: ${summary}`}
+        variant="tonal"
+        size="medium"
+        isLoading={marking.isPending}
+        onPress={() => marking.mutate({ ...input, paid: true })}
+      />
+    );
+  }
+  return (
+    <>
+      <Button
+        label="Paid"
+        accessibilityLabel={`Paid: ${summary}. Change`}
+        icon={CircleCheck}
+        variant="text"
+        className="px-4"
+        isLoading={undoing.isPending}
+        onPress={() => setIsConfirmingUndo(true)}
+      />
+      <ConfirmSheet
+        isOpen={isConfirmingUndo}
+        onClose={() => setIsConfirmingUndo(false)}
+        title="Undo this payment?"
+        message={`${summary}. Undoing puts it back on both balances, and the other side is told.`}
+        confirmLabel="Undo payment"
+        isDestructive={false}
+        onConfirm={undoPayment}
+      />
+    </>
+  );
+}
+
+export function SettlementRow({ ledger, settlement }: SettlementRowProps): ReactNode {
+  const { id, fromUserId, toUserId, amountMinor, paid } = settlement;
+  const picturedId = fromUserId === ledger.viewer.userId ? toUserId : fromUserId;
+  return (
+    <View className="flex-row flex-wrap items-center justify-end gap-3 py-3">
+      <LedgerAvatar rider={getRider(ledger, picturedId)} />
+      <View className="min-w-24 flex-1">
+        <Text variant="small" color="muted">
+          {describeSettlement(ledger, settlement)}
+        </Text>
+        <Money
+          variant="subheading"
+          color={paid ? 'muted' : 'foreground'}
+          amountMinor={amountMinor}
+        />
+        {id === null && <WaitingPill />}
+      </View>
+      {id !== null && canSettleTransfer(ledger.viewer, settlement) ? (
+        <SettlementButton ledger={ledger} settlement={settlement} settlementId={id} />
+      ) : (
+        paid && (
+          <IconText icon={CircleCheck} iconColor="primary" variant="smallLabel" className="px-4">
+            Paid
+          </IconText>
+        )
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+import { formatCount } from '@ghatline/domain/common/format';
+import { ApiError } from '@ghatline/domain/contract/errors';
+import { formatMoney } from '@ghatline/domain/expenses/money';
+import { canSettleTransfer } from '@ghatline/domain/expenses/policy';
+import { MAX_PAYMENT_COUNT, type Transfer } from '@ghatline/domain/expenses/schemas';
+import { haveSameParties } from '@ghatline/domain/expenses/transfers';
+import type { Transaction } from '../../ports/Database';
+import type { SettlementRecord } from '../../ports/repositories/SettlementRepository';
+import type { UseCase } from '../common/UseCase';
+import { assertLedgerMembers, type LedgerContext, lockLedgerContext } from './ledgerAccess';
+import { reconcileLedger } from './reconcileLedger';
+import { notifySettlementChange } from './settlementNotices';
+
+function assertCanSettle({ viewer, rideId }: LedgerContext, transfer: Transfer): void {
+  if (canSettleTransfer(viewer, transfer)) return;
+  throw new ApiError('FORBIDDEN', `caller fails canSettleTransfer on ride ${rideId}`, {
+    fields: { toUserId: 'Only a ride lead can record a payment between other riders' },
+  });
+}
+
+function assertValidParties(context: LedgerContext, transfer: Transfer): void {
+  for (const fieldName of ['fromUserId', 'toUserId'] as const) {
+    assertLedgerMembers(
+      context,
+      [transfer[fieldName]],
+      fieldName,
+      'That rider is not on this ride',
+    );
+  }
+  if (transfer.fromUserId === transfer.toUserId) {
+    throw new ApiError('INVALID_INPUT', `toUserId equals fromUserId ${transfer.fromUserId}`, {
+      fields: { toUserId: 'Choose two different riders' },
+    });
+  }
+}
+
+/** Offsets an unplanned payment against its riders' own debt, so that no other debt changes. */
+async function adjustMatchingDebt(
+  { settlements }: Transaction,
+  rideId: string,
+  payment: SettlementRecord,
+): Promise<void> {
+  const debt = (await settlements.listSettlements(rideId)).find(
+    (other) => !other.paid && haveSameParties(other, payment),
+  );
+  if (!debt) return;
+  const amountMinor = debt.amountMinor + (payment.paid ? -1 : 1) * payment.amountMinor;
+  if (amountMinor > 0) await settlements.upsertSettlement(rideId, { ...debt, amountMinor });
+  else await settlements.deleteSettlement(rideId, debt.id);
+}
+
+async function saveSettlement(
+  transaction: Transaction,
+  context: LedgerContext,
+  settlement: SettlementRecord,
+): Promise<SettlementRecord> {
+  await transaction.settlements.upsertSettlement(context.rideId, settlement);
+  if (!settlement.isPlanned) await adjustMatchingDebt(transaction, context.rideId, settlement);
+  await reconcileLedger(transaction, context);
+  await notifySettlementChange(transaction, context, settlement);
+  return settlement;
+}
+
+export const updateSettlement: UseCase<'updateSettlement'> = (
+  { database },
+  { rideId, settlementId, paid, expectedAmountMinor },
+  { userId },
+) =>
+  database.runInTransaction(async (transaction) => {
+    const context = await lockLedgerContext(transaction, rideId, userId);
+    const stored = await transaction.settlements.findSettlement(rideId, settlementId);
+    if (!stored) {
+      throw new ApiError('NOT_FOUND', `ride ${rideId} has no settlement ${settlementId}`, {
+        fields: { settlementId: 'The expenses have just changed, and this is no longer owed.' },
+      });
+    }
+    assertCanSettle(context, stored);
+    const { amountMinor } = stored;
+    if (expectedAmountMinor !== undefined && expectedAmountMinor !== amountMinor) {
+      const displayText = `This has just changed to ${formatMoney(amountMinor)}. Check it first.`;
+      throw new ApiError(
+        'SETTLEMENT_CHANGED',
+        `amountMinor is ${amountMinor}, not expectedAmountMinor ${expectedAmountMinor}`,
+        { fields: { expectedAmountMinor: displayText } },
+      );
+    }
+    return stored.paid === paid
+      ? stored
+      : saveSettlement(transaction, context, { ...stored, paid });
+  });
+
+export const recordPayment: UseCase<'recordPayment'> = (
+  { database },
+  { rideId, id = randomUUID(), ...transfer },
+  { userId },
+) =>
+  database.runInTransaction(async (transaction) => {
+    const context = await lockLedgerContext(transaction, rideId, userId);
+    assertValidParties(context, transfer);
+    assertCanSettle(context, transfer);
+
+    const stored = await transaction.settlements.findSettlement(rideId, id);
+    if (stored) {
+      const isSame =
+        haveSameParties(stored, transfer) && stored.amountMinor === transfer.amountMinor;
+      if (isSame && !stored.isPlanned) return stored;
+      throw new ApiError('ID_CONFLICT', `id ${id} belongs to another settlement`, {
+        fields: { id: `This was already recorded as ${formatMoney(stored.amountMinor)}.` },
+      });
+    }
+    const settlements = await transaction.settlements.listSettlements(rideId);
+    if (settlements.filter(({ paid }) => paid).length >= MAX_PAYMENT_COUNT) {
+      throw new ApiError('LIMIT_REACHED', `ride ${rideId} has ${MAX_PAYMENT_COUNT} payments`, {
+        fields: { id: `A ride holds at most ${formatCount(MAX_PAYMENT_COUNT, 'payment')}.` },
+      });
+    }
+    return saveSettlement(transaction, context, { id, ...transfer, paid: true, isPlanned: false });
+  });

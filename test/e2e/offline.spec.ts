@@ -1,0 +1,117 @@
+import { DAY_MS } from '@ghatline/domain/common/time';
+import type { Page } from '@playwright/test';
+import { createTestClub } from '../support/clubs';
+import { addTestExpense, createExpenseRide } from '../support/expenses';
+import { blockApi, getButton, getVisibleText } from './support/app';
+import { addExpenseOnScreen, editExpenseOnScreen } from './support/expenses';
+import { expect, test } from './support/fixtures';
+import { signIn } from './support/signIn';
+
+async function waitForCache(page: Page, endpointName: string) {
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem('ghatline.queries') ?? ''))
+    .toContain(endpointName);
+}
+
+async function goOffline(page: Page) {
+  await expect(getVisibleText(page, 'Ride total')).toBeVisible();
+  await page.context().setOffline(true);
+}
+
+async function goOnline(page: Page) {
+  await page.context().setOffline(false);
+  await expect(getVisibleText(page, 'Waiting to sync')).toHaveCount(0);
+}
+
+for (const firstIndex of [0, 1]) {
+  test(`two offline riders end with the same balances when rider ${firstIndex + 1} reconnects first`, async ({
+    server,
+    openApp,
+  }) => {
+    const { rideId, riders } = await createExpenseRide(server);
+    const [asha, bala] = riders;
+    await addTestExpense(rideId, bala, 30_000);
+    const pages = await Promise.all(
+      [asha, bala].map((rider) => openApp(rider, `/ride/${rideId}/expenses`)),
+    );
+    // The earlier edit is made on a phone whose clock is a day fast.
+    await pages[0].clock.setSystemTime(Date.now() + DAY_MS);
+    await addExpenseOnScreen(pages[0], 'Lunch', '30');
+    await expect(getButton(pages[1], /^Lunch/)).toBeVisible();
+    await Promise.all(pages.map(goOffline));
+
+    await addExpenseOnScreen(pages[0], 'Breakfast', '1000');
+    await editExpenseOnScreen(pages[0], 'Fuel', '600');
+    await addExpenseOnScreen(pages[1], 'Chai', '90');
+    await editExpenseOnScreen(pages[1], 'Fuel', '900');
+    await expect(getVisibleText(pages[0], 'You get back₹486.66')).toBeVisible();
+    for (const page of pages) await expect(getVisibleText(page, 'Waiting to sync')).toHaveCount(2);
+
+    await goOnline(pages[firstIndex]);
+    await goOnline(pages[1 - firstIndex]);
+    for (const page of pages) {
+      await expect(getVisibleText(page, 'Ride total₹2,020')).toBeVisible();
+      await expect(getButton(page, /^Fuel.*Edited by.*₹900/)).toBeVisible();
+      await page.getByRole('tab', { name: 'Settle up' }).click();
+      await expect(getVisibleText(page, /^Chitra owes \w+₹(356\.66|316\.67)$/)).toHaveCount(2);
+    }
+    await expect(pages[0].getByRole('listitem')).toHaveText([
+      'You+₹356.66',
+      'Bala+₹316.67',
+      'Chitra−₹673.33',
+    ]);
+    await expect(pages[1].getByRole('listitem')).toHaveText([
+      'You+₹316.67',
+      'Asha+₹356.66',
+      'Chitra−₹673.33',
+    ]);
+  });
+}
+
+test('a cold start offline shows what was never opened, and queued expenses survive it', async ({
+  server,
+  openApp,
+}) => {
+  const { rideId, riders } = await createExpenseRide(server, 2);
+  const [asha] = riders;
+  await createTestClub(asha, { name: 'Kaapi Riders' });
+  await addTestExpense(rideId, asha, 30_000);
+  const page = await openApp(asha);
+  await waitForCache(page, 'listClubMilestones');
+  const unblockApi = await blockApi(page);
+  await page.reload();
+
+  await getButton(page, 'Kaapi Riders').first().click();
+  await page.getByRole('tab', { name: 'Members' }).click();
+  await expect(getVisibleText(page, 'Asha Kamath')).toBeVisible();
+  await page.goBack();
+  await getButton(page, 'Mysuru breakfast run').first().click();
+  await getButton(page, /^Expenses You get back ₹150/).click();
+  await addExpenseOnScreen(page, 'Chai', '80');
+  await getButton(page, /^Fuel/).click();
+  await getButton(page, 'Delete').click();
+  await getButton(page.getByRole('dialog', { name: 'Delete this expense?' }), 'Delete').click();
+
+  await page.reload();
+  await expect(getVisibleText(page, 'Waiting to sync')).toHaveCount(2);
+  await expect(getVisibleText(page, 'Ride total₹80')).toBeVisible();
+  await unblockApi();
+  await page.reload();
+  await expect.poll(async () => (await asha.api.getRide({ rideId })).expenseTotalMinor).toBe(8000);
+});
+
+test('a queued expense survives a session that the server ends', async ({ server, openApp }) => {
+  const { rideId, riders } = await createExpenseRide(server, 1);
+  const [asha] = riders;
+  const page = await openApp(asha, `/ride/${rideId}/expenses`);
+  await goOffline(page);
+  await addExpenseOnScreen(page, 'Chai', '80');
+  await asha.api.signOut({});
+  await page.context().setOffline(false);
+
+  const saveResponse = page.waitForResponse(
+    (response) => response.request().method() === 'PUT' && response.ok(),
+  );
+  await signIn(page, server, asha.phone);
+  expect(await (await saveResponse).json()).toMatchObject({ rideId, amountMinor: 8000 });
+});
