@@ -69,8 +69,10 @@ test('acceptance check 7: both contacts get an SMS, and the group a push, the ev
   assert.deepEqual(await rider.api.getSosAlert({ alertId: alert.id }), groupView);
 });
 
-test('without another rider on a ride, the clubs are alerted, and only their admins and leads by SMS', async () => {
-  const { admin, lead, member } = (await createClubWithCallers(server)).callers;
+test('without another rider on a ride, the clubs are alerted, muted or not, and their admins and leads by SMS', async () => {
+  const { clubId, callers } = await createClubWithCallers(server);
+  const { admin, lead, member } = callers;
+  await member.api.updateOwnMembership({ clubId, muted: true });
   await createActiveTestRide(lead);
   const alert = await lead.api.sendSosAlert({});
   await passConfirmationTimeout();
