@@ -1,6 +1,7 @@
 import { runExclusively } from '@ghatline/server/adapters/postgres/migrations';
 import { createQueryRunner } from '@ghatline/server/adapters/postgres/queryRunner';
 import type { Dependencies } from '@ghatline/server/core/common/Dependencies';
+import sql from 'sql-template-tag';
 import type { AdjustableTimeSource } from '../fakes/timeSource';
 import { createDemoClubs } from './clubs';
 import { createDemoBikes } from './bikes';
@@ -8,7 +9,7 @@ import type { DemoContext } from './demoContext';
 import { createDemoExpenses } from './expenses';
 import { createDemoRideHistory } from './rideHistory';
 import { createDemoProfiles, loadDemoRiders } from './riders';
-import { createDemoRides } from './rides';
+import { createDemoRides, renewDemoRides } from './rides';
 import { createDemoSafetyData } from './safety';
 
 /** In order. Each runs once per database, so a restart keeps what has been changed since. */
@@ -36,15 +37,22 @@ export function loadDemoData(
       db: createQueryRunner(client),
       riders: await loadDemoRiders(dependencies),
     };
+    const [lastJobId] = await context.db.queryValues<number>(
+      sql`SELECT coalesce(max(id), 0) FROM graphile_worker.jobs`,
+    );
     for (const runStep of DEMO_STEPS) {
       if (completedSteps.some(({ name }) => name === runStep.name)) continue;
       await runStep(context);
       timeSource.resetTime();
       await client.query('INSERT INTO demo_steps VALUES ($1)', [runStep.name]);
-      // The inbox keeps the step's notifications, and sending them would flood the terminal.
-      await client.query(`SELECT FROM graphile_worker.complete_jobs(
-        ARRAY(SELECT id FROM graphile_worker.jobs
-          WHERE task_identifier IN ('sendPush', 'sendRideSms', 'sendUnreadNoticeSms')))`);
     }
+    await renewDemoRides(context);
+    // The inbox keeps the steps' notifications, and sending them would flood the terminal.
+    await client.query(
+      `SELECT FROM graphile_worker.complete_jobs(
+      ARRAY(SELECT id FROM graphile_worker.jobs WHERE id > $1
+        AND task_identifier IN ('sendPush', 'sendRideSms', 'sendUnreadNoticeSms')))`,
+      [lastJobId],
+    );
   });
 }

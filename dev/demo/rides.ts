@@ -5,6 +5,9 @@ import {
   MINUTE_MS,
   toIndiaTime,
 } from '@ghatline/domain/common/time';
+import { ApiError } from '@ghatline/domain/contract/errors';
+import { getExpiryCutoff } from '@ghatline/domain/rides/schedule';
+import sql from 'sql-template-tag';
 import { getDemoClub } from './clubCatalog';
 import { type DemoContext, getDemoRider } from './demoContext';
 import { DEMO_PLACES, DEMO_RIDES, type DemoRide } from './rideCatalog';
@@ -56,25 +59,48 @@ async function checkInDemoParticipants(
   }
 }
 
-export async function createDemoRides(context: DemoContext): Promise<void> {
+async function createDemoRide(context: DemoContext, ride: DemoRide): Promise<void> {
   const { timeSource } = context;
   const now = timeSource.getCurrentTime();
-  for (const [index, ride] of DEMO_RIDES.entries()) {
-    const { api } = getDemoRider(context, ride.creator);
-    const startAt = getStartTime(ride, now);
-    const announcementAgeMs = (4 * DAY_MS) / (index + 1);
-    timeSource.setTime(addMilliseconds(startAt < now ? startAt : now, -announcementAgeMs));
+  const { api } = getDemoRider(context, ride.creator);
+  const startAt = getStartTime(ride, now);
+  const announcementAgeMs = (4 * DAY_MS) / (DEMO_RIDES.indexOf(ride) + 1);
+  timeSource.setTime(addMilliseconds(startAt < now ? startAt : now, -announcementAgeMs));
 
-    const { id: rideId } = await api.createRide({
-      ...ride,
-      clubId: getDemoClub(ride.club).id,
-      startAt: startAt.toISOString(),
-      meetAt: addMilliseconds(startAt, -30 * MINUTE_MS).toISOString(),
-      waypoints: ride.places.map((label) => ({ label, ...DEMO_PLACES[label] })),
-    });
-    await addDemoParticipants(context, ride, rideId);
-    if (ride.cancelReason) await api.cancelRide({ rideId, reason: ride.cancelReason });
-    timeSource.resetTime();
-    if (ride.checkedInCount) await checkInDemoParticipants(context, ride, rideId);
+  const { id: rideId } = await api.createRide({
+    ...ride,
+    clubId: getDemoClub(ride.club).id,
+    startAt: startAt.toISOString(),
+    meetAt: addMilliseconds(startAt, -30 * MINUTE_MS).toISOString(),
+    waypoints: ride.places.map((label) => ({ label, ...DEMO_PLACES[label] })),
+  });
+  await addDemoParticipants(context, ride, rideId);
+  if (ride.cancelReason) await api.cancelRide({ rideId, reason: ride.cancelReason });
+  timeSource.resetTime();
+  if (ride.checkedInCount) await checkInDemoParticipants(context, ride, rideId);
+}
+
+export async function createDemoRides(context: DemoContext): Promise<void> {
+  for (const ride of DEMO_RIDES) await createDemoRide(context, ride);
+}
+
+/** Schedules again each ride whose day has passed, so that an old database has upcoming rides. */
+export async function renewDemoRides(context: DemoContext): Promise<void> {
+  const { db, dependencies, timeSource } = context;
+  const currentTitles = await db.queryValues<string>(sql`
+    SELECT title FROM rides WHERE start_at > ${getExpiryCutoff(timeSource.getCurrentTime())}`);
+  for (const ride of DEMO_RIDES) {
+    if (ride.cancelReason || currentTitles.includes(ride.title)) continue;
+    try {
+      await createDemoRide(context, ride);
+    } catch (error) {
+      // The developer may have deleted the club, or removed one of its riders.
+      if (!(error instanceof ApiError)) throw error;
+      timeSource.resetTime();
+      dependencies.logger.warn(
+        { title: ride.title, code: error.code },
+        'demo ride renewal was refused',
+      );
+    }
   }
 }
