@@ -35,7 +35,8 @@ CREATE TABLE rides (
   route_polyline text NOT NULL,
   off_road_ranges jsonb NOT NULL DEFAULT '[]',
   legs jsonb NOT NULL DEFAULT '[]'
-);
+-- Every join updates its ride. With room for the new row in the same page, no index is written.
+) WITH (fillfactor = 70);
 CREATE INDEX ON rides (club_id, start_at);
 CREATE INDEX ON rides (club_id) WHERE state = 'active';
 CREATE INDEX ON rides (start_at, id, start_lat, start_lng)

@@ -1,6 +1,6 @@
 import pg from 'pg';
 import sql from 'sql-template-tag';
-import type { Database, Transaction } from '../../ports/Database';
+import type { Database, Repositories, Transaction } from '../../ports/Database';
 import type { ServerEvent } from '../../ports/EventBus';
 import type { TimeSource } from '../../ports/TimeSource';
 import { createRepositories } from './createRepositories';
@@ -16,18 +16,23 @@ export function createDatabase(
   eventBus: PostgresEventBus,
   timeSource: TimeSource,
 ): Database {
+  // Building every repository anew is a measurable share of a short transaction's CPU time.
+  const repositoriesByClient = new WeakMap<pg.PoolClient, Repositories>();
+
   async function attemptTransaction<Result>(
     work: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {
     const client = await pool.connect().catch(rethrowDatabaseError);
     const db = createQueryRunner(client);
+    const repositories = repositoriesByClient.get(client) ?? createRepositories(db);
+    repositoriesByClient.set(client, repositories);
     const jobRequests: JobRequest[] = [];
     const eventsByStatement = new Map<string, ServerEvent>();
     let isConnectionBroken = false;
     try {
       await client.query('BEGIN').catch(rethrowDatabaseError);
       const result = await work({
-        ...createRepositories(db),
+        ...repositories,
         now: timeSource.getCurrentTime(),
         enqueueJob({ name, maxAttempts }, payload, options) {
           jobRequests.push({ name, maxAttempts, payload, ...options });
