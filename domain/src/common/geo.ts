@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 const EARTH_RADIUS_KM = 6371.0088;
 const RADIANS_PER_DEGREE = Math.PI / 180;
+/** Along a meridian. */
+export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 
 function createDegreesSchema(limit: number): z.ZodNumber {
   const message = `Must be a number between -${limit} and ${limit}`;

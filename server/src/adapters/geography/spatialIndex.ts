@@ -1,8 +1,6 @@
-import type { Coordinate } from '@ghatline/domain/common/geo';
+import { type Coordinate, KM_PER_DEGREE } from '@ghatline/domain/common/geo';
 import { calculateBounds } from '@ghatline/domain/maps/bounds';
 import Flatbush from 'flatbush';
-
-const KM_PER_DEGREE = 111.2;
 
 /** Returns the items whose bounding boxes come within `radiusKm` of `point` on both axes. */
 export type SpatialSearch<Item> = (point: Coordinate, radiusKm?: number) => Item[];

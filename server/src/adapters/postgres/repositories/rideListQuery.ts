@@ -1,3 +1,4 @@
+import { KM_PER_DEGREE } from '@ghatline/domain/common/geo';
 import type { Page, PageInput } from '@ghatline/domain/common/paging';
 import type { RideSummary } from '@ghatline/domain/rides/schemas';
 import sql, { empty, join, type Sql } from 'sql-template-tag';
@@ -6,8 +7,6 @@ import { includeIf } from '../fragments';
 import { queryPage, timeAndIdKeySchema } from '../paging';
 import type { QueryRunner } from '../queryRunner';
 import { buildRideHeaderColumns, buildViewerJoins } from './rideFragments';
-
-const KM_PER_DEGREE = 111.2;
 
 /** Not read for a viewer with no row in the ride or its club. The policy still decides the rest. */
 const PREVIEW_RIDERS_COLUMN = sql`

@@ -1,11 +1,10 @@
-import type { Coordinate } from '@ghatline/domain/common/geo';
+import { type Coordinate, KM_PER_DEGREE } from '@ghatline/domain/common/geo';
 import Flatbush from 'flatbush';
 import type { PlaceRecord } from '../../../ports/repositories/PlaceRepository';
 import { joinNames } from './placeOutput';
 import { BUSINESS_KINDS, findContainingPlace, TOWN_KINDS } from './placeSize';
 import { createSearchKeys, splitWords } from './searchKeys';
 
-const KM_PER_DEGREE = 111;
 const NEAREST_TOWN_COUNT = 16;
 const MAX_LOCALITY_DISTANCE_KM = 2;
 /** Beyond it, the nearest town says nothing about a place's district and state. */
