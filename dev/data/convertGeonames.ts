@@ -69,7 +69,7 @@ function convertPlace(place: SourcePlace, city: SourceCity | undefined): object[
   const name = findValue(corrections.PLACE_NAMES) ?? place.name;
   const alternateNames = new Set([
     ...[place.name, ...(city?.names ?? [])].filter((text) => SEARCHABLE_NAME_PATTERN.test(text)),
-    findValue(corrections.ADDITIONAL_NAMES) ?? name,
+    ...(findValue(corrections.ADDITIONAL_NAMES)?.split(', ') ?? []),
   ]);
   alternateNames.delete(name);
   alternateNames.delete(findValue(corrections.EXCLUDED_NAMES) ?? name);

@@ -55,7 +55,8 @@ export const ADDITIONAL_NAMES = parseMap(`
   Bengaluru = BLR; Hyderabad = HYD; Delhi = Dilli; Cherrapunjee = Sohra; Alibag = Alibaug;
   Aurangabad/Aurangabad/Maharashtra = Chhatrapati Sambhajinagar; Port Blair = Sri Vijaya Puram;
   Puducherry = Pondy; Visakhapatnam = Vizag; Tiruchirappalli = Trichy; Joshimath = Jyotirmath;
-  Mahabalipuram = Mamallapuram; Tharangambadi = Tranquebar; Ahilyanagar = Ahmednagar`);
+  Mahabalipuram = Mamallapuram, Mahabs; Tharangambadi = Tranquebar; Ahilyanagar = Ahmednagar;
+  Leh = Ladakh; Padam = Zanskar Valley`);
 
 /** Alternate names that belong to a neighbouring record. */
 export const EXCLUDED_NAMES = parseMap(`Delhi = New Delhi; New Delhi = Delhi`);
