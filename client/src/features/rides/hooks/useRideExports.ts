@@ -4,16 +4,20 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Download from 'lucide-react-native/icons/download';
 import { useApiAction } from '../../../api/useApiMutation';
 import type { SheetAction } from '../../../components/sheets/ActionSheet';
-import { shareFile } from '../../../platform/shareFile';
+import { openFile, shareFile } from '../../../platform/shareFile';
 
-const ENDPOINT_NAMES = { ics: 'exportRideCalendar', gpx: 'exportRideGpx' } as const;
+const EXPORTS = {
+  ics: { endpointName: 'exportRideCalendar', deliverFile: openFile },
+  gpx: { endpointName: 'exportRideGpx', deliverFile: shareFile },
+} as const;
 
-type Extension = keyof typeof ENDPOINT_NAMES;
+type Extension = keyof typeof EXPORTS;
 
 export function useRideExports(ride: RideHeader): Record<Extension, SheetAction> {
   const { mutate: exportFile } = useApiAction(async (extension: Extension, apiClient) => {
-    const file = await apiClient[ENDPOINT_NAMES[extension]]({ rideId: ride.id });
-    await shareFile(getRideFileName(ride, extension), file);
+    const { endpointName, deliverFile } = EXPORTS[extension];
+    const file = await apiClient[endpointName]({ rideId: ride.id });
+    await deliverFile(getRideFileName(ride, extension), file);
   });
   return {
     ics: { label: 'Add to calendar', icon: CalendarPlus, onPress: () => exportFile('ics') },
