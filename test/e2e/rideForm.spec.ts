@@ -35,7 +35,7 @@ test('acceptance check 2: a ride with 2 waypoints is planned and shows its route
   await getButton(page, 'Create ride').click();
   await chooseRouteEnds(page, 'Bengaluru', 'Mysuru');
   await expect(page.getByLabel('Title')).toHaveValue('Ride to Mysuru');
-  await expect(page.getByText(/^about 1\d[05] km · \d h/)).toBeVisible();
+  await expect(page.getByText(/^about 1\d[05] km · about \d h/)).toBeVisible();
   await page.getByRole('radio', { name: 'Now' }).click();
   await getButton(page, /^More options/).click();
   await expectAccessible(page);
@@ -247,4 +247,46 @@ test('both ends are chosen by a tap on the map', async ({ server, openApp }) => 
   }
   await expect(page.getByText(/^about \d+ km/)).toBeVisible();
   await expect(page.getByLabel('Title')).toHaveValue(/^Ride to /);
+});
+
+test('a ride with 25 points says why it takes no more', async ({ server, openApp }) => {
+  const rider = await server.createTestUser();
+  const waypoints = Array.from({ length: 25 }, (_, index) => ({
+    ...BENGALURU,
+    lat: BENGALURU.lat + index / 100,
+  }));
+  const ride = await createTestRide(rider, { waypoints });
+  const page = await openApp(rider, `/ride/${ride.id}/edit`);
+
+  await expect(page.getByText('A ride can have at most 25 points')).toBeVisible();
+  await expect(getButton(page, 'Add stop')).toBeHidden();
+  await getButton(page, 'Remove stop 23').click();
+  await expect(getButton(page, 'Add stop')).toBeVisible();
+});
+
+test('an edit after a lost response reaches the one ride that was created', async ({
+  server,
+  openApp,
+}) => {
+  const rider = await server.createTestUser();
+  const sourceRide = await createTestRide(await server.createTestUser());
+  const page = await openApp(rider, `/ride/new?copyFrom=${sourceRide.id}`);
+  await page.route(
+    '**/rides',
+    async (route) => {
+      await route.fetch();
+      await route.fulfill({ status: 504 });
+    },
+    { times: 1 },
+  );
+
+  const lostResponse = page.waitForResponse((response) => response.status() === 504);
+  await getButton(page, 'Save ride').click();
+  await lostResponse;
+  await page.getByLabel('Title').fill('Mysuru lunch run');
+  await getButton(page, 'Save ride').click();
+
+  await getOpenedRide(page, rider);
+  const { items } = await rider.api.listRides({});
+  expect(items.map(({ title }) => title)).toEqual(['Mysuru lunch run']);
 });

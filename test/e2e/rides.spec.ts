@@ -235,3 +235,17 @@ test('notices open the ride, which a removed member loses at once', async ({ ser
   await goToRoute(page, `/invite/${code}`);
   await expect(page).toHaveURL(new RegExp(`/club/${clubId}`));
 });
+
+test('a club admin takes over a lead’s ride', async ({ server, openApp }) => {
+  const [admin, lead] = await createTestRiders(server, 2);
+  const { id: clubId } = await createTestClub(admin);
+  await addTestMember(admin, clubId, lead, 'lead');
+  const ride = await createTestRide(lead, { clubId, visibility: 'club' });
+  const page = await openApp(admin, `/ride/${ride.id}`);
+
+  await getButton(page, 'Ride options').click();
+  await getSheetButton(page, 'Take charge').click();
+  await getSheetButton(page, /^Take over$/).click();
+  await expect(getButton(page, 'Participants, 2 going')).toBeVisible();
+  expect((await lead.api.getRide({ rideId: ride.id })).creatorId).toBe(admin.id);
+});

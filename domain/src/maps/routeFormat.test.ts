@@ -1,11 +1,30 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatRouteDistance, formatStep, formatStepDistance } from './routeFormat';
+import {
+  formatRouteDistance,
+  formatRouteDuration,
+  formatStep,
+  formatStepDistance,
+} from './routeFormat';
 
 test('only an approximate length is rounded and called "about"', () => {
   assert.equal(formatRouteDistance({ plannedKm: 133.2, isApproximate: true }), 'about 135 km');
   assert.equal(formatRouteDistance({ plannedKm: 0.3, isApproximate: true }), 'about 1 km');
   assert.equal(formatRouteDistance({ plannedKm: 133.2, isApproximate: false }), '133 km');
+});
+
+test('a riding time is as precise as its route', () => {
+  const formatDurations = (isApproximate) =>
+    [2, 98, 371, 774].map((durationMinutes) =>
+      formatRouteDuration({ durationMinutes, isApproximate }),
+    );
+  assert.deepEqual(formatDurations(true), [
+    'about 15 min',
+    'about 1 h 45 min',
+    'about 6 h',
+    'about 13 h',
+  ]);
+  assert.deepEqual(formatDurations(false), ['5 min', '1 h 40 min', '6 h 10 min', '12 h 55 min']);
 });
 
 test('a step is as precise as its road data', () => {

@@ -1,4 +1,4 @@
-import { formatKilometres } from '../common/format';
+import { formatDuration, formatKilometres } from '../common/format';
 import type { RoadDataLevel, Route, RouteStep } from './routeSchemas';
 
 function roundToMultiple(value: number, multiple: number): number {
@@ -12,6 +12,16 @@ function formatEstimate(distanceKm: number): string {
 /** "147 km", or "about 135 km" for an approximate route. */
 export function formatRouteDistance(route: Pick<Route, 'plannedKm' | 'isApproximate'>): string {
   return route.isApproximate ? formatEstimate(route.plannedKm) : formatKilometres(route.plannedKm);
+}
+
+/** "2 h 45 min", or "about 3 h" for an approximate route. No riding time is known to the minute. */
+export function formatRouteDuration({
+  durationMinutes,
+  isApproximate,
+}: Pick<Route, 'durationMinutes' | 'isApproximate'>): string {
+  if (!isApproximate) return formatDuration(roundToMultiple(durationMinutes, 5));
+  const precisionMinutes = durationMinutes < 120 ? 15 : durationMinutes < 600 ? 30 : 60;
+  return `about ${formatDuration(roundToMultiple(durationMinutes, precisionMinutes))}`;
 }
 
 /** "250 m" or "2.4 km" on street-level roads, otherwise "about 12 km". */

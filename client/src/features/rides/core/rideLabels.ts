@@ -12,6 +12,7 @@ import {
   toIndiaTime,
 } from '@ghatline/domain/common/time';
 import { formatRouteDistance } from '@ghatline/domain/maps/routeFormat';
+import type { WaypointKind } from '@ghatline/domain/maps/waypointSymbols';
 import { formatMeeting, formatRoute } from '@ghatline/domain/rides/format';
 import { isRideExpired } from '@ghatline/domain/rides/schedule';
 import type {
@@ -80,6 +81,10 @@ export function formatDayHeading(day: Instant, now: Instant): string {
   if (relativeName) return `${relativeName} · ${formatDay(day)}`;
   const year = toIndiaTime(day).year();
   return year === toIndiaTime(now).year() ? formatDay(day) : `${formatDay(day)} ${year}`;
+}
+
+export function formatWaypointKind(kind: WaypointKind, index: number): string {
+  return { start: 'Start', stop: `Stop ${index}`, end: 'End' }[kind];
 }
 
 export function describeAudience({ visibility, clubName, requiresApproval }: RideHeader): string {

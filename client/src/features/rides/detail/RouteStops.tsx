@@ -1,4 +1,5 @@
-import { formatDuration } from '@ghatline/domain/common/format';
+import { formatRouteDuration } from '@ghatline/domain/maps/routeFormat';
+import { getWaypointKind } from '@ghatline/domain/maps/waypointSymbols';
 import { isRideOpen } from '@ghatline/domain/rides/policy';
 import type { Ride } from '@ghatline/domain/rides/schemas';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -13,23 +14,23 @@ import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { openInMaps } from '../../../platform/openInMaps';
 import { WaypointSymbol } from '../../maps/components/WaypointSymbol';
-import { describeAudience } from '../core/rideLabels';
+import { RouteEstimateNote } from '../components/RouteEstimateNote';
+import { describeAudience, formatWaypointKind } from '../core/rideLabels';
 
 export function RouteStops({ ride }: { ride: Ride }): ReactNode {
-  const lastIndex = ride.waypoints.length - 1;
   return (
     <>
-      <SectionHeader title="Route" detail={`${formatDuration(ride.durationMinutes)} of riding`} />
+      <SectionHeader title="Route" detail={`${formatRouteDuration(ride)} of riding`} />
       <Card padding="rows">
         <DividedList>
           {ride.waypoints.map((waypoint, index) => {
-            const kind = index === 0 ? 'start' : index === lastIndex ? 'end' : 'stop';
+            const kind = getWaypointKind(index, ride.waypoints.length);
             return (
               <ListRow
                 key={index}
                 leading={<WaypointSymbol kind={kind} />}
                 title={waypoint.label}
-                subtitle={{ start: 'Start', stop: `Stop ${index}`, end: 'End' }[kind]}
+                subtitle={formatWaypointKind(kind, index)}
                 accessibilityLabel={`Open ${waypoint.label} in maps`}
                 trailing={<Icon icon={ExternalLink} color="muted" />}
                 onPress={() => void openInMaps(waypoint)}
@@ -38,8 +39,9 @@ export function RouteStops({ ride }: { ride: Ride }): ReactNode {
           })}
         </DividedList>
       </Card>
+      {ride.isApproximate && isRideOpen(ride) && <RouteEstimateNote />}
       {isRideOpen(ride) && (
-        <IconText icon={ride.visibility === 'public' ? Globe : Lock} className="justify-center">
+        <IconText icon={ride.visibility === 'public' ? Globe : Lock}>
           {describeAudience(ride)}
         </IconText>
       )}

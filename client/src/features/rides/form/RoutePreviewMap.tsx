@@ -1,5 +1,4 @@
-import { formatDuration } from '@ghatline/domain/common/format';
-import { formatRouteDistance } from '@ghatline/domain/maps/routeFormat';
+import { formatRouteDistance, formatRouteDuration } from '@ghatline/domain/maps/routeFormat';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import RouteIcon from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
@@ -76,7 +75,7 @@ export function RoutePreviewMap({
             className="shrink"
           >
             {route
-              ? `${formatRouteDistance(route)} · ${formatDuration(route.durationMinutes)}`
+              ? `${formatRouteDistance(route)} · ${formatRouteDuration(route)}`
               : 'Finding the route'}
           </Text>
         </View>

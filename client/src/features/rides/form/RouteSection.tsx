@@ -12,6 +12,7 @@ import { showToast } from '../../../components/feedback/toastStore';
 import { FieldMessage } from '../../../components/forms/FieldMessage';
 import { IconText } from '../../../components/IconText';
 import { Text } from '../../../components/Text';
+import { RouteEstimateNote } from '../components/RouteEstimateNote';
 import { applyRouteEdit, canReturnToStart, type RouteEdit } from '../core/routePlan';
 import { RoutePreviewMap } from './RoutePreviewMap';
 import type { DraftSectionProps } from './useRideDraft';
@@ -86,6 +87,7 @@ export function RouteSection({
       {routePolyline !== null && (
         <IconText icon={FileCheck}>Follows the line of the GPX file</IconText>
       )}
+      {preview.route?.isApproximate && <RouteEstimateNote />}
       {preview.status === 'failed' && (
         <Banner
           message={

@@ -10,6 +10,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { WaypointSymbol } from '../../maps/components/WaypointSymbol';
+import { formatWaypointKind } from '../core/rideLabels';
 
 interface WaypointRowProps {
   waypoint: Waypoint | null;
@@ -29,7 +30,7 @@ export function WaypointRow({
   onRemove,
 }: WaypointRowProps): ReactElement {
   const kind = getWaypointKind(index, waypointCount);
-  const kindLabel = { start: 'Start', stop: `Stop ${index}`, end: 'End' }[kind];
+  const kindLabel = formatWaypointKind(kind, index);
   const placeholder = `Choose the ${kind}`;
 
   return (

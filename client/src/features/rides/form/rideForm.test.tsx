@@ -22,7 +22,7 @@ test('a draft survives leaving the form and a failed save, and the retry repeats
   const createRide = jest
     .fn()
     .mockRejectedValueOnce(new NetworkError('connection reset'))
-    .mockResolvedValue({ id: 'created' });
+    .mockImplementation(async (input) => ({ ...input, id: 'created', capacity: 100 }));
   const { getPathname } = renderScreen(null, {
     routes: { 'ride/new': CreateRideScreen, 'ride/[id]': () => null },
     ports: { locationProvider: { getLastKnownPosition: async () => waypoints[0] } },
@@ -50,7 +50,7 @@ test('a draft survives leaving the form and a failed save, and the retry repeats
     fireEvent.changeText(screen.getByLabelText('Search for a place'), label);
     fireEvent.press(await screen.findByText(label));
   }
-  expect(await screen.findByText('about 135 km · 2 h 50 min')).toBeOnTheScreen();
+  expect(await screen.findByText('about 135 km · about 3 h')).toBeOnTheScreen();
 
   pressButton('Close');
   act(() => router.push('/ride/new'));

@@ -3,7 +3,7 @@ import type { SeriesScope } from '@ghatline/domain/rides/inputSchemas';
 import type { Ride } from '@ghatline/domain/rides/schemas';
 import { type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { createQueryOptions } from '../../../api/queryOptions';
 import { showRequestError, useApiAction } from '../../../api/useApiMutation';
 import { generateUuid } from '../../../platform/generateUuid';
@@ -33,17 +33,21 @@ export function useSaveRide({
   const queryClient = useQueryClient();
   // A retry after a lost response sends the same id, and so creates no second ride.
   const [id] = useState(generateUuid);
+  const attemptCountRef = useRef(0);
   const { repeatCount } = draft;
 
-  function sendDraft(scope: SeriesScope): Promise<Ride> {
+  async function sendDraft(scope: SeriesScope): Promise<Ride> {
     const now = Date.now();
-    return savedRide
-      ? apiClient.updateRide({
-          ...getChangedRideFields(savedRide, draft, now),
-          rideId: savedRide.id,
-          scope,
-        })
-      : apiClient.createRide({ ...toRideFields(draft, now), id, repeatCount });
+    if (savedRide) {
+      const changes = getChangedRideFields(savedRide, draft, now);
+      return apiClient.updateRide({ ...changes, rideId: savedRide.id, scope });
+    }
+    const isRetry = attemptCountRef.current++ > 0;
+    const ride = await apiClient.createRide({ ...toRideFields(draft, now), id, repeatCount });
+    // A retry can return the ride of an earlier attempt, which lacks what was edited since.
+    const changes = isRetry ? getChangedRideFields(ride, draft, now) : {};
+    if (Object.keys(changes).length === 0) return ride;
+    return apiClient.updateRide({ ...changes, rideId: ride.id, scope: 'following' });
   }
 
   return useApiAction(sendDraft, {
