@@ -61,7 +61,7 @@ CREATE TABLE memberships (
 );
 CREATE INDEX ON memberships (user_id);
 -- The roster's order. The role names sort by rank: admin, lead, member.
-CREATE INDEX ON memberships (club_id, status, role, listed_at, user_id);
+CREATE INDEX ON memberships (club_id, status, role, listed_at, user_id) INCLUDE (search_name);
 
 CREATE FUNCTION set_member_search_name() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

@@ -56,7 +56,7 @@ async function searchClubs(
   text: string,
 ): Promise<Page<ClubListItem>> {
   if (await clubs.hasMatchingClub(text)) return clubs.listNearestClubs(query, text);
-  const city = await resolveCity(places, text, query.origin);
+  const city = await resolveCity(places, text);
   if (city && (await clubs.hasMatchingClub(city.label))) {
     return clubs.listNearestClubs(query, city.label);
   }

@@ -20,26 +20,34 @@ function serializeChanges({ answers, ...changes }: MembershipChanges): object {
   return { ...changes, answers: answers && JSON.stringify(answers) };
 }
 
-/** ILIKE would convert the case of each pattern and each name again for every row. */
-function buildNameFilter(searchText: string): Sql {
-  return sql`AND search_name LIKE ALL(ARRAY(
-    SELECT lower(pattern) FROM unnest(${buildWordPatterns(searchText)}::text[]) AS pattern))`;
+/**
+ * Joins to the memberships whose name contains each word of `searchText`. The subquery reads only
+ * the roster's index, in order, so it stops at a full page and fetches no row that it skips.
+ */
+function buildNameJoin(conditions: Sql, searchText: string): Sql {
+  return sql`
+    JOIN (
+      SELECT club_id, status, role, listed_at, user_id FROM memberships
+      WHERE ${conditions} AND search_name LIKE ALL(ARRAY(
+        SELECT lower(pattern) FROM unnest(${buildWordPatterns(searchText)}::text[]) AS pattern))
+      ORDER BY role, listed_at, user_id
+    ) AS matches USING (club_id, status, role, listed_at, user_id)`;
 }
 
 function selectMembers(clubId: string, filter: MemberFilter, lastKey?: unknown[]): Sql {
   const { status, role, userId, q } = filter;
+  const conditions = sql`club_id = ${clubId}
+    ${includeIf(status, sql`AND status = ${status}`)}
+    ${includeIf(role, sql`AND role = ${role}`)}
+    ${includeIf(userId, sql`AND user_id = ${userId}`)}
+    ${lastKey ? sql`AND (role, listed_at, user_id) > (${join(lastKey)})` : empty}`;
   return sql`
     SELECT user_id, name, photo_url, city, visibility, phone, share_phone, role, status, answers,
       requested_at, joined_at, memberships.completed_ride_count, last_ride_at,
       to_json(ARRAY(SELECT make || ' ' || model FROM bikes
         WHERE bikes.user_id = users.id ORDER BY bikes.created_at)) AS bikes
     FROM memberships JOIN users ON users.id = user_id
-    WHERE club_id = ${clubId}
-      ${includeIf(status, sql`AND status = ${status}`)}
-      ${includeIf(role, sql`AND role = ${role}`)}
-      ${includeIf(userId, sql`AND user_id = ${userId}`)}
-      ${q ? buildNameFilter(q) : empty}
-      ${lastKey ? sql`AND (role, listed_at, user_id) > (${join(lastKey)})` : empty}
+    ${q ? buildNameJoin(conditions, q) : sql`WHERE ${conditions}`}
     ORDER BY role, listed_at, user_id`;
 }
 

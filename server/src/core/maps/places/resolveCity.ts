@@ -1,4 +1,3 @@
-import type { Coordinate } from '@ghatline/domain/common/geo';
 import type { Place, PlaceKind } from '@ghatline/domain/maps/placeSchemas';
 import type { PlaceRepository } from '../../../ports/repositories/PlaceRepository';
 import { findMatchesAsTyped, isWholeNameMatch } from './findPlaceMatches';
@@ -10,14 +9,10 @@ export const CITY_KINDS: PlaceKind[] = [...TOWN_KINDS, 'region'];
 
 /**
  * The city that `name` is a name of, in any spelling: "bangalore" is Bengaluru. Of several, the
- * largest and nearest to `origin`. A prefix or a typo gives null, since nobody confirms the result.
+ * largest. A prefix or a typo gives null, since nobody confirms the result.
  */
-export async function resolveCity(
-  places: PlaceRepository,
-  name: string,
-  origin?: Coordinate,
-): Promise<Place | null> {
-  const matches = await findMatchesAsTyped(places, name, { kinds: CITY_KINDS, origin });
+export async function resolveCity(places: PlaceRepository, name: string): Promise<Place | null> {
+  const matches = await findMatchesAsTyped(places, name, { kinds: CITY_KINDS });
   // Thousands of small towns sound alike, so only a large city is matched by pronunciation.
   const match = matches
     .filter(isWholeNameMatch)
