@@ -6,7 +6,8 @@ import { locationProvider } from './locationProvider';
 import { locationUpdates } from './locationUpdates';
 import { createNotifier } from './notifier';
 import { smsComposer } from './smsComposer';
-import { tokenStore } from './tokenStore';
+import { createTokenRevoker } from './tokenRevoker';
+import { createTokenStore } from './tokenStore';
 import { createWebSocketChannel } from './webSocketChannel';
 
 /** The real adapters of the current platform. */
@@ -19,7 +20,8 @@ export function createPorts(serverUrl: string): Ports {
       onServerTime: synchronizeClock,
     }),
     realtimeChannel: createWebSocketChannel(serverUrl),
-    tokenStore,
+    tokenStore: createTokenStore('ghatline.token'),
+    tokenRevoker: createTokenRevoker(serverUrl, createTokenStore('ghatline.endedTokens')),
     locationProvider,
     locationUpdates,
     notifier: createNotifier(),

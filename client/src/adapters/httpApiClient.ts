@@ -10,9 +10,9 @@ const MIN_UPLOAD_BYTES_PER_MS = 25;
 
 interface HttpApiClientOptions {
   getToken: () => string | null;
-  onTokenRejected: () => void;
+  onTokenRejected?: () => void;
   /** Receives the time of each response, and this phone's time at the start of its request. */
-  onServerTime: (headerTimeMs: number, requestTimeMs: number) => void;
+  onServerTime?: (headerTimeMs: number, requestTimeMs: number) => void;
 }
 
 /** Refuses an oversized file before it costs the rider any mobile data. */
@@ -42,7 +42,7 @@ export function createHttpApiClient(
     // A response that may be cached can carry an old date.
     const date =
       response.headers.get('Cache-Control') === 'no-store' && response.headers.get('Date');
-    if (date) onServerTime(Date.parse(date), requestTimeMs);
+    if (date) onServerTime?.(Date.parse(date), requestTimeMs);
     return response;
   });
 
@@ -57,7 +57,7 @@ export function createHttpApiClient(
       } catch (error) {
         if (!(error instanceof ApiError)) throw new NetworkError(name, error);
         // A late answer to an earlier session's request must not end the current session.
-        if (error.code === 'UNAUTHENTICATED' && requestToken === getToken()) onTokenRejected();
+        if (error.code === 'UNAUTHENTICATED' && requestToken === getToken()) onTokenRejected?.();
         throw error;
       }
     },

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { TokenStore } from '../ports/TokenStore';
 
-const TOKEN_KEY = 'ghatline.token';
-
-export const tokenStore: TokenStore = {
-  readToken: () => AsyncStorage.getItem(TOKEN_KEY),
-  writeToken: (token) => AsyncStorage.setItem(TOKEN_KEY, token),
-  deleteToken: () => AsyncStorage.removeItem(TOKEN_KEY),
-};
+export function createTokenStore(key: string): TokenStore {
+  return {
+    readToken: () => AsyncStorage.getItem(key),
+    writeToken: (token) => AsyncStorage.setItem(key, token),
+    deleteToken: () => AsyncStorage.removeItem(key),
+  };
+}

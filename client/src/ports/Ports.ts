@@ -5,6 +5,7 @@ import type { LocationUpdates } from './LocationUpdates';
 import type { Notifier } from './Notifier';
 import type { RealtimeChannel } from './RealtimeChannel';
 import type { SmsComposer } from './SmsComposer';
+import type { TokenRevoker } from './TokenRevoker';
 import type { TokenStore } from './TokenStore';
 
 /** Everything that an entry point hands to the app. */
@@ -14,6 +15,7 @@ export interface Ports {
   apiClient: ApiClient;
   realtimeChannel: RealtimeChannel;
   tokenStore: TokenStore;
+  tokenRevoker: TokenRevoker;
   locationProvider: LocationProvider;
   locationUpdates: LocationUpdates;
   notifier: Notifier;

@@ -1,13 +1,15 @@
 import { usePorts } from '../../../ports/Ports';
-import { endSession } from '../../../session/sessionStore';
+import { endSession, useSessionStore } from '../../../session/sessionStore';
 import { discardAllWrites } from '../../expenses/sync/writeQueueStore';
 
-/** Signs out at once. Without a network the token is not revoked, but no copy of it remains. */
+/** Signs out at once, with or without a network. */
 export function useSignOut(): () => void {
-  const { apiClient } = usePorts();
+  const { tokenRevoker } = usePorts();
   return () => {
-    apiClient.signOut({}).catch(() => undefined);
+    const { token } = useSessionStore.getState();
     discardAllWrites();
     endSession();
+    // Last, because in a browser `endSession` clears the storage in which the revoker keeps it.
+    if (token) void tokenRevoker.revokeToken(token);
   };
 }
