@@ -4,6 +4,7 @@ import NativePicker, { DateTimePickerAndroid } from '@react-native-community/dat
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
 import { Modal, Platform } from 'react-native';
 import { renderScreen } from '../../test/renderScreen';
 import { useApiQuery } from '../api/useApiQuery';
@@ -14,6 +15,7 @@ import { DateTimeField } from './forms/DateTimeField';
 import { Screen } from './layout/Screen';
 import { ActionSheet } from './sheets/ActionSheet';
 import { DiscardGuard } from './sheets/DiscardGuard';
+import { FormSheet } from './sheets/FormSheet';
 import { Sheet } from './sheets/Sheet';
 import { Text } from './Text';
 
@@ -73,6 +75,44 @@ test('an action runs once, and on iOS only after its sheet is dismissed', () => 
     fireEvent(screen.UNSAFE_getByType(Modal), 'dismiss');
   }
   expect(onShare).toHaveBeenCalledTimes(1);
+});
+
+function listVisibleModals() {
+  return screen.UNSAFE_getAllByType(Modal).filter(({ props }) => props.visible);
+}
+
+test('on iOS a nested sheet adds no modal, so that its parent can close with it', () => {
+  const onClose = jest.fn();
+  renderScreen(<FormSheet isOpen hasChanges title="Announcement" onClose={onClose} />);
+
+  pressButton('Close');
+  expect(listVisibleModals()).toHaveLength(Platform.OS === 'ios' ? 1 : 2);
+  pressButton('Discard');
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('on iOS a sheet that replaces another waits for its dismissal', () => {
+  function SheetPair() {
+    const [isFirstOpen, setIsFirstOpen] = useState(true);
+    return (
+      <>
+        <Sheet isOpen={isFirstOpen} title="First" onClose={jest.fn()}>
+          <Button label="Next" onPress={() => setIsFirstOpen(false)} />
+        </Sheet>
+        <Sheet isOpen={!isFirstOpen} title="Second" onClose={jest.fn()} />
+      </>
+    );
+  }
+  renderScreen(<SheetPair />);
+  const [firstModal] = listVisibleModals();
+  fireEvent(firstModal, 'show');
+
+  pressButton('Next');
+  if (Platform.OS === 'ios') {
+    expect(screen.queryByText('Second')).toBeNull();
+    fireEvent(firstModal, 'dismiss');
+  }
+  expect(screen.getByText('Second')).toBeOnTheScreen();
 });
 
 test('leaving a changed form asks first', () => {

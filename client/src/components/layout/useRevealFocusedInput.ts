@@ -5,7 +5,9 @@ import { Platform, type ScrollView, type ScrollViewProps, TextInput } from 'reac
 const INPUT_MARGIN = 40;
 
 /** Android scrolls a focused input into view when the keyboard shrinks its ScrollView. iOS does not. */
-export function useRevealFocusedInput(scrollRef: RefObject<ScrollView | null>): ScrollViewProps {
+export function useRevealFocusedInput(
+  scrollRef: RefObject<ScrollView | null>,
+): Pick<ScrollViewProps, 'onScroll' | 'onLayout'> {
   const offsetRef = useRef(0);
   if (Platform.OS !== 'ios') return {};
 

@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { type ReactElement, useState } from 'react';
-import { Platform } from 'react-native';
 import type { LabelledAction } from '../Button';
 import { DividedList } from '../DividedList';
 import { ListRow } from '../ListRow';
 import { Sheet, type SheetProps } from './Sheet';
+import { useSheetPresentation } from './useSheetPresentation';
 
 export interface SheetAction extends LabelledAction {
   icon: LucideIcon;
@@ -22,6 +22,7 @@ interface ActionSheetProps extends Pick<
 export function ActionSheet({ actions, isOpen, ...sheetProps }: ActionSheetProps): ReactElement {
   // iOS presents one view controller at a time, so an action that opens another sheet, a picker or
   // the share dialog has to wait until this sheet is dismissed.
+  const mustDefer = useSheetPresentation() === 'viewController';
   const [deferredAction, setDeferredAction] = useState<SheetAction | null>(null);
 
   function runAction(action: SheetAction): void {
@@ -45,7 +46,7 @@ export function ActionSheet({ actions, isOpen, ...sheetProps }: ActionSheetProps
             icon={action.icon}
             isDestructive={action.isDestructive}
             hasChevron={false}
-            onPress={() => (Platform.OS === 'ios' ? setDeferredAction(action) : runAction(action))}
+            onPress={() => (mustDefer ? setDeferredAction(action) : runAction(action))}
           />
         ))}
       </DividedList>

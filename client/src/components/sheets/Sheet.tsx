@@ -1,9 +1,11 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, useState } from 'react';
-import { KeyboardAvoidingView, Modal } from 'react-native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { GestureRoot } from '../layout/GestureRoot';
+import { SheetModal } from './SheetModal';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
-import { SheetStatusContext } from './SheetStatusContext';
+import { useSheetPresentation } from './useSheetPresentation';
 
 export interface SheetProps extends SheetPanelProps {
   isOpen: boolean;
@@ -11,34 +13,26 @@ export interface SheetProps extends SheetPanelProps {
   onDismissed?: () => void;
 }
 
-/**
- * `Modal` gives the sheet a focus trap, Escape and Android's Back, and unlike a portal it keeps
- * React context. The sheet hides while another screen covers its own.
- */
-export function Sheet({ isOpen, onDismissed, ...panelProps }: SheetProps): ReactElement {
+/** The sheet hides while another screen covers its own. */
+export function Sheet({ isOpen, onDismissed, ...panelProps }: SheetProps): ReactNode {
   const isVisible = useIsFocused() && isOpen;
-  const [isShown, setIsShown] = useState(false);
-  if (isShown && !isVisible) setIsShown(false);
+  const presentation = useSheetPresentation();
+  const panel = (
+    <GestureRoot>
+      {/* The keyboard shrinks the sheet's container, so a plain TextInput works inside it. */}
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <SheetPanel {...panelProps} />
+      </KeyboardAvoidingView>
+    </GestureRoot>
+  );
 
+  if (presentation === 'overlay') {
+    return isVisible && <FullWindowOverlay>{panel}</FullWindowOverlay>;
+  }
+  const { title, onClose } = panelProps;
   return (
-    <Modal
-      visible={isVisible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={panelProps.title}
-      onRequestClose={() => panelProps.onClose()}
-      onShow={() => setIsShown(true)}
-      onDismiss={onDismissed}
-    >
-      <GestureRoot>
-        {/* The keyboard shrinks the sheet's container, so a plain TextInput works inside it. */}
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-          <SheetStatusContext value={isShown ? 'shown' : 'opening'}>
-            <SheetPanel {...panelProps} />
-          </SheetStatusContext>
-        </KeyboardAvoidingView>
-      </GestureRoot>
-    </Modal>
+    <SheetModal isOpen={isVisible} title={title} onClose={onClose} onDismissed={onDismissed}>
+      {panel}
+    </SheetModal>
   );
 }

@@ -1,9 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, type ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastHost } from '../feedback/ToastHost';
+import { useRevealFocusedInput } from '../layout/useRevealFocusedInput';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 
 const ANIMATION_CONFIG = { duration: 200 };
@@ -31,6 +32,8 @@ export function SheetPanel({
 }: SheetPanelProps): ReactElement {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
+  const scrollRef = useRef<ScrollView>(null);
+  const revealInputProps = useRevealFocusedInput(scrollRef);
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(
     () => ({ opacity: animatedIndex.get() + 1 }),
@@ -79,7 +82,11 @@ export function SheetPanel({
               <SheetHeader {...headerProps} onClose={closeSheet} />
             </View>
             <View className="flex-1">
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <BottomSheetScrollView
+                ref={scrollRef}
+                {...revealInputProps}
+                keyboardShouldPersistTaps="handled"
+              >
                 <View
                   className="gap-3 px-4 pb-3"
                   onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}

@@ -1,0 +1,55 @@
+import { type ReactElement, type ReactNode, useEffect, useId, useState } from 'react';
+import { Modal, Platform } from 'react-native';
+import { create } from 'zustand';
+import { SheetStatusContext } from './SheetStatusContext';
+
+/** The sheet that iOS presents. iOS drops a presentation that starts before this one has ended. */
+const usePresentedSheetId = create<string | null>(() => null);
+
+function releasePresentation(sheetId: string): void {
+  if (usePresentedSheetId.getState() === sheetId) usePresentedSheetId.setState(null);
+}
+
+interface SheetModalProps {
+  isOpen: boolean;
+  title: string;
+  onClose: () => void;
+  onDismissed?: () => void;
+  children: ReactNode;
+}
+
+/** `Modal` gives a focus trap, Escape and Android's Back, and unlike a portal it keeps context. */
+export function SheetModal({
+  isOpen,
+  title,
+  onClose,
+  onDismissed,
+  children,
+}: SheetModalProps): ReactElement {
+  const sheetId = useId();
+  const isVisible = usePresentedSheetId((id) => isOpen && (id === null || id === sheetId));
+  const [isShown, setIsShown] = useState(false);
+  if (isShown && !isVisible) setIsShown(false);
+  useEffect(() => () => releasePresentation(sheetId), [sheetId]);
+
+  return (
+    <Modal
+      visible={isVisible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => onClose()}
+      onShow={() => {
+        setIsShown(true);
+        if (Platform.OS === 'ios') usePresentedSheetId.setState(sheetId);
+      }}
+      onDismiss={() => {
+        releasePresentation(sheetId);
+        onDismissed?.();
+      }}
+    >
+      <SheetStatusContext value={isShown ? 'shown' : 'opening'}>{children}</SheetStatusContext>
+    </Modal>
+  );
+}
