@@ -6,6 +6,7 @@ import {
 } from 'react-native';
 import { joinClassNames } from '../theme/classNames';
 import type { ColorToken } from '../theme/colors';
+import { getFontStyle } from '../theme/fontStyle';
 
 const WEIGHT_CLASSES = {
   regular: 'font-regular',
@@ -16,21 +17,27 @@ const WEIGHT_CLASSES = {
 
 // Large type is already legible, so it grows less than body text with the system's text size.
 const VARIANTS = {
-  countdown: { sizeClass: 'text-[96px] leading-[112px]', weight: 'bold', maxScale: 1 },
-  display: { sizeClass: 'text-3xl tracking-[-0.6px]', weight: 'bold', maxScale: 1.4 },
-  title: { sizeClass: 'text-2xl tracking-[-0.4px]', weight: 'bold', maxScale: 1.6 },
-  heading: { sizeClass: 'text-xl tracking-[-0.2px]', weight: 'bold', maxScale: 1.8 },
-  subheading: { sizeClass: 'text-lg leading-6', weight: 'semibold', maxScale: 2 },
-  label: { sizeClass: 'text-base', weight: 'semibold', maxScale: 2 },
-  body: { sizeClass: 'text-base', weight: 'regular', maxScale: 2 },
-  smallLabel: { sizeClass: 'text-sm', weight: 'semibold', maxScale: 2 },
-  small: { sizeClass: 'text-sm', weight: 'regular', maxScale: 2 },
-  caption: { sizeClass: 'text-xs', weight: 'regular', maxScale: 2 },
+  countdown: { fontSize: 96, lineHeight: 112, weight: 'bold', maxScale: 1 },
+  display: { fontSize: 30, lineHeight: 36, weight: 'bold', maxScale: 1.4 },
+  title: { fontSize: 24, lineHeight: 32, weight: 'bold', maxScale: 1.6 },
+  heading: { fontSize: 20, lineHeight: 28, weight: 'bold', maxScale: 1.8 },
+  subheading: { fontSize: 18, lineHeight: 24, weight: 'semibold', maxScale: 2 },
+  label: { fontSize: 16, lineHeight: 24, weight: 'semibold', maxScale: 2 },
+  body: { fontSize: 16, lineHeight: 24, weight: 'regular', maxScale: 2 },
+  smallLabel: { fontSize: 14, lineHeight: 20, weight: 'semibold', maxScale: 2 },
+  small: { fontSize: 14, lineHeight: 20, weight: 'regular', maxScale: 2 },
+  caption: { fontSize: 12, lineHeight: 16, weight: 'regular', maxScale: 2 },
 } as const;
 
 const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export type TextVariant = keyof typeof VARIANTS;
+
+const TRACKING_CLASSES: Partial<Record<TextVariant, string>> = {
+  display: 'tracking-[-0.6px]',
+  title: 'tracking-[-0.4px]',
+  heading: 'tracking-[-0.2px]',
+};
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -49,12 +56,21 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const { sizeClass, maxScale } = VARIANTS[variant];
+  const maxScale = textProps.maxFontSizeMultiplier ?? VARIANTS[variant].maxScale;
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale}
-      className={joinClassNames(sizeClass, WEIGHT_CLASSES[weight], `text-${color}`, className)}
-      style={isTabular ? [TABULAR_STYLE, style] : style}
+      className={joinClassNames(
+        TRACKING_CLASSES[variant],
+        WEIGHT_CLASSES[weight],
+        `text-${color}`,
+        className,
+      )}
+      style={[
+        getFontStyle(VARIANTS[variant], textProps.allowFontScaling === false ? 1 : maxScale),
+        isTabular && TABULAR_STYLE,
+        style,
+      ]}
       {...textProps}
     />
   );

@@ -50,13 +50,18 @@ export async function saveScreenshots(page: Page, name: string, isBusy?: () => P
   }
 }
 
-/** Doubles text and leaves every other size alone, as a phone's largest font setting does. */
+/**
+ * Doubles text, up to each text's own limit, and leaves every other size alone, as a phone's
+ * largest font setting does.
+ */
 export function doubleTextSize(page: Page) {
   return page.locator('[dir], [dir] span, input, textarea').evaluateAll((elements) => {
+    document.documentElement.style.fontSize = '200%';
     const sizes = elements.map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
-      return { fontSize: `calc(2 * ${fontSize})`, lineHeight: `calc(2 * ${lineHeight})` };
+      return { fontSize, lineHeight };
     });
+    document.documentElement.style.fontSize = '';
     elements.forEach((element, index) => Object.assign(element.style, sizes[index]));
   });
 }

@@ -91,7 +91,7 @@ export function TextField({
             maxFontSizeMultiplier={2}
             textAlignVertical={inputProps.multiline ? 'top' : 'center'}
             className={joinClassNames(
-              'p-0 text-[16px] text-foreground',
+              'p-0 text-[1rem] text-foreground',
               inputProps.value ? 'font-medium' : 'font-regular',
               inputProps.multiline ? 'mt-0.5 min-h-20' : 'min-h-6',
             )}

@@ -13,6 +13,9 @@ const NAVIGATION_BUTTONS = {
   close: { icon: X, label: 'Close' },
 };
 
+/** The header does not scroll, so its text grows less than the content's. */
+const MAX_FONT_SCALE = 1.4;
+
 export interface ScreenHeaderProps {
   title?: string;
   subtitle?: string;
@@ -39,7 +42,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const goBack = useGoBack(fallbackHref);
   return (
-    <View className="min-h-16 flex-row items-center gap-1 px-4 py-2">
+    <View className="min-h-16 flex-row flex-wrap content-center items-center justify-end gap-x-1 px-4 py-2">
       {navigation !== 'none' && (
         <IconButton
           {...NAVIGATION_BUTTONS[navigation]}
@@ -48,24 +51,31 @@ export function ScreenHeader({
           className="-ml-3"
         />
       )}
-      <View className="flex-1">
+      {/* With large text, the actions move to a second row instead of squeezing the title. */}
+      <View className="min-w-[45%] flex-1">
         {Boolean(title) && (
           <Text
             role="heading"
             variant={isTab ? 'title' : 'subheading'}
             color={color}
-            numberOfLines={1}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {title}
           </Text>
         )}
         {Boolean(subtitle) && (
-          <Text variant="caption" color={color ?? 'muted'} numberOfLines={1}>
+          <Text
+            variant="caption"
+            color={color ?? 'muted'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         )}
       </View>
-      {actions}
+      <View className="flex-row items-center gap-1">{actions}</View>
     </View>
   );
 }
