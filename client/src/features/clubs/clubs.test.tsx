@@ -3,6 +3,8 @@ import { expect, jest, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { renderScreen } from '../../../test/renderScreen';
+import { buildDiscoveryRows } from './core/clubLists';
+import { PendingRequestsBanner } from './home/PendingRequestsBanner';
 import { ClubRequestsScreen } from './screens/ClubRequestsScreen';
 import { ClubScreen } from './screens/ClubScreen';
 
@@ -76,4 +78,23 @@ test('an admin is told who decided a single request first', async () => {
   renderRequests(() => Promise.reject(new ApiError('REQUEST_ALREADY_DECIDED', '', { fields })));
   await pressButton('Approve Aditya');
   expect(await screen.findByText(fields.userIds)).toBeOnTheScreen();
+});
+
+test('own clubs are loaded beyond their first page', async () => {
+  const listClubs = async ({ cursor = '0' }) => ({
+    items: [{ ...club, id: cursor, name: `Club ${cursor}`, pendingCount: 1 }],
+    nextCursor: cursor === '2' ? null : String(Number(cursor) + 1),
+  });
+  renderScreen(<PendingRequestsBanner />, { apiClient: { listClubs } });
+  expect(await screen.findByText('1 rider wants to join Club 2')).toBeOnTheScreen();
+});
+
+test('a distant club is never listed as nearby', () => {
+  const listTitles = (distances) =>
+    buildDiscoveryRows(distances.map((distanceKm) => ({ distanceKm, membership: null }))).map(
+      ({ sectionTitle }) => sectionTitle,
+    );
+  expect(listTitles([2, 150, 735])).toEqual(['Nearby', undefined, 'Over 150 km away']);
+  expect(listTitles([735])).toEqual(['Over 150 km away']);
+  expect(listTitles([null])).toEqual(['All clubs']);
 });

@@ -3,6 +3,7 @@ import { formatAge } from '@ghatline/domain/common/format';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Pin from 'lucide-react-native/icons/pin';
 import type { ReactNode } from 'react';
+import { getServerTimeMs } from '../../../api/serverClock';
 import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
@@ -25,7 +26,7 @@ export function AnnouncementItem({
       <ListRow
         title={authorName}
         titleAccessory={pinned && <Pill label="Pinned" tone="green" icon={Pin} />}
-        subtitle={formatAge(createdAt, Date.now())}
+        subtitle={formatAge(createdAt, getServerTimeMs())}
         leading={<Avatar id={authorId} name={authorName} photoUrl={authorPhotoUrl} />}
         action={
           onOpenOptions && (

@@ -6,6 +6,7 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import Pin from 'lucide-react-native/icons/pin';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { getServerTimeMs } from '../../../api/serverClock';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
@@ -26,7 +27,7 @@ export function AnnouncementsCard({ club }: { club: Club }): ReactNode {
         </Text>
         <Text variant="caption" color="muted">
           {announcement
-            ? `Announcement by ${getFirstName(announcement.authorName)} · ${formatAge(announcement.createdAt, Date.now())}`
+            ? `Announcement by ${getFirstName(announcement.authorName)} · ${formatAge(announcement.createdAt, getServerTimeMs())}`
             : 'News from the admins and leads'}
         </Text>
       </View>

@@ -9,30 +9,32 @@ import { ErrorState } from '../../../components/feedback/ErrorState';
 import { PagedList } from '../../../components/feedback/PagedList';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { joinClassNames } from '../../../theme/classNames';
-import { excludeOwnClubs } from '../core/clubLists';
+import { buildDiscoveryRows, buildSectionRows, type DirectoryRow } from '../core/clubLists';
 import { useClubDiscovery } from '../hooks/useClubDiscovery';
 import { useOwnClubs } from '../hooks/useOwnClubs';
 import { ClubCard } from './ClubCard';
 import { ClubRow } from './ClubRow';
 
-interface DirectoryRow {
-  club: ClubSummary;
-  isLast: boolean;
-}
-
 /** The rows of a recycling list cannot share a parent, so each draws its part of one card. */
-function renderRow({ club, isLast }: DirectoryRow, index: number): ReactNode {
+function renderRow({ club, sectionTitle, isFirst, isLast }: DirectoryRow): ReactNode {
   return (
-    <View
-      className={joinClassNames(
-        'border-x border-border bg-surface px-4',
-        index === 0 && 'rounded-t-2xl border-t',
-        isLast && 'rounded-b-2xl border-b',
+    <>
+      {sectionTitle !== undefined && (
+        <View className="pb-3">
+          <SectionHeader title={sectionTitle} />
+        </View>
       )}
-    >
-      {index > 0 && <Divider />}
-      <ClubRow club={club} />
-    </View>
+      <View
+        className={joinClassNames(
+          'border-x border-border bg-surface px-4',
+          isFirst && 'rounded-t-2xl border-t',
+          isLast && 'mb-3 rounded-b-2xl border-b',
+        )}
+      >
+        {!isFirst && <Divider />}
+        <ClubRow club={club} />
+      </View>
+    </>
   );
 }
 
@@ -41,19 +43,18 @@ function DirectoryHeader({ isListLoaded }: { isListLoaded: boolean }): ReactNode
   const { data, error, refetch } = useOwnClubs();
   const ownClubs = data?.items ?? [];
   return (
-    <View className="gap-3 pb-3">
+    <View className="gap-3">
       {isListLoaded && !data && error && <ErrorState error={error} onRetry={refetch} />}
       {ownClubs.length > 0 && (
         <>
           <SectionHeader title="My clubs" />
-          <View className="flex-row flex-wrap gap-3">
+          <View className="flex-row flex-wrap gap-3 pb-3">
             {ownClubs.map((club) => (
               <ClubCard key={club.id} club={club} />
             ))}
           </View>
         </>
       )}
-      <SectionHeader title="Nearby" detail="Nearest first" />
     </View>
   );
 }
@@ -65,12 +66,7 @@ export function ClubDirectory({ searchText }: { searchText: string }): ReactNode
   return (
     <PagedList<ClubSummary, DirectoryRow>
       query={query}
-      toRows={(clubs) =>
-        (isSearching ? clubs : excludeOwnClubs(clubs)).map((club, index, { length }) => ({
-          club,
-          isLast: index === length - 1,
-        }))
-      }
+      toRows={isSearching ? buildSectionRows : buildDiscoveryRows}
       renderItem={renderRow}
       getKey={({ club }) => club.id}
       separator="none"

@@ -56,7 +56,7 @@ export function ClubSheets({ club, openSheet, onOpenSheet }: ClubSheetsProps): R
       />
       {openSheet === 'leave' &&
         (isOnlyAdmin ? (
-          <HandOverSheet club={club} onClose={onClose} />
+          <HandOverSheet club={club} onClose={onClose} onOpenSheet={onOpenSheet} />
         ) : (
           <LeaveClubSheet club={club} onClose={onClose} />
         ))}

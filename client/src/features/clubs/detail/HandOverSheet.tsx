@@ -18,10 +18,14 @@ import { SearchField } from '../../../components/forms/SearchField';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { Text } from '../../../components/Text';
 import { describeMemberHistory } from '../core/clubTexts';
-import type { ClubSheetProps } from './sheetTypes';
+import type { ClubSheetName, ClubSheetProps } from './sheetTypes';
 
 /** Shown instead of leaving to a club's only admin, who can name a successor and leave at once. */
-export function HandOverSheet({ club, onClose }: ClubSheetProps): ReactNode {
+export function HandOverSheet({
+  club,
+  onClose,
+  onOpenSheet,
+}: ClubSheetProps & { onOpenSheet: (name: ClubSheetName) => void }): ReactNode {
   const clubId = club.id;
   const [searchText, setSearchText] = useState('');
   const [successor, setSuccessor] = useState<ClubMember>();
@@ -45,7 +49,16 @@ export function HandOverSheet({ club, onClose }: ClubSheetProps): ReactNode {
     return (
       <Sheet
         {...sheetProps}
-        footer={<Button label="Stay in the club" variant="outline" onPress={onClose} />}
+        footer={
+          <>
+            <Button label="Invite riders" onPress={() => onOpenSheet('invite')} />
+            <Button
+              label="Delete club"
+              variant="dangerOutline"
+              onPress={() => onOpenSheet('delete')}
+            />
+          </>
+        }
       >
         {explanation}
         <Text color="muted">

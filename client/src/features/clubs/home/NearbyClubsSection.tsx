@@ -4,15 +4,14 @@ import { Card } from '../../../components/Card';
 import { DividedList } from '../../../components/DividedList';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { ClubRow } from '../components/ClubRow';
-import { excludeOwnClubs } from '../core/clubLists';
+import { excludeOwnClubs, isNearbyClub } from '../core/clubLists';
 import { useClubDiscovery } from '../hooks/useClubDiscovery';
 
 const MAX_CLUB_COUNT = 3;
-const MAX_DISTANCE_KM = 150;
 
 export function NearbyClubsSection(): ReactNode {
   const clubs = excludeOwnClubs(useClubDiscovery().data?.items ?? [])
-    .filter(({ distanceKm }) => distanceKm !== null && distanceKm <= MAX_DISTANCE_KM)
+    .filter(isNearbyClub)
     .slice(0, MAX_CLUB_COUNT);
   if (clubs.length === 0) return null;
   return (

@@ -1,11 +1,16 @@
-import type { ClubSummary } from '@ghatline/domain/clubs/schemas';
-import { MAX_PAGE_SIZE, type Page } from '@ghatline/domain/common/paging';
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useApiQuery } from '../../../api/useApiQuery';
+import { MAX_PAGE_SIZE } from '@ghatline/domain/common/paging';
+import { useEffect } from 'react';
+import { type ApiInfiniteQuery, useApiInfiniteQuery } from '../../../api/useApiInfiniteQuery';
 
-/** The clubs in which the rider is a member, then those that they have asked to join. */
-export function useOwnClubs(): UseQueryResult<Page<ClubSummary>> {
-  return useApiQuery('listClubs', { scope: 'mine', limit: MAX_PAGE_SIZE });
+/** All clubs in which the rider is a member, then those that they have asked to join. */
+export function useOwnClubs(): ApiInfiniteQuery<'listClubs'> {
+  const query = useApiInfiniteQuery('listClubs', { scope: 'mine', limit: MAX_PAGE_SIZE });
+  const { data, isFetching, isError, fetchNextPage } = query;
+  const nextCursor = isFetching || isError ? null : data?.nextCursor;
+  useEffect(() => {
+    if (nextCursor) void fetchNextPage({ cancelRefetch: false });
+  }, [nextCursor, fetchNextPage]);
+  return query;
 }
 
 /** The number of requests that wait for the rider, in all clubs of which they are an admin. */

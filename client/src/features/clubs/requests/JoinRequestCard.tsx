@@ -6,6 +6,7 @@ import Motorbike from 'lucide-react-native/icons/motorbike';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { getServerTimeMs } from '../../../api/serverClock';
 import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -44,7 +45,7 @@ export function JoinRequestCard({
             </Text>
             {requestedAt !== null && (
               <Text variant="caption" color="muted">
-                {formatAge(requestedAt, Date.now())}
+                {formatAge(requestedAt, getServerTimeMs())}
               </Text>
             )}
           </View>

@@ -2,6 +2,7 @@ import { formatAge } from '@ghatline/domain/common/format';
 import type { Notification } from '@ghatline/domain/notifications/schemas';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { getServerTimeMs } from '../../../api/serverClock';
 import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -15,7 +16,7 @@ interface NotificationRowProps {
 export function NotificationRow({ notification, onPress }: NotificationRowProps): ReactNode {
   const { kind, title, body, createdAt, readAt } = notification;
   const isUnread = readAt === null;
-  const age = formatAge(createdAt, Date.now());
+  const age = formatAge(createdAt, getServerTimeMs());
   return (
     <Touchable
       aria-label={[isUnread && 'Unread', title, body, age].filter(Boolean).join(', ')}
