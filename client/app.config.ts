@@ -85,7 +85,11 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
           backgroundColor: BACKGROUND_COLOR,
         },
       ],
-      ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+      ['expo-secure-store', { configureAndroidBackup: false }],
+      [
+        'expo-local-authentication',
+        { faceIDPermission: 'Ghatline uses Face ID before it shows your documents.' },
+      ],
       [
         'expo-image-picker',
         {

@@ -35,6 +35,10 @@
   --color-gold-light: #fde68a;
   --color-gold: #f59e0b;
   --color-gold-text: #451a03;
+  --color-teal: #115e59;
+  --color-indigo: #4338ca;
+  --color-sky: #075985;
+  --color-orange: #c2410c;
 }
 
 @media (prefers-color-scheme: dark) {

@@ -9,8 +9,10 @@ import { substituteBundledRoads } from './demo/bundledRoads';
 import { loadDemoData } from './demo/demoData';
 import { DEMO_CODE, DEMO_LOGINS, generateDevSignInCode } from './demo/logins';
 import { type RideSimulation, startRideSimulation } from './demo/rideSimulation';
+import { createFakeLockerClient } from './fakes/lockerClient';
 import { createFakePushSender } from './fakes/pushSender';
 import { createAdjustableTimeSource } from './fakes/timeSource';
+import { createLockerRouter } from './lockerRouter';
 import { createOutboxRouter } from './outboxRouter';
 
 function printDemoLogins(): void {
@@ -32,11 +34,12 @@ export async function startDevServer(settings: Settings): Promise<RunningServer>
   smsSender.onSend = ({ phone, text }) => console.log(`SMS to ${formatPhone(phone)}: ${text}`);
   let rideSimulation: RideSimulation | undefined;
 
-  const server = await createServer({
+  const server: RunningServer = await createServer({
     settings,
     logger: createLogger(settings.logLevel),
     timeSource,
     smsSender,
+    lockerClient: createFakeLockerClient(settings.publicUrl),
     createPushSender(database) {
       const socketPushSender = createSocketPushSender(database);
       pushSender.onSend = ({ userIds, ...message }) => {
@@ -46,7 +49,10 @@ export async function startDevServer(settings: Settings): Promise<RunningServer>
       return pushSender;
     },
     generateSignInCode: generateDevSignInCode,
-    additionalRouters: [createOutboxRouter(smsSender, pushSender)],
+    additionalRouters: [
+      createOutboxRouter(smsSender, pushSender),
+      createLockerRouter(() => server.dependencies),
+    ],
     async prepareData(dependencies) {
       const demoDependencies = await substituteBundledRoads(
         dependencies,

@@ -5,6 +5,7 @@ import sql from 'sql-template-tag';
 import type { AdjustableTimeSource } from '../fakes/timeSource';
 import { createDemoClubs } from './clubs';
 import { createDemoBikes } from './bikes';
+import { createDemoDeals } from './deals';
 import type { DemoContext } from './demoContext';
 import { createDemoExpenses } from './expenses';
 import { createDemoRideHistory } from './rideHistory';
@@ -20,6 +21,7 @@ const DEMO_STEPS: ((context: DemoContext) => Promise<void>)[] = [
   createDemoSafetyData,
   createDemoRideHistory,
   createDemoRides,
+  createDemoDeals,
   createDemoExpenses,
 ];
 

@@ -1,8 +1,10 @@
+import { createDigiLockerClient } from './adapters/digilocker/lockerClient';
 import { createKannelSmsSender } from './adapters/kannel/smsSender';
 import { createLogger } from './adapters/system/logger';
 import { systemTimeSource } from './adapters/system/timeSource';
 import { createSocketPushSender } from './adapters/websocket/pushSender';
 import { createServer } from './composition/createServer';
+import { parseDigiLockerSettings } from './composition/digiLockerSettings';
 import { parseKannelSettings } from './composition/kannelSettings';
 import { handleShutdownSignals, runProgram } from './composition/program';
 import { parseSettings } from './composition/settings';
@@ -10,12 +12,14 @@ import { generateRandomSignInCode } from './core/auth/secrets';
 
 await runProgram(async () => {
   const settings = parseSettings(process.env);
+  const lockerSettings = parseDigiLockerSettings(process.env);
   const logger = createLogger(settings.logLevel);
   const server = await createServer({
     settings,
     logger,
     timeSource: systemTimeSource,
     smsSender: createKannelSmsSender(parseKannelSettings(process.env)),
+    lockerClient: lockerSettings && createDigiLockerClient(lockerSettings),
     createPushSender: createSocketPushSender,
     generateSignInCode: generateRandomSignInCode,
   });

@@ -12,6 +12,8 @@ const DEV_STRINGS = [
   'ghatline-dev',
   'ghatline_dev',
   '/dev/outbox',
+  '/dev/locker',
+  'simulates that authentication',
   'createFake',
   'createSimulated',
 ];

@@ -3,13 +3,19 @@ import type { RequestInput } from '@ghatline/domain/contract/endpoints';
 import { createPool } from '@ghatline/server/adapters/postgres/pool';
 import { createQueryRunner } from '@ghatline/server/adapters/postgres/queryRunner';
 import { createLogger } from '@ghatline/server/adapters/system/logger';
-import { createServer, type ServerOptions } from '@ghatline/server/composition/createServer';
+import {
+  createServer,
+  type RunningServer,
+  type ServerOptions,
+} from '@ghatline/server/composition/createServer';
 import { type Environment, parseSettings } from '@ghatline/server/composition/settings';
 import { generateRandomSignInCode } from '@ghatline/server/core/auth/secrets';
 import { startSession } from '@ghatline/server/core/auth/sessions';
 import getPort from 'get-port';
+import { createFakeLockerClient } from '../../dev/fakes/lockerClient';
 import { createFakePushSender } from '../../dev/fakes/pushSender';
 import { type AdjustableTimeSource, createAdjustableTimeSource } from '../../dev/fakes/timeSource';
+import { createLockerRouter } from '../../dev/lockerRouter';
 import { UNLIMITED_IP_RATE } from '../../dev/settings';
 import { createFakeSmsSender } from '../fakes/smsSender';
 import { runJobsDueAt } from './jobs';
@@ -57,6 +63,7 @@ export async function startTestInstance(databaseUrl: string, options: TestInstan
   const settings = parseSettings({ ...(await createTestEnvironment(databaseUrl)), ...environment });
   const smsSender = createFakeSmsSender();
   const pushSender = createFakePushSender();
+  const lockerClient = createFakeLockerClient(settings.publicUrl);
   const logLines: string[] = [];
   const logger = createLogger('info', {
     write(line) {
@@ -64,13 +71,15 @@ export async function startTestInstance(databaseUrl: string, options: TestInstan
       if (process.env.TEST_LOG && line.includes('"error"')) console.error(line);
     },
   });
-  const server = await createServer({
+  const server: RunningServer = await createServer({
     settings,
     logger,
     timeSource,
     smsSender,
     createPushSender: () => pushSender,
     generateSignInCode: generateRandomSignInCode,
+    lockerClient,
+    additionalRouters: [createLockerRouter(() => server.dependencies)],
     ...overrides,
   });
   const url = `http://127.0.0.1:${server.port}`;
@@ -85,6 +94,7 @@ export async function startTestInstance(databaseUrl: string, options: TestInstan
     db,
     smsSender,
     pushSender,
+    lockerClient,
     timeSource,
     logLines,
     /** A client without a session. */

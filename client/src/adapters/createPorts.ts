@@ -1,6 +1,7 @@
 import { synchronizeClock } from '../api/serverClock';
 import type { Ports } from '../ports/Ports';
 import { endSession, useSessionStore } from '../session/sessionStore';
+import { deviceAuthenticator } from './deviceAuthenticator';
 import { createHttpApiClient } from './httpApiClient';
 import { locationProvider } from './locationProvider';
 import { locationUpdates } from './locationUpdates';

@@ -1,5 +1,6 @@
 import type { ApiClient } from '@ghatline/domain/contract/apiClient';
 import { createContext, useContext } from 'react';
+import type { DeviceAuthenticator } from './DeviceAuthenticator';
 import type { LocationProvider } from './LocationProvider';
 import type { LocationUpdates } from './LocationUpdates';
 import type { Notifier } from './Notifier';
@@ -15,6 +16,7 @@ export interface Ports {
   apiClient: ApiClient;
   realtimeChannel: RealtimeChannel;
   tokenStore: TokenStore;
+  deviceAuthenticator: DeviceAuthenticator;
   tokenRevoker: TokenRevoker;
   locationProvider: LocationProvider;
   locationUpdates: LocationUpdates;

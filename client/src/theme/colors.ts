@@ -23,4 +23,8 @@ export type ColorToken =
   | 'gold-light'
   | 'gold'
   | 'gold-text'
+  | 'teal'
+  | 'indigo'
+  | 'sky'
+  | 'orange'
   | `${Tone}-${'fill' | 'text'}`;

@@ -1,0 +1,1 @@
+export { DealsScreen as default } from '../../src/features/deals/screens/DealsScreen';

@@ -1,0 +1,1 @@
+export { DocumentViewerScreen as default } from '../../src/features/documents/screens/DocumentViewerScreen';

@@ -1,0 +1,22 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+
+export function CityButton({ city, onPress }: { city: string; onPress: () => void }): ReactElement {
+  return (
+    <Touchable
+      aria-label={`City: ${city}`}
+      className="min-h-12 max-w-[60%] flex-row items-center gap-2 rounded-xl border border-border bg-surface px-3"
+      onPress={onPress}
+    >
+      <Icon icon={MapPin} size={16} color="primary" />
+      <Text variant="small" weight="medium" numberOfLines={1} className="shrink">
+        {city}
+      </Text>
+      <Icon icon={ChevronDown} size={16} color="muted" />
+    </Touchable>
+  );
+}

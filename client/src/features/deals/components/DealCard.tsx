@@ -1,0 +1,58 @@
+import { describeExpiry } from '@ghatline/domain/deals/expiry';
+import type { Deal } from '@ghatline/domain/deals/schemas';
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { Pill } from '../../../components/Pill';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { copyText } from '../../../platform/copyText';
+import { DEAL_CATEGORIES } from './dealCategories';
+
+/** A longer description is a paragraph, which is too heavy in the heading's size. */
+const MAX_HEADING_LENGTH = 60;
+
+export function DealCard({ deal, nowMs }: { deal: Deal; nowMs: number }): ReactElement {
+  const { label, icon, color } = DEAL_CATEGORIES[deal.category];
+  const expiry = describeExpiry(deal.expiresAt, nowMs);
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <View className={`h-10 w-10 items-center justify-center self-start rounded-xl bg-${color}`}>
+          <Icon icon={icon} color="white" />
+        </View>
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-1">
+          <View className="max-w-full">
+            <Text variant="smallLabel">{deal.partner}</Text>
+            <Text variant="caption" color="muted">
+              {label}
+            </Text>
+          </View>
+          {expiry.isSoon ? (
+            <Pill label={expiry.label} tone="amber" />
+          ) : (
+            <Text variant="caption" color="muted">
+              {expiry.label}
+            </Text>
+          )}
+        </View>
+      </View>
+      <Text variant={deal.text.length > MAX_HEADING_LENGTH ? 'label' : 'heading'}>{deal.text}</Text>
+      <Touchable
+        aria-label={`Copy code ${deal.code}`}
+        className="min-h-12 flex-row items-center gap-2 rounded-xl border border-dashed border-input-border px-4 py-2"
+        onPress={() => void copyText(deal.code, 'Code copied')}
+      >
+        <Text variant="label" className="min-w-0 flex-1 tracking-[1.5px]">
+          {deal.code}
+        </Text>
+        <Icon icon={Copy} color="primary" />
+        <Text variant="smallLabel" color="primary">
+          Copy
+        </Text>
+      </Touchable>
+    </Card>
+  );
+}

@@ -1,0 +1,37 @@
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { useApiAction } from '../../../api/useApiMutation';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { openAuthSession } from '../../../platform/openAuthSession';
+import { DocumentsIllustration } from './DocumentsIllustration';
+
+const CONNECT_CONTENT = {
+  illustration: <DocumentsIllustration />,
+  title: 'Your papers, on every ride',
+  message: 'Connect DigiLocker to show them at any checkpoint. Ghatline keeps no copy.',
+};
+
+const RECONNECT_CONTENT = {
+  icon: ShieldAlert,
+  title: 'Locker connection expired',
+  message: 'DigiLocker needs your permission again. Your documents are safe there.',
+};
+
+export function ConnectLockerPrompt({ isExpired = false }: { isExpired?: boolean }): ReactElement {
+  const connection = useApiAction(async (_input: void, apiClient) => {
+    const returnTo = Platform.OS === 'web' ? 'browser' : 'phone';
+    const { authorizationUrl } = await apiClient.startLockerConnection({ returnTo });
+    await openAuthSession(authorizationUrl, 'documents');
+  });
+  return (
+    <EmptyState {...(isExpired ? RECONNECT_CONTENT : CONNECT_CONTENT)}>
+      <Button
+        label={isExpired ? 'Reconnect' : 'Connect locker'}
+        isLoading={connection.isPending}
+        onPress={connection.mutate}
+      />
+    </EmptyState>
+  );
+}

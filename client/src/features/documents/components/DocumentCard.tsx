@@ -1,0 +1,44 @@
+import type { DocumentSummary } from '@ghatline/domain/documents/schemas';
+import { router } from 'expo-router';
+import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { DocumentFace } from './DocumentFace';
+import { DOCUMENT_TYPES } from './documentTypes';
+
+export function DocumentCard({ document }: { document: DocumentSummary }): ReactElement {
+  const { id, type, name, issuer, numberSuffix } = document;
+  const { title } = DOCUMENT_TYPES[type];
+  return (
+    <Touchable
+      aria-label={`View ${title}, number ending ${numberSuffix}`}
+      className="rounded-2xl"
+      onPress={() => router.navigate(`/documents/${id}?type=${type}`)}
+    >
+      <DocumentFace type={type}>
+        <Text variant="subheading" weight="medium" color="white" className="my-5 tracking-[2px]">
+          •••• •••• {numberSuffix}
+        </Text>
+        <View className="flex-row items-end gap-4">
+          <View className="flex-1">
+            <Text variant="caption" color="white">
+              {issuer ? 'Issued by' : 'In your locker as'}
+            </Text>
+            <Text variant="smallLabel" color="white" numberOfLines={3}>
+              {issuer || name}
+            </Text>
+          </View>
+          <View className="min-h-12 flex-row items-center gap-2 rounded-xl bg-white px-4">
+            <Icon icon={FingerprintPattern} color="ink" />
+            <Text variant="smallLabel" color="ink">
+              View
+            </Text>
+          </View>
+        </View>
+      </DocumentFace>
+    </Touchable>
+  );
+}

@@ -1,0 +1,74 @@
+import { formatDay, formatTime } from '@ghatline/domain/common/format';
+import { countCalendarDays } from '@ghatline/domain/common/time';
+import IdCard from 'lucide-react-native/icons/id-card';
+import Lock from 'lucide-react-native/icons/lock';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { showRequestError } from '../../../api/useApiMutation';
+import { useApiQuery } from '../../../api/useApiQuery';
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { QueryView } from '../../../components/feedback/QueryView';
+import { IconButton } from '../../../components/IconButton';
+import { IconText } from '../../../components/IconText';
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/ListRow';
+import { useCurrentTime } from '../../rides/hooks/useCurrentTime';
+import { isReconnectError } from '../core/isReconnectError';
+import { ConnectLockerPrompt } from './ConnectLockerPrompt';
+import { DocumentCard } from './DocumentCard';
+import { DocumentsSkeleton } from './DocumentsSkeleton';
+
+function formatUpdateTime(fetchedAt: string, nowMs: number): string {
+  const day = countCalendarDays(fetchedAt, nowMs) === 0 ? 'today' : formatDay(fetchedAt);
+  return `Updated ${day}, ${formatTime(fetchedAt)}`;
+}
+
+export function DocumentList(): ReactElement {
+  const query = useApiQuery('listDocuments', {});
+  const nowMs = useCurrentTime();
+  if (isReconnectError(query.error)) {
+    return <ConnectLockerPrompt isExpired />;
+  }
+  return (
+    <QueryView query={query} skeleton={<DocumentsSkeleton />}>
+      {({ items, fetchedAt }) => (
+        <>
+          <Card padding="rows">
+            <ListRow
+              leading={<IconTile icon={ShieldCheck} tone="green" />}
+              title="Locker connected"
+              subtitle={formatUpdateTime(fetchedAt, nowMs)}
+              action={
+                <IconButton
+                  icon={RefreshCw}
+                  label="Refresh documents"
+                  color="muted"
+                  className="-mr-2"
+                  isDisabled={query.isFetching}
+                  onPress={() => void query.refetch({ throwOnError: true }).catch(showRequestError)}
+                />
+              }
+            />
+          </Card>
+          {items.map((document) => (
+            <DocumentCard key={document.id} document={document} />
+          ))}
+          {items.length > 0 ? (
+            <IconText icon={Lock}>
+              Each one asks for your fingerprint or PIN before it opens. Your documents stay in your
+              locker.
+            </IconText>
+          ) : (
+            <EmptyState
+              icon={IdCard}
+              title="No riding documents yet"
+              message="Add your licence, registration or two-wheeler insurance in DigiLocker, then refresh."
+            />
+          )}
+        </>
+      )}
+    </QueryView>
+  );
+}

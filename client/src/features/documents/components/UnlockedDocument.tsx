@@ -1,0 +1,47 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import { type ReactElement, useEffect } from 'react';
+import { useApiQuery } from '../../../api/useApiQuery';
+import { CardSkeleton } from '../../../components/feedback/CardSkeleton';
+import { QueryView } from '../../../components/feedback/QueryView';
+import { IconText } from '../../../components/IconText';
+import { useCaptureProtection } from '../../../platform/useCaptureProtection';
+import { isReconnectError } from '../core/isReconnectError';
+import { DocumentPageList } from './DocumentPageList';
+
+/** The pages are never written to storage, and leave memory when the viewer closes. */
+const UNCACHED_OPTIONS = { gcTime: 0, staleTime: 'static', meta: { isPersisted: false } } as const;
+
+interface UnlockedDocumentProps {
+  documentId: string;
+  title: string;
+  zoomFactor: number;
+}
+
+export function UnlockedDocument({
+  documentId,
+  ...listProps
+}: UnlockedDocumentProps): ReactElement {
+  useCaptureProtection();
+  const query = useApiQuery('getDocumentPages', { documentId }, UNCACHED_OPTIONS);
+  const queryClient = useQueryClient();
+
+  // The list offers Reconnect once it has refetched.
+  useEffect(() => {
+    if (!isReconnectError(query.error)) return;
+    void queryClient.resetQueries({ queryKey: ['listDocuments'] });
+    router.dismissTo('/documents');
+  }, [query.error, queryClient]);
+
+  return (
+    <QueryView query={query} skeleton={<CardSkeleton />}>
+      {(documentPages) => (
+        <>
+          <DocumentPageList {...documentPages} {...listProps} />
+          <IconText icon={Lock}>This closes when you leave the app. Nothing is saved.</IconText>
+        </>
+      )}
+    </QueryView>
+  );
+}

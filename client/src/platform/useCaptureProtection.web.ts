@@ -1,0 +1,3 @@
+export function useCaptureProtection(): void {
+  // A page cannot block screenshots.
+}

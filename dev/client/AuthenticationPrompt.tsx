@@ -1,0 +1,34 @@
+import { Button } from '@ghatline/client/src/components/Button';
+import { Card } from '@ghatline/client/src/components/Card';
+import { EmptyState } from '@ghatline/client/src/components/feedback/EmptyState';
+import { IconTile } from '@ghatline/client/src/components/IconTile';
+import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
+import type { ReactElement } from 'react';
+import { Modal, View } from 'react-native';
+
+interface AuthenticationPromptProps {
+  promptText: string;
+  onAnswer: (isAuthenticated: boolean) => void;
+}
+
+export function AuthenticationPrompt({
+  promptText,
+  onAnswer,
+}: AuthenticationPromptProps): ReactElement {
+  return (
+    <Modal transparent aria-label="Device authentication" onRequestClose={() => onAnswer(false)}>
+      <View className="flex-1 items-center justify-end bg-scrim p-4">
+        <Card className="w-full max-w-column">
+          <EmptyState
+            illustration={<IconTile icon={FingerprintPattern} tone="green" size={56} isRound />}
+            title={promptText}
+            message="A phone asks for your fingerprint or PIN here. This development build simulates that authentication."
+          >
+            <Button label="Authenticate" onPress={() => onAnswer(true)} />
+            <Button label="Cancel" variant="outline" onPress={() => onAnswer(false)} />
+          </EmptyState>
+        </Card>
+      </View>
+    </Modal>
+  );
+}

@@ -1,0 +1,2 @@
+// A phone has a real prompt.
+export { deviceAuthenticator } from '@ghatline/client/src/adapters/deviceAuthenticator';
