@@ -30,14 +30,17 @@ async function createMap(center) {
   mapSection.hidden = false;
   const container = document.getElementById('map');
   const { darkStyle, lightStyle } = container.dataset;
+  const darkScheme = matchMedia('(prefers-color-scheme: dark)');
+  const parseStyle = () => JSON.parse(darkScheme.matches ? darkStyle : lightStyle);
   const map = new maplibregl.Map({
     container,
     center,
     zoom: INITIAL_ZOOM,
-    style: JSON.parse(matchMedia('(prefers-color-scheme: dark)').matches ? darkStyle : lightStyle),
+    style: parseStyle(),
     attributionControl: false,
     cooperativeGestures: true,
   });
+  darkScheme.addEventListener('change', () => map.setStyle(parseStyle()));
   const element = Object.assign(document.createElement('div'), { className: 'marker' });
   return { map, marker: new maplibregl.Marker({ element }).setLngLat(center).addTo(map) };
 }

@@ -19,11 +19,16 @@ function createLocationOptions(latitude = SOS_POSITION.lat) {
 
 const getHeading = (page, name) => page.getByRole('heading', { name });
 
+/** Holds with a finger that slides off the button. */
 async function holdUntilHeading(page, buttonName, headingName) {
-  await getButton(page, buttonName).hover();
-  await page.mouse.down();
+  const { x, y } = await getButton(page, buttonName).boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await dispatchTouch('touchStart', [{ x: x + 60, y: y + 20 }]);
+  await dispatchTouch('touchMove', [{ x: x + 80, y: y - 20 }]);
   await expect(getHeading(page, headingName)).toBeVisible({ timeout: 25_000 });
-  await page.mouse.up();
+  await dispatchTouch('touchEnd', []);
 }
 
 /** Returns the decoded `sms:` links that the page opens from now on. */
@@ -39,7 +44,7 @@ test('acceptance check 7: holding SOS alerts the contacts and the group, until t
   openApp,
 }) => {
   const { sender, rider, contacts } = await createSosScenario(server);
-  const page = await openApp(sender, '/', createLocationOptions());
+  const page = await openApp(sender, '/', { ...createLocationOptions(), hasTouch: true });
   const riderPage = await openApp(rider, '/notifications', createLocationOptions(12.99));
 
   await holdUntilHeading(page, /^SOS/, 'Sending SOS');
@@ -149,7 +154,7 @@ test('Home leads a rider without contacts to add, edit and delete one', async ({
   await getButton(page, 'Amma').click();
   await getButton(page, 'Delete contact').click();
   await getButton(page, /^Delete$/).click();
-  await expect(getHeading(page, 'Who should know')).toBeVisible();
+  await expect(getHeading(page, 'No contacts yet')).toBeVisible();
 });
 
 test('acceptance check 10: only the eligible club shows the roadside card, which takes a request', async ({

@@ -33,7 +33,11 @@ const ALERT = {
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const failWithoutNetwork = () => Promise.reject(new NetworkError('request'));
 const fireButtonEvent = (eventName) =>
-  fireEvent(screen.getByLabelText('Hold to send SOS'), eventName, {});
+  fireEvent(
+    screen.getByLabelText('Hold to send SOS', { includeHiddenElements: true }),
+    eventName,
+    {},
+  );
 
 async function renderSosScreen(handlers = {}, lastKnownFix = null) {
   const apiClient = {

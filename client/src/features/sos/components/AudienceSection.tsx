@@ -28,10 +28,7 @@ export function AudienceSection({ action }: { action?: LabelledAction }): ReactN
             />
           ))}
           {group.riderCount + contacts.length === 0 && (
-            <ListRow
-              title="Nobody yet"
-              subtitle="Add an emergency contact, or join a ride or a club."
-            />
+            <ListRow title="Nobody yet" subtitle="Add a contact, or join a ride or a club." />
           )}
         </DividedList>
       </Card>

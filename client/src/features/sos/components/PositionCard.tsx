@@ -43,7 +43,7 @@ export function PositionCard({
       <MapView
         accessibilityLabel={`Map: ${title}`}
         camera={{ center, zoom: MAP_ZOOM }}
-        className={isExpanded ? 'min-h-48 grow' : 'h-36'}
+        className={isExpanded ? 'min-h-32 grow' : 'h-36'}
       >
         <MapMarker coordinate={center}>{MARKER}</MapMarker>
       </MapView>

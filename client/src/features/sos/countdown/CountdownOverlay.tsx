@@ -49,8 +49,8 @@ export function CountdownOverlay({ countdown }: { countdown: Countdown }): React
       aria-modal
       aria-label="Sending SOS"
       tabIndex={-1}
-      className="absolute inset-0 z-50 bg-background web:select-none web:outline-none"
-      style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+      className="absolute inset-0 z-50 bg-background web:select-none"
+      style={{ paddingTop: insets.top, paddingBottom: insets.bottom, outlineWidth: 0 }}
     >
       <ScrollView contentContainerClassName="gap-3 px-4 pt-4">
         <View className="items-center gap-1">

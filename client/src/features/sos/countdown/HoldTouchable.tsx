@@ -37,6 +37,8 @@ export function HoldTouchable({
   function releaseHold(): void {
     clearTimeout(holdTimerRef.current);
     if (useCountdownStore.getState().countdown?.isHeld) cancelCountdown();
+    // The press that ends a hold is ignored, but not a screen reader's, which has no press-in.
+    holdTimerRef.current = setTimeout(() => (wasHeldRef.current = false), HOLD_THRESHOLD_MS);
   }
 
   useEffect(() => () => clearTimeout(holdTimerRef.current), []);

@@ -1,7 +1,6 @@
 import { formatKilometres, formatTime, getFirstName } from '@ghatline/domain/common/format';
 import { calculateDistanceKm, type Coordinate } from '@ghatline/domain/common/geo';
 import { findAlertFix, formatFixAge } from '@ghatline/domain/sos/fix';
-import { formatAlertHeadline } from '@ghatline/domain/sos/format';
 import type { SosAlert } from '@ghatline/domain/sos/schemas';
 import Check from 'lucide-react-native/icons/check';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
@@ -42,8 +41,12 @@ export function LiveAlertView({ alert }: { alert: SosAlert }): ReactNode {
       header={null}
       subheader={
         <AlertHeader
-          title={formatAlertHeadline(alert)}
-          subtitle={`${fix && ownPosition ? formatDistanceAway(ownPosition, fix) : 'SOS'} · ${formatTime(alert.createdAt)}`}
+          title={`${name}\nneeds help`}
+          subtitle={
+            fix && ownPosition
+              ? formatDistanceAway(ownPosition, fix)
+              : `SOS at ${formatTime(alert.createdAt)}`
+          }
         />
       }
       footer={
@@ -80,7 +83,7 @@ export function LiveAlertView({ alert }: { alert: SosAlert }): ReactNode {
           isExpanded
           fix={fix}
           title={alert.placeLabel ?? ''}
-          subtitle={`Location from ${formatFixAge(fix.fixAt, nowMs)}`}
+          subtitle={`Location updated ${formatFixAge(fix.fixAt, nowMs)}`}
         />
       ) : (
         <Card>

@@ -17,7 +17,8 @@ import { ListRow } from '../../../components/ListRow';
 import { ContactSheet } from '../contacts/ContactSheet';
 import { useSosAudience } from '../hooks/useSosAudience';
 
-const PURPOSE_TEXT = 'When you send an SOS, they get an SMS with a link to your live location.';
+const PURPOSE_TEXT =
+  'When you send an SOS, your contacts get an SMS with a link to your live location.';
 
 export function EmergencyContactsScreen(): ReactNode {
   const audienceQuery = useSosAudience();
@@ -43,11 +44,7 @@ export function EmergencyContactsScreen(): ReactNode {
       <QueryView query={audienceQuery}>
         {({ contacts }) =>
           contacts.length === 0 ? (
-            <EmptyState
-              icon={HeartHandshake}
-              title="Who should know if you need help?"
-              message={PURPOSE_TEXT}
-            />
+            <EmptyState icon={HeartHandshake} title="No contacts yet" message={PURPOSE_TEXT} />
           ) : (
             <>
               <Card padding="rows">
