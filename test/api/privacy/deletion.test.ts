@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { formatPhone } from '@ghatline/domain/auth/phone';
 import { setUpApiTest } from '../../support/apiTest';
 import { assertRefused } from '../../support/assertions';
 import { addTestMember, createTestClub } from '../../support/clubs';
@@ -58,6 +59,16 @@ test('deletion ends sessions and sockets, and the number starts an empty account
   const { user } = await server.api.verifySignInCode({ phone, code });
   assert.notEqual(user.id, rider.id);
   assert.equal(user.name, '');
+});
+
+test('deletion redacts the rider’s number, and no other, in a club’s rules', async () => {
+  const [rider, member] = await createTestRiders(server, 2);
+  const rules = `Call ${formatPhone(rider.phone)}, 0${rider.phone.slice(-10)} or ${member.phone}`;
+  const { id: clubId } = await createTestClub(rider, { rules });
+  await addTestMember(rider, clubId, member);
+  await rider.api.requestDeletion({});
+  const club = await member.api.getClub({ clubId });
+  assert.equal(club.rules, `Call [removed], [removed] or ${member.phone}`);
 });
 
 test('a profile edit that was in flight cannot restore the name', async () => {

@@ -1,4 +1,4 @@
-import sql, { raw } from 'sql-template-tag';
+import sql, { raw, type Sql } from 'sql-template-tag';
 import type { PrivacyRepository } from '../../../ports/repositories/PrivacyRepository';
 import type { QueryRunner } from '../queryRunner';
 
@@ -35,6 +35,21 @@ async function deleteUnsharedRides(db: QueryRunner, userId: string): Promise<voi
   await db.executeStatement(sql`DELETE FROM notifications WHERE subject_ids && ${rideIds}`);
 }
 
+/** Organisers write their number, spaced in any way, into texts that outlast their account. */
+async function redactPhone(db: QueryRunner, userId: string, phone: string): Promise<void> {
+  const pattern = `(\\+?91[ -]*)?0?${phone.slice(-10).split('').join('[ .-]*')}`;
+  const buildRedaction = (column: Sql): Sql =>
+    sql`${column} = regexp_replace(${column}, ${pattern}, '[removed]', 'g')`;
+  await db.executeStatement(sql`
+    UPDATE clubs SET ${buildRedaction(sql`description`)}, ${buildRedaction(sql`rules`)}
+    WHERE id IN (SELECT club_id FROM memberships WHERE user_id = ${userId})
+      AND (description ~ ${pattern} OR rules ~ ${pattern})`);
+  await db.executeStatement(sql`
+    UPDATE rides SET ${buildRedaction(sql`notes`)}
+    WHERE id IN (SELECT ride_id FROM ride_participants WHERE user_id = ${userId})
+      AND notes ~ ${pattern}`);
+}
+
 export function createPrivacyRepository(db: QueryRunner): PrivacyRepository {
   return {
     listClubIds(userId) {
@@ -44,8 +59,12 @@ export function createPrivacyRepository(db: QueryRunner): PrivacyRepository {
     },
 
     async eraseProfile(userId, now) {
-      await db.executeStatement(sql`
-        DELETE FROM sign_in_codes WHERE phone = (SELECT phone FROM users WHERE id = ${userId})`);
+      const [phone] = await db.queryValues<string | null>(sql`
+        SELECT phone FROM users WHERE id = ${userId}`);
+      if (phone) {
+        await db.executeStatement(sql`DELETE FROM sign_in_codes WHERE phone = ${phone}`);
+        await redactPhone(db, userId, phone);
+      }
       const bikePhotoIds = await db.queryValues<string | null>(sql`
         DELETE FROM bikes WHERE user_id = ${userId} RETURNING photo_id`);
       await db.executeStatement(sql`
