@@ -23,6 +23,7 @@ export function createPorts(serverUrl: string): Ports {
     realtimeChannel: createWebSocketChannel(serverUrl),
     tokenStore: createTokenStore('ghatline.token'),
     tokenRevoker: createTokenRevoker(serverUrl, createTokenStore('ghatline.endedTokens')),
+    deviceAuthenticator,
     locationProvider,
     locationUpdates,
     notifier: createNotifier(),
