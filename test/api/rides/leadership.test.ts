@@ -53,6 +53,13 @@ test('the creator leaves after handing over, and an admin can take over', async 
   assert.deepEqual(getLeadership(takenOver), { creatorId: admin.id, leadId: admin.id });
 });
 
+test('a full ride keeps its lead when an admin takes it over from the waitlist', async () => {
+  const { rideId, admin, creator } = await createClubRide({ capacity: 1 });
+  const ride = await admin.api.takeOverRide({ rideId });
+  assert.equal(ride.viewer.status, 'waitlisted');
+  assert.deepEqual(getLeadership(ride), { creatorId: admin.id, leadId: creator.id });
+});
+
 test('a ride passes to a participant, then to an admin, as its creators leave the club', async () => {
   const { clubId, ride, rideId, admin, creator, member } = await createClubRide();
   await joinTestRide(ride, [member]);

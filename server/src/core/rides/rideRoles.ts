@@ -61,8 +61,9 @@ export async function transferRide(
 ): Promise<RideHeader> {
   const { rides, participants, now } = transaction;
   const roster = await participants.listParticipants(ride.id);
-  if (!roster.some(({ userId, status }) => userId === creatorId && status !== 'pending')) {
-    const status = countFreeSlots(ride) > 0 ? 'joined' : 'waitlisted';
+  let status = roster.find(({ userId }) => userId === creatorId)?.status;
+  if (!status || status === 'pending') {
+    status = countFreeSlots(ride) > 0 ? 'joined' : 'waitlisted';
     await participants.upsertParticipant(
       ride.id,
       { userId: creatorId, status, role: 'rider' },
@@ -70,7 +71,9 @@ export async function transferRide(
     );
     publishParticipantChanges(transaction, ride.id, [creatorId]);
   }
-  if (roster.some(({ userId, role }) => userId === ride.creatorId && role === 'lead')) {
+  const leadId = roster.find(({ role }) => role === 'lead')?.userId;
+  // A waitlisted creator cannot lead, and the ride must not be left without a lead.
+  if (status === 'joined' && leadId === ride.creatorId) {
     await assignRole(transaction, ride.id, ride.creatorId, 'rider');
   }
   await rides.updateRide(ride.id, { creatorId });
