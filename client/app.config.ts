@@ -1,8 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
-import { withDangerousMod } from 'expo/config-plugins';
+import { withDangerousMod, withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
 import { version } from './package.json';
 
-const APPLICATION_ID = 'com.ghatline.app';
+const APPLICATION_ID = process.env.APPLICATION_ID || 'com.ghatline.app';
 const BACKGROUND_COLOR = '#0f172a';
 const BRAND_COLOR = '#22c55e';
 const LOCATION_PERMISSION_TEXT =
@@ -30,9 +30,29 @@ function withBuildSettingChecks(config: ExpoConfig): ExpoConfig {
   );
 }
 
+/** Plugins add background fetch and remote push, and the app uses neither. These mods run last. */
+function withoutUnusedCapabilities(config: ExpoConfig): ExpoConfig {
+  const configWithoutFetch = withInfoPlist(config, (modConfig) => {
+    const modes = modConfig.modResults.UIBackgroundModes as string[];
+    modConfig.modResults.UIBackgroundModes = modes.filter((mode) => mode !== 'fetch');
+    return modConfig;
+  });
+  return withEntitlementsPlist(configWithoutFetch, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+}
+
+/** The server's invitation links open the app. Phones verify such links only over HTTPS. */
+function findAppLinkHost(): string | null {
+  const serverUrl = process.env.EXPO_PUBLIC_API_URL;
+  return serverUrl?.startsWith('https://') ? new URL(serverUrl).hostname : null;
+}
+
 /** `assetDirectory` is relative to the Expo project that uses the configuration. */
 export function createAppConfig(assetDirectory: string): ExpoConfig {
-  return withBuildSettingChecks({
+  const appLinkHost = findAppLinkHost();
+  const config = withBuildSettingChecks({
     name: 'Ghatline',
     slug: 'ghatline',
     description: 'Clubs, rides, live tracking, SOS and shared costs for motorcycle riders.',
@@ -44,6 +64,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     icon: `${assetDirectory}/icon.png`,
     ios: {
       bundleIdentifier: APPLICATION_ID,
+      associatedDomains: appLinkHost ? [`applinks:${appLinkHost}`] : undefined,
       config: { usesNonExemptEncryption: false },
       // An SOS notification is shown during a Focus, such as Driving.
       entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
@@ -61,6 +82,16 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
         foregroundImage: `${assetDirectory}/adaptive-icon.png`,
         backgroundColor: BRAND_COLOR,
       },
+      intentFilters: appLinkHost
+        ? [
+            {
+              action: 'VIEW',
+              autoVerify: true,
+              category: ['BROWSABLE', 'DEFAULT'],
+              data: { scheme: 'https', host: appLinkHost, pathPrefix: '/i/' },
+            },
+          ]
+        : [],
       blockedPermissions: [
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.READ_MEDIA_IMAGES',
@@ -115,6 +146,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_API_KEY }],
     ],
   });
+  return withoutUnusedCapabilities(config);
 }
 
 export default createAppConfig('./assets');

@@ -7,19 +7,23 @@ import { createServer } from './composition/createServer';
 import { parseDigiLockerSettings } from './composition/digiLockerSettings';
 import { parseKannelSettings } from './composition/kannelSettings';
 import { handleShutdownSignals, runProgram } from './composition/program';
-import { parseSettings } from './composition/settings';
+import { parseSettingGroups, parseSettings } from './composition/settings';
 import { generateRandomSignInCode } from './core/auth/secrets';
 
 await runProgram(async () => {
-  const settings = parseSettings(process.env);
-  const lockerSettings = parseDigiLockerSettings(process.env);
+  const [settings, kannelSettings, digiLockerSettings] = parseSettingGroups(
+    process.env,
+    parseSettings,
+    parseKannelSettings,
+    parseDigiLockerSettings,
+  );
   const logger = createLogger(settings.logLevel);
   const server = await createServer({
     settings,
     logger,
     timeSource: systemTimeSource,
-    smsSender: createKannelSmsSender(parseKannelSettings(process.env)),
-    lockerClient: lockerSettings && createDigiLockerClient(lockerSettings),
+    smsSender: createKannelSmsSender(kannelSettings),
+    lockerClient: digiLockerSettings && createDigiLockerClient(digiLockerSettings),
     createPushSender: createSocketPushSender,
     generateSignInCode: generateRandomSignInCode,
   });

@@ -11,7 +11,8 @@ const CONNECT_TIMEOUT_MS = 15_000;
 const HEARTBEAT_INTERVAL_MS = 15_000;
 const HEARTBEAT_TIMEOUT_MS = 10_000;
 const INITIAL_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 20_000;
+/** With a ping every 5 s, riders see each other within 15 s of the end of any outage. */
+const MAX_RETRY_DELAY_MS = 8000;
 
 /** The jitter keeps riders from all reconnecting in the same instant after a server restart. */
 function calculateRetryDelayMs(failureCount: number): number {

@@ -1,7 +1,11 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { StartupError } from '../core/common/StartupError';
 import { PROJECT_DIRECTORY } from './settings';
+
+/** Below the 30 s after which common process managers send SIGKILL. */
+const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 /** Adds the variables of `.env` that the environment does not already set. */
 export function loadEnvironmentFile(): void {
@@ -25,7 +29,14 @@ export function handleShutdownSignals(stopProgram: () => Promise<void>): void {
   let shutdown: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => {
-      shutdown ??= stopProgram().then(() => process.exit());
+      shutdown ??= runProgram(async () => {
+        const isTimedOut = await Promise.race([
+          stopProgram().then(() => false),
+          sleep(SHUTDOWN_TIMEOUT_MS, true),
+        ]);
+        if (isTimedOut) throw new Error(`shutdown took longer than ${SHUTDOWN_TIMEOUT_MS} ms`);
+        process.exit();
+      });
     });
   }
 }

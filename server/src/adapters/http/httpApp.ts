@@ -4,13 +4,14 @@ import cors from 'cors';
 import express, { type Express, type Router } from 'express';
 import helmet from 'helmet';
 import type { Logger } from '../../ports/Logger';
+import { type AppLinkSettings, createAppLinkRouter } from './appLinkRouter';
 import { createBrowserAppRouter } from './browserAppRouter';
 import { createErrorHandler } from './errorHandler';
 import { createPageAssetRouter } from './pageAssetRouter';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
-interface HttpSettings {
+interface HttpSettings extends AppLinkSettings {
   corsOrigins: string[];
   trustedProxies: string[];
   appDirectory: string;
@@ -44,6 +45,7 @@ export function createHttpApp(settings: HttpSettings, routers: Router[], logger:
     ...routers,
   );
   app.get('/', (_request, response) => response.redirect(settings.appUrl));
+  app.use('/.well-known', createAppLinkRouter(settings));
   app.use('/assets', createPageAssetRouter());
   app.use('/app', createBrowserAppRouter(settings.appDirectory));
   app.use((request) => {

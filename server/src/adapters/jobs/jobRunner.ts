@@ -78,6 +78,11 @@ export async function startJobWorkers(
   dependencies: Dependencies,
 ): Promise<() => Promise<void>> {
   const pool = createPool(databaseUrl, POOL_SIZE, dependencies.logger);
+  // graphile-worker does not await the statement that releases a job, so a lost connection is an
+  // unhandled rejection, which would end the process.
+  const logRejection = (error: unknown): void =>
+    dependencies.logger.error({ error }, 'unhandled rejection');
+  process.on('unhandledRejection', logRejection);
   const runners = await Promise.all(
     Object.entries(CONCURRENCY_BY_QUEUE).map(([queue, concurrency]) => {
       const queueJobs = jobs.filter(({ urgentQueue = 'default' }) => urgentQueue === queue);
@@ -101,5 +106,6 @@ export async function startJobWorkers(
     clearInterval(recoveryTimer);
     await Promise.all([lastRecovery, ...runners.map((runner) => runner.stop())]);
     await pool.end();
+    process.off('unhandledRejection', logRejection);
   };
 }

@@ -1,3 +1,4 @@
+import { ApiError } from '@ghatline/domain/contract/errors';
 import pg from 'pg';
 import sql from 'sql-template-tag';
 import type { Database, Repositories, Transaction } from '../../ports/Database';
@@ -48,7 +49,10 @@ export function createDatabase(
       for (const event of eventsByStatement.values()) eventBus.dispatchLocally(event);
       return result;
     } catch (error) {
-      await client.query('ROLLBACK').catch(() => (isConnectionBroken = true));
+      // On a stalled connection, ROLLBACK would wait for a second timeout. Closing it rolls back.
+      isConnectionBroken = error instanceof ApiError && error.code === 'SERVICE_UNAVAILABLE';
+      if (!isConnectionBroken)
+        await client.query('ROLLBACK').catch(() => (isConnectionBroken = true));
       throw error;
     } finally {
       client.release(isConnectionBroken);

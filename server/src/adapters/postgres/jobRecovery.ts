@@ -13,14 +13,21 @@ export async function acquireWorkerLock(db: QueryRunner, workerPoolId: string): 
       set_config('tcp_keepalives_count', '3', false)`);
 }
 
-/** Unlocks the jobs of pools that hold no worker lock. graphile-worker alone waits 4 hours. */
+/**
+ * Unlocks the jobs of pools that hold no worker lock, or that have held a job for 20 s: a live pool
+ * abandons a job when the statement that fetches or releases it fails. graphile-worker alone waits
+ * 4 hours.
+ */
 export async function unlockOrphanedJobs(db: QueryRunner): Promise<void> {
   // A pool that is starting can take a job just before it acquires its lock.
   const workerPoolIds = await db.queryValues<string>(sql`
     WITH pools AS MATERIALIZED (
-      SELECT DISTINCT locked_by FROM graphile_worker.jobs WHERE locked_at < now() - interval '2 s'
+      SELECT locked_by, min(locked_at) AS locked_at FROM graphile_worker.jobs
+      WHERE locked_at < now() - interval '2 s' GROUP BY locked_by
     )
-    SELECT locked_by FROM pools WHERE pg_try_advisory_xact_lock(hashtextextended(locked_by, 0))`);
+    SELECT locked_by FROM pools
+    WHERE locked_at < now() - interval '20 s'
+      OR pg_try_advisory_xact_lock(hashtextextended(locked_by, 0))`);
   if (workerPoolIds.length === 0) return;
   await db.executeStatement(sql`SELECT graphile_worker.force_unlock_workers(${workerPoolIds})`);
 }

@@ -14,6 +14,8 @@ export async function runExclusively<Result>(
   work: (client: pg.Client) => Promise<Result>,
 ): Promise<Result> {
   const client = new pg.Client(createClientConfig(databaseUrl));
+  // A lost connection rejects the next query. Without a listener, it would also end the process.
+  client.on('error', () => undefined);
   await client.connect().catch((error: unknown) => {
     throw describeConnectionError(databaseUrl, error);
   });

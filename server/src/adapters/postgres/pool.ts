@@ -2,7 +2,14 @@ import pg from 'pg';
 import type { Logger } from '../../ports/Logger';
 
 const CONNECTION_TIMEOUT_MS = 5000;
-const STATEMENT_TIMEOUT_MS = 15_000;
+const STATEMENT_TIMEOUT_MS = 8000;
+/**
+ * A stalled connection can be reused until the idle timeout, and then blocks for the query timeout.
+ * Their sum is the longest time that the pool needs to recover.
+ */
+const QUERY_TIMEOUT_MS = 9000;
+const IDLE_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_DELAY_MS = 5000;
 
 /** Rows carry the JSON types of the contract: numbers, and times as ISO 8601 strings. */
 function createTypeParsers(): pg.TypeOverrides {
@@ -19,6 +26,7 @@ export function createClientConfig(databaseUrl: string): pg.ClientConfig {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     options: [
       '-c timezone=UTC',
       // JIT compilation takes longer than any of our statements runs.
@@ -37,7 +45,10 @@ export function createPool(databaseUrl: string, maxSize: number, logger: Logger)
     ...createClientConfig(databaseUrl),
     max: maxSize,
     statement_timeout: STATEMENT_TIMEOUT_MS,
-    query_timeout: STATEMENT_TIMEOUT_MS + CONNECTION_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    // Otherwise the transaction of an unreachable instance keeps its row locks for hours.
+    idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
   });
   // Without both listeners, a lost connection is an uncaught exception. A checked-out client
   // reports the failure through its next query, so its listener has nothing to add.

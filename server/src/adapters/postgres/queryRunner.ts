@@ -17,8 +17,11 @@ export interface QueryRunner {
 /** Bounds PostgreSQL's memory per connection. Further statements are planned on each call. */
 const MAX_PREPARED_STATEMENTS = 1000;
 
-/** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
-const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
+/**
+ * Connection exception, insufficient resources, operator intervention, a primary that has become
+ * read-only, and the timeout of an idle transaction.
+ */
+const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57|25006|25P03)/;
 
 const statementNames = new Map<string, string>();
 const keysByColumnName = new Map<string, string>();

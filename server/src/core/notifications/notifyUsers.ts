@@ -19,7 +19,8 @@ export const sendPushJob: Job<{ batchId: string; isThrottled: boolean }> = {
     const userIds = isThrottled
       ? await database.notifications.claimPushRecipients(batchId, THROTTLE_INTERVAL_MS)
       : batch.userIds;
-    if (userIds.length > 0) await pushSender.send(userIds, { title, body, priority, path });
+    if (userIds.length > 0)
+      await pushSender.send(userIds, { title, body, priority, path }, batchId);
   },
 };
 

@@ -41,7 +41,8 @@ export const sendSosPushJob: GroupJob = {
   maxAttempts: PUSH_RETENTION_MS / URGENT_RETRY_INTERVAL_MS,
   async run({ database, pushSender }, { alertId, state }) {
     const alert = await database.sos.findAlert(alertId);
-    if (alert?.state === state) await pushSender.send(alert.groupUserIds, buildMessage(alert));
+    if (alert?.state !== state) return;
+    await pushSender.send(alert.groupUserIds, buildMessage(alert), `${alertId}:${state}`);
   },
 };
 

@@ -1,0 +1,1 @@
+export { resolveAppLink as redirectSystemPath } from '../src/navigation/appLinks';
