@@ -21,12 +21,12 @@ export function Banner({ message, tone = 'amber', icon, action }: BannerProps): 
   const content = (
     <View className={`min-h-12 flex-row items-center gap-3 rounded-2xl px-4 py-3 bg-${tone}-fill`}>
       {icon && <Icon icon={icon} color={color} />}
-      <Text variant="smallLabel" color={color} className="flex-1">
+      <Text variant="smallLabel" color={color} className="min-w-0 flex-1">
         {message}
       </Text>
       {action && (
         <View className="max-w-[45%] flex-row items-center gap-1">
-          <Text variant="smallLabel" color={color} className="shrink">
+          <Text variant="smallLabel" color={color} maxFontSizeMultiplier={1.3} className="shrink">
             {action.label}
           </Text>
           <Icon icon={ChevronRight} color={color} />

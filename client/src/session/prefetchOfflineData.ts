@@ -1,4 +1,5 @@
 import { hasClubPermission } from '@ghatline/domain/clubs/policy';
+import type { ClubSummary } from '@ghatline/domain/clubs/schemas';
 import { MAX_PAGE_SIZE, type Page } from '@ghatline/domain/common/paging';
 import { DAY_MS, getElapsedMs, WEEK_MS } from '@ghatline/domain/common/time';
 import type { Route } from '@ghatline/domain/maps/routeSchemas';
@@ -94,10 +95,10 @@ export async function prefetchOfflineData(context: PrefetchContext): Promise<voi
   const upcomingRides = await listJoinedRides(context, 'mine');
   for (const { id } of upcomingRides) await prefetchRide(context, id);
 
-  const clubs = await queryClient.query(
-    createQueryOptions(apiClient, 'listClubs', { scope: 'mine', limit }),
+  const clubs = await queryClient.infiniteQuery(
+    createInfiniteQueryOptions(apiClient, 'listClubs', { scope: 'mine', limit }),
   );
-  for (const { id, membership } of clubs.items) {
+  for (const { id, membership } of (clubs.pages[0] as Page<ClubSummary>).items) {
     if (hasClubPermission(membership, 'viewRides')) await prefetchClub(context, id);
   }
 

@@ -44,6 +44,8 @@ export interface PlaceCandidate extends IndexedPlace, PlaceKey {}
 export interface PlaceFilter {
   origin?: Coordinate;
   kinds?: PlaceKind[];
+  /** Skips the names that the keys only start. */
+  excludePrefixes?: boolean;
 }
 
 /** Candidates are a bounded number of the most important matches and of the nearest to `origin`. */

@@ -14,10 +14,10 @@ export function HomeHeader(): ReactNode {
     <View className="flex-row items-center gap-3 px-4 py-2">
       <Logo size={40} />
       <View className="flex-1">
-        <Text variant="caption" color="muted" numberOfLines={1}>
+        <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {formatDay(now)} · {city}
         </Text>
-        <Text role="heading" variant="heading" numberOfLines={1}>
+        <Text role="heading" variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
           Hi, {getFirstName(name)}
         </Text>
       </View>

@@ -48,13 +48,16 @@ export function createPlaceRepository(db: QueryRunner): PlaceRepository {
 
   return {
     listPrefixCandidates({ spellingKey, phoneticKey }, filter) {
+      const sameSpelling = sql`spelling_key = ${spellingKey}`;
+      const samePronunciation = sql`phonetic_key = ${phoneticKey}`;
+      if (filter.excludePrefixes) return listCandidates([sameSpelling, samePronunciation], filter);
       const conditions = [
-        sql`spelling_key = ${spellingKey}`,
+        sameSpelling,
         sql`${buildPrefixCondition(sql`spelling_key`, spellingKey)}
           ${includeIf(spellingKey.length < MIN_SELECTIVE_KEY_LENGTH, sql`AND source = 'bundled'`)}`,
         phoneticKey.length > MIN_SELECTIVE_KEY_LENGTH
           ? buildPrefixCondition(sql`phonetic_key`, phoneticKey)
-          : sql`phonetic_key = ${phoneticKey}`,
+          : samePronunciation,
       ];
       return listCandidates(conditions, filter);
     },

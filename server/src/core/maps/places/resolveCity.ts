@@ -12,7 +12,10 @@ export const CITY_KINDS: PlaceKind[] = [...TOWN_KINDS, 'region'];
  * largest. A prefix or a typo gives null, since nobody confirms the result.
  */
 export async function resolveCity(places: PlaceRepository, name: string): Promise<Place | null> {
-  const matches = await findMatchesAsTyped(places, name, { kinds: CITY_KINDS });
+  const matches = await findMatchesAsTyped(places, name, {
+    kinds: CITY_KINDS,
+    excludePrefixes: true,
+  });
   // Thousands of small towns sound alike, so only a large city is matched by pronunciation.
   const match = matches
     .filter(isWholeNameMatch)
