@@ -1,6 +1,6 @@
 import type { Ride } from '@ghatline/domain/rides/schemas';
 import { useKeepAwake } from 'expo-keep-awake';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, startTransition, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../../components/layout/Screen';
@@ -44,7 +44,7 @@ export function LiveRide({ ride }: { ride: Ride }): ReactNode {
             ride={ride}
             route={route}
             isExpanded={isExpanded}
-            onExpandedChange={setIsExpanded}
+            onExpandedChange={(value) => startTransition(() => setIsExpanded(value))}
             onSelectRider={showRider}
           />
         }

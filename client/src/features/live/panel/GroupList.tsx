@@ -1,8 +1,7 @@
 import { listJoined } from '@ghatline/domain/rides/participants';
 import type { Ride } from '@ghatline/domain/rides/schemas';
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, type ReactNode, startTransition, useState } from 'react';
+import { FlatList, View } from 'react-native';
 import { Divider } from '../../../components/Divider';
 import { listGroupRows } from '../core/groupRows';
 import { useGroup } from '../GroupProvider';
@@ -14,13 +13,13 @@ interface GroupListProps {
   onSelectRider: (participantNumber: number) => void;
 }
 
+/** FlatList renders its first rows within a transition, where FlashList needs one blocking task. */
 export function GroupList({ ride, footer, onSelectRider }: GroupListProps): ReactNode {
   const [showsAll, setShowsAll] = useState(false);
   return (
-    <FlashList
+    <FlatList
       data={listGroupRows(useGroup(), listJoined(ride), showsAll)}
       keyExtractor={(row) => row.key}
-      getItemType={(row) => row.kind}
       renderItem={({ item, index }) => (
         <View className="px-4">
           {index > 0 && <Divider />}
@@ -28,14 +27,16 @@ export function GroupList({ ride, footer, onSelectRider }: GroupListProps): Reac
             row={item}
             ownUserId={ride.viewer.userId}
             showsAll={showsAll}
-            onToggleAll={() => setShowsAll(!showsAll)}
+            onToggleAll={() => startTransition(() => setShowsAll(!showsAll))}
             onSelectRider={onSelectRider}
           />
         </View>
       )}
       ListFooterComponent={footer}
-      // Riders overtake each other, and the list must not scroll along with one of them.
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={6}
+      maxToRenderPerBatch={3}
+      windowSize={3}
+      style={{ flex: 1 }}
       tabIndex={0}
     />
   );
