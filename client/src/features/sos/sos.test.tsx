@@ -13,7 +13,7 @@ import { useSosStore } from './sending/sosStore';
 import { SosHost } from './SosHost';
 
 jest.mock('expo-sms', () => ({ sendSMSAsync: jest.fn(async () => ({ result: 'unknown' })) }));
-jest.mock('expo-crypto', () => ({ randomUUID: () => 'alert' }));
+jest.mock('../../platform/generateUuid', () => ({ generateUuid: () => 'alert' }));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(),

@@ -38,7 +38,12 @@ export function SosButton({ isWide = false, className }: SosButtonProps): ReactN
       </Text>
       {isWide && (
         <>
-          <Text variant="smallLabel" color="white" className="flex-1 text-right">
+          <Text
+            variant="smallLabel"
+            color="white"
+            maxFontSizeMultiplier={1.2}
+            className="flex-1 text-right"
+          >
             {caption}
           </Text>
           <Icon icon={ChevronRight} color="white" />
