@@ -29,3 +29,5 @@ export type DocumentPages = z.infer<typeof documentPagesSchema>;
 export const returnTargetSchema = z.enum(['browser', 'phone']);
 
 export type ReturnTarget = z.infer<typeof returnTargetSchema>;
+
+export const PHONE_RETURN_URL = 'ghatline://documents';

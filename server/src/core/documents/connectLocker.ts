@@ -1,4 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
+import { addMilliseconds, MINUTE_MS } from '@ghatline/domain/common/time';
 import { ApiError } from '@ghatline/domain/contract/errors';
 import { documentEndpoints } from '@ghatline/domain/documents/endpoints';
 import type { Dependencies } from '../common/Dependencies';
@@ -7,7 +8,7 @@ import { calculateKeyedHash } from './encryption';
 import { encryptTokens, requireLockerClient } from './lockerAccess';
 import { revokeLockerTokensJob } from './revokeLocker';
 
-const AUTHORIZATION_LIFETIME_MS = 15 * 60_000;
+const AUTHORIZATION_LIFETIME_MS = 15 * MINUTE_MS;
 
 /** The PKCE verifier is derived from `state`, so the database never holds it. */
 function getGrantParameters(
@@ -38,7 +39,7 @@ export const startLockerConnection: UseCase<'startLockerConnection'> = async (
   const { database, timeSource } = dependencies;
   const lockerClient = requireLockerClient(dependencies);
   const state = randomBytes(20).toString('hex');
-  const expiresAt = new Date(timeSource.getCurrentTime().getTime() + AUTHORIZATION_LIFETIME_MS);
+  const expiresAt = addMilliseconds(timeSource.getCurrentTime(), AUTHORIZATION_LIFETIME_MS);
   await database.documents.saveAuthorization({ userId, state, returnTo }, expiresAt);
 
   const { codeVerifier, redirectUri } = getGrantParameters(dependencies, state);

@@ -13,6 +13,9 @@ interface StoredTokens extends Omit<LockerTokens, 'lifetimeSeconds'> {
   expiresAtMs: number;
 }
 
+/** A refresh token works once, so a rider's concurrent requests share one refresh. */
+const pendingTokensByUserId = new Map<string, Promise<string>>();
+
 export function requireLockerClient({ lockerClient }: Dependencies): LockerClient {
   if (!lockerClient) throw new ApiError('LOCKER_UNAVAILABLE', 'server has no locker credentials');
   return lockerClient;
@@ -31,15 +34,10 @@ export function decryptTokens({ settings }: Dependencies, encryptedTokens: strin
   return JSON.parse(decryptText(settings.secretKey, encryptedTokens)) as StoredTokens;
 }
 
-/** Returns the rider's token for one request to the locker, refreshed if it is about to expire. */
-export async function acquireAccessToken(
-  dependencies: Dependencies,
-  userId: string,
-): Promise<string> {
-  const { database, rateLimiter, timeSource } = dependencies;
+async function loadAccessToken(dependencies: Dependencies, userId: string): Promise<string> {
+  const { database, timeSource } = dependencies;
   const connection = await database.documents.findConnection(userId);
   if (!connection) throw new ApiError('LOCKER_RECONNECT', 'caller has no locker connection');
-  await rateLimiter.consumeAttempt(LOCKER_REQUEST_LIMIT, userId);
 
   const tokens = decryptTokens(dependencies, connection.encryptedTokens);
   const remainingMs = tokens.expiresAtMs - timeSource.getCurrentTime().getTime();
@@ -53,4 +51,17 @@ export async function acquireAccessToken(
   const encryptedTokens = encryptTokens(dependencies, { ...newTokens, refreshToken });
   await database.documents.updateTokens(connection, encryptedTokens);
   return newTokens.accessToken;
+}
+
+/** Returns the rider's token for one request to the locker, refreshed if it is about to expire. */
+export async function acquireAccessToken(
+  dependencies: Dependencies,
+  userId: string,
+): Promise<string> {
+  await dependencies.rateLimiter.consumeAttempt(LOCKER_REQUEST_LIMIT, userId);
+  const pendingToken =
+    pendingTokensByUserId.get(userId) ??
+    loadAccessToken(dependencies, userId).finally(() => pendingTokensByUserId.delete(userId));
+  pendingTokensByUserId.set(userId, pendingToken);
+  return pendingToken;
 }

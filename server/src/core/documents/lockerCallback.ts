@@ -1,3 +1,4 @@
+import { PHONE_RETURN_URL } from '@ghatline/domain/documents/schemas';
 import { renderPage } from '../common/htmlPage';
 import type { UseCase } from '../common/UseCase';
 
@@ -18,11 +19,11 @@ export const handleLockerCallback: UseCase<'handleLockerCallback'> = async (
       title: 'This link has expired',
       message: 'Open Documents in Ghatline and connect your locker again.',
     };
-    return { ...renderPage({ main: PAGE_TEMPLATE }, view), status: 404 };
+    return renderPage({ main: PAGE_TEMPLATE }, view);
   }
 
   const screenUrl =
-    authorization.returnTo === 'phone' ? 'ghatline://documents' : `${settings.appUrl}/documents`;
+    authorization.returnTo === 'phone' ? PHONE_RETURN_URL : `${settings.appUrl}/documents`;
   const query = new URLSearchParams(code ? { state, code } : { state });
   const returnUrl = `${screenUrl}?${query.toString()}`;
   const view = { title: 'Almost done', message: 'Go back to the app to finish.', returnUrl };

@@ -9,7 +9,7 @@ export function CityButton({ city, onPress }: { city: string; onPress: () => voi
   return (
     <Touchable
       aria-label={`City: ${city}`}
-      className="min-h-12 max-w-[60%] flex-row items-center gap-2 rounded-xl border border-border bg-surface px-3"
+      className="min-h-12 max-w-48 flex-row items-center gap-2 rounded-xl border border-border bg-surface px-3"
       onPress={onPress}
     >
       <Icon icon={MapPin} size={16} color="primary" />

@@ -1,3 +1,4 @@
+import { PHONE_RETURN_URL } from '@ghatline/domain/documents/schemas';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
@@ -10,7 +11,8 @@ import { DocumentsIllustration } from './DocumentsIllustration';
 const CONNECT_CONTENT = {
   illustration: <DocumentsIllustration />,
   title: 'Your papers, on every ride',
-  message: 'Connect DigiLocker to show them at any checkpoint. Ghatline keeps no copy.',
+  message:
+    'Connect DigiLocker to open them here whenever you have a signal. Ghatline keeps no copy.',
 };
 
 const RECONNECT_CONTENT = {
@@ -23,7 +25,7 @@ export function ConnectLockerPrompt({ isExpired = false }: { isExpired?: boolean
   const connection = useApiAction(async (_input: void, apiClient) => {
     const returnTo = Platform.OS === 'web' ? 'browser' : 'phone';
     const { authorizationUrl } = await apiClient.startLockerConnection({ returnTo });
-    await openAuthSession(authorizationUrl, 'documents');
+    await openAuthSession(authorizationUrl, PHONE_RETURN_URL);
   });
   return (
     <EmptyState {...(isExpired ? RECONNECT_CONTENT : CONNECT_CONTENT)}>

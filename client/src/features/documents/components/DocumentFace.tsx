@@ -21,7 +21,7 @@ export function DocumentFace({ type, children }: DocumentFaceProps): ReactElemen
       <View aria-hidden className="absolute inset-0">
         <Svg width="100%" height="100%" viewBox="0 0 360 180" preserveAspectRatio="none">
           <G fill={ridgeColor} fillOpacity={0.2}>
-            <Path d="M0 128 44 116 84 128 160 110 222 84 266 100 318 70 360 92V180H0Z" />
+            <Path d="M0 128 44 116 84 128 160 110 222 88 266 104 318 78 360 96V180H0Z" />
             <Path d="M0 160 52 146 104 160 176 132 250 152 310 140 360 150V180H0Z" />
           </G>
         </Svg>

@@ -39,7 +39,7 @@ export function UnlockedDocument({
       {(documentPages) => (
         <>
           <DocumentPageList {...documentPages} {...listProps} />
-          <IconText icon={Lock}>This closes when you leave the app. Nothing is saved.</IconText>
+          <IconText icon={Lock}>Never saved. Closes when you leave the app.</IconText>
         </>
       )}
     </QueryView>
