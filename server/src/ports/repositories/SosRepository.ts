@@ -25,7 +25,7 @@ export interface SosAlertRecord extends Omit<SosAlert, 'recipients' | 'group'> {
   groupNames: string[];
 }
 
-export type SosAlertDraft = Partial<SosPosition> &
+type SosAlertDraft = Partial<SosPosition> &
   Pick<
     SosAlertRecord,
     | 'id'
