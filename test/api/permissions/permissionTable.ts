@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import type { EndpointName, RequestInput } from '@ghatline/domain/contract/endpoints';
 import type { TestInstance, TestUser } from '../../support/testInstance';
 
@@ -22,4 +23,10 @@ interface PermissionTable<State extends Scenario> {
 
 export function definePermissionTable<State extends Scenario>(table: PermissionTable<State>) {
   return table;
+}
+
+export async function loadPermissionTables(): Promise<PermissionTable<Scenario>[]> {
+  const fileNames = readdirSync(import.meta.dirname).filter((name) => name.endsWith('.table.ts'));
+  const tableModules = await Promise.all(fileNames.map((name) => import(`./${name}`)));
+  return tableModules.flatMap((tableModule) => Object.values(tableModule));
 }

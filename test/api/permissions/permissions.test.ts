@@ -1,16 +1,12 @@
 import assert from 'node:assert/strict';
-import { readdirSync } from 'node:fs';
 import { test } from 'node:test';
 import { endpoints } from '@ghatline/domain/contract/endpoints';
 import { ApiError } from '@ghatline/domain/contract/errors';
 import { setUpApiTest } from '../../support/apiTest';
 import { createTestApiClient } from '../../support/testInstance';
+import { loadPermissionTables } from './permissionTable';
 
-const tableFileNames = readdirSync(import.meta.dirname).filter((name) =>
-  name.endsWith('.table.ts'),
-);
-const tableModules = await Promise.all(tableFileNames.map((name) => import(`./${name}`)));
-const tables = tableModules.flatMap((tableModule) => Object.values(tableModule));
+const tables = await loadPermissionTables();
 const server = await setUpApiTest();
 
 async function getResponseStatus(endpointName, input, caller) {
