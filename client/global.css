@@ -36,7 +36,7 @@
   --color-gold: #f59e0b;
   --color-gold-text: #451a03;
   --color-teal: #115e59;
-  --color-indigo: #4338ca;
+  --color-indigo: #3730a3;
   --color-sky: #075985;
   --color-orange: #c2410c;
 }
