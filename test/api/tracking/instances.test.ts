@@ -4,12 +4,13 @@ import { HOUR_MS } from '@ghatline/domain/common/time';
 import { PUSH_RETENTION_MS } from '@ghatline/domain/notifications/pushes';
 import { createSocketPushSender } from '@ghatline/server/adapters/websocket/pushSender';
 import { deleteExpiredPushesJob } from '@ghatline/server/core/notifications/pushRelay';
+import { sendRideReminderJob } from '@ghatline/server/core/rides/reminders';
 import { completeIdleRidesJob } from '@ghatline/server/core/tracking/autoCompletion';
 import sql from 'sql-template-tag';
 import { createAdjustableTimeSource } from '../../../dev/fakes/timeSource';
 import { assertRefused } from '../../support/assertions';
 import { createTestClub } from '../../support/clubs';
-import { createActiveTestRide, listNotices } from '../../support/rides';
+import { createActiveTestRide, createTestRide, listNotices } from '../../support/rides';
 import { createTestDatabase } from '../../support/testDatabase';
 import { createTestApiClient, startTestInstance } from '../../support/testInstance';
 import { createLiveTestRide, createPing } from '../../support/tracking';
@@ -101,6 +102,21 @@ test('a ride completes exactly once when both instances and the lead end it toge
   ]);
   assert.equal((await lead.api.getClub({ clubId })).completedRideCount, 1);
   assert.equal((await listNotices(rider, 'ride_completed')).length, 1);
+});
+
+test('a reminder whose job runs twice is pushed once', async () => {
+  const lead = await first.createTestUser();
+  const ride = await createTestRide(lead);
+  for (const { dependencies } of [first, second]) {
+    await sendRideReminderJob.run(dependencies, {
+      rideId: ride.id,
+      kind: 'start',
+      dueAt: ride.startAt,
+    });
+    await first.runDueJobs();
+  }
+  assert.equal((await first.dependencies.database.pushes.listRecentPushes(lead.id)).length, 1);
+  assert.equal((await listNotices(lead, 'ride_reminder')).length, 1);
 });
 
 test('a push reaches its rider on another instance, by socket and in the reply to a ping', async (context) => {

@@ -13,6 +13,7 @@ export interface RideNotice extends Pick<
   path?: string;
   /** The riders whom the text names. */
   quotedUserIds?: string[];
+  pushKey?: string;
   /** The SMS that follows if the notice stays unread. */
   smsKey?: RideSmsKey;
 }
