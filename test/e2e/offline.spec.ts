@@ -87,6 +87,10 @@ test('a cold start offline shows what was never opened, and queued expenses surv
   await page.goBack();
   await getButton(page, 'Mysuru breakfast run').first().click();
   await getButton(page, /^Expenses You get back ₹150/).click();
+  await page.getByRole('tab', { name: 'Settle up' }).click();
+  await getButton(page, 'Mark paid').click();
+  await expect(getVisibleText(page, /^Can’t reach Ghatline/)).toBeVisible();
+  await page.getByRole('tab', { name: 'Expenses' }).click();
   await addExpenseOnScreen(page, 'Chai', '80');
   await getButton(page, /^Fuel/).click();
   await getButton(page, 'Delete').click();
@@ -114,4 +118,26 @@ test('a queued expense survives a session that the server ends', async ({ server
   );
   await signIn(page, server, asha.phone);
   expect(await (await saveResponse).json()).toMatchObject({ rideId, amountMinor: 8000 });
+});
+
+test('a ride joined on another screen is on Home offline, with its thumbnail', async ({
+  server,
+  openApp,
+}) => {
+  const { rideId } = await createExpenseRide(server, 1);
+  const rider = await server.createTestUser();
+  const page = await openApp(rider, '/clubs');
+  await waitForCache(page, 'listOwnBalances');
+  const thumbnailUrls = new Set();
+  page.on('requestfinished', (request) => {
+    if (request.url().includes('/thumbnails/')) thumbnailUrls.add(request.url());
+  });
+  await rider.api.joinRide({ rideId });
+  await waitForCache(page, 'getRideRoute');
+  await expect.poll(() => thumbnailUrls.size).toBe(4);
+
+  await page.context().setOffline(true);
+  await page.getByRole('tab', { name: 'Home' }).click();
+  const thumbnail = page.locator('img[src*="/thumbnails/"]').first();
+  await expect.poll(() => thumbnail.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
 });

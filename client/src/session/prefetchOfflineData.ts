@@ -19,9 +19,11 @@ const MAX_ROSTER_AGE_MS = DAY_MS;
 /** As many as Home shows. */
 const THUMBNAIL_RIDE_COUNT = 3;
 
+export type Resource = 'club' | 'ride' | 'expenses';
+
 interface PrefetchContext extends Pick<Ports, 'apiClient' | 'serverUrl'> {
-  /** A copy of the ride's or club's data from before this time is fetched again. */
-  getChangeTimeMs: (id: string) => number;
+  /** A copy from before this time is fetched again. Without `id`, it is the time for a list. */
+  getChangeTimeMs: (resource: Resource, id?: string) => number;
 }
 
 /** Any change invalidates the whole cache, so only a `static` copy is spared another download. */
@@ -38,13 +40,17 @@ function prefetchLedger(
   rideId: string,
 ): Promise<unknown> {
   const options = createQueryOptions(apiClient, 'getLedger', { rideId });
-  return queryClient.query(withFreshness(options, getChangeTimeMs(rideId)));
+  const changeTimeMs = Math.max(
+    getChangeTimeMs('ride', rideId),
+    getChangeTimeMs('expenses', rideId),
+  );
+  return queryClient.query(withFreshness(options, changeTimeMs));
 }
 
 async function prefetchRide(context: PrefetchContext, rideId: string): Promise<void> {
   const { apiClient, getChangeTimeMs } = context;
   const rideOptions = createQueryOptions(apiClient, 'getRide', { rideId });
-  const ride = await queryClient.query(withFreshness(rideOptions, getChangeTimeMs(rideId)));
+  const ride = await queryClient.query(withFreshness(rideOptions, getChangeTimeMs('ride', rideId)));
   await prefetchLedger(context, rideId);
   if (ride.state === 'completed') {
     const options = createQueryOptions(apiClient, 'getRideCompletion', { rideId });
@@ -61,7 +67,7 @@ async function prefetchClub(
   { apiClient, getChangeTimeMs }: PrefetchContext,
   clubId: string,
 ): Promise<void> {
-  const changeTimeMs = getChangeTimeMs(clubId);
+  const changeTimeMs = getChangeTimeMs('club', clubId);
   const club = createQueryOptions(apiClient, 'getClub', { clubId });
   const milestones = createQueryOptions(apiClient, 'listClubMilestones', { clubId });
   const rides = createInfiniteQueryOptions(apiClient, 'listRides', { clubId });
@@ -76,11 +82,13 @@ async function prefetchClub(
 }
 
 async function listJoinedRides(
-  { apiClient }: PrefetchContext,
+  { apiClient, getChangeTimeMs }: PrefetchContext,
   scope: 'mine' | 'history',
 ): Promise<RideSummary[]> {
   const options = createInfiniteQueryOptions(apiClient, 'listRides', { scope });
-  const { pages } = await queryClient.infiniteQuery(options);
+  const { pages } = await queryClient.infiniteQuery(
+    withFreshness(options, getChangeTimeMs('ride')),
+  );
   return (pages[0] as Page<RideSummary>).items.filter(hasJoinedRide);
 }
 
@@ -89,14 +97,15 @@ async function listJoinedRides(
  * a time, which leaves a weak connection to the open screen, and rejects at the first failure.
  */
 export async function prefetchOfflineData(context: PrefetchContext): Promise<void> {
-  const { apiClient, serverUrl } = context;
+  const { apiClient, serverUrl, getChangeTimeMs } = context;
   const limit = MAX_PAGE_SIZE;
 
   const upcomingRides = await listJoinedRides(context, 'mine');
   for (const { id } of upcomingRides) await prefetchRide(context, id);
 
+  const clubOptions = createInfiniteQueryOptions(apiClient, 'listClubs', { scope: 'mine', limit });
   const clubs = await queryClient.infiniteQuery(
-    createInfiniteQueryOptions(apiClient, 'listClubs', { scope: 'mine', limit }),
+    withFreshness(clubOptions, getChangeTimeMs('club')),
   );
   for (const { id, membership } of (clubs.pages[0] as Page<ClubSummary>).items) {
     if (hasClubPermission(membership, 'viewRides')) await prefetchClub(context, id);
@@ -106,8 +115,9 @@ export async function prefetchOfflineData(context: PrefetchContext): Promise<voi
     if (getElapsedMs(startAt, getServerTimeMs()) < PAST_RIDE_WINDOW_MS)
       await prefetchRide(context, id);
   }
+  const balanceOptions = createQueryOptions(apiClient, 'listOwnBalances', { limit });
   const balances = await queryClient.query(
-    createQueryOptions(apiClient, 'listOwnBalances', { limit }),
+    withFreshness(balanceOptions, getChangeTimeMs('expenses')),
   );
   for (const { rideId, balanceMinor } of balances.items) {
     if (balanceMinor !== 0) await prefetchLedger(context, rideId);

@@ -3,7 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { queryClient } from '../api/queryClient';
 import { type Ports, usePorts } from '../ports/Ports';
-import { prefetchOfflineData } from './prefetchOfflineData';
+import { prefetchOfflineData, type Resource } from './prefetchOfflineData';
 
 /** Lets the open screen load first, and merges a burst of changes. */
 const START_DELAY_MS = 2 * SECOND_MS;
@@ -13,14 +13,19 @@ const RECONNECTION_GRACE_MS = 2 * MINUTE_MS;
 
 function startOfflinePrefetch(ports: Ports): () => void {
   const { realtimeChannel } = ports;
-  const changeTimesById = new Map<string, number>();
+  const changeTimesByKey = new Map<string, number>();
   let missedChangeTimeMs = Date.now() - RECONNECTION_GRACE_MS;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let retryTimer: typeof timer;
   let isStopped = false;
 
-  function getChangeTimeMs(id: string): number {
-    return Math.max(missedChangeTimeMs, changeTimesById.get(id) ?? 0);
+  function getChangeTimeMs(resource: Resource, id = ''): number {
+    return Math.max(missedChangeTimeMs, changeTimesByKey.get(resource + id) ?? 0);
+  }
+
+  function handleChange(resource: Resource, id = ''): void {
+    changeTimesByKey.set(resource, Date.now()).set(resource + id, Date.now());
+    schedulePrefetch();
   }
 
   function schedulePrefetch(): void {
@@ -36,14 +41,16 @@ function startOfflinePrefetch(ports: Ports): () => void {
   }
 
   const unsubscribeFromMessages = realtimeChannel.subscribeToMessages((message) => {
-    if (message.type === 'ready') missedChangeTimeMs = Date.now() - RECONNECTION_GRACE_MS;
-    else if (message.type === 'changed' && 'id' in message)
-      changeTimesById.set(message.id, Date.now());
-    else return;
+    if (message.type === 'changed' && 'id' in message) handleChange(message.resource, message.id);
+    if (message.type !== 'ready') return;
+    missedChangeTimeMs = Date.now() - RECONNECTION_GRACE_MS;
     schedulePrefetch();
   });
   const unsubscribeFromMutations = queryClient.getMutationCache().subscribe((event) => {
-    if (event.type === 'updated' && event.action.type === 'success') schedulePrefetch();
+    if (event.type !== 'updated' || event.action.type !== 'success') return;
+    // The rider may have just joined or created one, while the socket is down.
+    handleChange('ride');
+    handleChange('club');
   });
   schedulePrefetch();
 

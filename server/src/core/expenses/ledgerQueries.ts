@@ -16,8 +16,9 @@ export function decodeExpense({ rideId, riders }: LedgerContext, entry: LedgerEn
 }
 
 export const listExpenses: UseCase<'listExpenses'> = async ({ database }, input, { userId }) => {
-  const context = await getLedgerContext(database, input.rideId, userId);
+  // The riders are read last, so that they include everyone whom the page names.
   const { items, nextCursor } = await database.expenses.listEntryPage(input.rideId, input);
+  const context = await getLedgerContext(database, input.rideId, userId);
   return { items: items.map((entry) => decodeExpense(context, entry)), nextCursor };
 };
 

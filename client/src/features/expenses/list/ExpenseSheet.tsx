@@ -86,6 +86,7 @@ export function ExpenseSheet({
       <Money
         label={describeEntry(ledger, entry)}
         variant="display"
+        className="mt-2"
         amountMinor={entry.amountMinor}
       />
       <DividedList>

@@ -82,7 +82,7 @@ export function BalancesCard({ ledger }: { ledger: ProjectedLedger }): ReactNode
               role="listitem"
               className="flex-row items-center gap-2"
             >
-              <Text variant="small" weight="medium" numberOfLines={2} className="w-[22%]">
+              <Text variant="small" weight="medium" numberOfLines={1} className="w-1/4">
                 {getShortName(ledger, balance.userId)}
               </Text>
               <BalanceBar
