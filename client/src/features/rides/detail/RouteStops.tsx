@@ -20,7 +20,7 @@ import { describeAudience, formatWaypointKind } from '../core/rideLabels';
 export function RouteStops({ ride }: { ride: Ride }): ReactNode {
   return (
     <>
-      <SectionHeader title="Route" detail={`${formatRouteDuration(ride)} of riding`} />
+      <SectionHeader title="Route" detail={formatRouteDuration(ride)} />
       <Card padding="rows">
         <DividedList>
           {ride.waypoints.map((waypoint, index) => {
