@@ -1,4 +1,4 @@
-import { formatDay, formatTime } from '@ghatline/domain/common/format';
+import { formatDayAndTime, formatTime } from '@ghatline/domain/common/format';
 import { countCalendarDays } from '@ghatline/domain/common/time';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Lock from 'lucide-react-native/icons/lock';
@@ -21,8 +21,8 @@ import { DocumentCard } from './DocumentCard';
 import { DocumentsSkeleton } from './DocumentsSkeleton';
 
 function formatUpdateTime(fetchedAt: string, nowMs: number): string {
-  const day = countCalendarDays(fetchedAt, nowMs) === 0 ? 'today' : formatDay(fetchedAt);
-  return `Updated ${day}, ${formatTime(fetchedAt)}`;
+  const isToday = countCalendarDays(fetchedAt, nowMs) === 0;
+  return isToday ? `Updated at ${formatTime(fetchedAt)}` : `Updated ${formatDayAndTime(fetchedAt)}`;
 }
 
 export function DocumentList(): ReactElement {
