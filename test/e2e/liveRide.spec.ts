@@ -32,7 +32,7 @@ test('acceptance check 4: a silent rider is stale after 60 s and offline after 5
   await expect(getMarker(page, 'Rider, Seen now')).toBeVisible();
 
   await advanceClocks(server, page, MINUTE_MS);
-  await expect(getMarker(page, 'Rider, Weak signal')).toContainText('1 min ago');
+  await expect(getMarker(page, 'Rider, Stale')).toContainText('1 min ago');
   await expectAccessible(page);
 
   await advanceClocks(server, page, 4 * MINUTE_MS);
@@ -53,7 +53,7 @@ test('two riders see each other move, and one vanishes when sharing goes off', a
   const getPoint = (northKm) => createPing(rideId, northKm);
   const [meeraPage, farhanPage] = await Promise.all([
     openApp(meera, `/ride/${rideId}/live`, createLocationOptions(getPoint(0))),
-    openApp(farhan, '/', createLocationOptions(getPoint(1))),
+    openApp(farhan, '/', createLocationOptions(getPoint(4))),
   ]);
   const expectPixelsApart = async (minimum, maximum) => {
     for (const [page, name] of [
@@ -76,11 +76,11 @@ test('two riders see each other move, and one vanishes when sharing goes off', a
   await expect(getMarker(meeraPage, 'Farhan')).toBeHidden();
   await sharingSwitch.click();
   await getButton(farhanPage, 'Turn on').click();
-  // A kilometre is 152 pixels at the zoom of an approximate route.
-  await expectPixelsApart(142, 162);
+  // A kilometre is 19 pixels at the zoom of an approximate route.
+  await expectPixelsApart(66, 86);
 
-  await Promise.all([moveTo(meeraPage, getPoint(-0.25)), moveTo(farhanPage, getPoint(1.25))]);
-  await expectPixelsApart(218, 238);
+  await Promise.all([moveTo(meeraPage, getPoint(-1)), moveTo(farhanPage, getPoint(5))]);
+  await expectPixelsApart(104, 124);
 
   await sharingSwitch.click();
   await expect(farhanPage.getByText('Location not shared')).toBeVisible();

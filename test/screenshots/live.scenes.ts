@@ -9,7 +9,7 @@ import { createLocationOptions, moveTo } from '../e2e/support/location';
 import { BENGALURU, createActiveTestRide, MANDYA, MYSURU } from '../support/rides';
 import { defineScene, defineStateScenes } from './support/scenes';
 
-const LEAD_KM = 6;
+const LEAD_KM = 44;
 const FIRST_NAMES = ['Anil', 'Bhavana', 'Chetan', 'Deepa', 'Imran', 'Leela', 'Venkataramanan'];
 const LAST_NAMES = ['Rao', 'Shetty', 'Gowda', 'Nair', 'Pinto'];
 
@@ -35,9 +35,9 @@ function createCrowd(riderCount, gapKm, spacingKm) {
 const GROUP = [
   { name: 'Farhan Ali', gapKm: 0.3 },
   ...createCrowd(17, 0.62, 0.002),
-  { name: 'Divya Menon', gapKm: 0.95, ageMinutes: 2 },
-  { name: 'Rohan D’Souza', gapKm: 1.26, ageMinutes: 6 },
-  { name: 'Kiran Shetty', gapKm: 3.1, role: 'sweep' },
+  { name: 'Divya Menon', gapKm: 5.2, ageMinutes: 2 },
+  { name: 'Rohan D’Souza', gapKm: 8, ageMinutes: 6 },
+  { name: 'Kiran Shetty', gapKm: 1.2, role: 'sweep' },
   { name: 'Nisha Kamath' },
 ];
 

@@ -6,12 +6,6 @@ import { countByFreshness, type GroupMember, hasLeftRoute, type RiderAlert } fro
 
 const TOGETHER_KM = 0.05;
 
-export const FRESHNESS_NAMES: Record<Freshness, string> = {
-  live: 'live',
-  stale: 'weak signal',
-  offline: 'offline',
-};
-
 /** `kind` selects the icon and the colour that go with the text. */
 export interface RiderStatus {
   kind: Freshness | 'alert';
@@ -35,7 +29,7 @@ export function describeMember(member: GroupMember): RiderStatus {
   const { freshness: kind, alert } = member;
   const lastSeen = formatLastSeen(member.ageMs);
   if (kind === 'offline') return { kind, text: `Offline · ${lastSeen}` };
-  if (kind === 'stale') return { kind, text: `Weak signal · ${lastSeen}` };
+  if (kind === 'stale') return { kind, text: `Stale · ${lastSeen}` };
   if (alert?.kind === 'farBehind') return { kind: 'alert', text: 'Far behind' };
   if (alert) return { kind: 'alert', text: describeAlert(alert) };
   if (hasLeftRoute(member)) return { kind: 'alert', text: 'Off route' };
@@ -52,7 +46,7 @@ export function describeCluster(members: [GroupMember, ...GroupMember[]]): Rider
   }
   for (const kind of ['offline', 'stale'] as const) {
     const count = countByFreshness(members, kind);
-    if (count > 0) return { kind, text: `${count} ${FRESHNESS_NAMES[kind]}` };
+    if (count > 0) return { kind, text: `${count} ${kind}` };
   }
   return { kind: 'live', text: 'now' };
 }

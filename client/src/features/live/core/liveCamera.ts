@@ -4,8 +4,8 @@ import type { Progress } from '../../guidance/core/progress';
 import type { MapCamera } from '../../maps/core/camera';
 import type { GroupMember } from './group';
 
-/** A coarse line can be a kilometre from the road, and must still be in view. */
-const FOLLOW_ZOOMS = { street: 15, track: 14.5, coarse: 13.5 };
+/** A coarse line can be kilometres from the road, so the towns around it give the bearings. */
+const FOLLOW_ZOOMS = { street: 15, track: 14.5, coarse: 10.5 };
 
 /** `free` leaves the map where the rider dragged it. */
 export type CameraMode =

@@ -12,7 +12,6 @@ import { describeCluster, describeMember, type RiderStatus } from './groupTexts'
 export const RIDER_DOT_SIZE = 36;
 export const RIDER_LABEL_HEIGHT = 26;
 const DOT_CLEARANCE = { width: RIDER_DOT_SIZE + 8, height: RIDER_DOT_SIZE + 8 };
-const OWN_ARROW_SIZE = { width: 28, height: 28 };
 const LABEL_PADDING = 14;
 const STATUS_ICON_WIDTH = 18;
 const MAX_TITLE_WIDTH = 100;
@@ -29,6 +28,8 @@ export interface RiderMarkerLayout {
   title: string;
   status: RiderStatus;
   accessibilityLabel: string;
+  /** Set for riders who would be under the viewer's arrow, and are drawn this far from it. */
+  ownOffset?: Pixel;
   /** Relative to the dot. Null when every side is taken. */
   labelBox: Box | null;
 }
@@ -36,6 +37,7 @@ export interface RiderMarkerLayout {
 interface Cluster {
   box: Box;
   members: [GroupMember, ...GroupMember[]];
+  ownOffset?: Pixel;
 }
 
 function rotatePixel({ x, y }: Pixel, degrees: number): Pixel {
@@ -52,15 +54,32 @@ export function getDotBox(coordinate: Coordinate, view: CameraTarget): Box {
   return { x: x + view.width / 2, y: y + view.height / 2, ...DOT_CLEARANCE };
 }
 
+/** The nearest offset, in one of eight directions, at which `box` is clear of `ownBox`. */
+function calculateOwnOffset(box: Box, ownBox: Box): Pixel {
+  const [deltaX, deltaY] = [box.x - ownBox.x, box.y - ownBox.y];
+  const distance = Math.max(Math.abs(deltaX), Math.abs(deltaY));
+  const { width, height } = DOT_CLEARANCE;
+  if (distance < 1) return { x: 0, y: height };
+  return { x: Math.round(deltaX / distance) * width, y: Math.round(deltaY / distance) * height };
+}
+
 /** A fixed order keeps each cluster on the same rider, preferably a live one, as the group moves. */
-function clusterMembers(members: GroupMember[], view: CameraTarget): Cluster[] {
+function clusterMembers(members: GroupMember[], view: CameraTarget, ownBox?: Box): Cluster[] {
   const clusters: Cluster[] = [];
   const sortedMembers = [...members].sort(
     (first, second) =>
       FRESHNESS_ORDER.indexOf(first.freshness) - FRESHNESS_ORDER.indexOf(second.freshness) ||
       first.position.participantNumber - second.position.participantNumber,
   );
-  for (const member of sortedMembers) {
+  const isUnderArrow = ({ position }: GroupMember): boolean =>
+    ownBox !== undefined && doBoxesOverlap(getDotBox(position, view), ownBox);
+  const [closeMember, ...otherCloseMembers] = sortedMembers.filter(isUnderArrow);
+  if (ownBox && closeMember) {
+    const ownOffset = calculateOwnOffset(getDotBox(closeMember.position, view), ownBox);
+    const box = { ...ownBox, x: ownBox.x + ownOffset.x, y: ownBox.y + ownOffset.y };
+    clusters.push({ box, members: [closeMember, ...otherCloseMembers], ownOffset });
+  }
+  for (const member of sortedMembers.filter((candidate) => !isUnderArrow(candidate))) {
     const box = getDotBox(member.position, view);
     const cluster = clusters.find((candidate) => doBoxesOverlap(candidate.box, box));
     if (cluster) cluster.members.push(member);
@@ -95,16 +114,13 @@ export function layOutRiderMarkers(
   const { width, height } = view;
   const frameBox = { x: width / 2, y: height / 2, width, height };
   const otherMembers = group.filter(({ isOwn }) => !isOwn);
-  const clusters = clusterMembers(otherMembers, view).filter(({ box }) =>
+  const ownBoxes = group
+    .filter(({ isOwn }) => isOwn)
+    .map(({ position }) => getDotBox(position, view));
+  const clusters = clusterMembers(otherMembers, view, ownBoxes[0]).filter(({ box }) =>
     doBoxesOverlap(box, { ...frameBox, width: 2 * width, height: 2 * height }),
   );
-  const obstacles = [
-    ...coveredBoxes,
-    ...clusters.map(({ box }) => box),
-    ...group
-      .filter(({ isOwn }) => isOwn)
-      .map(({ position }) => ({ ...getDotBox(position, view), ...OWN_ARROW_SIZE })),
-  ];
+  const obstacles = [...coveredBoxes, ...clusters.map(({ box }) => box), ...ownBoxes];
 
   function placeClusterLabel(cluster: Cluster, labelWidth: number): Box | null {
     const { box } = cluster;
@@ -121,7 +137,7 @@ export function layOutRiderMarkers(
   }
 
   return clusters.map((cluster) => {
-    const { members } = cluster;
+    const { members, ownOffset } = cluster;
     const [{ participant, freshness }] = members;
     const riderCount = members.length;
     const isSingle = riderCount === 1;
@@ -129,6 +145,15 @@ export function layOutRiderMarkers(
     const status = describeCluster(members);
     const accessibilityLabel = `${title}, ${(isSingle ? describeMember(members[0]) : status).text}`;
     const labelBox = placeClusterLabel(cluster, estimateWidth(title, status));
-    return { participant, riderCount, freshness, title, status, accessibilityLabel, labelBox };
+    return {
+      participant,
+      riderCount,
+      freshness,
+      title,
+      status,
+      accessibilityLabel,
+      ownOffset,
+      labelBox,
+    };
   });
 }

@@ -1,9 +1,10 @@
 import { memo, type ReactNode, useMemo } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { LabelledSymbol } from '../../maps/components/LabelledSymbol';
 import { MapMarker } from '../../maps/components/MapMarker';
+import { useLocationStore } from '../../tracking/location/locationService';
 import { useRiderPosition } from '../../tracking/positions/liveStore';
 import { RIDER_DOT_SIZE, RIDER_LABEL_HEIGHT, type RiderMarkerLayout } from '../core/markerLayout';
 import { RiderDot } from './RiderDot';
@@ -38,6 +39,16 @@ function RiderSymbol({ layout }: { layout: RiderMarkerLayout }): ReactNode {
   );
 }
 
+/** A marker is centred on its point, so padding on one side shifts its content by half as much. */
+function getOffsetPadding({ x, y } = { x: 0, y: 0 }): ViewStyle {
+  return {
+    paddingLeft: Math.max(0, 2 * x),
+    paddingRight: Math.max(0, -2 * x),
+    paddingTop: Math.max(0, 2 * y),
+    paddingBottom: Math.max(0, -2 * y),
+  };
+}
+
 interface RiderMarkerProps {
   rideId: string;
   layout: RiderMarkerLayout;
@@ -49,11 +60,19 @@ export const RiderMarker = memo(function RiderMarker({
   layout,
 }: RiderMarkerProps): ReactNode {
   const position = useRiderPosition(rideId, layout.participant.participantNumber);
-  const symbol = useMemo(() => <RiderSymbol layout={layout} />, [layout]);
+  const ownPosition = useLocationStore((state) => layout.ownOffset && state.position);
+  const symbol = useMemo(
+    () => (
+      <View style={getOffsetPadding(layout.ownOffset)}>
+        <RiderSymbol layout={layout} />
+      </View>
+    ),
+    [layout],
+  );
   return (
     position && (
       <MapMarker
-        coordinate={position}
+        coordinate={ownPosition ?? position}
         zIndex={Z_INDEX}
         accessibilityLabel={layout.accessibilityLabel}
       >

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Pill } from '../../../components/Pill';
 import { countByFreshness } from '../core/group';
-import { FRESHNESS_NAMES, summarizeAlerts } from '../core/groupTexts';
+import { summarizeAlerts } from '../core/groupTexts';
 import { useGroup } from '../GroupProvider';
 
 const FRESHNESS_TONES = [
@@ -19,7 +19,7 @@ export function FreshnessCounts(): ReactNode {
     <View className="shrink flex-row flex-wrap gap-1">
       {FRESHNESS_TONES.map(([freshness, tone]) => {
         const count = countByFreshness(members, freshness);
-        const label = `${count} ${FRESHNESS_NAMES[freshness]}`;
+        const label = `${count} ${freshness}`;
         return count > 0 && <Pill key={freshness} label={label} tone={tone} />;
       })}
     </View>
