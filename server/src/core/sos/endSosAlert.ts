@@ -13,7 +13,7 @@ function createEndUseCase(
       const alert = await getVisibleAlert(transaction, alertId, userId, 'sender');
       for (const endedAlertId of await transaction.sos.endAlerts(alert, state, transaction.now)) {
         await enqueueEndNotices(transaction, endedAlertId);
-        await notifyGroup(transaction, endedAlertId);
+        await notifyGroup(transaction, await getVisibleAlert(transaction, endedAlertId, userId));
       }
       return loadAlertView(transaction, alertId, userId, transaction.now);
     });

@@ -10,11 +10,13 @@ import type { EventHandler } from '../common/Feature';
 import { type Job, URGENT_RETRY_INTERVAL_MS } from '../common/Job';
 import { toGroupView } from './alertAccess';
 
+type GroupAlert = Pick<SosAlertRecord, 'id' | 'userId' | 'name' | 'state' | 'groupUserIds'>;
+
 /** The inbox rows of a larger group are written by a job, so that they delay no SMS or push. */
 const MAX_INLINE_INBOX_COUNT = 50;
 
 /** It names no place, since the inbox keeps its text after the alert has ended. */
-function buildMessage(alert: SosAlertRecord): PushMessage {
+function buildMessage(alert: GroupAlert): PushMessage {
   const headline = formatAlertHeadline(alert);
   const path = `/sos/${alert.id}`;
   return alert.state === 'active'
@@ -22,7 +24,7 @@ function buildMessage(alert: SosAlertRecord): PushMessage {
     : { title: headline, body: END_STATE_TEXTS[alert.state], priority: 'normal', path };
 }
 
-async function addInboxEntries(transaction: Transaction, alert: SosAlertRecord): Promise<void> {
+async function addInboxEntries(transaction: Transaction, alert: GroupAlert): Promise<void> {
   const kind = alert.state === 'active' ? 'sos_alert' : 'sos_ended';
   const batchId = await transaction.notifications.insertBatch(
     alert.groupUserIds,
@@ -57,12 +59,11 @@ export const addSosInboxEntriesJob: GroupJob = {
 };
 
 /** Tells the group of the alert's current state: by the `sos` event, a push and the inbox. */
-export async function notifyGroup(transaction: Transaction, alertId: string): Promise<void> {
-  transaction.publishEvent({ type: 'sos_changed', alertId });
-  const alert = await transaction.sos.findAlert(alertId);
-  if (!alert?.groupUserIds.length) return;
+export async function notifyGroup(transaction: Transaction, alert: GroupAlert): Promise<void> {
+  transaction.publishEvent({ type: 'sos_changed', alertId: alert.id });
+  if (alert.groupUserIds.length === 0) return;
 
-  const payload = { alertId, state: alert.state };
+  const payload = { alertId: alert.id, state: alert.state };
   transaction.enqueueJob(sendSosPushJob, payload);
   if (alert.groupUserIds.length > MAX_INLINE_INBOX_COUNT) {
     transaction.enqueueJob(addSosInboxEntriesJob, payload);

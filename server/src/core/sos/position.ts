@@ -8,7 +8,7 @@ import { assertAlertLive, getVisibleAlert, loadAlertView } from './alertAccess';
 
 /** Returns null for a report without a usable fix. */
 export async function resolvePosition(
-  { places, now }: Transaction,
+  { places, now }: Pick<Transaction, 'places' | 'now'>,
   { lat, lng, fixAt }: Input<'sendSosAlert'>,
 ): Promise<SosPosition | null> {
   const coordinate = { lat: lat ?? 0, lng: lng ?? 0 };

@@ -13,42 +13,54 @@ import { startSmsDelivery } from './smsDelivery';
 /** 120 bits. In hex, they fill one DLT variable, and no SMS app cuts the link at a symbol. */
 const LINK_TOKEN_BYTES = 15;
 
-async function assertCooldownElapsed({ sos, now }: Transaction, userId: string): Promise<void> {
+async function getCooldownMs({ sos, now }: Transaction, userId: string): Promise<number> {
   const latestAlert = await sos.findLatestAlert(userId);
-  const remainingMs = latestAlert ? SOS_COOLDOWN_MS - getElapsedMs(latestAlert.createdAt, now) : 0;
-  if (remainingMs <= 0) return;
-  throw new ApiError('SOS_COOLDOWN', `previous alert is less than ${SOS_COOLDOWN_MS} ms old`, {
-    retryAfterSeconds: Math.ceil(Math.min(remainingMs, SOS_COOLDOWN_MS) / SECOND_MS),
+  if (!latestAlert) return 0;
+  return SOS_COOLDOWN_MS - Math.max(0, getElapsedMs(latestAlert.createdAt, now));
+}
+
+function createRefusal(alertId: string, cooldownMs: number): ApiError {
+  if (cooldownMs <= 0)
+    return new ApiError('ID_CONFLICT', `alert id ${alertId} belongs to another user`);
+  return new ApiError('SOS_COOLDOWN', `previous alert is less than ${SOS_COOLDOWN_MS} ms old`, {
+    retryAfterSeconds: Math.ceil(cooldownMs / SECOND_MS),
   });
 }
 
-export const sendSosAlert: UseCase<'sendSosAlert'> = (
-  { database },
+/** Each statement before the commit delays the alert, so only what needs the lock runs under it. */
+export const sendSosAlert: UseCase<'sendSosAlert'> = async (
+  { database, timeSource },
   { id = randomUUID(), ...fix },
   { userId },
-) =>
-  database.runInTransaction(async (transaction) => {
-    const { users, sos, now } = transaction;
-    await users.lockUser(userId);
+) => {
+  const now = timeSource.getCurrentTime();
+  const [group, position] = await Promise.all([
+    getSosGroup(database, userId, now),
+    resolvePosition({ places: database.places, now }, fix),
+  ]);
+  const alert = {
+    ...position,
+    id,
+    userId,
+    rideId: group.rideIds[0] ?? null,
+    linkToken: randomBytes(LINK_TOKEN_BYTES).toString('hex'),
+    groupUserIds: group.userIds,
+    groupNames: group.names,
+    createdAt: now.toISOString(),
+    expiresAt: addMilliseconds(now, SOS_LIFETIME_MS).toISOString(),
+  };
+
+  await database.runInTransaction(async (transaction) => {
+    const { users, sos } = transaction;
+    const { name } = await users.lockUser(userId);
+    const cooldownMs = await getCooldownMs(transaction, userId);
+    if (cooldownMs <= 0 && (await sos.insertAlert(alert))) {
+      await startSmsDelivery(transaction, alert, group.smsUserIds);
+      await notifyGroup(transaction, { ...alert, name, state: 'active' });
+      return;
+    }
     const isRetry = (await sos.findAlert(id))?.userId === userId;
-    if (isRetry) return loadAlertView(transaction, id, userId, now);
-    await assertCooldownElapsed(transaction, userId);
-
-    const group = await getSosGroup(transaction, userId, now);
-    const isInserted = await sos.insertAlert({
-      ...(await resolvePosition(transaction, fix)),
-      id,
-      userId,
-      rideId: group.rideIds[0] ?? null,
-      linkToken: randomBytes(LINK_TOKEN_BYTES).toString('hex'),
-      groupUserIds: group.userIds,
-      groupNames: group.names,
-      createdAt: now.toISOString(),
-      expiresAt: addMilliseconds(now, SOS_LIFETIME_MS).toISOString(),
-    });
-    if (!isInserted) throw new ApiError('ID_CONFLICT', `alert id ${id} belongs to another user`);
-
-    await startSmsDelivery(transaction, { id, userId }, group.smsUserIds);
-    await notifyGroup(transaction, id);
-    return loadAlertView(transaction, id, userId, now);
+    if (!isRetry) throw createRefusal(id, cooldownMs);
   });
+  return loadAlertView(database, id, userId, now);
+};
