@@ -114,9 +114,10 @@ test('every rider in view is counted once, and no dot or label covers another', 
         const riderCount = markers.reduce((sum, marker) => sum + marker.riderCount, 0);
         assert.equal(riderCount, riders.length - 1);
 
-        const boxes = [group[0], ...markers].flatMap(({ participant, labelBox, ownOffset }) => {
+        const ownMember = group.find(({ isOwn }) => isOwn);
+        const boxes = [ownMember, ...markers].flatMap(({ participant, labelBox, ownOffset }) => {
           const { position } = group.find((member) => member.participant === participant);
-          const anchor = getDotBox(ownOffset ? group[0].position : position, view);
+          const anchor = getDotBox(ownOffset ? ownMember.position : position, view);
           const [x, y] = [anchor.x + (ownOffset?.x ?? 0), anchor.y + (ownOffset?.y ?? 0)];
           const dotBox = { x, y, width: RIDER_DOT_SIZE, height: RIDER_DOT_SIZE };
           if (!labelBox) return dotBox;
