@@ -1,13 +1,11 @@
 import type { AddressInfo } from 'node:net';
 import type { Router } from 'express';
 import { loadGeography } from '../adapters/geography/geography';
-import { parseGpx } from '../adapters/gpx/gpxParser';
 import { createEndpointRouter } from '../adapters/http/endpointRouter';
 import { createHttpApp } from '../adapters/http/httpApp';
 import { startHttpServer, stopHttpServer } from '../adapters/http/httpServer';
 import { startJobWorkers } from '../adapters/jobs/jobRunner';
 import { watchActiveMap } from '../adapters/mapData/mapWatcher';
-import { renderDocument } from '../adapters/pdfium/documentRenderer';
 import { createDatabase } from '../adapters/postgres/database';
 import { connectEventBus } from '../adapters/postgres/eventBus';
 import { migrateDatabase } from '../adapters/postgres/migrations';
@@ -24,6 +22,7 @@ import { createPushRelay } from '../core/notifications/pushRelay';
 import { createPingRelay } from '../core/tracking/relay/pingRelay';
 import type { Database } from '../ports/Database';
 import type { PushSender } from '../ports/PushSender';
+import { createFileProcessor } from './fileProcessor';
 import { openMap } from './mapData';
 import type { Settings } from './settings';
 
@@ -79,6 +78,7 @@ export async function createServer(options: ServerOptions): Promise<RunningServe
     (dataset) => openMap(dataset, settings.databaseUrl, database),
     logger,
   );
+  const fileProcessor = createFileProcessor();
   const relayDependencies = { database, eventBus, sockets: registry, logger, timeSource };
   const dependencies: Dependencies = {
     ...providedDependencies,
@@ -89,8 +89,7 @@ export async function createServer(options: ServerOptions): Promise<RunningServe
     imageProcessor: sharpImageProcessor,
     mapData,
     geography: loadGeography(),
-    parseGpx,
-    renderDocument,
+    fileProcessor,
     pushSender: createPushSender(database),
   };
   const authenticateToken = createAuthenticator(dependencies);
@@ -112,6 +111,7 @@ export async function createServer(options: ServerOptions): Promise<RunningServe
       await stopHttpServer(httpServer);
       await stopJobWorkers();
       await dependencies.pingRelay.close();
+      await fileProcessor.close();
       await mapData.close();
       await eventBus.close();
       await pool.end();

@@ -16,5 +16,5 @@ export interface GpxDocument {
   waypoints: GpxPoint[];
 }
 
-/** Rejects with NOT_GPX or GPX_DAMAGED. */
-export type GpxParser = (file: Uint8Array) => Promise<GpxDocument>;
+/** Throws NOT_GPX or GPX_DAMAGED. */
+export type GpxParser = (file: Uint8Array) => GpxDocument;

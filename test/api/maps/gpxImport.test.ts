@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setImmediate as waitForEventLoop } from 'node:timers/promises';
 import { calculateLengthKm, encodePolyline } from '@ghatline/domain/maps/polyline';
 import { MAX_GPX_BYTES } from '@ghatline/domain/maps/routeSchemas';
 import { setUpApiTest } from '../../support/apiTest';
@@ -155,4 +156,14 @@ test('each kind of bad file is refused with its cause', async () => {
   ]) {
     await assertRefused(importGpx(content), expectedCode);
   }
+});
+
+test('the event loop keeps running while a line is measured', async () => {
+  const waypoints = [line[0], line.at(-1)].map((point) => ({ ...point, label: 'Stop' }));
+  const route = server.dependencies.fileProcessor.buildLineRoute(
+    encodePolyline(createLine(20_000, 0.00002)),
+    waypoints,
+  );
+  assert.equal(await Promise.race([route, waitForEventLoop('event loop')]), 'event loop');
+  assert.equal((await route).source, 'gpx');
 });

@@ -5,8 +5,11 @@ import pLimit from 'p-limit';
 import sharp from 'sharp';
 import type { BaseMap } from '../../ports/BaseMap';
 import type { MapDataset } from '../../ports/MapData';
-import { createRendererThread } from './renderer';
+import { createWorkerThread } from '../workers/workerThread';
+import type { Renderer } from './rendererWorker';
 import type { PlaceSource } from './tiles/placeLayer';
+
+const WORKER_URL = new URL('./rendererWorker.ts', import.meta.url);
 
 const CACHE_SIZE_BYTES = 32 * 1024 * 1024;
 const CACHE_ENTRY_OVERHEAD_BYTES = 512;
@@ -42,7 +45,10 @@ function rasterizeSvg(svg: string): Promise<Uint8Array> {
 }
 
 export function openBaseMap(dataset: MapDataset, placeSource: PlaceSource): BaseMap {
-  const renderer = createRendererThread(dataset, placeSource);
+  const { runCall, close } = createWorkerThread<Renderer>(WORKER_URL, {
+    workerData: dataset,
+    mainFunctions: placeSource,
+  });
   const attribution = dataset.isImported ? IMPORTED_ATTRIBUTION : BUNDLED_ATTRIBUTION;
   const getCachedTile = createContentCache();
   const getCachedThumbnail = createContentCache();
@@ -51,12 +57,12 @@ export function openBaseMap(dataset: MapDataset, placeSource: PlaceSource): Base
     attribution,
     getTile: (address) =>
       getCachedTile(`${address.z}/${address.x}/${address.y}`, () =>
-        renderer.buildTile(address).then(compress),
+        runCall((renderer) => renderer.buildTile(address)).then(compress),
       ),
     getThumbnail: (request) =>
       getCachedThumbnail(`${request.thumbnailId}/${request.theme}/${request.size}`, () =>
-        renderer.drawThumbnail(request, attribution).then(rasterizeSvg),
+        runCall((renderer) => renderer.drawThumbnail(request, attribution)).then(rasterizeSvg),
       ),
-    close: renderer.close,
+    close,
   };
 }

@@ -1,13 +1,18 @@
 import { type MessagePort, parentPort, workerData } from 'node:worker_threads';
-import { createBirpc } from 'birpc';
+import type { ThumbnailRequest, TileAddress } from '../../ports/BaseMap';
 import type { MapDataset } from '../../ports/MapData';
-import type { Renderer } from './renderer';
+import { openRpcChannel } from '../workers/rpcChannel';
 import { drawThumbnail } from './thumbnails/thumbnail';
 import type { PlaceSource } from './tiles/placeLayer';
 import { openTileSource, type TileSource } from './tiles/tileSource';
 import { encodeTile } from './tiles/vectorTile';
 
-const port = parentPort as MessagePort;
+export interface Renderer {
+  /** An uncompressed Mapbox vector tile. */
+  buildTile: (address: TileAddress) => Promise<Uint8Array>;
+  /** An SVG document. */
+  drawThumbnail: (request: ThumbnailRequest, attribution: string) => Promise<string>;
+}
 
 const renderer: Renderer = {
   buildTile: async (address) => encodeTile(await readTile(address)),
@@ -19,7 +24,4 @@ const placeSource: PlaceSource = {
 };
 // The port queues calls until it has a listener, so none arrives before the tile source is open.
 const readTile: TileSource = await openTileSource(workerData as MapDataset, placeSource);
-const mainThread = createBirpc<PlaceSource, Renderer>(renderer, {
-  post: (message) => port.postMessage(message),
-  on: (listener) => port.on('message', listener),
-});
+const mainThread = openRpcChannel<PlaceSource>(parentPort as MessagePort, renderer);

@@ -1,9 +1,8 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { ApiError } from '@ghatline/domain/contract/errors';
 import sax from 'sax';
 import type { GpxDocument, GpxLine, GpxParser, GpxPoint } from '../../ports/GpxParser';
 
-/** A few milliseconds of parsing, so that a large file does not delay pings or an SOS. */
+/** A file without a root element in its first chunk is refused without reading the rest. */
 const CHUNK_BYTES = 32 * 1024;
 const MAX_DEPTH = 50;
 const MAX_LINE_COUNT = 1000;
@@ -66,7 +65,7 @@ function createNotGpxError(): ApiError {
   return new ApiError('NOT_GPX', 'file does not start with a gpx root element');
 }
 
-export const parseGpx: GpxParser = async (file) => {
+export const parseGpx: GpxParser = (file) => {
   const document: GpxDocument = { tracks: [], routes: [], waypoints: [] };
   const openElements: OpenElement[] = [];
   let hasRoot = false;
@@ -93,7 +92,6 @@ export const parseGpx: GpxParser = async (file) => {
     const chunk = file.subarray(offset, offset + CHUNK_BYTES);
     parser.resume().write(decoder.decode(chunk, { stream: true }));
     if (!hasRoot) throw createNotGpxError();
-    await yieldToEventLoop();
   }
   if (openElements.length > 0) throw new ApiError('GPX_DAMAGED', 'file ends before </gpx>');
   return document;

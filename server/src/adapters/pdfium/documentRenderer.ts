@@ -2,7 +2,7 @@ import { ApiError } from '@ghatline/domain/contract/errors';
 import type { DocumentPages } from '@ghatline/domain/documents/schemas';
 import { PDFiumLibrary, type PDFiumPage } from '@hyzyla/pdfium';
 import sharp, { type Sharp } from 'sharp';
-import type { DocumentRenderer } from '../../ports/DocumentRenderer';
+import type { FileProcessor } from '../../ports/FileProcessor';
 
 type PageImage = DocumentPages['pages'][number];
 
@@ -45,7 +45,7 @@ async function renderPdf(content: Uint8Array): Promise<DocumentPages> {
   }
 }
 
-export const renderDocument: DocumentRenderer = async ({ contentType, content }) => {
+export const renderDocument: FileProcessor['renderDocument'] = async ({ contentType, content }) => {
   try {
     if (contentType === 'application/pdf') return await renderPdf(content);
     return { pages: [await encodePage(sharp(content))], pageCount: 1 };

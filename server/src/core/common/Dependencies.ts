@@ -1,8 +1,7 @@
 import type { Database } from '../../ports/Database';
-import type { DocumentRenderer } from '../../ports/DocumentRenderer';
 import type { EventBus } from '../../ports/EventBus';
+import type { FileProcessor } from '../../ports/FileProcessor';
 import type { Geography } from '../../ports/Geography';
-import type { GpxParser } from '../../ports/GpxParser';
 import type { ImageProcessor } from '../../ports/ImageProcessor';
 import type { LockerClient } from '../../ports/LockerClient';
 import type { Logger } from '../../ports/Logger';
@@ -37,8 +36,7 @@ export interface Dependencies {
   imageProcessor: ImageProcessor;
   mapData: MapData;
   geography: Geography;
-  parseGpx: GpxParser;
-  renderDocument: DocumentRenderer;
+  fileProcessor: FileProcessor;
   /** Absent when the server has no credentials for a locker. */
   lockerClient?: LockerClient;
   smsSender: SmsSender;

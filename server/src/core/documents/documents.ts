@@ -57,4 +57,4 @@ export async function getDocumentFile(
 }
 
 export const getDocumentPages: UseCase<'getDocumentPages'> = async (dependencies, input, caller) =>
-  dependencies.renderDocument(await getDocumentFile(dependencies, input, caller));
+  dependencies.fileProcessor.renderDocument(await getDocumentFile(dependencies, input, caller));

@@ -1,4 +1,3 @@
-import type { Coordinate } from '@ghatline/domain/common/geo';
 import { ApiError } from '@ghatline/domain/contract/errors';
 import { mapErrors } from '@ghatline/domain/maps/errors';
 import {
@@ -16,7 +15,7 @@ import { createRoadLeg } from './routes/roadLeg';
 
 const MIN_ROUTE_KM = 0.01;
 
-type RouteDependencies = Pick<Dependencies, 'geography' | 'mapData'>;
+type RouteDependencies = Pick<Dependencies, 'geography' | 'mapData' | 'fileProcessor'>;
 
 function assertRouteLength(lengthKm: number): void {
   if (lengthKm >= MIN_ROUTE_KM && lengthKm <= MAX_ROUTE_KM) return;
@@ -45,11 +44,13 @@ async function buildRoadRoute(
   return route;
 }
 
+/** Slow for a long line, so use cases call it through `fileProcessor`. */
 export function buildLineRoute(
   geography: Geography,
-  line: Coordinate[],
+  routePolyline: string,
   waypoints: Waypoint[],
 ): Route {
+  const line = decodePolyline(routePolyline);
   assertLineCovered(geography, line);
   assertRouteLength(calculateLengthKm(line));
   return assembleRoute('gpx', createLineLegs(geography, line, waypoints));
@@ -62,11 +63,7 @@ export async function buildRoute(
 ): Promise<Route> {
   if (!routePolyline) return buildRoadRoute(dependencies, waypoints);
 
-  const lineRoute = buildLineRoute(
-    dependencies.geography,
-    decodePolyline(routePolyline),
-    waypoints,
-  );
+  const lineRoute = await dependencies.fileProcessor.buildLineRoute(routePolyline, waypoints);
   // A caller can send back a line that was calculated here, and that must not cost it the steps.
   const roadRoute = await buildRoadRoute(dependencies, waypoints).catch((error: unknown) => {
     if (!(error instanceof ApiError)) throw error;

@@ -8,6 +8,7 @@ import {
   thinLine,
 } from '@ghatline/domain/maps/polyline';
 import { MAX_WAYPOINT_COUNT } from '@ghatline/domain/maps/routeSchemas';
+import type { GpxRoute } from '../../../ports/FileProcessor';
 import type { GpxDocument, GpxLine, GpxPoint } from '../../../ports/GpxParser';
 import { locateOnLine } from './lineLegs';
 
@@ -21,7 +22,7 @@ const MAX_TRACK_GAP_KM = 25;
 const STOP_TOLERANCE_KM = 0.3;
 
 /** The file's tracks, else its routes, else its waypoints in order. */
-export function selectGpxLines({ tracks, routes, waypoints }: GpxDocument): GpxLine[] {
+function selectGpxLines({ tracks, routes, waypoints }: GpxDocument): GpxLine[] {
   const candidates: GpxLine[][] = [tracks, routes, [{ points: waypoints }]];
   for (const candidate of candidates) {
     const lines = candidate
@@ -35,8 +36,8 @@ export function selectGpxLines({ tracks, routes, waypoints }: GpxDocument): GpxL
   throw new ApiError('GPX_NO_POINTS', 'file has no track or route with at least 2 points');
 }
 
-/** Joins `lines` into one, at the precision of an encoded polyline. */
-export function joinGpxLines(lines: GpxLine[]): Coordinate[] {
+/** Joins `lines` into one encoded polyline. */
+function joinGpxLines(lines: GpxLine[]): string {
   for (const [before, after] of listAdjacentPairs(lines)) {
     const gapKm = calculateLengthKm([...before.points.slice(-1), ...after.points.slice(0, 1)]);
     if (gapKm > MAX_TRACK_GAP_KM) {
@@ -49,9 +50,7 @@ export function joinGpxLines(lines: GpxLine[]): Coordinate[] {
   const points = lines.flatMap((line) => line.points);
   const spacingKm =
     points.length > MAX_POINT_COUNT ? calculateLengthKm(points) / MAX_POINT_COUNT : 0;
-  return decodePolyline(
-    encodePolyline(thinLine(points, Math.max(MIN_POINT_SPACING_KM, spacingKm))),
-  );
+  return encodePolyline(thinLine(points, Math.max(MIN_POINT_SPACING_KM, spacingKm)));
 }
 
 function isSameStop(first: Coordinate, second: Coordinate): boolean {
@@ -75,7 +74,7 @@ function findFarthestPoint(line: Coordinate[], origin: Coordinate): Coordinate {
 }
 
 /** The ends of `line`, and between them the file's named points that lie on it, in riding order. */
-export function selectGpxStops(document: GpxDocument, line: Coordinate[]): GpxPoint[] {
+function selectGpxStops(document: GpxDocument, line: Coordinate[]): GpxPoint[] {
   const namedPoints = listNamedPoints(document);
   const [start, end] = [...line.slice(0, 1), ...line.slice(-1)].map((point) => ({
     ...point,
@@ -94,4 +93,11 @@ export function selectGpxStops(document: GpxDocument, line: Coordinate[]): GpxPo
   // Its start and end alone would not say where a loop goes.
   if (stops.length === 0 && isSameStop(start, end)) stops.push(findFarthestPoint(line, start));
   return [start, ...stops, end];
+}
+
+export function selectGpxRoute(document: GpxDocument): GpxRoute {
+  const lines = selectGpxLines(document);
+  const routePolyline = joinGpxLines(lines);
+  const stops = selectGpxStops(document, decodePolyline(routePolyline));
+  return { names: [document.name, lines[0]?.name], routePolyline, stops };
 }

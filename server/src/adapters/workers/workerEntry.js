@@ -1,5 +1,6 @@
 // A worker thread does not inherit the TypeScript loader of its process.
+import { argv } from 'node:process';
 import { register } from 'tsx/esm/api';
 
 register();
-await import('./rendererWorker.ts');
+await import(argv.at(-1));
