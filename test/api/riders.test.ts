@@ -114,11 +114,32 @@ test('nearby riders are paged by the distance between cities, whatever their pin
     ],
   );
 
-  assert.deepEqual((await viewer.api.listNearbyRiders({ q: 'tourer' })).items, riders);
+  assert.deepEqual((await viewer.api.listNearbyRiders({ q: 'tourer', limit: 5 })).items, riders);
 
   const { lat, lng } = MYSURU;
   for (const input of [{ lat, lng }, { q: 'mysore' }]) {
     assert.equal((await viewer.api.listNearbyRiders(input)).items[0].name, 'Tourer E');
   }
   assert.deepEqual((await viewer.api.listNearbyRiders({ q: '%' })).items, []);
+});
+
+test('a search finds riders whose city is not in the place index, last and without a distance', async () => {
+  const viewer = await server.createTestUser();
+  for (const [name, city] of [
+    ['Nomad A', 'Atlantis'],
+    ['Nomad B', 'Atlantis'],
+    ['Nomad C', 'Bengaluru'],
+  ]) {
+    await server.createTestUser({ name, city, visibility: 'public' });
+  }
+  const firstPage = await viewer.api.listNearbyRiders({ q: 'nomad', limit: 2 });
+  const lastPage = await viewer.api.listNearbyRiders({ q: 'nomad', cursor: firstPage.nextCursor });
+  assert.deepEqual(
+    [...firstPage.items, ...lastPage.items].map(({ name, distanceKm }) => [name, distanceKm]),
+    [
+      ['Nomad C', 0],
+      ['Nomad A', null],
+      ['Nomad B', null],
+    ],
+  );
 });

@@ -12,6 +12,8 @@ export const smsTemplates = {
     'Ghatline SOS: {name} needs help. Location unknown. It will appear at {publicUrl}/s?t={token}',
   sosResolved: 'Ghatline: {name} is safe. The SOS is over.',
   sosCancelled: 'Ghatline: {name} cancelled the SOS. It was a false alarm.',
+  sosSenderDeleted:
+    'Ghatline: the SOS sent {sentTime} is closed, as the rider deleted their account. Call them to check that they are safe.',
 } as const;
 
 export type SmsTemplateKey = keyof typeof smsTemplates;

@@ -18,7 +18,7 @@ export const riderProfileSchema = riderIdentitySchema.extend({
 export const nearbyRiderSchema = riderIdentitySchema.extend({
   /** The make and model of the first bike in the garage. */
   bikeName: z.string().nullable(),
-  /** To the centre of the rider's city. Null if the search has no origin. */
+  /** To the centre of the rider's city. Null if that or the search's origin is unknown. */
   distanceKm: z.number().nullable(),
 });
 

@@ -37,6 +37,8 @@ export const sosAlertSchema = riderSummarySchema.extend({
   id: z.string(),
   rideId: z.string().nullable(),
   state: z.enum(['active', 'resolved', 'cancelled']),
+  /** Only for an alert that has ended, since deleting an account cancels its live alerts. */
+  isSenderDeleted: z.boolean(),
   /** Null, like the next three, until there is a fix, and again once the alert is over. */
   lat: z.number().nullable(),
   lng: z.number().nullable(),

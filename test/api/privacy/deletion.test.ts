@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { formatPhone } from '@ghatline/domain/auth/phone';
+import { createUseCaseClient } from '../../../dev/demo/demoContext';
 import { setUpApiTest } from '../../support/apiTest';
 import { assertRefused } from '../../support/assertions';
 import { addTestMember, createTestClub } from '../../support/clubs';
 import { createTestPhoto } from '../../support/images';
 import { createTestRide, createTestRiders, joinTestRide, listNotices } from '../../support/rides';
+import { createSosScenario, listSmsTexts, SOS_POSITION } from '../../support/sos';
 import { createLiveTestRide, sendTestPings } from '../../support/tracking';
 
 const server = await setUpApiTest();
@@ -76,6 +78,44 @@ test('a profile edit that was in flight cannot restore the name', async () => {
   await rider.api.requestDeletion({});
   const { users } = server.dependencies.database;
   await assertRefused(users.updateUser(rider.id, { name: rider.name }), 'UNAUTHENTICATED');
+});
+
+test('an SOS or a new bike that was in flight is refused', async () => {
+  const rider = await server.createTestUser();
+  await rider.api.requestDeletion({});
+  const api = createUseCaseClient(server.dependencies, rider.id);
+  await assertRefused(api.sendSosAlert({}), 'UNAUTHENTICATED');
+  await assertRefused(api.addBike({ make: 'Jawa', model: '42', year: 2022 }), 'UNAUTHENTICATED');
+});
+
+test('deletion closes a live SOS and tells its recipients, without calling the rider safe', async () => {
+  const { sender, lead, contacts } = await createSosScenario(server);
+  const { id: alertId } = await sender.api.sendSosAlert(SOS_POSITION);
+  await server.runDueJobs();
+  const socket = await server.openSocket(lead);
+  await sender.api.requestDeletion({});
+  await server.runDueJobs();
+
+  const { alert } = await socket.waitForMessage('sos', (message) => message.alert.isSenderDeleted);
+  assert.deepEqual([alert.state, alert.name, alert.lat], ['cancelled', 'Deleted rider', null]);
+  assert.deepEqual(await lead.api.getSosAlert({ alertId }), alert);
+  const [notice] = await listNotices(lead, 'sos_ended');
+  assert.equal(notice.title, 'This SOS is closed');
+  for (const contact of contacts) {
+    const [alertText, ...laterTexts] = listSmsTexts(server.smsSender, contact);
+    assert.equal(laterTexts.length, 1);
+    assert.match(laterTexts[0], /is closed, as the rider deleted their account/);
+    const page = await fetch(server.url + /\/s\?t=\w+/.exec(alertText)[0]);
+    assert.match(await page.text(), /This SOS is closed/);
+  }
+});
+
+test('a responder who deletes their account is no longer shown as on the way', async () => {
+  const { sender, lead } = await createSosScenario(server);
+  const { id: alertId } = await sender.api.sendSosAlert(SOS_POSITION);
+  await lead.api.respondToSosAlert({ alertId });
+  await lead.api.requestDeletion({});
+  assert.deepEqual((await sender.api.getSosAlert({ alertId })).responders, []);
 });
 
 test('deletion frees a slot for the waitlist, hands on a ride and cancels an empty one', async () => {

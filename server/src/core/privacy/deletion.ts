@@ -9,6 +9,7 @@ import type { Job } from '../common/Job';
 import type { UseCase } from '../common/UseCase';
 import { revokeLocker } from '../documents/revokeLocker';
 import { releaseUserRides } from '../rides/releaseRides';
+import { endAlerts } from '../sos/endSosAlert';
 
 /** Outlasts requests in flight, and leaves nearly all of the 30-day limit for retries. */
 const PURGE_DELAY_MS = HOUR_MS;
@@ -35,11 +36,11 @@ async function releaseMembership(
 
 /** Removes the rider from everything that others see or depend on. It is idempotent. */
 async function closeAccount(transaction: Transaction, userId: string): Promise<void> {
-  const { users, privacy, notifications, now } = transaction;
-  await users.lockUser(userId);
+  const { privacy, notifications, now } = transaction;
   // First, so that no notification of the steps below quotes the rider's name.
   await privacy.eraseProfile(userId, now);
   await notifications.deleteBySubject(userId);
+  await endAlerts(transaction, { userId, createdAt: now.toISOString() }, 'cancelled');
   for (const clubId of await privacy.listClubIds(userId)) {
     await releaseMembership(transaction, clubId, userId);
   }

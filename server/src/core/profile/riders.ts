@@ -62,7 +62,8 @@ export const listNearbyRiders: UseCase<'listNearbyRiders'> = async (
   return {
     items: items.map((rider) => ({
       ...rider,
-      distanceKm: origin && Math.round(calculateDistanceKm(origin, rider)),
+      distanceKm:
+        origin && rider.lat !== null ? Math.round(calculateDistanceKm(origin, rider)) : null,
     })),
     nextCursor,
   };

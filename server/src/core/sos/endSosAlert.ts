@@ -1,8 +1,21 @@
-import type { SosEndState } from '@ghatline/domain/sos/schemas';
+import type { SosAlert, SosEndState } from '@ghatline/domain/sos/schemas';
+import type { Transaction } from '../../ports/Database';
 import type { UseCase } from '../common/UseCase';
 import { getVisibleAlert, loadAlertView } from './alertAccess';
 import { notifyGroup } from './groupDelivery';
 import { enqueueEndNotices } from './smsDelivery';
+
+/** Ends the alerts of `userId` that were live at `createdAt`, and tells their recipients. */
+export async function endAlerts(
+  transaction: Transaction,
+  filter: Pick<SosAlert, 'userId' | 'createdAt'>,
+  state: SosEndState,
+): Promise<void> {
+  for (const alertId of await transaction.sos.endAlerts(filter, state, transaction.now)) {
+    await enqueueEndNotices(transaction, alertId);
+    await notifyGroup(transaction, await getVisibleAlert(transaction, alertId, filter.userId));
+  }
+}
 
 /** An alert that has ended keeps its state, so a repeated request tells nobody twice. */
 function createEndUseCase(
@@ -11,10 +24,7 @@ function createEndUseCase(
   return ({ database }, { alertId }, { userId }) =>
     database.runInTransaction(async (transaction) => {
       const alert = await getVisibleAlert(transaction, alertId, userId, 'sender');
-      for (const endedAlertId of await transaction.sos.endAlerts(alert, state, transaction.now)) {
-        await enqueueEndNotices(transaction, endedAlertId);
-        await notifyGroup(transaction, await getVisibleAlert(transaction, endedAlertId, userId));
-      }
+      await endAlerts(transaction, alert, state);
       return loadAlertView(transaction, alertId, userId, transaction.now);
     });
 }

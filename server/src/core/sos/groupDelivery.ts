@@ -1,6 +1,6 @@
 import { PUSH_RETENTION_MS } from '@ghatline/domain/notifications/pushes';
 import type { PushMessage } from '@ghatline/domain/notifications/schemas';
-import { END_STATE_TEXTS, formatAlertHeadline } from '@ghatline/domain/sos/format';
+import { describeAlertEnd, formatAlertHeadline } from '@ghatline/domain/sos/format';
 import type { SosState } from '@ghatline/domain/sos/schemas';
 import type { Transaction } from '../../ports/Database';
 import type { SosAlertRecord } from '../../ports/repositories/SosRepository';
@@ -10,18 +10,23 @@ import type { EventHandler } from '../common/Feature';
 import { type Job, URGENT_RETRY_INTERVAL_MS } from '../common/Job';
 import { toGroupView } from './alertAccess';
 
-type GroupAlert = Pick<SosAlertRecord, 'id' | 'userId' | 'name' | 'state' | 'groupUserIds'>;
+type GroupAlert = Pick<
+  SosAlertRecord,
+  'id' | 'userId' | 'name' | 'state' | 'isSenderDeleted' | 'groupUserIds'
+>;
 
 /** The inbox rows of a larger group are written by a job, so that they delay no SMS or push. */
 const MAX_INLINE_INBOX_COUNT = 50;
 
 /** It names no place, since the inbox keeps its text after the alert has ended. */
 function buildMessage(alert: GroupAlert): PushMessage {
-  const headline = formatAlertHeadline(alert);
   const path = `/sos/${alert.id}`;
-  return alert.state === 'active'
-    ? { title: `SOS: ${headline}`, body: 'Open to see where they are.', priority: 'high', path }
-    : { title: headline, body: END_STATE_TEXTS[alert.state], priority: 'normal', path };
+  if (alert.state === 'active') {
+    const title = `SOS: ${formatAlertHeadline(alert)}`;
+    return { title, body: 'Open to see where they are.', priority: 'high', path };
+  }
+  const { title, message: body } = describeAlertEnd(alert);
+  return { title, body, priority: 'normal', path };
 }
 
 async function addInboxEntries(transaction: Transaction, alert: GroupAlert): Promise<void> {

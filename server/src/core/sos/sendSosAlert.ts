@@ -56,7 +56,7 @@ export const sendSosAlert: UseCase<'sendSosAlert'> = async (
     const cooldownMs = await getCooldownMs(transaction, userId);
     if (cooldownMs <= 0 && (await sos.insertAlert(alert))) {
       await startSmsDelivery(transaction, alert, group.smsUserIds);
-      await notifyGroup(transaction, { ...alert, name, state: 'active' });
+      await notifyGroup(transaction, { ...alert, name, state: 'active', isSenderDeleted: false });
       return;
     }
     const isRetry = (await sos.findAlert(id))?.userId === userId;

@@ -1,3 +1,4 @@
+import { formatDayAndTime } from '@ghatline/domain/common/format';
 import { addMilliseconds } from '@ghatline/domain/common/time';
 import { renderSms } from '@ghatline/domain/notifications/smsTemplates';
 import { formatFixAge } from '@ghatline/domain/sos/fix';
@@ -24,6 +25,13 @@ function renderAlertSms({ settings, timeSource }: Dependencies, alert: SosAlertR
   if (!place || !fixAt) return renderSms('sosAlertWithoutFix', variables);
   const fixAge = formatFixAge(fixAt, timeSource.getCurrentTime());
   return renderSms('sosAlert', { ...variables, place, fixAge });
+}
+
+function renderEndSms(alert: SosAlertRecord): SmsMessage {
+  if (alert.isSenderDeleted) {
+    return renderSms('sosSenderDeleted', { sentTime: formatDayAndTime(alert.createdAt) });
+  }
+  return renderSms(alert.state === 'cancelled' ? 'sosCancelled' : 'sosResolved', alert);
 }
 
 /** Throws only if another attempt may succeed. */
@@ -69,8 +77,7 @@ const deliverSms: SmsJob['run'] = async (
   if (!recipient || !alert) return;
 
   if (isEndNotice) {
-    const templateKey = alert.state === 'cancelled' ? 'sosCancelled' : 'sosResolved';
-    await attemptSms(dependencies, recipient, renderSms(templateKey, alert));
+    await attemptSms(dependencies, recipient, renderEndSms(alert));
     return;
   }
   if (recipient.smsStatus !== 'queued' && recipient.smsStatus !== 'retrying') return;

@@ -5,11 +5,7 @@ import { formatCoordinate } from '@ghatline/domain/maps/coordinateText';
 import type { MapTheme } from '@ghatline/domain/maps/mapColors';
 import { buildMapStyle } from '@ghatline/domain/maps/mapStyle';
 import { buildMapLink, findAlertFix, formatFixAge, type SosFix } from '@ghatline/domain/sos/fix';
-import {
-  END_STATE_TEXTS,
-  EXPIRED_ALERT_TEXTS,
-  formatAlertHeadline,
-} from '@ghatline/domain/sos/format';
+import { describeAlertEnd, formatAlertHeadline } from '@ghatline/domain/sos/format';
 import { EMERGENCY_NUMBER, isAlertLive } from '@ghatline/domain/sos/policy';
 import { getFreshness } from '@ghatline/domain/tracking/freshness';
 import type { SosAlertRecord } from '../../ports/repositories/SosRepository';
@@ -63,10 +59,5 @@ export const getSosPage: UseCase<'getSosPage'> = async (dependencies, { t: linkT
 
   const now = dependencies.timeSource.getCurrentTime();
   if (isAlertLive(alert, now)) return renderLivePage(dependencies, alert, now);
-  return renderPage(
-    CLOSED_PAGE_TEMPLATES,
-    alert.state === 'active'
-      ? EXPIRED_ALERT_TEXTS
-      : { title: formatAlertHeadline(alert), message: END_STATE_TEXTS[alert.state] },
-  );
+  return renderPage(CLOSED_PAGE_TEMPLATES, describeAlertEnd(alert));
 };

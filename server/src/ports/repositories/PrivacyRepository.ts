@@ -2,8 +2,8 @@ export interface PrivacyRepository {
   /** The clubs in which the rider is active or pending, in lock order. */
   listClubIds(userId: string): Promise<string[]>;
   /**
-   * Makes the rider's row a tombstone, deletes their photos, bikes and sign-in code, and redacts
-   * their number in club and ride texts. A tombstone keeps its first `deletionRequestedAt`.
+   * Locks the rider's row and makes it a tombstone, deletes their photos, bikes and sign-in code,
+   * and redacts their number in club and ride texts. A tombstone keeps its `deletionRequestedAt`.
    */
   eraseProfile(userId: string, now: Date): Promise<void>;
   /** Deletes the records of a tombstone, and its rides that no remaining rider shares. */

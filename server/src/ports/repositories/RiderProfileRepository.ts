@@ -6,8 +6,9 @@ import type { User } from '@ghatline/domain/profile/schemas';
 export type RiderProfileRecord = Omit<RiderProfile, 'bikes' | 'stats' | 'achievementCodes'> &
   Pick<User, 'visibility'>;
 
-/** The coordinate is the centre of the rider's city. */
-export type NearbyRiderRecord = Omit<NearbyRider, 'distanceKm'> & Coordinate;
+/** The coordinate is the centre of the rider's city, or null if that is not in the place index. */
+export type NearbyRiderRecord = Omit<NearbyRider, 'distanceKm'> &
+  (Coordinate | { lat: null; lng: null });
 
 interface NearbyRiderFilter {
   viewerId: string;

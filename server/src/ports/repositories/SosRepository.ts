@@ -49,7 +49,7 @@ export interface SmsRecipient extends RecipientKey {
   smsStatus: SmsStatus;
 }
 
-/** No read returns an alert whose sender has deleted their account. */
+/** No read returns an active alert whose sender has deleted their account. */
 export interface SosRepository {
   /** The others on the rider's active rides, and checked-in rides that start after `expiryCutoff`. */
   getRideGroup(userId: string, expiryCutoff: Date): Promise<SosGroup>;
@@ -67,7 +67,11 @@ export interface SosRepository {
   /** Moves each live alert of the rider that has no newer fix. Returns their ids. */
   updatePositions(userId: string, position: SosPosition, now: Date): Promise<string[]>;
   /** Ends the alert, and its sender's earlier ones that are still active. Returns their ids. */
-  endAlerts(alert: SosAlertRecord, state: SosEndState, now: Date): Promise<string[]>;
+  endAlerts(
+    alert: Pick<SosAlert, 'userId' | 'createdAt'>,
+    state: SosEndState,
+    now: Date,
+  ): Promise<string[]>;
 
   /** Copies the sender's contacts as `queued`, and adds `userIds` as `waiting`. Returns the contacts. */
   insertRecipients(alertId: string, senderId: string, userIds: string[]): Promise<RecipientKey[]>;

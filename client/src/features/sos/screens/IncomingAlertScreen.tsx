@@ -1,8 +1,4 @@
-import {
-  END_STATE_TEXTS,
-  EXPIRED_ALERT_TEXTS,
-  formatAlertHeadline,
-} from '@ghatline/domain/sos/format';
+import { describeAlertEnd } from '@ghatline/domain/sos/format';
 import { isAlertLive } from '@ghatline/domain/sos/policy';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
@@ -41,15 +37,14 @@ export function IncomingAlertScreen(): ReactNode {
   return (
     <Screen title="SOS" navigation="close">
       <QueryView query={alertQuery} skeleton={<CardSkeleton />}>
-        {({ name, state }) => (
+        {(endedAlert) => (
           <View className="grow justify-center px-4 pb-16">
-            {state === 'active' ? (
-              <EmptyState icon={Clock} {...EXPIRED_ALERT_TEXTS} />
+            {endedAlert.state === 'active' || endedAlert.isSenderDeleted ? (
+              <EmptyState icon={Clock} {...describeAlertEnd(endedAlert)} />
             ) : (
               <EmptyState
                 illustration={<IconTile icon={ShieldCheck} tone="green" size={64} isRound />}
-                title={formatAlertHeadline({ name, state })}
-                message={END_STATE_TEXTS[state]}
+                {...describeAlertEnd(endedAlert)}
               />
             )}
           </View>

@@ -60,7 +60,7 @@ export function createPrivacyRepository(db: QueryRunner): PrivacyRepository {
 
     async eraseProfile(userId, now) {
       const [phone] = await db.queryValues<string | null>(sql`
-        SELECT phone FROM users WHERE id = ${userId}`);
+        SELECT phone FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
       if (phone) {
         await db.executeStatement(sql`DELETE FROM sign_in_codes WHERE phone = ${phone}`);
         await redactPhone(db, userId, phone);

@@ -11,9 +11,7 @@ import { buildWordMatch } from '../likePattern';
 import { queryPage } from '../paging';
 import type { QueryRunner } from '../queryRunner';
 
-interface RankedRider extends NearbyRiderRecord {
-  chordLength: number;
-}
+type RankedRider = NearbyRiderRecord & { chordLength: number };
 
 /** The distinct city centres of public riders, found with one index probe each. */
 const PUBLIC_CITY_CENTRES = sql`
@@ -34,10 +32,10 @@ function buildPeerMemberships(viewerId: string): Sql {
     AND viewer.user_id = ${viewerId} AND viewer.status = 'active'`;
 }
 
-/** Null without a city centre, for which `to_unit_vector` would raise an error. */
+/** A chord is at most 2 long, so 3 puts a rider without a city centre last. */
 function buildChordLength({ lat, lng }: Coordinate): Sql {
   return sql`CASE WHEN city_lat IS NOT NULL
-    THEN to_unit_vector(city_lat, city_lng) <-> (SELECT to_unit_vector(${lat}, ${lng})) END`;
+    THEN to_unit_vector(city_lat, city_lng) <-> (SELECT to_unit_vector(${lat}, ${lng})) ELSE 3 END`;
 }
 
 /** Reads `candidates` city by city, nearest first, so that a large city costs only one page. */
@@ -77,9 +75,8 @@ export function createRiderProfileRepository(db: QueryRunner): RiderProfileRepos
             SELECT id, name, city, photo_url, city_lat AS lat, city_lng AS lng,
               ${chordLength} AS chord_length
             FROM users
-            WHERE id <> ${viewerId} AND name <> '' AND city_lat IS NOT NULL
-              AND deletion_requested_at IS NULL
-              ${isSearch ? sql`AND (${join(textMatches, ' OR ')})` : empty}
+            WHERE id <> ${viewerId} AND name <> '' AND deletion_requested_at IS NULL
+              AND (${isSearch ? join(textMatches, ' OR ') : sql`city_lat IS NOT NULL`})
               ${lastKey ? sql`AND (${chordLength}, name, id) > (${join(lastKey)})` : empty}`;
           const publicRiders = sql`${candidates} AND visibility = 'public'`;
           return sql`

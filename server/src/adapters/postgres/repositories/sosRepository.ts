@@ -7,14 +7,16 @@ import { createSosGroupQueries } from './sosGroupQueries';
 
 const SELECT_ALERTS = sql`
   SELECT alert.*, sender.name, sender.photo_url,
+    sender.deletion_requested_at IS NOT NULL AS is_sender_deleted,
     ARRAY(
       SELECT json_build_object('userId', id, 'name', name, 'photoUrl', photo_url)
       FROM sos_confirmations AS confirmation JOIN users ON users.id = confirmation.user_id
-      WHERE alert_id = alert.id AND responded_at IS NOT NULL
+      WHERE alert_id = alert.id AND responded_at IS NOT NULL AND users.deletion_requested_at IS NULL
       ORDER BY responded_at
     ) AS responders
   FROM sos_alerts AS alert
-  JOIN users AS sender ON sender.id = alert.user_id AND sender.deletion_requested_at IS NULL`;
+  JOIN users AS sender ON sender.id = alert.user_id
+    AND (sender.deletion_requested_at IS NULL OR alert.state <> 'active')`;
 
 const RECIPIENT_KEY = sql`recipient.id::text,
   CASE WHEN recipient.user_id IS NULL THEN 'contact' ELSE 'rider' END AS kind`;

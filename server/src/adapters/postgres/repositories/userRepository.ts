@@ -1,5 +1,5 @@
 import { ApiError } from '@ghatline/domain/contract/errors';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import type { UserRecord, UserRepository } from '../../../ports/repositories/UserRepository';
 import { buildAssignments } from '../fragments';
 import type { QueryRunner } from '../queryRunner';
@@ -8,6 +8,13 @@ const USER_COLUMNS = sql`id, phone, name, city, city_lat, city_lng, photo_id, ph
   visibility, location_sharing, created_at`;
 
 export function createUserRepository(db: QueryRunner): UserRepository {
+  /** A request can be in flight while its caller's account is deleted. */
+  async function queryActiveUser(userId: string, statement: Sql): Promise<UserRecord> {
+    const user = await db.queryOptionalRow<UserRecord>(statement);
+    if (!user) throw new ApiError('UNAUTHENTICATED', `user ${userId} is deleted`);
+    return user;
+  }
+
   return {
     findOrCreateUser(phone, now) {
       return db.queryRow(sql`
@@ -21,17 +28,22 @@ export function createUserRepository(db: QueryRunner): UserRepository {
     },
 
     lockUser(userId) {
-      return db.queryRow(sql`
-        SELECT ${USER_COLUMNS} FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
+      return queryActiveUser(
+        userId,
+        sql`
+        SELECT ${USER_COLUMNS} FROM users
+        WHERE id = ${userId} AND deletion_requested_at IS NULL FOR NO KEY UPDATE`,
+      );
     },
 
-    async updateUser(userId, changes) {
-      const user = await db.queryOptionalRow<UserRecord>(sql`
+    updateUser(userId, changes) {
+      return queryActiveUser(
+        userId,
+        sql`
         UPDATE users SET ${buildAssignments(changes)}
         WHERE id = ${userId} AND deletion_requested_at IS NULL
-        RETURNING ${USER_COLUMNS}`);
-      if (!user) throw new ApiError('UNAUTHENTICATED', `user ${userId} is deleted`);
-      return user;
+        RETURNING ${USER_COLUMNS}`,
+      );
     },
   };
 }
