@@ -16,8 +16,9 @@ function mockNativeModules(phone) {
     ...jest.requireActual('expo-location'),
     async startLocationUpdatesAsync(taskName, options) {
       if (!phone.hasPermission) throw new Error('location permission is missing');
-      phone.updates = { taskName, options };
+      if (phone.isLocationEnabled) phone.updates = { taskName, options };
     },
+    hasServicesEnabledAsync: async () => phone.isLocationEnabled,
     hasStartedLocationUpdatesAsync: async () => phone.updates !== null,
     stopLocationUpdatesAsync: async () => void (phone.updates = null),
   }));
@@ -45,6 +46,7 @@ export function createFakePhone() {
     notifications: [],
     lastResponse: null,
     hasPermission: true,
+    isLocationEnabled: true,
     updates: null,
     northM: 0,
 

@@ -10,7 +10,8 @@ export function toLocationFix({ coords, timestamp }: LocationObject): LocationFi
     lat: coords.latitude,
     lng: coords.longitude,
     speedKmh: normalizeReading(coords.speed && coords.speed * KMH_PER_METRE_PER_SECOND),
-    heading: normalizeReading(coords.heading),
+    // Android reports 0 for both when a fix has neither, such as one from a mobile network.
+    heading: coords.speed === 0 ? null : normalizeReading(coords.heading),
     accuracyM: normalizeReading(coords.accuracy),
     timestampMs: timestamp,
   };

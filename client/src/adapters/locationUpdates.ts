@@ -33,7 +33,12 @@ export const locationUpdates: LocationUpdates = {
     );
   },
 
-  start: () => Location.startLocationUpdatesAsync(TASK_NAME, TASK_OPTIONS),
+  async start() {
+    // Android would register the task without an error, and never request any updates for it.
+    if (!(await Location.hasServicesEnabledAsync()))
+      throw new Error('location services are disabled');
+    await Location.startLocationUpdatesAsync(TASK_NAME, TASK_OPTIONS);
+  },
 
   async stop() {
     if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) {
