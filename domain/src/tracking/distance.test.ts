@@ -69,6 +69,11 @@ test('one outlier, duplicate or fix at 0, 0 anywhere changes nothing', () => {
   }
 });
 
+test('fixes that arrive after a later one are not counted twice', () => {
+  const ride = createSteadyRide(20);
+  assert.equal(sumMetres([ride[0], ride[10], ...ride.slice(1, 6), ...ride.slice(11)]), 1900);
+});
+
 test('a long stop does not make a later jump plausible', () => {
   assert.equal(sumMetres([createFix(0, 0), createFix(2, 3600), createFix(50_000, 3605)]), 0);
 });

@@ -1,5 +1,5 @@
 import { calculateDistanceKm, type Coordinate } from '../common/geo';
-import { HOUR_MS } from '../common/time';
+import { HOUR_MS, MINUTE_MS } from '../common/time';
 import { type Fix, isPlaceholderCoordinate } from './pings';
 
 const MAX_SPEED_KMH = 200;
@@ -8,6 +8,8 @@ const MIN_MOVING_SPEED_KMH = 5;
 /** Two fixes that are each 10 m off on both axes can be 28 m apart. */
 const DRIFT_RADIUS_M = 30;
 const REANCHOR_FIX_COUNT = 3;
+/** A fix that precedes the anchor by more than this means that the clock was set back. */
+const MAX_REORDERING_MS = 2 * MINUTE_MS;
 
 /** The running sum of one rider's distance. The phone and the server each keep one. */
 export interface Odometer {
@@ -43,6 +45,9 @@ export function advanceOdometer(odometer: Odometer, fix: Fix): Odometer {
   const { distanceKm, anchor, candidate } = odometer;
   if (isPlaceholderCoordinate(fix) || (fix.accuracyM ?? 0) > MAX_ACCURACY_M) return odometer;
   if (!anchor) return { distanceKm, anchor: fix };
+  // The step to the anchor already covers the pings that a weak signal delivers after it.
+  const delayMs = anchor.timestampMs - fix.timestampMs;
+  if (delayMs > 0 && delayMs <= MAX_REORDERING_MS) return odometer;
 
   const step = measureStep(anchor, fix);
   if (step) return { distanceKm: distanceKm + step.distanceKm, anchor: step.anchor };
