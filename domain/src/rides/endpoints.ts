@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { decisionInputSchema, decisionResultSchema } from '../clubs/membership';
 import { coordinateSchema } from '../common/geo';
 import { createPageSchema, pageInputSchema } from '../common/paging';
-import { idSchema } from '../common/schemas';
+import { idSchema, timestampSchema } from '../common/schemas';
 import { type EndpointMap, fileOutputSchema } from '../contract/endpoint';
 import { routeSchema } from '../maps/routeSchemas';
 import {
@@ -84,7 +84,10 @@ export const rideEndpoints = {
     method: 'POST',
     path: '/rides/:rideId/start',
     summary: 'Start a planned ride, from 2 hours before its time.',
-    input: rideIdSchema,
+    input: rideIdSchema.extend({
+      /** When the lead tapped Start, for a request that had to wait for a signal. */
+      startedAt: timestampSchema.optional(),
+    }),
     output: rideSchema,
   },
   endRide: {

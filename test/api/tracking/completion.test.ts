@@ -5,7 +5,7 @@ import { completeIdleRidesJob } from '@ghatline/server/core/tracking/autoComplet
 import { setUpApiTest } from '../../support/apiTest';
 import { assertRefused } from '../../support/assertions';
 import { createTestClub } from '../../support/clubs';
-import { createActiveTestRide, listNotices } from '../../support/rides';
+import { createActiveTestRide, createTestRide, listNotices } from '../../support/rides';
 import { createLiveTestRide, createPing, sendTestPings } from '../../support/tracking';
 
 const server = await setUpApiTest();
@@ -78,6 +78,23 @@ test('the larger of the two totals stands, unless it exceeds 200 km/h over the r
   server.timeSource.advanceTime(10 * HOUR_MS);
   await assertRefused(api.reportDistance({ rideId, distanceKm: 210 }), 'IMPLAUSIBLE_DISTANCE');
   assert.equal((await api.reportDistance({ rideId, distanceKm: 199 })).distanceKm, 199);
+});
+
+test('a Start that waited for a signal keeps its time, so the distance since is plausible', async () => {
+  const lead = await server.createTestUser();
+  const { id: rideId } = await createTestRide(lead);
+  const startedAt = server.timeSource.getCurrentTime().toISOString();
+  server.timeSource.advanceTime(3 * HOUR_MS);
+  assert.equal((await lead.api.startRide({ rideId, startedAt })).startedAt, startedAt);
+  assert.equal((await lead.api.reportDistance({ rideId, distanceKm: 120 })).distanceKm, 120);
+});
+
+test('a startedAt before the start window or in the future is ignored', async () => {
+  const lead = await server.createTestUser();
+  for (const startedAt of ['2020-01-01T00:00:00Z', '2099-01-01T00:00:00Z']) {
+    const ride = await lead.api.startRide({ rideId: (await createTestRide(lead)).id, startedAt });
+    assert.ok(Math.abs(Date.parse(ride.startedAt) - server.timeSource.getCurrentTime()) < HOUR_MS);
+  }
 });
 
 test('stats, achievements and the club follow a total that arrives after the end', async () => {

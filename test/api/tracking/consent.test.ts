@@ -109,6 +109,15 @@ for (const [name, withdrawConsent] of Object.entries(withdrawals)) {
   });
 }
 
+test('signing out hides the rider and erases their last ping', async () => {
+  const { rideId, riders } = await createLiveTestRide(server, 2);
+  const socket = await server.openSocket(riders[0]);
+  await riders[1].api.sendPing(createPing(rideId));
+  await riders[1].api.signOut({});
+  assert.equal((await socket.waitForMessage('sharing_off')).userId, riders[1].id);
+  assert.deepEqual(await listStoredPings(rideId), []);
+});
+
 test('turning sharing on again does not restore the erased position', async () => {
   const { rideId, riders } = await createLiveTestRide(server, 2);
   for (const rider of riders) await rider.api.sendPing(createPing(rideId));

@@ -1,6 +1,6 @@
 import { ApiError } from '@ghatline/domain/contract/errors';
 import { beforeEach, expect, jest, test } from '@jest/globals';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Redirect } from 'expo-router';
 import { Share } from 'react-native';
 import { renderScreen } from '../../../test/renderScreen';
@@ -66,7 +66,7 @@ test('signing out with an unsynced expense asks first, then discards it', async 
   fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
   expect(await screen.findByText(/1 expense not synced/)).toBeOnTheScreen();
   fireEvent.press(screen.getByRole('button', { name: 'Sign out anyway' }));
-  expect(findQueue('coorg')).toBeUndefined();
+  await waitFor(() => expect(findQueue('coorg')).toBeUndefined());
 });
 
 test('after a forced sign-out, the queue is kept for the same rider only', () => {

@@ -1,6 +1,7 @@
 import type { User } from '@ghatline/domain/profile/schemas';
 import type { Transaction } from '../../ports/Database';
 import type { UseCase } from '../common/UseCase';
+import { stopSharingInAllRides } from '../tracking/consent';
 import { generateSessionToken, hashSessionToken } from './secrets';
 
 /** Signs in the owner of a verified phone number, creating the account on first use. */
@@ -25,6 +26,10 @@ export async function revokeSessions(
 }
 
 export const signOut: UseCase<'signOut'> = async ({ database }, _input, { userId, sessionId }) => {
-  await database.runInTransaction((transaction) => revokeSessions(transaction, userId, sessionId));
+  await database.runInTransaction(async (transaction) => {
+    // A rider who has signed out can no longer turn sharing off.
+    await stopSharingInAllRides(transaction, userId);
+    await revokeSessions(transaction, userId, sessionId);
+  });
   return {};
 };

@@ -17,7 +17,13 @@ import {
 import { notifyCancellations, notifyRideStart } from './rideNotices';
 import { getRideDetail } from './rideQueries';
 
-export const startRide: UseCase<'startRide'> = ({ database }, { rideId }, { userId }) =>
+/** A `requestedTime` before the start window or after `now` is ignored. */
+function selectStartTime(ride: RideHeader, now: Date, requestedTime?: string): Date {
+  const startTime = new Date(requestedTime ?? now);
+  return startTime < now && isStartWindowOpen(ride, startTime) ? startTime : now;
+}
+
+export const startRide: UseCase<'startRide'> = ({ database }, { rideId, startedAt }, { userId }) =>
   database.runInTransaction(async (transaction) => {
     const { rides, participants, now } = transaction;
     const ride = await lockVisibleRide(transaction, rideId, userId);
@@ -28,7 +34,10 @@ export const startRide: UseCase<'startRide'> = ({ database }, { rideId }, { user
         const opensAt = getStartWindowOpening(ride).toISOString();
         throw new ApiError('START_WINDOW_NOT_OPEN', `ride ${rideId} can start from ${opensAt}`);
       }
-      await rides.updateRide(rideId, { state: 'active', startedAt: now });
+      await rides.updateRide(rideId, {
+        state: 'active',
+        startedAt: selectStartTime(ride, now, startedAt),
+      });
       if (hasJoinedRide(ride)) {
         await participants.updateParticipants(rideId, [userId], { isCheckedIn: true });
         await transaction.tracking.beginSharing(rideId, userId);

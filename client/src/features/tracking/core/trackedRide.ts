@@ -1,8 +1,9 @@
 import { calculateDistanceKm } from '@ghatline/domain/common/geo';
 import { getElapsedMs, HOUR_MS, SECOND_MS } from '@ghatline/domain/common/time';
-import { advanceOdometer, type Odometer } from '@ghatline/domain/tracking/distance';
+import { advanceOdometer } from '@ghatline/domain/tracking/distance';
 import type { Fix } from '@ghatline/domain/tracking/pings';
 import type { TrackingStatus } from '@ghatline/domain/tracking/status';
+import { calculateRideDistanceKm, type DistanceLog, recordOdometer } from './distanceLog';
 
 const MOVING_PING_INTERVAL_MS = 5 * SECOND_MS;
 const STOPPED_PING_INTERVAL_MS = 30 * SECOND_MS;
@@ -16,14 +17,13 @@ const MAX_FIX_GAP_MS = 3 * HOUR_MS;
 const PARKED_RADIUS_M = 250;
 
 /** The ride that this phone tracks. */
-export interface TrackedRide {
+export interface TrackedRide extends DistanceLog {
   rideId: string;
   /** By the server's clock. */
   trackedSince: string;
   /** False until the phone learns that the ride has started. */
   isActive: boolean;
   isSharing: boolean;
-  odometer: Odometer;
   /** The fix since which the phone has stayed within `PARKED_RADIUS_M`. */
   parkingAnchor?: Fix;
 }
@@ -33,12 +33,16 @@ function hasLeftParking(anchor: Fix, fix: Fix): boolean {
   return calculateDistanceKm(anchor, fix) * 1000 > PARKED_RADIUS_M + uncertaintyM;
 }
 
-export function applyFix(ride: TrackedRide, fix: Fix): TrackedRide {
+export function applyFix(ride: TrackedRide, fix: Fix, serverTimeMs: number): TrackedRide {
   const { odometer, parkingAnchor } = ride;
   const hasGap = fix.timestampMs - (odometer.anchor ?? fix).timestampMs > MAX_FIX_GAP_MS;
+  const nextOdometer = advanceOdometer(
+    hasGap ? { distanceKm: odometer.distanceKm } : odometer,
+    fix,
+  );
   return {
     ...ride,
-    odometer: advanceOdometer(hasGap ? { distanceKm: odometer.distanceKm } : odometer, fix),
+    ...recordOdometer(ride, nextOdometer, serverTimeMs),
     parkingAnchor: !parkingAnchor || hasLeftParking(parkingAnchor, fix) ? fix : parkingAnchor,
   };
 }
@@ -57,11 +61,12 @@ export function isPingDue(lastPing: Fix | null, position: Fix): boolean {
   return Math.abs(position.timestampMs - lastPing.timestampMs) >= intervalMs - PING_TOLERANCE_MS;
 }
 
-/** Distance from a time when the ride is known not to have started does not count. */
-export function applyStatus(ride: TrackedRide, { state, sharing }: TrackingStatus): TrackedRide {
-  const isActive = state === 'active';
-  const odometer = isActive ? ride.odometer : { ...ride.odometer, distanceKm: 0 };
-  return { ...ride, isActive, isSharing: sharing, odometer };
+/** A planned ride keeps its readings, since the lead's Start may still be waiting for a signal. */
+export function applyStatus(ride: TrackedRide, status: TrackingStatus): TrackedRide {
+  const { startedAt, sharing: isSharing } = status;
+  if (!startedAt) return { ...ride, isSharing };
+  const odometer = { ...ride.odometer, distanceKm: calculateRideDistanceKm(ride, status) };
+  return { ...ride, isActive: true, isSharing, odometer, readings: [[Date.parse(startedAt), 0]] };
 }
 
 /** Whether the ride has ended, or has still not started hours after tracking began. */

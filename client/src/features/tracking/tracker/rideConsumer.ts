@@ -2,13 +2,14 @@ import { MINUTE_MS } from '@ghatline/domain/common/time';
 import type { Ping } from '@ghatline/domain/tracking/pings';
 import { AppState } from 'react-native';
 import { isTransientError } from '../../../api/queryClient';
+import { getServerTimeMs } from '../../../api/serverClock';
 import type { LocationFix } from '../../../ports/LocationProvider';
 import type { Ports } from '../../../ports/Ports';
 import { listKnownPushIds, raisePush } from '../../notifications/push/raisePush';
 import { applyFix, isParkingExpired, isPingDue, type TrackedRide } from '../core/trackedRide';
 import type { LocationConsumer } from '../location/locationService';
 import { synchronizeTracker } from './synchronizeTracker';
-import { enqueueDistanceReport, finishTrackedRide, useTrackerStore } from './trackerStore';
+import { finishTrackedRide, useTrackerStore } from './trackerStore';
 
 const DISTANCE_REPORT_INTERVAL_MS = 5 * MINUTE_MS;
 /** A phone that sends no pings gets no refusal, so it must ask whether the ride's state changed. */
@@ -66,7 +67,6 @@ export function createRideConsumer(): LocationConsumer {
     const intervalMs = canSendPings(ride) ? DISTANCE_REPORT_INTERVAL_MS : STATUS_CHECK_INTERVAL_MS;
     if (Math.abs(nowMs - lastSynchronizationMs) < intervalMs) return;
     lastSynchronizationMs = nowMs;
-    if (ride.isActive) enqueueDistanceReport(ride);
     await synchronizeTracker(ports);
   }
 
@@ -82,7 +82,10 @@ export function createRideConsumer(): LocationConsumer {
     async handleFixes(ports, position, fixes) {
       const { trackedRide } = useTrackerStore.getState();
       if (!trackedRide) return;
-      const ride = fixes.reduce(applyFix, trackedRide);
+      const ride = fixes.reduce(
+        (result, fix) => applyFix(result, fix, getServerTimeMs()),
+        trackedRide,
+      );
       useTrackerStore.setState({ trackedRide: ride });
       if (isParkingExpired(ride, position)) return stopParkedRide(ports, ride);
       await Promise.all([

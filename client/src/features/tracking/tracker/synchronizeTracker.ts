@@ -2,22 +2,41 @@ import type { TrackingStatus } from '@ghatline/domain/tracking/status';
 import { isAccessError, isTransientError } from '../../../api/queryClient';
 import { getServerTimeMs } from '../../../api/serverClock';
 import type { Ports } from '../../../ports/Ports';
+import { calculateRideDistanceKm } from '../core/distanceLog';
 import { applyStatus, isTrackingOver } from '../core/trackedRide';
 import { clearRidePositions } from '../positions/liveStore';
-import { clearTrackedRide, useTrackerStore } from './trackerStore';
+import {
+  clearTrackedRide,
+  enqueueDistanceReport,
+  type TrackingRequest,
+  useTrackerStore,
+} from './trackerStore';
 
 const RETRY_DELAY_MS = 15_000;
+/** A smaller difference from the server's total is reported only when tracking stops. */
+const MIN_REPORTED_DIFFERENCE_KM = 1;
 
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 let runningSynchronization: Promise<void> | null = null;
 let isRepeatNeeded = false;
 
+async function sendRequest(
+  { apiClient }: Ports,
+  { name, input }: TrackingRequest,
+): Promise<unknown> {
+  if (name !== 'reportDistance') return apiClient[name](input as never);
+  const { rideId, log } = input;
+  const status = await apiClient.getTrackingStatus({ rideId });
+  const distanceKm = calculateRideDistanceKm(log, status);
+  return distanceKm > 0 && apiClient.reportDistance({ rideId, distanceKm });
+}
+
 /** A refused request is dropped: the status that is fetched afterwards corrects the phone. */
-async function sendPendingRequests({ apiClient }: Ports): Promise<void> {
+async function sendPendingRequests(ports: Ports): Promise<void> {
   for (;;) {
     const [request] = useTrackerStore.getState().pendingRequests;
     if (!request) return;
-    await apiClient[request.name](request.input as never).catch((error: unknown) => {
+    await sendRequest(ports, request).catch((error: unknown) => {
       if (isTransientError(error)) throw error;
     });
     useTrackerStore.setState(({ pendingRequests }) => ({
@@ -43,9 +62,15 @@ async function refreshTrackedRide(ports: Ports): Promise<void> {
   if (trackedRide?.rideId !== rideId || pendingRequests.length > 0) return;
 
   if (!status) clearRidePositions(rideId);
-  if (!status || isTrackingOver(trackedRide, status, getServerTimeMs())) clearTrackedRide('closed');
-  else if (status.hasFinished) clearTrackedRide('finished');
-  else useTrackerStore.setState({ trackedRide: applyStatus(trackedRide, status) });
+  if (!status || isTrackingOver(trackedRide, status, getServerTimeMs())) {
+    return clearTrackedRide('closed');
+  }
+  if (status.hasFinished) return clearTrackedRide('finished');
+
+  const ride = applyStatus(trackedRide, status);
+  useTrackerStore.setState({ trackedRide: ride });
+  const differenceKm = ride.odometer.distanceKm - status.distanceKm;
+  if (ride.isActive && differenceKm >= MIN_REPORTED_DIFFERENCE_KM) enqueueDistanceReport(ride);
 }
 
 async function runSynchronization(ports: Ports): Promise<void> {

@@ -1,15 +1,15 @@
 import type { RequestInput } from '@ghatline/domain/contract/endpoints';
-import type { TrackingStatus } from '@ghatline/domain/tracking/status';
 import { getServerTimeMs } from '../../../api/serverClock';
 import { createPersistedStore } from '../../../session/createPersistedStore';
+import type { DistanceLog } from '../core/distanceLog';
 import type { TrackedRide } from '../core/trackedRide';
 
-type RequestName =
-  'startRide' | 'beginTracking' | 'finishTracking' | 'setSharing' | 'reportDistance';
+type RequestName = 'startRide' | 'beginTracking' | 'finishTracking' | 'setSharing';
 
-type TrackingRequest = {
-  [Name in RequestName]: { name: Name; input: RequestInput<Name> };
-}[RequestName];
+export type TrackingRequest =
+  | { [Name in RequestName]: { name: Name; input: RequestInput<Name> } }[RequestName]
+  /** `distanceKm` is calculated at the time of sending, when the ride's start and end are known. */
+  | { name: 'reportDistance'; input: { rideId: string; log: DistanceLog } };
 
 /** `closed` covers the end of the ride, leaving it, and tracking another. */
 type StopReason = 'finished' | 'parked' | 'closed';
@@ -17,7 +17,7 @@ type StopReason = 'finished' | 'parked' | 'closed';
 interface TrackerState {
   trackedRide: TrackedRide | null;
   /** The ride that was tracked last, so that resuming it continues its distance. */
-  stoppedRide: { rideId: string; distanceKm: number; reason: StopReason } | null;
+  stoppedRide: { rideId: string; log: DistanceLog; wasSharing: boolean; reason: StopReason } | null;
   /** What the server has yet to confirm, oldest first. Unlike pings, these wait for a signal. */
   pendingRequests: TrackingRequest[];
 }
@@ -45,18 +45,24 @@ export function enqueueRequest(request: TrackingRequest): void {
   useTrackerStore.setState({ pendingRequests: [...otherRequests, request] });
 }
 
-export function enqueueDistanceReport({ rideId, odometer: { distanceKm } }: TrackedRide): void {
-  if (distanceKm > 0) enqueueRequest({ name: 'reportDistance', input: { rideId, distanceKm } });
+/** Omits the odometer's fixes, so that no position outlives tracking. */
+function toDistanceLog({ odometer: { distanceKm }, readings }: TrackedRide): DistanceLog {
+  return { odometer: { distanceKm }, readings };
+}
+
+export function enqueueDistanceReport(ride: TrackedRide): void {
+  const input = { rideId: ride.rideId, log: toDistanceLog(ride) };
+  if (ride.odometer.distanceKm > 0) enqueueRequest({ name: 'reportDistance', input });
 }
 
 export function clearTrackedRide(reason: StopReason): void {
   const { trackedRide } = useTrackerStore.getState();
   if (!trackedRide) return;
-  const { rideId, odometer } = trackedRide;
+  const { rideId, isSharing } = trackedRide;
   enqueueDistanceReport(trackedRide);
   useTrackerStore.setState({
     trackedRide: null,
-    stoppedRide: { rideId, distanceKm: odometer.distanceKm, reason },
+    stoppedRide: { rideId, log: toDistanceLog(trackedRide), wasSharing: isSharing, reason },
   });
 }
 
@@ -68,17 +74,24 @@ export function finishTrackedRide(reason: StopReason): void {
 }
 
 /** A phone tracks one ride at a time, so this finishes any other. */
-export function setTrackedRide(rideId: string, status: Omit<TrackingStatus, 'hasFinished'>): void {
+export function setTrackedRide(
+  { rideId, isActive, isSharing }: Pick<TrackedRide, 'rideId' | 'isActive' | 'isSharing'>,
+  savedDistanceKm: number,
+): void {
   const { stoppedRide } = useTrackerStore.getState();
-  const resumedKm = stoppedRide?.rideId === rideId ? stoppedRide.distanceKm : 0;
+  const resumedRide = stoppedRide?.rideId === rideId ? stoppedRide : null;
+  const serverTimeMs = getServerTimeMs();
   finishTrackedRide('closed');
   useTrackerStore.setState({
     trackedRide: {
       rideId,
-      trackedSince: new Date(getServerTimeMs()).toISOString(),
-      isActive: status.state === 'active',
-      isSharing: status.sharing,
-      odometer: { distanceKm: Math.max(status.distanceKm, resumedKm) },
+      trackedSince: new Date(serverTimeMs).toISOString(),
+      isActive,
+      isSharing: isSharing && (resumedRide?.wasSharing ?? true),
+      odometer: {
+        distanceKm: Math.max(savedDistanceKm, resumedRide?.log.odometer.distanceKm ?? 0),
+      },
+      readings: resumedRide?.log.readings ?? [[serverTimeMs, 0]],
     },
   });
 }

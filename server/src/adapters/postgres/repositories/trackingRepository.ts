@@ -21,8 +21,8 @@ export function createTrackingRepository(db: QueryRunner): TrackingRepository {
 
     getStatus(rideId, userId) {
       return db.queryRow(sql`
-        SELECT state, sharing, has_finished, distance_km FROM ${PARTICIPANTS_WITH_RIDES}
-        WHERE ride_id = ${rideId} AND user_id = ${userId}`);
+        SELECT state, started_at, ended_at, sharing, has_finished, distance_km
+        FROM ${PARTICIPANTS_WITH_RIDES} WHERE ride_id = ${rideId} AND user_id = ${userId}`);
     },
 
     async beginSharing(rideId, userId) {
