@@ -4,6 +4,8 @@ import { blockApi, getButton, getVisibleText } from './support/app';
 import { expect, test } from './support/fixtures';
 import { signIn } from './support/signIn';
 
+const isPatchRequest = (request) => request.method() === 'PATCH';
+
 test('the privacy settings hide a rider in an active ride and make their profile public', async ({
   server,
   openApp,
@@ -28,16 +30,33 @@ test('the privacy settings hide a rider in an active ride and make their profile
   await expectAccessible(page);
 
   await blockApi(page);
-  const failedRequest = page.waitForEvent(
-    'requestfailed',
-    (request) => request.method() === 'PATCH',
-  );
+  const failedRequest = page.waitForEvent('requestfailed', isPatchRequest);
   await page.getByRole('radio', { name: 'Only me' }).click();
   await failedRequest;
   await expect(page.getByRole('radio', { name: 'Everyone' })).toBeChecked();
 
   await getButton(page, 'Who sees what').click();
   await expect(page.getByRole('heading', { name: 'Your phone number' })).toBeVisible();
+});
+
+test('location sharing turns off without a network, and the server follows later', async ({
+  server,
+  openApp,
+}) => {
+  const rider = await server.createTestUser({ locationSharing: true });
+  const page = await openApp(rider, '/privacy');
+  const sharingSwitch = page.getByRole('switch', { name: 'Share my location on rides' });
+  await expect(sharingSwitch).toBeChecked();
+  const unblockApi = await blockApi(page);
+  const failedRequest = page.waitForEvent('requestfailed', isPatchRequest);
+  await sharingSwitch.click();
+  await failedRequest;
+  await expect(sharingSwitch).not.toBeChecked();
+
+  await unblockApi();
+  await page.reload();
+  await expect.poll(() => rider.api.getCurrentUser({})).toMatchObject({ locationSharing: false });
+  await expect(sharingSwitch).not.toBeChecked();
 });
 
 test('a rider deletes their account, and the same number starts an empty one', async ({

@@ -52,7 +52,7 @@ export type JoinAnswer = z.infer<typeof joinAnswerSchema>;
 export const clubMemberSchema = z.object({
   ...riderSummarySchema.shape,
   ...membershipSchema.shape,
-  /** Empty, like `bikes`, for a private profile, except while its request is pending. */
+  /** Empty, like `bikes`, if the club may not see the profile and no request is pending. */
   city: z.string(),
   /** "Make Model" of each bike. */
   bikes: z.array(z.string()),

@@ -90,6 +90,15 @@ test('a private profile shows its city and bikes with its request, and not on th
   assert.deepEqual([member.city, member.bikes], ['', []]);
 });
 
+test('a clubs-only profile hides its city from a club that the rider is no longer in', async () => {
+  const { id: clubId } = await createTestClub(admin);
+  const rider = await server.createTestUser();
+  await addTestMember(admin, clubId, rider);
+  assert.equal((await findMember(admin, clubId, rider)).city, 'Bengaluru');
+  await admin.api.removeMember({ clubId, userId: rider.id, ban: true });
+  assert.equal((await findMember(admin, clubId, rider, 'banned')).city, '');
+});
+
 test('the CSV has a byte order mark, keeps every name as text, and holds only shown numbers', async () => {
   const { id: clubId } = await createTestClub(admin, { joinQuestions: ['=Why?'] });
   const names = ['=SUM(A1)', '@cmd', 'a;b,c\n"d"', '<b>x</b>', 'ಮೀರಾ ಹೆಗಡೆ'];

@@ -31,6 +31,10 @@ function createFakeServer() {
     finishTracking: () => Object.assign(status, { sharing: false, hasFinished: true }),
     setSharing: ({ sharing }) => Object.assign(status, { sharing }),
     reportDistance: ({ distanceKm }) => Object.assign(status, { distanceKm }),
+    updateProfile({ locationSharing }) {
+      status.sharing &&= locationSharing;
+      return { id: 'rider', locationSharing };
+    },
     sendPing(ping) {
       const { ApiError } = jest.requireActual('@ghatline/domain/contract/errors');
       state.pings.push(ping);
@@ -205,6 +209,20 @@ test('tracking stops after 3 hours parked, and resuming continues the distance',
     [{ rideId: 'ride' }],
   ]);
   expect(server.status.distanceKm).toBeCloseTo(2);
+});
+
+test('without a signal, the privacy setting stops pings at once, and is sent after a restart', async () => {
+  await startRide();
+  app.lockScreen();
+  server.isReachable = false;
+  loadControls().setLocationSharing(app.ports, false);
+  await phone.deliverFixes({ seconds: 10 });
+  phone.launchApp(server.apiClient, 'background');
+  server.isReachable = true;
+  await phone.deliverFixes({ seconds: 70 });
+
+  expect(server.apiClient.sendPing).not.toHaveBeenCalled();
+  expect(server.status.sharing).toBe(false);
 });
 
 test('the privacy setting stops and resumes pings, and signing out stops the task', async () => {

@@ -8,7 +8,10 @@ import { formatRosterCsv } from './rosterCsv';
 
 function redactMember(record: MemberRecord, isAdminViewer: boolean): ClubMember {
   // The join form tells a rider that the admins see their city and bikes with the request.
-  const isProfileVisible = record.visibility !== 'private' || record.status === 'pending';
+  const isProfileVisible =
+    record.status === 'pending' ||
+    record.visibility === 'public' ||
+    (record.visibility === 'clubs' && record.status === 'active');
   return {
     ...record,
     city: isProfileVisible ? record.city : '',

@@ -3,11 +3,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Radio from 'lucide-react-native/icons/radio';
 import { type ReactNode, useState } from 'react';
-import { useApiMutation } from '../../../api/useApiMutation';
 import { Button } from '../../../components/Button';
 import { Switch } from '../../../components/forms/Switch';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
-import { setCurrentUser, useCurrentUser } from '../../../session/sessionStore';
+import { usePorts } from '../../../ports/Ports';
+import { setLocationSharing } from '../../tracking/tracker/trackerControls';
+import { useLocationSharing } from '../../tracking/tracker/useLocationSharing';
 import { useRideTracker } from '../../tracking/tracker/useRideTracker';
 import { StatusRow } from './StatusRow';
 
@@ -15,15 +16,15 @@ const STOPPED_TEXTS = { finished: 'You’ve finished', parked: 'Parked for 3 hou
 
 export function SharingRow({ ride }: { ride: Ride }): ReactNode {
   const { status, isSharing, setSharing, start } = useRideTracker(ride);
-  const isAllowedByProfile = useCurrentUser().locationSharing;
+  const isAllowedByProfile = useLocationSharing();
   const [isConfirming, setIsConfirming] = useState(false);
-  const updateProfile = useApiMutation('updateProfile', {
-    onSuccess(user) {
-      setCurrentUser(user);
-      setSharing(true);
-      setIsConfirming(false);
-    },
-  });
+  const ports = usePorts();
+
+  function confirmSharing(): void {
+    setLocationSharing(ports, true);
+    setSharing(true);
+    setIsConfirming(false);
+  }
 
   if (status === 'finished' || status === 'parked') {
     return (
@@ -53,8 +54,7 @@ export function SharingRow({ ride }: { ride: Ride }): ReactNode {
         confirmLabel="Turn on"
         cancelLabel="Not now"
         isDestructive={false}
-        isLoading={updateProfile.isPending}
-        onConfirm={() => updateProfile.mutate({ locationSharing: true })}
+        onConfirm={confirmSharing}
         onClose={() => setIsConfirming(false)}
       />
     </StatusRow>

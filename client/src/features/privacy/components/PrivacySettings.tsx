@@ -7,7 +7,10 @@ import { RadioGroup } from '../../../components/forms/RadioGroup';
 import { SwitchRow } from '../../../components/forms/SwitchRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
+import { usePorts } from '../../../ports/Ports';
 import { setCurrentUser, useCurrentUser } from '../../../session/sessionStore';
+import { setLocationSharing } from '../../tracking/tracker/trackerControls';
+import { useLocationSharing } from '../../tracking/tracker/useLocationSharing';
 import { VISIBILITY_TEXTS } from './visibilityTexts';
 
 const VISIBILITY_OPTIONS = profileVisibilitySchema.options.map((value) => ({
@@ -15,16 +18,18 @@ const VISIBILITY_OPTIONS = profileVisibilitySchema.options.map((value) => ({
   ...VISIBILITY_TEXTS[value],
 }));
 
-/** A control shows its new value while that is saved, and the old one again if the save fails. */
 export function PrivacySettings(): ReactNode {
+  const ports = usePorts();
+  const locationSharing = useLocationSharing();
   const update = useApiMutation('updateProfile', {
-    successText(user, changes) {
-      if (changes.visibility) return 'Profile visibility saved';
-      return `Location sharing is ${user.locationSharing ? 'on' : 'off'}`;
-    },
+    successText: 'Profile visibility saved',
     onSuccess: setCurrentUser,
   });
-  const settings = { ...useCurrentUser(), ...(update.isPending && update.variables) };
+  // The new value shows while it is saved, and the old one again if the save fails.
+  const { visibility: selectedVisibility } = {
+    ...useCurrentUser(),
+    ...(update.isPending && update.variables),
+  };
   return (
     <>
       <Card padding="rows">
@@ -32,8 +37,8 @@ export function PrivacySettings(): ReactNode {
           icon={MapPin}
           title="Share my location on rides"
           subtitle="Only with your group. Turning it off hides you at once."
-          value={settings.locationSharing}
-          onChange={(locationSharing) => update.mutate({ locationSharing })}
+          value={locationSharing}
+          onChange={(isOn) => setLocationSharing(ports, isOn)}
         />
       </Card>
       <SectionHeader title="Who can see my profile" />
@@ -44,7 +49,7 @@ export function PrivacySettings(): ReactNode {
         <RadioGroup
           label="Who can see my profile"
           options={VISIBILITY_OPTIONS}
-          value={settings.visibility}
+          value={selectedVisibility}
           onChange={(visibility) => update.mutate({ visibility })}
         />
       </Card>

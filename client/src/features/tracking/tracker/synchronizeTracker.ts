@@ -1,7 +1,8 @@
 import type { TrackingStatus } from '@ghatline/domain/tracking/status';
-import { isAccessError, isTransientError } from '../../../api/queryClient';
+import { isAccessError, isTransientError, queryClient } from '../../../api/queryClient';
 import { getServerTimeMs } from '../../../api/serverClock';
 import type { Ports } from '../../../ports/Ports';
+import { setCurrentUser } from '../../../session/sessionStore';
 import { calculateRideDistanceKm } from '../core/distanceLog';
 import { applyStatus, isTrackingOver } from '../core/trackedRide';
 import { clearRidePositions } from '../positions/liveStore';
@@ -24,6 +25,11 @@ async function sendRequest(
   { apiClient }: Ports,
   { name, input }: TrackingRequest,
 ): Promise<unknown> {
+  if (name === 'updateProfile') {
+    setCurrentUser(await apiClient.updateProfile(input));
+    // Cancels a read that began before the change, which would restore the old setting.
+    return void queryClient.resetQueries({ queryKey: ['getCurrentUser'] });
+  }
   if (name !== 'reportDistance') return apiClient[name](input as never);
   const { rideId, log } = input;
   const status = await apiClient.getTrackingStatus({ rideId });

@@ -9,6 +9,7 @@ import {
   clearTrackedRide,
   enqueueDistanceReport,
   enqueueRequest,
+  findPendingLocationSharing,
   setTrackedRide,
   updateTrackedRide,
   useTrackerStore,
@@ -24,7 +25,9 @@ export function startTracking(ports: Ports, ride: Ride): void {
   if (useTrackerStore.getState().trackedRide?.rideId !== rideId) {
     const { sharing = false, distanceKm = 0 } = findOwnEntry(ride) ?? {};
     // Without a signal, the switch must already show the sharing that will begin once there is one.
-    const isSharing = sharing || useSessionStore.getState().user?.locationSharing === true;
+    const isSharing =
+      findPendingLocationSharing(useTrackerStore.getState()) ??
+      (sharing || useSessionStore.getState().user?.locationSharing === true);
     setTrackedRide({ rideId, isActive: state === 'active', isSharing }, distanceKm);
   }
   enqueueRequest({ name: 'beginTracking', input: { rideId } });
@@ -66,4 +69,12 @@ export async function flushDistance(ports: Ports): Promise<boolean> {
   if (trackedRide) enqueueDistanceReport(trackedRide);
   if (!isReported()) await resolveWithin(synchronizeTracker(ports), FLUSH_TIMEOUT_MS);
   return isReported();
+}
+
+/** Changes the Privacy setting, which applies to every ride. */
+export function setLocationSharing(ports: Ports, locationSharing: boolean): void {
+  const rideId = useTrackerStore.getState().trackedRide?.rideId;
+  if (rideId && !locationSharing) updateTrackedRide(rideId, { isSharing: false });
+  enqueueRequest({ name: 'updateProfile', input: { locationSharing } });
+  void synchronizeTracker(ports);
 }

@@ -8,6 +8,7 @@ type RequestName = 'startRide' | 'beginTracking' | 'finishTracking' | 'setSharin
 
 export type TrackingRequest =
   | { [Name in RequestName]: { name: Name; input: RequestInput<Name> } }[RequestName]
+  | { name: 'updateProfile'; input: { rideId?: undefined; locationSharing: boolean } }
   /** `distanceKm` is calculated at the time of sending, when the ride's start and end are known. */
   | { name: 'reportDistance'; input: { rideId: string; log: DistanceLog } };
 
@@ -43,6 +44,11 @@ export function enqueueRequest(request: TrackingRequest): void {
       ({ name, input }) => name !== request.name || input.rideId !== request.input.rideId,
     );
   useTrackerStore.setState({ pendingRequests: [...otherRequests, request] });
+}
+
+/** The `locationSharing` setting that the server has yet to confirm, if any. */
+export function findPendingLocationSharing({ pendingRequests }: TrackerState): boolean | undefined {
+  return pendingRequests.find((request) => request.name === 'updateProfile')?.input.locationSharing;
 }
 
 /** Omits the odometer's fixes, so that no position outlives tracking. */
