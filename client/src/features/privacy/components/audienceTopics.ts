@@ -15,6 +15,7 @@ export const AUDIENCE_TOPICS = [
     paragraphs: [
       'Riders who have joined your ride see it, only while the ride is on and you’re sharing.',
       'Ghatline keeps your last position and your distance, never your trail. The position is erased when you stop sharing or the ride ends.',
+      'If you leave the route, Ghatline uses your position to find a way back, even with sharing off. It isn’t stored, and nobody sees it.',
       'Other riders find you by your city, never by where your phone is. Finding clubs and rides near you uses your rough position, which isn’t stored.',
     ],
   },
