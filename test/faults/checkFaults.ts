@@ -1,9 +1,13 @@
 // `npm run test:faults`. These tests wait for real timeouts, so they are not part of `npm test`.
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { createUseCasePool } from '@ghatline/server/adapters/postgres/pool';
+import { createLogger } from '@ghatline/server/adapters/system/logger';
 import sql from 'sql-template-tag';
 import { assertRefused } from '../support/assertions';
+import { createTestDatabase } from '../support/testDatabase';
 import { waitUntil } from '../support/waitUntil';
 import { startDeployment } from './deployment';
 
@@ -64,4 +68,16 @@ test('one of two instances dies during a ride', OPTIONS, async (context) => {
 
   loadBalancer.setTargetUrl(healthyInstance.url);
   await assertRecovery(faultyInstance);
+});
+
+test('two database connections stay open past the idle timeout', OPTIONS, async (context) => {
+  const database = await createTestDatabase();
+  const pool = createUseCasePool(database.url, 3, createLogger('silent'));
+  context.after(() => pool.end().then(database.drop));
+  const clients = await Promise.all([pool.connect(), pool.connect(), pool.connect()]);
+  const idleTimeout = once(pool, 'remove');
+  for (const client of clients) client.release();
+  await idleTimeout;
+  await sleep(1000);
+  assert.equal(pool.totalCount, 2);
 });

@@ -9,7 +9,7 @@ import { watchActiveMap } from '../adapters/mapData/mapWatcher';
 import { createDatabase } from '../adapters/postgres/database';
 import { connectEventBus } from '../adapters/postgres/eventBus';
 import { migrateDatabase } from '../adapters/postgres/migrations';
-import { createPool } from '../adapters/postgres/pool';
+import { createUseCasePool } from '../adapters/postgres/pool';
 import { createRateLimiter } from '../adapters/postgres/rateLimiter';
 import { sharpImageProcessor } from '../adapters/sharp/imageProcessor';
 import { createSocketRegistry } from '../adapters/websocket/socketRegistry';
@@ -69,7 +69,7 @@ export async function createServer(options: ServerOptions): Promise<RunningServe
   const { settings, logger, timeSource } = options;
 
   await migrateDatabase(settings.databaseUrl);
-  const pool = createPool(settings.databaseUrl, settings.databasePoolSize, logger);
+  const pool = createUseCasePool(settings.databaseUrl, settings.databasePoolSize, logger);
   const eventBus = await connectEventBus(settings.databaseUrl, logger);
   const database = createDatabase(pool, eventBus, timeSource);
   const registry = createSocketRegistry();

@@ -68,6 +68,7 @@ export interface JobReference<Payload> {
   run(dependencies: never, payload: Payload, attempt: never): Promise<void>;
 }
 
+/** Statements that are started together run in that order, and share one round trip. */
 export interface Transaction extends Repositories {
   /** The `TimeSource` reading at the start of the transaction. */
   now: Date;

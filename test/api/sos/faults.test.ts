@@ -150,3 +150,15 @@ test('a slow job of a running server stays locked', async (context) => {
   await unlockOrphanedJobs(server.db);
   assert.equal(await countSlowJobs(), 2);
 });
+
+test('a transaction whose jobs cannot be stored commits nothing', async () => {
+  const rider = await server.createTestUser();
+  await assert.rejects(
+    server.dependencies.database.runInTransaction(async (transaction) => {
+      await transaction.users.updateUser(rider.id, { name: 'Uncommitted' });
+      transaction.enqueueJob({ name: 'sendSosPush', maxAttempts: 0 }, {});
+    }),
+    /check constraint/,
+  );
+  assert.equal((await rider.api.getCurrentUser({})).name, rider.name);
+});

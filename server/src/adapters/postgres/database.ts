@@ -6,7 +6,7 @@ import type { ServerEvent } from '../../ports/EventBus';
 import type { TimeSource } from '../../ports/TimeSource';
 import { createRepositories } from './createRepositories';
 import type { PostgresEventBus } from './eventBus';
-import { insertJobs, type JobRequest } from './jobQueue';
+import { buildJobInsertion, type JobRequest } from './jobQueue';
 import { createQueryRunner, rethrowDatabaseError } from './queryRunner';
 
 const DEADLOCK_SQLSTATE = '40P01';
@@ -30,9 +30,10 @@ export function createDatabase(
     const jobRequests: JobRequest[] = [];
     const eventsByStatement = new Map<string, ServerEvent>();
     let isConnectionBroken = false;
+    let result: Result;
     try {
       await client.query('BEGIN').catch(rethrowDatabaseError);
-      const result = await work({
+      result = await work({
         ...repositories,
         now: timeSource.getCurrentTime(),
         enqueueJob({ name, maxAttempts }, payload, options) {
@@ -42,12 +43,14 @@ export function createDatabase(
           eventsByStatement.set(eventBus.buildNotifyStatement(event), event);
         },
       });
-      await insertJobs(db, jobRequests);
-      // The notifications share the round trip of the commit.
       const commitStatements = [...eventsByStatement.keys(), 'COMMIT'].join(';');
-      await client.query(commitStatements).catch(rethrowDatabaseError);
-      for (const event of eventsByStatement.values()) eventBus.dispatchLocally(event);
-      return result;
+      // One round trip. If the insertion fails, PostgreSQL refuses to commit.
+      await Promise.all([
+        jobRequests.length > 0
+          ? db.executeStatement(buildJobInsertion(jobRequests))
+          : Promise.resolve(),
+        client.query(commitStatements).catch(rethrowDatabaseError),
+      ]);
     } catch (error) {
       // On a stalled connection, ROLLBACK would wait for a second timeout. Closing it rolls back.
       isConnectionBroken = error instanceof ApiError && error.code === 'SERVICE_UNAVAILABLE';
@@ -57,6 +60,9 @@ export function createDatabase(
     } finally {
       client.release(isConnectionBroken);
     }
+    // After the release, so that the first handler need not open a connection.
+    for (const event of eventsByStatement.values()) eventBus.dispatchLocally(event);
+    return result;
   }
 
   const db = createQueryRunner(pool);

@@ -1,6 +1,5 @@
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import type { JobOptions } from '../../ports/Database';
-import type { QueryRunner } from './queryRunner';
 
 export interface JobRequest extends JobOptions {
   name: string;
@@ -8,9 +7,8 @@ export interface JobRequest extends JobOptions {
   maxAttempts?: number;
 }
 
-/** Adds jobs to graphile-worker's queue in one statement. The last request for a key wins. */
-export async function insertJobs(db: QueryRunner, requests: JobRequest[]): Promise<void> {
-  if (requests.length === 0) return;
+/** The statement that adds jobs to graphile-worker's queue. The last request for a key wins. */
+export function buildJobInsertion(requests: JobRequest[]): Sql {
   const requestsByKey = new Map(requests.map((request, index) => [request.key ?? index, request]));
   const jobSpecs = [...requestsByKey.values()].map((request) => ({
     identifier: request.name,
@@ -19,8 +17,8 @@ export async function insertJobs(db: QueryRunner, requests: JobRequest[]): Promi
     max_attempts: request.maxAttempts,
     job_key: request.key,
   }));
-  await db.executeStatement(sql`
+  return sql`
     SELECT FROM graphile_worker.add_jobs(ARRAY(
       SELECT json_populate_recordset(NULL::graphile_worker.job_spec, ${JSON.stringify(jobSpecs)})
-    ))`);
+    ))`;
 }

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import type { Logger } from '../../ports/Logger';
 
@@ -10,6 +11,8 @@ const STATEMENT_TIMEOUT_MS = 8000;
 const QUERY_TIMEOUT_MS = 9000;
 const IDLE_TIMEOUT_MS = 5000;
 const KEEP_ALIVE_DELAY_MS = 5000;
+/** One for the transaction and the broadcast of an SOS, and one for its first job. */
+const MIN_OPEN_CONNECTION_COUNT = 2;
 
 /** Rows carry the JSON types of the contract: numbers, and times as ISO 8601 strings. */
 function createTypeParsers(): pg.TypeOverrides {
@@ -40,7 +43,12 @@ export function createClientConfig(databaseUrl: string): pg.ClientConfig {
   };
 }
 
-export function createPool(databaseUrl: string, maxSize: number, logger: Logger): pg.Pool {
+export function createPool(
+  databaseUrl: string,
+  maxSize: number,
+  logger: Logger,
+  options?: pg.PoolConfig,
+): pg.Pool {
   const pool = new pg.Pool({
     ...createClientConfig(databaseUrl),
     max: maxSize,
@@ -49,10 +57,28 @@ export function createPool(databaseUrl: string, maxSize: number, logger: Logger)
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
     // Otherwise the transaction of an unreachable instance keeps its row locks for hours.
     idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
+    ...options,
   });
   // Without both listeners, a lost connection is an uncaught exception. A checked-out client
   // reports the failure through its next query, so its listener has nothing to add.
   pool.on('error', (error) => logger.warn({ error }, 'idle database connection failed'));
   pool.on('connect', (client) => client.on('error', () => undefined));
+  return pool;
+}
+
+/** Unlike the pool's `min` option, using the connections also replaces those that have stalled. */
+async function keepConnectionsOpen(pool: pg.Pool): Promise<void> {
+  while (!pool.ending) {
+    await Promise.allSettled(
+      Array.from({ length: MIN_OPEN_CONNECTION_COUNT }, () => pool.query('SELECT 1')),
+    );
+    await sleep(IDLE_TIMEOUT_MS / 2, undefined, { ref: false });
+  }
+}
+
+/** A pool that is never without an open connection, and sends concurrent statements together. */
+export function createUseCasePool(databaseUrl: string, maxSize: number, logger: Logger): pg.Pool {
+  const pool = createPool(databaseUrl, maxSize, logger, { pipeline: true });
+  void keepConnectionsOpen(pool);
   return pool;
 }
