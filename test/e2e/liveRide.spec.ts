@@ -53,7 +53,7 @@ test('two riders see each other move, and one vanishes when sharing goes off', a
   const getPoint = (northKm) => createPing(rideId, northKm);
   const [meeraPage, farhanPage] = await Promise.all([
     openApp(meera, `/ride/${rideId}/live`, createLocationOptions(getPoint(0))),
-    openApp(farhan, '/', createLocationOptions(getPoint(4))),
+    openApp(farhan, '/', createLocationOptions(getPoint(1))),
   ]);
   const expectPixelsApart = async (minimum, maximum) => {
     for (const [page, name] of [
@@ -76,10 +76,10 @@ test('two riders see each other move, and one vanishes when sharing goes off', a
   await expect(getMarker(meeraPage, 'Farhan')).toBeHidden();
   await sharingSwitch.click();
   await getButton(farhanPage, 'Turn on').click();
-  // A kilometre is 19 pixels at the zoom of an approximate route.
+  // A kilometre is 76 pixels at the zoom of an approximate route.
   await expectPixelsApart(66, 86);
 
-  await Promise.all([moveTo(meeraPage, getPoint(-1)), moveTo(farhanPage, getPoint(5))]);
+  await Promise.all([moveTo(meeraPage, getPoint(-0.25)), moveTo(farhanPage, getPoint(1.25))]);
   await expectPixelsApart(104, 124);
 
   await sharingSwitch.click();

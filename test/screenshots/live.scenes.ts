@@ -35,8 +35,8 @@ function createCrowd(riderCount, gapKm, spacingKm) {
 const GROUP = [
   { name: 'Farhan Ali', gapKm: 0.3 },
   ...createCrowd(17, 0.62, 0.002),
-  { name: 'Divya Menon', gapKm: 5.2, ageMinutes: 2 },
-  { name: 'Rohan D’Souza', gapKm: 8, ageMinutes: 6 },
+  { name: 'Divya Menon', gapKm: 1.9, ageMinutes: 2 },
+  { name: 'Rohan D’Souza', gapKm: 2.6, ageMinutes: 6 },
   { name: 'Kiran Shetty', gapKm: 1.2, role: 'sweep' },
   { name: 'Nisha Kamath' },
 ];

@@ -2,6 +2,7 @@ import { SECOND_MS } from '@ghatline/domain/common/time';
 import type { Ride } from '@ghatline/domain/rides/schemas';
 import { useFocusEffect } from 'expo-router';
 import { createContext, type ReactNode, startTransition, use, useCallback, useState } from 'react';
+import { AppState } from 'react-native';
 import { getServerTimeMs } from '../../api/serverClock';
 import type { GuidedRoute } from '../guidance/core/guidedRoute';
 import { isPastHalfTime } from '../guidance/core/progress';
@@ -25,6 +26,8 @@ export function GroupProvider({ ride, route, children }: GroupProviderProps): Re
   useFocusEffect(
     useCallback(() => {
       function updateMembers(): void {
+        // Location updates keep timers running while the screen is locked.
+        if (AppState.currentState === 'background') return;
         const input = {
           ride,
           route,

@@ -131,6 +131,17 @@ test('a ping moves one marker, and renders no other', async () => {
   expect(getMarkerProps('Divya').coordinate).toBe(divyaProps.coordinate);
 });
 
+test('an approximate position and a lost GPS signal are pointed out until a good fix', async () => {
+  await renderLiveRide();
+  await deliverFix([0, 1], { accuracyM: 2000 });
+  expect(screen.getByText(/precise location/)).toBeOnTheScreen();
+  await deliverFix([0, 1]);
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+  expect(screen.getByText(/No GPS signal/)).toBeOnTheScreen();
+  await deliverFix([0, 1.1]);
+  expect(screen.queryByText(/GPS/)).toBeNull();
+});
+
 test('a denied permission leads to the phone’s settings, and nothing is tracked', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   await renderLiveRide('denied');

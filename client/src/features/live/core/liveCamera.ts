@@ -4,8 +4,10 @@ import type { Progress } from '../../guidance/core/progress';
 import type { MapCamera } from '../../maps/core/camera';
 import type { GroupMember } from './group';
 
-/** A coarse line can be kilometres from the road, so the towns around it give the bearings. */
-const FOLLOW_ZOOMS = { street: 15, track: 14.5, coarse: 10.5 };
+/** A coarse line can be 2 km from the road, and must still be in view. */
+const FOLLOW_ZOOMS = { street: 15, track: 14.5, coarse: 12.5 };
+/** Close enough to separate the selected rider from one who is 200 m away. */
+const RIDER_ZOOM = 14.5;
 
 /** `free` leaves the map where the rider dragged it. */
 export type CameraMode =
@@ -18,10 +20,6 @@ interface CameraSubjects {
   waypoints: readonly Coordinate[];
 }
 
-function getFollowZoom(progress: Progress | null): number {
-  return FOLLOW_ZOOMS[progress?.precision ?? 'coarse'];
-}
-
 /** A mode whose rider has no position shows the group, and a group of under two shows the route. */
 export function selectCamera(
   mode: CameraMode,
@@ -30,14 +28,15 @@ export function selectCamera(
   if (mode.kind === 'free') return null;
   if (mode.kind === 'follow' && ownPosition) {
     const { lat, lng, heading } = ownPosition;
-    return { center: { lat, lng }, zoom: getFollowZoom(ownProgress), heading: heading ?? 0 };
+    const zoom = FOLLOW_ZOOMS[ownProgress?.precision ?? 'coarse'];
+    return { center: { lat, lng }, zoom, heading: heading ?? 0 };
   }
   const member =
     mode.kind === 'rider' &&
     members.find(({ position }) => position.participantNumber === mode.participantNumber);
   if (member) {
     const { lat, lng } = member.position;
-    return { center: { lat, lng }, zoom: getFollowZoom(member.progress) };
+    return { center: { lat, lng }, zoom: RIDER_ZOOM };
   }
   const positions = members.map(({ position }) => position);
   return { fit: positions.length > 1 ? positions : [...positions, ...waypoints] };

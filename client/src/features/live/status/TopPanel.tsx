@@ -11,6 +11,7 @@ import { useLocationPermission } from '../../profile/hooks/useLocationPermission
 import { useLocationStore } from '../../tracking/location/locationService';
 import { useRideTracker } from '../../tracking/tracker/useRideTracker';
 import { ConnectionBanner } from './ConnectionBanner';
+import { GpsBanner } from './GpsBanner';
 import { LocationPromptRow } from './LocationPromptRow';
 import { SharingRow } from './SharingRow';
 
@@ -36,6 +37,7 @@ export function TopPanel({ ride, route }: { ride: Ride; route: GuidedRoute }): R
     <Card padding="none">
       <InstructionPanel rideId={ride.id} notice={selectNotice()} />
       {isBlocked ? <LocationPromptRow /> : <SharingRow ride={ride} />}
+      <GpsBanner />
       <ConnectionBanner />
     </Card>
   );
