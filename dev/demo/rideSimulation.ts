@@ -29,13 +29,22 @@ export async function startRideSimulation(dependencies: Dependencies): Promise<R
   let currentRideId: string | undefined;
 
   async function prepareRider(
-    rideId: string,
+    { id: rideId, startAt }: Ride,
     rider: Participant,
     getFix: RouteMotion,
   ): Promise<void> {
-    const { userId, name, participantNumber } = rider;
-    await createUseCaseClient(dependencies, userId).beginTracking({ rideId });
+    const { userId, name, participantNumber, hasPinged } = rider;
+    const api = createUseCaseClient(dependencies, userId);
+    await api.beginTracking({ rideId });
     const ageMs = WEAK_SIGNAL_AGES_MS.get(name);
+    // The ride is created already under way, so a ping from its start supplies the distance so far.
+    if (!ageMs && !hasPinged) {
+      await api.sendPing({
+        rideId,
+        ...getFix(participantNumber, Date.parse(startAt)),
+        ts: startAt,
+      });
+    }
     if (!ageMs) return;
     await database.runInTransaction(async (transaction) => {
       const receivedAtMs = transaction.now.getTime() - ageMs;
@@ -73,7 +82,7 @@ export async function startRideSimulation(dependencies: Dependencies): Promise<R
       riders.some(({ id, name }) => id === userId && !LOGIN_NAMES.includes(name)),
     );
     if (ride.id !== currentRideId) {
-      for (const rider of simulatedRiders) await prepareRider(ride.id, rider, getFix);
+      for (const rider of simulatedRiders) await prepareRider(ride, rider, getFix);
       currentRideId = ride.id;
     }
     for (const rider of simulatedRiders) await pingIfDue(ride.id, rider, getFix);
