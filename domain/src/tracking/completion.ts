@@ -14,6 +14,8 @@ export const rideCompletionSchema = z.object({
   riderCount: z.number(),
   /** Null unless the ride counts for the caller. */
   ownDistanceKm: z.number().nullable(),
+  /** The caller's distance over all rides up to and including this one. */
+  ownTotalKm: z.number(),
   /** What this ride earned the caller, and its club. */
   achievements: z.array(achievementSchema),
   clubMilestones: z.array(milestoneProgressSchema.pick({ kind: true, threshold: true })),

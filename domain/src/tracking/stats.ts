@@ -28,7 +28,7 @@ export interface CreditedRide {
   distanceKm: number;
 }
 
-function sumDistances(rides: CreditedRide[]): number {
+export function sumDistances(rides: CreditedRide[]): number {
   return rides.reduce((totalKm, { distanceKm }) => totalKm + distanceKm, 0);
 }
 

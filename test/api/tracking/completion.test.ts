@@ -5,7 +5,12 @@ import { completeIdleRidesJob } from '@ghatline/server/core/tracking/autoComplet
 import { setUpApiTest } from '../../support/apiTest';
 import { assertRefused } from '../../support/assertions';
 import { createTestClub } from '../../support/clubs';
-import { createActiveTestRide, createTestRide, listNotices } from '../../support/rides';
+import {
+  createActiveTestRide,
+  createTestRide,
+  joinTestRide,
+  listNotices,
+} from '../../support/rides';
 import { createLiveTestRide, createPing, sendTestPings } from '../../support/tracking';
 
 const server = await setUpApiTest();
@@ -80,21 +85,44 @@ test('the larger of the two totals stands, unless it exceeds 200 km/h over the r
   assert.equal((await api.reportDistance({ rideId, distanceKm: 199 })).distanceKm, 199);
 });
 
-test('a Start that waited for a signal keeps its time, so the distance since is plausible', async () => {
-  const lead = await server.createTestUser();
+test('a Start that waited hours for a signal keeps its time, and notifies nobody', async () => {
+  const [lead, rider] = await Promise.all([server.createTestUser(), server.createTestUser()]);
   const { id: rideId } = await createTestRide(lead);
+  await joinTestRide({ id: rideId }, [rider]);
   const startedAt = server.timeSource.getCurrentTime().toISOString();
   server.timeSource.advanceTime(3 * HOUR_MS);
   assert.equal((await lead.api.startRide({ rideId, startedAt })).startedAt, startedAt);
   assert.equal((await lead.api.reportDistance({ rideId, distanceKm: 120 })).distanceKm, 120);
+  assert.deepEqual(await listNotices(rider, 'ride_started'), []);
 });
 
-test('a startedAt before the start window or in the future is ignored', async () => {
-  const lead = await server.createTestUser();
-  for (const startedAt of ['2020-01-01T00:00:00Z', '2099-01-01T00:00:00Z']) {
-    const ride = await lead.api.startRide({ rideId: (await createTestRide(lead)).id, startedAt });
-    assert.ok(Math.abs(Date.parse(ride.startedAt) - server.timeSource.getCurrentTime()) < HOUR_MS);
+test('a startedAt before the start window is refused, and one in the future is ignored', async () => {
+  const { api } = await server.createTestUser();
+  const { id: rideId, startAt } = await createTestRide({ api });
+  await assertRefused(
+    api.startRide({ rideId, startedAt: '2020-01-01T00:00:00Z' }),
+    'START_WINDOW_NOT_OPEN',
+  );
+  assert.ok(
+    (await api.startRide({ rideId, startedAt: '2099-01-01T00:00:00Z' })).startedAt < startAt,
+  );
+});
+
+test('ownTotalKm sums the rides up to the summarised one', async () => {
+  const lead = await server.createTestUser({ locationSharing: true });
+  const rideIds = [];
+  for (const distanceKm of [70, 50]) {
+    const { id: rideId } = await createActiveTestRide(lead);
+    await sendTestPings(lead, rideId, distanceKm);
+    rideIds.push((await lead.api.endRide({ rideId })).id);
   }
+  const completions = await Promise.all(
+    rideIds.map((rideId) => lead.api.getRideCompletion({ rideId })),
+  );
+  assert.deepEqual(
+    completions.map(({ ownTotalKm }) => Math.round(ownTotalKm)),
+    [70, 120],
+  );
 });
 
 test('stats, achievements and the club follow a total that arrives after the end', async () => {

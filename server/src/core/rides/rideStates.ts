@@ -1,3 +1,4 @@
+import { getElapsedMs, HOUR_MS } from '@ghatline/domain/common/time';
 import { ApiError } from '@ghatline/domain/contract/errors';
 import { listUserIds } from '@ghatline/domain/rides/participants';
 import { canManageRide, hasJoinedRide, isRideCreator } from '@ghatline/domain/rides/policy';
@@ -17,11 +18,8 @@ import {
 import { notifyCancellations, notifyRideStart } from './rideNotices';
 import { getRideDetail } from './rideQueries';
 
-/** A `requestedTime` before the start window or after `now` is ignored. */
-function selectStartTime(ride: RideHeader, now: Date, requestedTime?: string): Date {
-  const startTime = new Date(requestedTime ?? now);
-  return startTime < now && isStartWindowOpen(ride, startTime) ? startTime : now;
-}
+/** After a longer wait for a signal, the ride may be over, so its start is recorded silently. */
+const MAX_START_NOTICE_DELAY_MS = HOUR_MS;
 
 export const startRide: UseCase<'startRide'> = ({ database }, { rideId, startedAt }, { userId }) =>
   database.runInTransaction(async (transaction) => {
@@ -30,20 +28,23 @@ export const startRide: UseCase<'startRide'> = ({ database }, { rideId, startedA
     assertAllowed(ride, canManageRide);
     if (ride.state !== 'active') {
       assertRideState(ride, 'planned');
-      if (!isStartWindowOpen(ride, now)) {
+      const startTime = startedAt && new Date(startedAt) < now ? new Date(startedAt) : now;
+      if (!isStartWindowOpen(ride, startTime)) {
         const opensAt = getStartWindowOpening(ride).toISOString();
         throw new ApiError('START_WINDOW_NOT_OPEN', `ride ${rideId} can start from ${opensAt}`);
       }
       await rides.updateRide(rideId, {
         state: 'active',
-        startedAt: selectStartTime(ride, now, startedAt),
+        startedAt: startTime,
       });
       if (hasJoinedRide(ride)) {
         await participants.updateParticipants(rideId, [userId], { isCheckedIn: true });
         await transaction.tracking.beginSharing(rideId, userId);
       }
       transaction.publishEvent({ type: 'ride_state_changed', rideId, state: 'active' });
-      await notifyRideStart(transaction, ride);
+      if (getElapsedMs(startTime, now) <= MAX_START_NOTICE_DELAY_MS) {
+        await notifyRideStart(transaction, ride);
+      }
     }
     return getRideDetail(transaction, rideId, userId);
   });

@@ -1,5 +1,9 @@
 import { calculateRiddenMinutes } from '@ghatline/domain/tracking/completion';
-import { calculateRiderStats, type RiderStats } from '@ghatline/domain/tracking/stats';
+import {
+  calculateRiderStats,
+  type RiderStats,
+  sumDistances,
+} from '@ghatline/domain/tracking/stats';
 import type { Dependencies } from '../common/Dependencies';
 import type { UseCase } from '../common/UseCase';
 import { assertRideState, getVisibleRide } from '../rides/rideAccess';
@@ -29,12 +33,14 @@ export const getRideCompletion: UseCase<'getRideCompletion'> = async (
   assertRideState(ride, 'completed');
   const timeline = await tracking.getTimeline(rideId, timeSource.getCurrentTime());
   const riders = await tracking.listCreditedRiders(rideId);
+  const ownRides = await tracking.listCreditedRides(userId);
   const milestones = ride.clubId ? await clubs.listMilestones(ride.clubId) : [];
   return {
     actualKm: ride.actualKm ?? 0,
     durationMinutes: calculateRiddenMinutes(timeline),
     riderCount: riders.length,
     ownDistanceKm: riders.find((rider) => rider.userId === userId)?.distanceKm ?? null,
+    ownTotalKm: sumDistances(ownRides.filter(({ startedAt }) => startedAt <= timeline.startedAt)),
     achievements: await achievements.listAchievements(userId, rideId),
     // The completing transaction gave both the same time.
     clubMilestones: milestones.filter(({ reachedAt }) => reachedAt === timeline.endedAt),

@@ -76,7 +76,11 @@ export function CompletionSummary({ ride }: { ride: Ride }): ReactNode {
               icon={ACHIEVEMENT_ICONS[code]}
               caption="Achievement earned"
               title={ACHIEVEMENTS[code].title}
-              message="The badge is on your profile."
+              message={
+                ACHIEVEMENTS[code].counter === 'totalKm'
+                  ? `This ride took you to ${formatKilometres(completion.ownTotalKm)}.`
+                  : 'The badge is on your profile.'
+              }
             />
           ))}
           {completion.clubMilestones.map((milestone) => (
