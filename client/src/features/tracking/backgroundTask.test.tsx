@@ -165,15 +165,20 @@ test('a Start without a signal shows that sharing will begin, and is sent with i
   expect(server.status).toMatchObject({ startedAt, distanceKm: expect.closeTo(10) });
 });
 
-test('a rider keeps their distance while the lead’s Start waits for a signal', async () => {
-  const startedAt = getTimestamp();
-  await startRide(planRide());
-  await phone.deliverFixes({ seconds: 510, intervalSeconds: 10 });
-  Object.assign(server.status, { state: 'active', startedAt });
-  app.ports.realtimeChannel.setStatus('connected');
-  await flushPromises();
-  expect(server.status.distanceKm).toBeCloseTo(10);
-});
+test.each([false, true])(
+  'a rider keeps their distance while the lead’s Start waits for a signal (finished: %s)',
+  async (hasFinished) => {
+    const startedAt = getTimestamp();
+    await startRide(planRide());
+    await phone.deliverFixes({ seconds: 510, intervalSeconds: 10 });
+    if (hasFinished) loadControls().finishTracking(app.ports, RIDE.id);
+    await flushPromises();
+    Object.assign(server.status, { state: 'active', startedAt });
+    app.ports.realtimeChannel.setStatus('connected');
+    await flushPromises();
+    expect(server.status.distanceKm).toBeCloseTo(10);
+  },
+);
 
 test('after a check-in, nothing is sent or counted until the ride starts', async () => {
   await startRide(planRide());

@@ -11,7 +11,8 @@ import { enqueueRequest, updateTrackedRide, useTrackerStore } from './tracker/tr
 function affectsTracker(message: ServerMessage): boolean {
   if (message.type === 'ready' || message.type === 'error') return true;
   if (message.type !== 'changed' || message.resource !== 'ride') return false;
-  return message.id === useTrackerStore.getState().trackedRide?.rideId;
+  const { trackedRide, deferredReport } = useTrackerStore.getState();
+  return [trackedRide?.rideId, deferredReport?.input.rideId].includes(message.id);
 }
 
 function applyPrivacySetting(ports: Ports, isAllowed: boolean): void {

@@ -1,3 +1,4 @@
+import { WEEK_MS } from '@ghatline/domain/common/time';
 import type { TrackingStatus } from '@ghatline/domain/tracking/status';
 import { isAccessError, isTransientError, queryClient } from '../../../api/queryClient';
 import { getServerTimeMs } from '../../../api/serverClock';
@@ -16,6 +17,7 @@ import {
 const RETRY_DELAY_MS = 15_000;
 /** A smaller difference from the server's total is reported only when tracking stops. */
 const MIN_REPORTED_DIFFERENCE_KM = 1;
+const MAX_REPORT_DEFERRAL_MS = WEEK_MS;
 
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 let runningSynchronization: Promise<void> | null = null;
@@ -33,6 +35,10 @@ async function sendRequest(
   if (name !== 'reportDistance') return apiClient[name](input as never);
   const { rideId, log } = input;
   const status = await apiClient.getTrackingStatus({ rideId });
+  const logAgeMs = getServerTimeMs() - (log.readings[0]?.[0] ?? 0);
+  if (status.state === 'planned' && logAgeMs < MAX_REPORT_DEFERRAL_MS) {
+    useTrackerStore.setState({ deferredReport: { name, input } });
+  }
   const distanceKm = calculateRideDistanceKm(log, status);
   return distanceKm > 0 && apiClient.reportDistance({ rideId, distanceKm });
 }
@@ -79,7 +85,17 @@ async function refreshTrackedRide(ports: Ports): Promise<void> {
   if (ride.isActive && differenceKm >= MIN_REPORTED_DIFFERENCE_KM) enqueueDistanceReport(ride);
 }
 
+function requeueDeferredReport(): void {
+  const { deferredReport, pendingRequests } = useTrackerStore.getState();
+  if (!deferredReport) return;
+  useTrackerStore.setState({
+    deferredReport: null,
+    pendingRequests: [deferredReport, ...pendingRequests],
+  });
+}
+
 async function runSynchronization(ports: Ports): Promise<void> {
+  requeueDeferredReport();
   while (isRepeatNeeded) {
     isRepeatNeeded = false;
     clearTimeout(retryTimer);

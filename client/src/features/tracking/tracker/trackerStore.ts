@@ -21,12 +21,15 @@ interface TrackerState {
   stoppedRide: { rideId: string; log: DistanceLog; wasSharing: boolean; reason: StopReason } | null;
   /** What the server has yet to confirm, oldest first. Unlike pings, these wait for a signal. */
   pendingRequests: TrackingRequest[];
+  /** A distance report for a ride whose Start may still be waiting for the lead's signal. */
+  deferredReport: TrackingRequest | null;
 }
 
 export const useTrackerStore = createPersistedStore<TrackerState>('tracker', {
   trackedRide: null,
   stoppedRide: null,
   pendingRequests: [],
+  deferredReport: null,
 });
 
 /** Does nothing unless `rideId` is still the tracked ride. */
