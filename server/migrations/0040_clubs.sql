@@ -88,6 +88,7 @@ CREATE TABLE announcements (
   created_at timestamptz(3) NOT NULL
 );
 CREATE INDEX ON announcements (club_id, created_at DESC, id DESC);
+CREATE INDEX ON announcements (author_id);
 CREATE UNIQUE INDEX ON announcements (club_id) WHERE pinned;
 
 CREATE TABLE audit_entries (

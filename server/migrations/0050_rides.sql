@@ -1,5 +1,16 @@
 -- Up Migration
 
+-- PostgreSQL parses and evaluates every check of a table in each statement that writes a row. It
+-- caches the check of a domain, and evaluates it only when its column is assigned.
+CREATE DOMAIN ride_visibility AS text CHECK (VALUE IN ('private', 'club', 'public'));
+CREATE DOMAIN ride_state AS text CHECK (VALUE IN ('planned', 'active', 'completed', 'cancelled'));
+CREATE DOMAIN ride_capacity AS integer CHECK (VALUE BETWEEN 1 AND 100);
+CREATE DOMAIN route_source AS text CHECK (VALUE IN ('roads', 'gpx'));
+CREATE DOMAIN ride_role AS text CHECK (VALUE IN ('lead', 'sweep', 'rider'));
+CREATE DOMAIN phone_visibility AS text CHECK (VALUE IN ('none', 'leads', 'all'));
+CREATE DOMAIN participant_status AS text
+  CHECK (VALUE IN ('joined', 'waitlisted', 'pending', 'left'));
+
 CREATE TABLE rides (
   id uuid PRIMARY KEY,
   title text NOT NULL,
@@ -8,12 +19,11 @@ CREATE TABLE rides (
   creator_id uuid NOT NULL REFERENCES users,
   -- Shared by the rides of one weekly series.
   series_id uuid,
-  visibility text NOT NULL CHECK (visibility IN ('private', 'club', 'public')),
-  state text NOT NULL DEFAULT 'planned'
-    CHECK (state IN ('planned', 'active', 'completed', 'cancelled')),
+  visibility ride_visibility NOT NULL,
+  state ride_state NOT NULL DEFAULT 'planned',
   start_at timestamptz(3) NOT NULL,
   meet_at timestamptz,
-  capacity integer NOT NULL DEFAULT 100 CHECK (capacity BETWEEN 1 AND 100),
+  capacity ride_capacity NOT NULL DEFAULT 100,
   joined_count integer NOT NULL DEFAULT 0 CHECK (joined_count BETWEEN 0 AND capacity),
   requires_approval boolean NOT NULL DEFAULT false,
   notes text NOT NULL DEFAULT '',
@@ -22,7 +32,7 @@ CREATE TABLE rides (
   start_lng double precision GENERATED ALWAYS AS ((waypoints -> 0 -> 'lng')::float8) STORED,
   -- Replaced with the route. It is the only credential of the thumbnail's URL.
   thumbnail_id uuid NOT NULL UNIQUE DEFAULT gen_random_uuid(),
-  route_source text NOT NULL DEFAULT 'roads' CHECK (route_source IN ('roads', 'gpx')),
+  route_source route_source NOT NULL DEFAULT 'roads',
   planned_km double precision NOT NULL,
   is_approximate boolean NOT NULL DEFAULT false,
   duration_minutes double precision NOT NULL,
@@ -50,16 +60,15 @@ CREATE TABLE ride_participants (
   ride_id uuid NOT NULL REFERENCES rides,
   user_id uuid NOT NULL REFERENCES users,
   participant_number integer NOT NULL,
-  status text NOT NULL CHECK (status IN ('joined', 'waitlisted', 'pending', 'left')),
+  status participant_status NOT NULL,
   -- Renewed when the status changes, so that the waitlist's order needs no clock.
   queue_order bigint NOT NULL DEFAULT nextval('participant_queue_order'),
-  role text NOT NULL DEFAULT 'rider' CHECK (role IN ('lead', 'sweep', 'rider')),
+  role ride_role NOT NULL DEFAULT 'rider',
   -- Set by a removal or a declined request, and cleared by an approval.
   needs_approval boolean NOT NULL DEFAULT false,
   bike_id uuid REFERENCES bikes ON DELETE SET NULL,
   has_pillion boolean NOT NULL DEFAULT false,
-  phone_visibility text NOT NULL DEFAULT 'none'
-    CHECK (phone_visibility IN ('none', 'leads', 'all')),
+  phone_visibility phone_visibility NOT NULL DEFAULT 'none',
   is_checked_in boolean NOT NULL DEFAULT false,
   sharing boolean NOT NULL DEFAULT false,
   distance_km double precision NOT NULL DEFAULT 0,
@@ -71,6 +80,7 @@ CREATE TABLE ride_participants (
   CHECK (status = 'joined' OR (role = 'rider' AND NOT sharing AND NOT is_checked_in))
 );
 CREATE INDEX ON ride_participants (user_id);
+CREATE INDEX ON ride_participants (bike_id) WHERE bike_id IS NOT NULL;
 CREATE UNIQUE INDEX ON ride_participants (ride_id, role) WHERE role <> 'rider';
 
 -- With the check on joined_count, this makes an overfull ride impossible to store.

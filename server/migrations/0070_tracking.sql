@@ -13,6 +13,7 @@ ALTER TABLE ride_participants
   ADD CHECK (sharing OR last_ping IS NULL);
 
 ALTER TABLE achievements ADD COLUMN ride_id uuid REFERENCES rides ON DELETE SET NULL;
+CREATE INDEX ON achievements (ride_id);
 
 -- Carries a push to the other instances, and to phones that have no socket.
 CREATE TABLE pushes (

@@ -31,7 +31,9 @@ CREATE TABLE sos_alerts (
   CHECK ((state = 'active') = (resolved_at IS NULL))
 );
 CREATE INDEX ON sos_alerts (user_id, created_at);
-CREATE INDEX ON sos_alerts (expires_at) WHERE state = 'active';
+CREATE INDEX ON sos_alerts (ride_id);
+CREATE INDEX ON sos_alerts USING gin (group_user_ids) WITH (gin_pending_list_limit = 64)
+  WHERE state = 'active';
 
 -- Who may get an alert by SMS: a copy of an emergency contact, or a rider of the group.
 CREATE TABLE sos_recipients (
@@ -45,6 +47,7 @@ CREATE TABLE sos_recipients (
   CHECK ((user_id IS NULL) <> (contact_phone IS NULL)),
   UNIQUE (alert_id, user_id)
 );
+CREATE INDEX ON sos_recipients (user_id);
 
 -- The riders whose app has received an alert.
 CREATE TABLE sos_confirmations (
@@ -53,6 +56,7 @@ CREATE TABLE sos_confirmations (
   responded_at timestamptz,
   PRIMARY KEY (alert_id, user_id)
 );
+CREATE INDEX ON sos_confirmations (user_id);
 
 -- Set by the operator. Without it, members are shown the national highway helpline.
 ALTER TABLE clubs ADD COLUMN roadside_helpline text

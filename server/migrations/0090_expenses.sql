@@ -1,7 +1,7 @@
 -- Up Migration
 
 CREATE TABLE expenses (
-  ride_id uuid NOT NULL REFERENCES rides,
+  ride_id uuid NOT NULL,
   id uuid NOT NULL,
   description text NOT NULL,
   amount_minor integer NOT NULL CHECK (amount_minor BETWEEN 0 AND 100000000),
@@ -26,7 +26,7 @@ CREATE TABLE expenses (
 CREATE INDEX ON expenses (ride_id, created_at DESC, id DESC) WHERE NOT is_deleted;
 
 CREATE TABLE settlements (
-  ride_id uuid NOT NULL REFERENCES rides,
+  ride_id uuid NOT NULL,
   id uuid NOT NULL,
   from_user_id uuid NOT NULL,
   to_user_id uuid NOT NULL CHECK (to_user_id <> from_user_id),

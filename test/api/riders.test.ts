@@ -143,3 +143,26 @@ test('a search finds riders whose city is not in the place index, last and witho
     ],
   );
 });
+
+test('a search with over 100 matches pages through all of them, nearest first', async () => {
+  const viewer = await server.createTestUser();
+  const profiles = [
+    ['Mysuru', 5],
+    ['Delhi', 30],
+    ['Atlantis', 70],
+  ].flatMap(([city, length]) =>
+    Array.from({ length }, (_item, index) => ({ name: `Pilgrim ${index + 10}`, city })),
+  );
+  await Promise.all(
+    profiles.map((profile) => server.createTestUser({ ...profile, visibility: 'public' })),
+  );
+
+  const riders = [];
+  let cursor;
+  for (const limit of [2, 50, 50, 50]) {
+    const page = await viewer.api.listNearbyRiders({ q: 'PILGRIM', limit, cursor });
+    riders.push(...page.items.map(({ name, city }) => ({ name, city })));
+    cursor = page.nextCursor;
+  }
+  assert.deepEqual(riders, profiles);
+});

@@ -6,6 +6,7 @@ import {
 } from '@ghatline/domain/contract/endpoint';
 import { type EndpointName, endpoints } from '@ghatline/domain/contract/endpoints';
 import { type RequestHandler, type Response, Router } from 'express';
+import { z } from 'zod';
 import type { Authenticator } from '../../core/auth/authenticator';
 import type { Dependencies } from '../../core/common/Dependencies';
 import { useCases } from '../../core/features';
@@ -15,6 +16,8 @@ type UntypedUseCase = (dependencies: Dependencies, input: unknown, caller: objec
 
 const BEARER_TOKEN_PATTERN = /^Bearer (\S+)$/i;
 const MIN_GZIP_LENGTH = 1024;
+/** The items of a list are short, so a 4 KB window finds their repeats and is cheaper to set up. */
+const GZIP_OPTIONS = { level: 1, windowBits: 12, memLevel: 5, chunkSize: 4000 };
 
 /**
  * Compresses in place and at the fastest level. The stream of the `compression` middleware, which
@@ -25,7 +28,7 @@ function sendJson(response: Response, value: unknown): void {
   response.setHeader('Content-Type', 'application/json; charset=utf-8');
   response.setHeader('Cache-Control', 'no-store');
   if (json.length >= MIN_GZIP_LENGTH && response.req.acceptsEncodings('gzip')) {
-    response.setHeader('Content-Encoding', 'gzip').end(gzipSync(json, { level: 1 }));
+    response.setHeader('Content-Encoding', 'gzip').end(gzipSync(json, GZIP_OPTIONS));
   } else {
     response.end(json);
   }
@@ -47,6 +50,7 @@ function createHandler(
   const endpoint: Endpoint = endpoints[name];
   const runUseCase = useCases[name] as UntypedUseCase;
   const readInput = createInputReader(endpoint);
+  const outputSchema = z.compile(endpoint.output);
 
   return async (request, response) => {
     const startMs = performance.now();
@@ -63,8 +67,12 @@ function createHandler(
     const output = await runUseCase(dependencies, input, { ...session, ipAddress: request.ip });
 
     if (endpoint.output === fileOutputSchema) sendFile(response, output as FileOutput);
-    else sendJson(response, endpoint.output.parse(output));
+    else sendJson(response, outputSchema.parse(output));
   };
+}
+
+function getFirstSegment(path: string): string | undefined {
+  return path.split('/', 2)[1]?.toLowerCase();
 }
 
 /** Mounts the use case of every declared endpoint. */
@@ -72,11 +80,18 @@ export function createEndpointRouter(
   dependencies: Dependencies,
   authenticateToken: Authenticator,
 ): Router {
-  const router = Router();
+  // A router tries its routes one by one, so each first path segment has a router of its own.
+  const routersBySegment = new Map<string | undefined, Router>();
   for (const name of Object.keys(endpoints) as EndpointName[]) {
     const { method, path } = endpoints[name];
     const routerMethod = method.toLowerCase() as Lowercase<Endpoint['method']>;
+    const router = routersBySegment.get(getFirstSegment(path)) ?? Router();
+    routersBySegment.set(getFirstSegment(path), router);
     router[routerMethod](path, createHandler(name, dependencies, authenticateToken));
   }
-  return router;
+  return Router().use((request, response, next) => {
+    const router = routersBySegment.get(getFirstSegment(request.path));
+    if (router) router(request, response, next);
+    else next();
+  });
 }

@@ -1,13 +1,15 @@
 import { ApiError } from '@ghatline/domain/contract/errors';
 import pg from 'pg';
 import sql from 'sql-template-tag';
-import type { Database, Repositories, Transaction } from '../../ports/Database';
+import { awaitInOrder } from '../../core/common/awaitInOrder';
+import type { Database, Transaction } from '../../ports/Database';
 import type { ServerEvent } from '../../ports/EventBus';
 import type { TimeSource } from '../../ports/TimeSource';
 import { createRepositories } from './createRepositories';
 import type { PostgresEventBus } from './eventBus';
-import { buildJobInsertion, type JobRequest } from './jobQueue';
+import type { JobRequest } from './jobQueue';
 import { createQueryRunner, rethrowDatabaseError } from './queryRunner';
+import { createTransactionConnection, type TransactionConnection } from './transactionConnection';
 
 const DEADLOCK_SQLSTATE = '40P01';
 const MAX_TRANSACTION_ATTEMPTS = 3;
@@ -18,39 +20,34 @@ export function createDatabase(
   timeSource: TimeSource,
 ): Database {
   // Building every repository anew is a measurable share of a short transaction's CPU time.
-  const repositoriesByClient = new WeakMap<pg.PoolClient, Repositories>();
+  const connectionsByClient = new WeakMap<pg.PoolClient, TransactionConnection>();
 
   async function attemptTransaction<Result>(
     work: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {
     const client = await pool.connect().catch(rethrowDatabaseError);
-    const db = createQueryRunner(client);
-    const repositories = repositoriesByClient.get(client) ?? createRepositories(db);
-    repositoriesByClient.set(client, repositories);
+    const connection = connectionsByClient.get(client) ?? createTransactionConnection(client);
+    connectionsByClient.set(client, connection);
     const jobRequests: JobRequest[] = [];
     const eventsByStatement = new Map<string, ServerEvent>();
+    const transaction: Transaction = {
+      ...connection.repositories,
+      now: timeSource.getCurrentTime(),
+      enqueueJob({ name, maxAttempts }, payload, options) {
+        jobRequests.push({ name, maxAttempts, payload, ...options });
+      },
+      publishEvent(event) {
+        eventsByStatement.set(eventBus.buildNotifyStatement(event), event);
+      },
+    };
     let isConnectionBroken = false;
     let result: Result;
     try {
-      await client.query('BEGIN').catch(rethrowDatabaseError);
-      result = await work({
-        ...repositories,
-        now: timeSource.getCurrentTime(),
-        enqueueJob({ name, maxAttempts }, payload, options) {
-          jobRequests.push({ name, maxAttempts, payload, ...options });
-        },
-        publishEvent(event) {
-          eventsByStatement.set(eventBus.buildNotifyStatement(event), event);
-        },
-      });
-      const commitStatements = [...eventsByStatement.keys(), 'COMMIT'].join(';');
-      // One round trip. If the insertion fails, PostgreSQL refuses to commit.
-      await Promise.all([
-        jobRequests.length > 0
-          ? db.executeStatement(buildJobInsertion(jobRequests))
-          : Promise.resolve(),
-        client.query(commitStatements).catch(rethrowDatabaseError),
-      ]);
+      const beginResult = connection.beginTransaction();
+      const workResult = Promise.resolve(transaction).then(work);
+      await awaitInOrder(beginResult, workResult);
+      result = await workResult;
+      await connection.commitTransaction(jobRequests, [...eventsByStatement.keys()]);
     } catch (error) {
       // On a stalled connection, ROLLBACK would wait for a second timeout. Closing it rolls back.
       isConnectionBroken = error instanceof ApiError && error.code === 'SERVICE_UNAVAILABLE';

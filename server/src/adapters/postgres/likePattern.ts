@@ -1,7 +1,7 @@
 import sql, { type Sql } from 'sql-template-tag';
 
 /** For each word of `text`, a LIKE pattern that matches any value that contains it literally. */
-export function buildWordPatterns(text: string): string[] {
+function buildWordPatterns(text: string): string[] {
   return text.split(/\s+/).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
 }
 
@@ -10,4 +10,10 @@ export function buildWordMatch(value: Sql, text: string): Sql {
   const [firstPattern, ...otherPatterns] = buildWordPatterns(text);
   // A trigram index serves a single pattern, and not ALL.
   return sql`(${value} ILIKE ${firstPattern} AND ${value} ILIKE ALL(${otherPatterns}))`;
+}
+
+/** Like `buildWordMatch`, for a lower-case `value`. It is cheaper for each row, but uses no index. */
+export function buildLowercaseWordMatch(value: Sql, text: string): Sql {
+  return sql`${value} LIKE ALL(ARRAY(
+    SELECT lower(pattern) FROM unnest(${buildWordPatterns(text)}::text[]) AS pattern))`;
 }

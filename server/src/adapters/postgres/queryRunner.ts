@@ -59,10 +59,12 @@ export function rethrowDatabaseError(error: unknown): never {
   throw new ApiError('SERVICE_UNAVAILABLE', 'database is unavailable', { cause: error });
 }
 
-export function createQueryRunner(connection: pg.Pool | pg.ClientBase): QueryRunner {
+export function createQueryRunner(connection: {
+  query(config: pg.QueryArrayConfig): Promise<pg.QueryArrayResult<unknown[]>>;
+}): QueryRunner {
   function runStatement({ text, values }: Sql): Promise<pg.QueryArrayResult<unknown[]>> {
     return connection
-      .query<unknown[]>({ name: getStatementName(text), text, values, rowMode: 'array' })
+      .query({ name: getStatementName(text), text, values, rowMode: 'array' })
       .catch(rethrowDatabaseError);
   }
 

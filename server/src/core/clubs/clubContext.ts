@@ -4,6 +4,7 @@ import { ApiError } from '@ghatline/domain/contract/errors';
 import type { Database, Repositories, Transaction } from '../../ports/Database';
 import type { AuditDraft } from '../../ports/repositories/AuditLogRepository';
 import type { ClubRecord } from '../../ports/repositories/ClubRepository';
+import { awaitInOrder } from '../common/awaitInOrder';
 
 interface ClubRequest {
   clubId: string;
@@ -48,9 +49,12 @@ export async function lockClubContext(
   transaction: Transaction,
   { clubId, actorId, permission }: ClubRequest,
 ): Promise<ClubContext> {
-  const club = requireClub(await transaction.clubs.lockClub(clubId), clubId);
-  // Read after the lock is granted, so that a demotion that committed meanwhile is seen.
-  const actorMembership = await transaction.memberships.findMembership(clubId, actorId);
+  const [lockedClub, actorMembership] = await awaitInOrder(
+    transaction.clubs.lockClub(clubId),
+    // Read after the lock is granted, so that a demotion that committed meanwhile is seen.
+    transaction.memberships.findMembership(clubId, actorId),
+  );
+  const club = requireClub(lockedClub, clubId);
   if (permission) assertClubPermission(actorMembership, permission);
   return { transaction, club, actorId, actorMembership };
 }

@@ -2,6 +2,7 @@ import { ApiError } from '@ghatline/domain/contract/errors';
 import { isLedgerMember, isParticipatingLead } from '@ghatline/domain/expenses/policy';
 import type { Ledger, LedgerRider } from '@ghatline/domain/expenses/schemas';
 import type { Repositories, Transaction } from '../../ports/Database';
+import { awaitInOrder } from '../common/awaitInOrder';
 import { assertVisible } from '../rides/rideAccess';
 
 /** `riders` includes those who are not members of the ledger. */
@@ -17,8 +18,10 @@ export async function getLedgerContext(
   rideId: string,
   userId: string,
 ): Promise<LedgerContext> {
-  const ride = await rides.findRide(rideId, userId);
-  const riders = await expenses.listRiders(rideId);
+  const [ride, riders] = await awaitInOrder(
+    rides.findRide(rideId, userId),
+    expenses.listRiders(rideId),
+  );
   if (!ride || !hasMember(riders, userId)) {
     assertVisible(ride, rideId);
     throw new ApiError('FORBIDDEN', `caller is not a participant of ride ${rideId}`);
@@ -32,8 +35,11 @@ export async function lockLedgerContext(
   rideId: string,
   userId: string,
 ): Promise<LedgerContext> {
-  await transaction.rides.lockRide(rideId);
-  return getLedgerContext(transaction, rideId, userId);
+  const [, context] = await awaitInOrder(
+    transaction.rides.lockRide(rideId),
+    getLedgerContext(transaction, rideId, userId),
+  );
+  return context;
 }
 
 export function assertLedgerMembers(

@@ -7,6 +7,7 @@ import {
   haveSameParties,
 } from '@ghatline/domain/expenses/transfers';
 import type { Transaction } from '../../ports/Database';
+import { awaitInOrder } from '../common/awaitInOrder';
 import type { LedgerContext } from './ledgerAccess';
 
 /** Derives the total, the balances and the debts of a locked ride from its expenses and payments. */
@@ -14,8 +15,10 @@ export async function reconcileLedger(
   transaction: Transaction,
   { rideId, riders }: LedgerContext,
 ): Promise<void> {
-  const entries = await transaction.expenses.listEntries(rideId);
-  const settlements = await transaction.settlements.listSettlements(rideId);
+  const [entries, settlements] = await awaitInOrder(
+    transaction.expenses.listEntries(rideId),
+    transaction.settlements.listSettlements(rideId),
+  );
   const balances = calculateBalances({ riders, entries, settlements });
   await transaction.expenses.updateTotals(rideId, sumAmounts(entries), balances);
 

@@ -4,6 +4,7 @@ import { canManageRide, canViewRide, type RideAccess } from '@ghatline/domain/ri
 import type { RideHeader, RideState } from '@ghatline/domain/rides/schemas';
 import type { Repositories, Transaction } from '../../ports/Database';
 import type { RideRecord } from '../../ports/repositories/RideRepository';
+import { awaitInOrder } from '../common/awaitInOrder';
 
 type RidePermission = (ride: RideAccess) => boolean;
 
@@ -49,8 +50,11 @@ export async function lockVisibleRide(
   userId: string,
   hasCode = false,
 ): Promise<RideRecord> {
-  await transaction.rides.lockRide(rideId);
-  return getVisibleRide(transaction, rideId, userId, hasCode);
+  const [, ride] = await awaitInOrder(
+    transaction.rides.lockRide(rideId),
+    getVisibleRide(transaction, rideId, userId, hasCode),
+  );
+  return ride;
 }
 
 /** For a change that also updates the club's totals. It checks no access. */
@@ -61,8 +65,8 @@ export async function lockRideAndClub(
 ): Promise<RideRecord | null> {
   const clubId = (await rides.findRide(rideId, viewerId))?.clubId;
   if (clubId) await clubs.lockClub(clubId);
-  await rides.lockRide(rideId);
-  return rides.findRide(rideId, viewerId);
+  const [, ride] = await awaitInOrder(rides.lockRide(rideId), rides.findRide(rideId, viewerId));
+  return ride;
 }
 
 /** Locks a planned or active ride that the rider manages. */

@@ -9,7 +9,7 @@ import type {
   MembershipRepository,
 } from '../../../ports/repositories/MembershipRepository';
 import { buildAssignments, buildInsertion, includeIf } from '../fragments';
-import { buildWordPatterns } from '../likePattern';
+import { buildLowercaseWordMatch } from '../likePattern';
 import { queryPage } from '../paging';
 import type { QueryRunner } from '../queryRunner';
 
@@ -28,8 +28,7 @@ function buildNameJoin(conditions: Sql, searchText: string): Sql {
   return sql`
     JOIN (
       SELECT club_id, status, role, listed_at, user_id FROM memberships
-      WHERE ${conditions} AND search_name LIKE ALL(ARRAY(
-        SELECT lower(pattern) FROM unnest(${buildWordPatterns(searchText)}::text[]) AS pattern))
+      WHERE ${conditions} AND ${buildLowercaseWordMatch(sql`search_name`, searchText)}
       ORDER BY role, listed_at, user_id
     ) AS matches USING (club_id, status, role, listed_at, user_id)`;
 }

@@ -2,13 +2,29 @@ import { getExpiryCutoff } from '@ghatline/domain/rides/schedule';
 import type { RideRequest } from '@ghatline/domain/rides/schemas';
 import sql from 'sql-template-tag';
 import { z } from 'zod';
-import type { ParticipantRepository } from '../../../ports/repositories/ParticipantRepository';
+import type {
+  ParticipantRecord,
+  ParticipantRepository,
+} from '../../../ports/repositories/ParticipantRepository';
+import { createBatchLoader } from '../batchLoader';
 import { buildAssignments } from '../fragments';
 import { queryPage } from '../paging';
 import type { QueryRunner } from '../queryRunner';
 import { buildViewerObject } from './rideFragments';
 
 export function createParticipantRepository(db: QueryRunner): ParticipantRepository {
+  // Every change to a ride asks for its audience, on every instance.
+  const loadAudienceIds = createBatchLoader((audiences: object[]) =>
+    db.queryValues<string[]>(sql`
+      SELECT to_json(ARRAY(
+        SELECT user_id FROM ride_participants WHERE ride_id = "rideId" AND status <> 'left'
+        UNION ALL
+        SELECT user_id FROM rides JOIN memberships USING (club_id)
+        WHERE rides.id = "rideId" AND visibility <> 'private'
+          AND status = 'active' AND role = ANY("clubRoles")))
+      FROM json_to_recordset(${JSON.stringify(audiences)}) AS ("rideId" uuid, "clubRoles" text[])`),
+  );
+
   return {
     async upsertParticipant(rideId, { userId, status, role }, now) {
       await db.executeStatement(sql`
@@ -23,6 +39,7 @@ export function createParticipantRepository(db: QueryRunner): ParticipantReposit
     },
 
     async moveParticipants(rideId, userIds, status) {
+      if (userIds.length === 0) return;
       await db.executeStatement(sql`
         WITH moved AS (
           SELECT moved_id, nextval('participant_queue_order') AS new_order
@@ -33,14 +50,15 @@ export function createParticipantRepository(db: QueryRunner): ParticipantReposit
     },
 
     async updateParticipants(rideId, userIds, changes) {
+      if (userIds.length === 0) return;
       await db.executeStatement(sql`
         UPDATE ride_participants SET ${buildAssignments(changes, sql`ride_id`)}
         WHERE ride_id = ${rideId} AND user_id = ANY(${userIds})`);
     },
 
-    listParticipants(rideId) {
-      return db.queryValues(sql`
-        SELECT ${buildViewerObject(sql`users.id`)}::jsonb || jsonb_build_object('name', users.name)
+    async listParticipants(rideId) {
+      const rows = await db.queryRows<{ name: string; viewer: ParticipantRecord }>(sql`
+        SELECT users.name, ${buildViewerObject(sql`users.id`)} AS viewer
         FROM rides
         JOIN ride_participants viewer ON viewer.ride_id = rides.id AND viewer.status <> 'left'
         JOIN users ON users.id = viewer.user_id
@@ -48,6 +66,7 @@ export function createParticipantRepository(db: QueryRunner): ParticipantReposit
           ON memberships.club_id = rides.club_id AND memberships.user_id = users.id
         WHERE rides.id = ${rideId}
         ORDER BY viewer.queue_order`);
+      return rows.map(({ name, viewer }) => Object.assign(viewer, { name }));
     },
 
     listRequests(rideId, page) {
@@ -64,13 +83,8 @@ export function createParticipantRepository(db: QueryRunner): ParticipantReposit
       });
     },
 
-    listAudienceIds(rideId, clubRoles) {
-      return db.queryValues(sql`
-        SELECT user_id FROM ride_participants WHERE ride_id = ${rideId} AND status <> 'left'
-        UNION
-        SELECT user_id FROM rides JOIN memberships USING (club_id)
-        WHERE rides.id = ${rideId} AND visibility <> 'private'
-          AND status = 'active' AND role = ANY(${clubRoles})`);
+    async listAudienceIds(rideId, clubRoles) {
+      return [...new Set(await loadAudienceIds({ rideId, clubRoles }))];
     },
 
     async countUpcomingClubRides(clubId, userId, now) {

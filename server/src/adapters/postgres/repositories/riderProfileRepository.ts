@@ -7,9 +7,12 @@ import type {
   NearbyRiderRecord,
   RiderProfileRepository,
 } from '../../../ports/repositories/RiderProfileRepository';
-import { buildWordMatch } from '../likePattern';
+import { buildLowercaseWordMatch, buildWordMatch } from '../likePattern';
 import { queryPage } from '../paging';
 import type { QueryRunner } from '../queryRunner';
+
+/** A search with this many matches is read by city, instead of sorting them all. */
+const MAX_SORTED_MATCH_COUNT = 100;
 
 type RankedRider = NearbyRiderRecord & { chordLength: number };
 
@@ -38,6 +41,15 @@ function buildChordLength({ lat, lng }: Coordinate): Sql {
     THEN to_unit_vector(city_lat, city_lng) <-> (SELECT to_unit_vector(${lat}, ${lng})) ELSE 3 END`;
 }
 
+function buildTextFilter(searchTexts: string[], buildMatch = buildLowercaseWordMatch): Sql {
+  return join(
+    searchTexts.map((text) => buildMatch(sql`search_text`, text)),
+    ' OR ',
+    '(',
+    ')',
+  );
+}
+
 /** Reads `candidates` city by city, nearest first, so that a large city costs only one page. */
 function selectByCity(candidates: Sql, chordLength: Sql, rowCount: number): Sql {
   return sql`
@@ -49,6 +61,28 @@ function selectByCity(candidates: Sql, chordLength: Sql, rowCount: number): Sql 
       ORDER BY name, id LIMIT ${rowCount}
     ) AS residents
     ORDER BY centre.chord_length FETCH FIRST (${rowCount}) ROWS WITH TIES`;
+}
+
+/** The trigram index suits a rare text. A common text fills a page within the nearest cities. */
+function selectMatches(
+  candidates: Sql,
+  searchTexts: string[],
+  chordLength: Sql,
+  rowCount: number,
+): Sql {
+  const scannedMatches = sql`${candidates} AND ${buildTextFilter(searchTexts)}`;
+  const isCommon = sql`(SELECT count(*) FROM sample) = ${MAX_SORTED_MATCH_COUNT}`;
+  return sql`
+    WITH sample AS (
+      ${candidates} AND ${buildTextFilter(searchTexts, buildWordMatch)}
+      LIMIT ${MAX_SORTED_MATCH_COUNT})
+    SELECT * FROM sample WHERE NOT ${isCommon}
+    UNION ALL
+    SELECT * FROM (
+      (${selectByCity(scannedMatches, chordLength, rowCount)})
+      UNION ALL
+      (${scannedMatches} AND city_lat IS NULL ORDER BY city_lat, city_lng, name, id LIMIT ${rowCount})
+    ) AS nearest WHERE ${isCommon}`;
 }
 
 export function createRiderProfileRepository(db: QueryRunner): RiderProfileRepository {
@@ -65,32 +99,39 @@ export function createRiderProfileRepository(db: QueryRunner): RiderProfileRepos
 
     listNearbyRiders({ viewerId, origin, searchTexts }, page) {
       const chordLength = buildChordLength(origin);
-      const textMatches = searchTexts.map((text) => buildWordMatch(sql`name || ' ' || city`, text));
+      const rowCount = page.limit + 1;
       const isSearch = searchTexts.length > 0;
       return queryPage(db, page, {
         keySchema: z.tuple([z.number(), profileInputSchema.shape.name, idSchema]),
         getKey: (row: RankedRider) => [row.chordLength, row.name, row.id],
         buildStatement(lastKey) {
+          // Only columns of the index, so that a skipped rider's row is not read.
           const candidates = sql`
-            SELECT id, name, city, photo_url, city_lat AS lat, city_lng AS lng,
-              ${chordLength} AS chord_length
-            FROM users
-            WHERE id <> ${viewerId} AND name <> '' AND deletion_requested_at IS NULL
-              AND (${isSearch ? join(textMatches, ' OR ') : sql`city_lat IS NOT NULL`})
+            SELECT id, name, city_lat, city_lng FROM users
+            WHERE id <> ${viewerId} AND name <> ''
               ${lastKey ? sql`AND (${chordLength}, name, id) > (${join(lastKey)})` : empty}`;
           const publicRiders = sql`${candidates} AND visibility = 'public'`;
+          const nearestPublicRiders = isSearch
+            ? selectMatches(publicRiders, searchTexts, chordLength, rowCount)
+            : selectByCity(publicRiders, chordLength, rowCount);
           return sql`
-            SELECT *, (
-              SELECT make || ' ' || model FROM bikes WHERE user_id = riders.id
+            SELECT nearest.*, city, photo_url, (
+              SELECT make || ' ' || model FROM bikes WHERE user_id = nearest.id
               ORDER BY created_at LIMIT 1
             ) AS bike_name
             FROM (
-              (${isSearch ? publicRiders : selectByCity(publicRiders, chordLength, page.limit + 1)})
-              UNION ALL
-              (${candidates} AND visibility = 'clubs'
-                AND id IN (SELECT peer.user_id FROM ${buildPeerMemberships(viewerId)}))
-            ) AS riders
-            ORDER BY chord_length, name, id`;
+              SELECT id, name, city_lat AS lat, city_lng AS lng, ${chordLength} AS chord_length
+              FROM (
+                (${nearestPublicRiders})
+                UNION ALL
+                (${candidates} AND visibility = 'clubs'
+                  AND ${isSearch ? buildTextFilter(searchTexts) : sql`city_lat IS NOT NULL`}
+                  AND id = ANY(ARRAY(SELECT peer.user_id FROM ${buildPeerMemberships(viewerId)})))
+              ) AS riders
+              ORDER BY chord_length, name, id LIMIT ${rowCount}
+            ) AS nearest JOIN users USING (id)
+            WHERE deletion_requested_at IS NULL
+            ORDER BY chord_length, nearest.name, id`;
         },
       });
     },

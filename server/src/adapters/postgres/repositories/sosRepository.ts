@@ -51,7 +51,7 @@ export function createSosRepository(db: QueryRunner): SosRepository {
       db.queryRows(sql`
         ${SELECT_ALERTS}
         WHERE state = 'active' AND expires_at > ${now}
-          AND (alert.user_id = ${userId} OR ${userId} = ANY(group_user_ids))
+          AND (alert.user_id = ${userId} OR group_user_ids @> ${[userId]})
         ORDER BY alert.created_at DESC LIMIT ${MAX_PAGE_SIZE}`),
 
     updatePositions: (userId, position, now) =>

@@ -1,0 +1,54 @@
+import type pg from 'pg';
+import type { Repositories } from '../../ports/Database';
+import { createRepositories } from './createRepositories';
+import { buildJobInsertion, type JobRequest } from './jobQueue';
+import { createQueryRunner, rethrowDatabaseError } from './queryRunner';
+
+const READ_PATTERN = /^\s*SELECT\b/;
+
+/** Runs one transaction after another on a client that is in pipeline mode. */
+export interface TransactionConnection {
+  repositories: Repositories;
+  /** Reads that follow at once share its round trip. A write waits until it has succeeded. */
+  beginTransaction(): Promise<unknown>;
+  /** One round trip. If the insertion of the jobs fails, PostgreSQL refuses to commit. */
+  commitTransaction(jobRequests: JobRequest[], notifyStatements: string[]): Promise<unknown>;
+}
+
+/** Sends the statements of this tick in one packet, so that PostgreSQL wakes up once. */
+function coalesceWrites({ connection: { stream } }: pg.PoolClient): void {
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+}
+
+export function createTransactionConnection(client: pg.PoolClient): TransactionConnection {
+  const db = createQueryRunner(client);
+  let beginResult: Promise<unknown> = Promise.resolve();
+
+  return {
+    repositories: createRepositories(
+      createQueryRunner({
+        query: (config) =>
+          READ_PATTERN.test(config.text)
+            ? client.query(config)
+            : beginResult.then(() => client.query(config)),
+      }),
+    ),
+
+    beginTransaction() {
+      coalesceWrites(client);
+      beginResult = client.query('BEGIN');
+      return beginResult.catch(rethrowDatabaseError);
+    },
+
+    commitTransaction(jobRequests, notifyStatements) {
+      coalesceWrites(client);
+      return Promise.all([
+        jobRequests.length > 0
+          ? db.executeStatement(buildJobInsertion(jobRequests))
+          : Promise.resolve(),
+        client.query([...notifyStatements, 'COMMIT'].join(';')).catch(rethrowDatabaseError),
+      ]);
+    },
+  };
+}
