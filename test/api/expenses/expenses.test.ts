@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { DAY_MS, MINUTE_MS } from '@ghatline/domain/common/time';
+import { addMilliseconds, DAY_MS, MINUTE_MS } from '@ghatline/domain/common/time';
 import { setUpApiTest } from '../../support/apiTest';
 import { assertRefused } from '../../support/assertions';
 import { addTestExpense, createExpenseInput, createExpenseRide } from '../../support/expenses';
@@ -86,6 +86,18 @@ test('an edit from a clock that is a day fast loses to a later edit, even when r
     amountMinor: 200,
     updatedAt: getTimeFromNow(MINUTE_MS),
   });
+  assert.equal((await bala.api.saveExpense(fastInput)).amountMinor, 200);
+});
+
+test('a write from a fast clock loses to a later edit when retried after the time it claimed', async () => {
+  const { rideId, riders } = await createExpenseRide(server, 2);
+  const [asha, bala] = riders;
+  const { updatedAt: serverTime } = await addTestExpense(rideId, asha, 100);
+  const updatedAt = addMilliseconds(Date.parse(serverTime), 2 * MINUTE_MS).toISOString();
+  const fastInput = createExpenseInput(rideId, bala, 100, { updatedAt });
+  await bala.api.saveExpense(fastInput);
+  await asha.api.saveExpense({ ...fastInput, amountMinor: 200, updatedAt: undefined });
+  server.timeSource.advanceTime(3 * MINUTE_MS);
   assert.equal((await bala.api.saveExpense(fastInput)).amountMinor, 200);
 });
 

@@ -46,9 +46,9 @@ async function applyWrite(transaction: Transaction, write: ExpenseWrite): Promis
   if (stored) {
     const isAllowed = canChangeExpense(context.viewer, stored);
     // A payer who named another payer has lost the permission by the time of their retry.
-    const isRetry = futureWriteAt
-      ? futureWriteAt === stored.futureWriteAt
-      : !isAllowed && editorId === stored.editorId && updatedAt === stored.updatedAt;
+    const isRetry =
+      write.updatedAt === stored.futureWriteAt ||
+      (!isAllowed && editorId === stored.editorId && updatedAt === stored.updatedAt);
     if (!isAllowed && !isRetry) {
       throw new ApiError('FORBIDDEN', `caller fails canChangeExpense for expense ${expenseId}`, {
         fields: { expenseId: 'Only its author, its payer or a ride lead can change this expense' },
