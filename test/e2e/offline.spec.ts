@@ -2,7 +2,7 @@ import { DAY_MS } from '@ghatline/domain/common/time';
 import type { Page } from '@playwright/test';
 import { createTestClub } from '../support/clubs';
 import { addTestExpense, createExpenseRide } from '../support/expenses';
-import { blockApi, getButton, getVisibleText } from './support/app';
+import { blockApi, getButton, getVisibleText, goToRoute } from './support/app';
 import { addExpenseOnScreen, editExpenseOnScreen } from './support/expenses';
 import { expect, test } from './support/fixtures';
 import { signIn } from './support/signIn';
@@ -102,6 +102,24 @@ test('a cold start offline shows what was never opened, and queued expenses surv
   await unblockApi();
   await page.reload();
   await expect.poll(async () => (await asha.api.getRide({ rideId })).expenseTotalMinor).toBe(8000);
+});
+
+test('two offline tabs keep each other’s queued expenses', async ({ server, openApp }) => {
+  const { rideId, riders } = await createExpenseRide(server, 1);
+  const [asha] = riders;
+  const path = `/ride/${rideId}/expenses`;
+  const firstTab = await openApp(asha, path);
+  await expect(getVisibleText(firstTab, 'Ride total')).toBeVisible();
+  const secondTab = await firstTab.context().newPage();
+  await goToRoute(secondTab, path);
+  await goOffline(secondTab);
+
+  await addExpenseOnScreen(secondTab, 'Chai', '80');
+  await secondTab.close();
+  await addExpenseOnScreen(firstTab, 'Fuel', '500');
+  await expect(getVisibleText(firstTab, 'Waiting to sync')).toHaveCount(2);
+  await goOnline(firstTab);
+  expect((await asha.api.getRide({ rideId })).expenseTotalMinor).toBe(58_000);
 });
 
 test('a queued expense survives a session that the server ends', async ({ server, openApp }) => {

@@ -1,16 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { subscribeToStorageKey } from '../platform/subscribeToStorageKey';
 import { resetOnSignOut } from './sessionStore';
 
 const restorations: Promise<void>[] = [];
 const retainedKeys = new Set<string>();
 
-/** A store of rider data that survives a restart, and by default is reset at sign-out. */
+/**
+ * A store of rider data that survives a restart, and by default is reset at sign-out.
+ * With `isSharedByTabs`, a browser tab loads what another tab stores instead of overwriting it.
+ */
 export function createPersistedStore<State>(
   name: string,
   initialState: State,
-  { survivesSignOut = false } = {},
+  { survivesSignOut = false, isSharedByTabs = false } = {},
 ): UseBoundStore<StoreApi<State>> {
   const key = `ghatline.${name}`;
   const store = create<State>()(
@@ -22,6 +26,7 @@ export function createPersistedStore<State>(
   );
   if (survivesSignOut) retainedKeys.add(key);
   else resetOnSignOut(store);
+  if (isSharedByTabs) subscribeToStorageKey(key, () => void store.persist.rehydrate());
   restorations.push(Promise.resolve(store.persist.rehydrate()));
   return store;
 }

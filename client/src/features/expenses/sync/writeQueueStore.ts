@@ -10,7 +10,7 @@ interface WriteQueueState {
 export const useWriteQueueStore = createPersistedStore<WriteQueueState>(
   'expenseWrites',
   { queues: [] },
-  { survivesSignOut: true },
+  { survivesSignOut: true, isSharedByTabs: true },
 );
 
 useSessionStore.subscribe(({ token, user }, previousState) => {
@@ -50,15 +50,19 @@ export function enqueueWrite(
   });
 }
 
-/** Removes `write`, or replaces it. It does nothing if the rider has changed the expense again. */
+/** Removes a write, or replaces it. It does nothing if the rider has changed the expense again. */
 export function resolveWrite(
   rideId: string,
-  write: PendingWrite,
+  { entry: { id, updatedAt } }: PendingWrite,
   replacement?: PendingWrite,
 ): void {
   const queue = findQueue(rideId);
-  if (!queue) return;
-  const writes = queue.writes.flatMap((other) => (other === write ? (replacement ?? []) : other));
+  // Not compared by reference, since a change in another tab replaces every object in the store.
+  const queued = queue?.writes.find(
+    ({ entry }) => entry.id === id && entry.updatedAt === updatedAt,
+  );
+  if (!queue || !queued) return;
+  const writes = queue.writes.flatMap((other) => (other === queued ? (replacement ?? []) : other));
   setQueue({ ...queue, writes });
 }
 
