@@ -69,3 +69,29 @@ test('a removed rider finds their debt on Home and settles it', async ({ server,
   await getButton(page, 'Mark paid: You owe Asha ₹450').click();
   await expect(getVisibleText(page, '1 of 1 paid')).toBeVisible();
 });
+
+test('a covered list mounts no more rows, and keeps its scroll position', async ({
+  server,
+  openApp,
+}) => {
+  const { rideId, riders } = await createExpenseRide(server);
+  for (let index = 0; index < 50; index++) await addTestExpense(rideId, riders[0], 300);
+  const page = await openApp(riders[0], `/ride/${rideId}/expenses`);
+  const rows = page.getByText('3 equal shares');
+  const getHeaderY = async () => (await page.getByText('Ride total').boundingBox()).y;
+  await rows.first().hover();
+  const expectedY = (await getHeaderY()) - 300;
+  await page.mouse.wheel(0, 300);
+  await expect.poll(getHeaderY).toBe(expectedY);
+
+  await getButton(page, 'Add expense').click();
+  await page.getByLabel('Amount').fill('90');
+  await page.getByRole('radio', { name: 'Chai' }).click();
+  for (const name of ['Bala', 'Chitra', 'Bala']) await page.getByRole('checkbox', { name }).click();
+  await expect(getVisibleText(page, '2 riders · ₹45 each')).toBeVisible();
+  await expect(rows.first()).toBeHidden();
+  expect(await rows.count()).toBeLessThan(40);
+  await getButton(page, /^Save$/).click();
+  await expect(getVisibleText(page, 'Ride total₹240')).toBeVisible();
+  expect(await getHeaderY()).toBe(expectedY);
+});

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { getRequiredStage, useSessionStage } from './sessionStage';
+import { STACK_PRESENTATION, StackScreenFrame } from './StackScreenFrame';
 import { useStageRedirect } from './useStageRedirect';
 
 /** A component of its own, so that a change of route does not render the stack again. */
@@ -25,10 +26,13 @@ export function RootStack(): ReactNode {
       <Stack
         screenOptions={({ route }) => ({
           headerShown: false,
+          presentation: STACK_PRESENTATION,
           animation: route.name.startsWith('(modals)/') ? 'slide_from_bottom' : 'default',
         })}
         screenLayout={({ route, children }) => (
-          <RouteGuard routeName={route.name}>{children}</RouteGuard>
+          <StackScreenFrame>
+            <RouteGuard routeName={route.name}>{children}</RouteGuard>
+          </StackScreenFrame>
         )}
       />
       <StageRedirect />

@@ -1,9 +1,10 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../Button';
 import { Divider } from '../Divider';
 import { useRefreshControl } from '../layout/useRefreshControl';
+import { VirtualList } from '../VirtualList';
 import { ListSkeleton } from './ListSkeleton';
 import { QueryView } from './QueryView';
 
@@ -53,7 +54,7 @@ export function PagedList<Item, Row = Item>({
   const rows = toRows ? toRows(items) : (items as unknown as Row[]);
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       keyExtractor={getKey}
       getItemType={getRowType}

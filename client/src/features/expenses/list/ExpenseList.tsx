@@ -1,7 +1,5 @@
-import { useIsFocused } from 'expo-router';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import { type ReactNode, useMemo, useState } from 'react';
-import { Platform } from 'react-native';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { PagedList } from '../../../components/feedback/PagedList';
 import { listExpenseRows } from '../core/expenseRows';
@@ -19,10 +17,6 @@ export function ExpenseList({ ledger, onRefresh }: ExpenseListProps): ReactNode 
   const [openKey, setOpenKey] = useState<string>();
   const items = useMemo(() => listExpenseRows(ledger), [ledger]);
   const openRow = items.find(({ key }) => key === openKey);
-  const isFocused = useIsFocused();
-  // A browser measures a covered screen's rows as 0 high, so FlashList would mount all of them.
-  if (!isFocused && Platform.OS === 'web') return null;
-
   return (
     <>
       <PagedList

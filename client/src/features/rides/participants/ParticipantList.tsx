@@ -1,13 +1,13 @@
 import { canViewParticipants } from '@ghatline/domain/rides/policy';
 import { isCheckInOpen } from '@ghatline/domain/rides/schedule';
 import type { Ride } from '@ghatline/domain/rides/schemas';
-import { FlashList } from '@shopify/flash-list';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Divider } from '../../../components/Divider';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { VirtualList } from '../../../components/VirtualList';
 import { RequestsBanner } from '../components/RequestsBanner';
 import { listParticipantRows, type ParticipantListRow } from '../core/participantRows';
 import { useCurrentTime } from '../hooks/useCurrentTime';
@@ -61,7 +61,7 @@ export function ParticipantList({
   }
   return (
     <>
-      <FlashList
+      <VirtualList
         data={listParticipantRows(ride, view)}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
