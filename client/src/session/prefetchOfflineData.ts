@@ -6,7 +6,7 @@ import type { Route } from '@ghatline/domain/maps/routeSchemas';
 import { hasJoinedRide, isRideOpen } from '@ghatline/domain/rides/policy';
 import type { RideSummary } from '@ghatline/domain/rides/schemas';
 import type { QueryKey } from '@tanstack/react-query';
-import { queryClient } from '../api/queryClient';
+import { isAccessError, queryClient } from '../api/queryClient';
 import { createInfiniteQueryOptions, createQueryOptions } from '../api/queryOptions';
 import { getServerTimeMs } from '../api/serverClock';
 import { prefetchThumbnails } from '../features/maps/components/RouteThumbnail';
@@ -92,6 +92,11 @@ async function listJoinedRides(
   return (pages[0] as Page<RideSummary>).items.filter(hasJoinedRide);
 }
 
+/** A cached list can name a ride or club that the rider has since lost access to. */
+function ignoreAccessError(error: unknown): void {
+  if (!isAccessError(error)) throw error;
+}
+
 /**
  * Downloads the rider's rides, expenses and clubs, the most urgent first. It sends one request at
  * a time, which leaves a weak connection to the open screen, and rejects at the first failure.
@@ -101,26 +106,27 @@ export async function prefetchOfflineData(context: PrefetchContext): Promise<voi
   const limit = MAX_PAGE_SIZE;
 
   const upcomingRides = await listJoinedRides(context, 'mine');
-  for (const { id } of upcomingRides) await prefetchRide(context, id);
+  for (const { id } of upcomingRides) await prefetchRide(context, id).catch(ignoreAccessError);
 
   const clubOptions = createInfiniteQueryOptions(apiClient, 'listClubs', { scope: 'mine', limit });
   const clubs = await queryClient.infiniteQuery(
     withFreshness(clubOptions, getChangeTimeMs('club')),
   );
   for (const { id, membership } of (clubs.pages[0] as Page<ClubSummary>).items) {
-    if (hasClubPermission(membership, 'viewRides')) await prefetchClub(context, id);
+    if (hasClubPermission(membership, 'viewRides'))
+      await prefetchClub(context, id).catch(ignoreAccessError);
   }
 
   for (const { id, startAt } of await listJoinedRides(context, 'history')) {
     if (getElapsedMs(startAt, getServerTimeMs()) < PAST_RIDE_WINDOW_MS)
-      await prefetchRide(context, id);
+      await prefetchRide(context, id).catch(ignoreAccessError);
   }
   const balanceOptions = createQueryOptions(apiClient, 'listOwnBalances', { limit });
   const balances = await queryClient.query(
     withFreshness(balanceOptions, getChangeTimeMs('expenses')),
   );
   for (const { rideId, balanceMinor } of balances.items) {
-    if (balanceMinor !== 0) await prefetchLedger(context, rideId);
+    if (balanceMinor !== 0) await prefetchLedger(context, rideId).catch(ignoreAccessError);
   }
 
   for (const { thumbnailUrl } of upcomingRides.slice(0, THUMBNAIL_RIDE_COUNT)) {

@@ -17,6 +17,7 @@ function startOfflinePrefetch(ports: Ports): () => void {
   let missedChangeTimeMs = Date.now() - RECONNECTION_GRACE_MS;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let retryTimer: typeof timer;
+  let graceTimer: typeof timer;
   let isStopped = false;
 
   function getChangeTimeMs(resource: Resource, id = ''): number {
@@ -40,11 +41,21 @@ function startOfflinePrefetch(ports: Ports): () => void {
     }, START_DELAY_MS);
   }
 
+  /** Changes made while the socket was down are unknown, so every older copy is fetched again. */
+  function handleConnection(): void {
+    const connectionTimeMs = Date.now();
+    missedChangeTimeMs = connectionTimeMs - RECONNECTION_GRACE_MS;
+    schedulePrefetch();
+    clearTimeout(graceTimer);
+    graceTimer = setTimeout(() => {
+      missedChangeTimeMs = connectionTimeMs;
+      schedulePrefetch();
+    }, RECONNECTION_GRACE_MS);
+  }
+
   const unsubscribeFromMessages = realtimeChannel.subscribeToMessages((message) => {
     if (message.type === 'changed' && 'id' in message) handleChange(message.resource, message.id);
-    if (message.type !== 'ready') return;
-    missedChangeTimeMs = Date.now() - RECONNECTION_GRACE_MS;
-    schedulePrefetch();
+    if (message.type === 'ready') handleConnection();
   });
   const unsubscribeFromMutations = queryClient.getMutationCache().subscribe((event) => {
     if (event.type !== 'updated' || event.action.type !== 'success') return;
@@ -56,6 +67,7 @@ function startOfflinePrefetch(ports: Ports): () => void {
 
   return () => {
     isStopped = true;
+    clearTimeout(graceTimer);
     unsubscribeFromMessages();
     unsubscribeFromMutations();
   };
