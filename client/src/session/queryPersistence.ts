@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 import { version } from '../../package.json';
 import { queryClient } from '../api/queryClient';
@@ -26,8 +26,8 @@ export async function restoreQueries(): Promise<void> {
   await persistQueryClientRestore({ ...persistenceOptions, maxAge: 90 * DAY_MS }).catch(() => null);
 }
 
-export function startQueryPersistence(): void {
-  persistQueryClientSubscribe({
+function saveQueries(): void {
+  void persistQueryClientSave({
     ...persistenceOptions,
     dehydrateOptions: {
       // Emptying the cache at sign-out causes a write after each removed query.
@@ -36,5 +36,13 @@ export function startQueryPersistence(): void {
         meta?.isPersisted === true &&
         state.data !== undefined,
     },
+  });
+}
+
+/** Saves only when data changes. A save at the start of a fetch would delay the screen that opens. */
+export function startQueryPersistence(): void {
+  queryClient.getQueryCache().subscribe((event) => {
+    const type = event.type === 'updated' ? event.action.type : event.type;
+    if (type === 'success' || type === 'setState' || type === 'removed') saveQueries();
   });
 }

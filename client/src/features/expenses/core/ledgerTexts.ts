@@ -23,7 +23,10 @@ export function getShortName(ledger: LedgerHeader, userId: string, ownName = 'Yo
   const { name, isJoined } = getRider(ledger, userId);
   const firstName = getFirstName(name);
   const isAmbiguous = ledger.riders.some(
-    (other) => other.userId !== userId && getFirstName(other.name) === firstName,
+    (other) =>
+      other.userId !== userId &&
+      other.name.includes(firstName) &&
+      getFirstName(other.name) === firstName,
   );
   return isAmbiguous || !isJoined ? name : firstName;
 }

@@ -111,7 +111,7 @@ export function ExpenseForm({ ledger: currentLedger, editedId }: ExpenseFormProp
         label="Paid by"
         options={ledger.riders.map(createRiderOption)}
       />
-      <SplitFields control={control} riders={ledger.riders} />
+      <SplitFields form={form} riders={ledger.riders} />
       <DiscardGuard hasChanges={form.formState.isDirty && !isSaving} />
     </Screen>
   );

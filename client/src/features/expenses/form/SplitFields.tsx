@@ -1,7 +1,7 @@
 import { isLedgerMember } from '@ghatline/domain/expenses/policy';
 import type { ExpenseFields, LedgerRider } from '@ghatline/domain/expenses/schemas';
-import type { ReactNode } from 'react';
-import { type Control, useController } from 'react-hook-form';
+import { memo, type ReactNode, useCallback } from 'react';
+import { type Control, useController, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { DividedList } from '../../../components/DividedList';
@@ -23,7 +23,7 @@ const SPLIT_OPTIONS = [
 export type ExpenseFormControl = Control<ExpenseFormFields, unknown, ExpenseFields>;
 
 interface SplitFieldsProps {
-  control: ExpenseFormControl;
+  form: UseFormReturn<ExpenseFormFields, unknown, ExpenseFields>;
   riders: LedgerRider[];
 }
 
@@ -36,8 +36,35 @@ function getRowContent(rider: LedgerRider): ListRowContent {
   };
 }
 
-function EqualSplitFields({ control, riders }: SplitFieldsProps): ReactNode {
+interface ParticipantFieldProps {
+  rider: LedgerRider;
+  isChecked: boolean;
+  onChange: (userId: string, isChecked: boolean) => void;
+}
+
+const ParticipantField = memo(function ParticipantField({
+  rider,
+  isChecked,
+  onChange,
+}: ParticipantFieldProps): ReactNode {
+  return (
+    <CheckboxRow
+      {...getRowContent(rider)}
+      isChecked={isChecked}
+      onChange={(value) => onChange(rider.userId, value)}
+    />
+  );
+});
+
+function EqualSplitFields({ form: { control, getValues }, riders }: SplitFieldsProps): ReactNode {
   const { value: selectedIds, onChange } = useController({ control, name: 'participantIds' }).field;
+  const setParticipation = useCallback(
+    (userId: string, isChecked: boolean) => {
+      const otherIds = getValues('participantIds').filter((id) => id !== userId);
+      onChange(isChecked ? [...otherIds, userId] : otherIds);
+    },
+    [getValues, onChange],
+  );
   const memberIds = riders.filter(isLedgerMember).map(({ userId }) => userId);
   const action = memberIds.every((userId) => selectedIds.includes(userId))
     ? { label: 'Clear', onPress: () => onChange([]) }
@@ -48,17 +75,11 @@ function EqualSplitFields({ control, riders }: SplitFieldsProps): ReactNode {
       <Card padding="rows">
         <DividedList>
           {riders.map((rider) => (
-            <CheckboxRow
+            <ParticipantField
               key={rider.userId}
-              {...getRowContent(rider)}
+              rider={rider}
               isChecked={selectedIds.includes(rider.userId)}
-              onChange={(isChecked) =>
-                onChange(
-                  isChecked
-                    ? [...selectedIds, rider.userId]
-                    : selectedIds.filter((id) => id !== rider.userId),
-                )
-              }
+              onChange={setParticipation}
             />
           ))}
         </DividedList>
@@ -67,7 +88,7 @@ function EqualSplitFields({ control, riders }: SplitFieldsProps): ReactNode {
   );
 }
 
-function ShareField({
+const ShareField = memo(function ShareField({
   control,
   rider,
 }: {
@@ -101,9 +122,10 @@ function ShareField({
       <FieldMessage error={error?.message} />
     </View>
   );
-}
+});
 
-export function SplitFields({ control, riders }: SplitFieldsProps): ReactNode {
+export function SplitFields({ form, riders }: SplitFieldsProps): ReactNode {
+  const { control } = form;
   const { value: split, onChange } = useController({ control, name: 'split' }).field;
   return (
     <>
@@ -115,7 +137,7 @@ export function SplitFields({ control, riders }: SplitFieldsProps): ReactNode {
         onChange={onChange}
       />
       {split === 'equal' ? (
-        <EqualSplitFields control={control} riders={riders} />
+        <EqualSplitFields form={form} riders={riders} />
       ) : (
         <>
           <SectionHeader title="Each rider’s share" />
