@@ -1,14 +1,19 @@
 import { ApiError } from '@ghatline/domain/contract/errors';
 import { afterEach, expect, jest, test } from '@jest/globals';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
+import { router } from 'expo-router';
 import { sendSMSAsync } from 'expo-sms';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 import { renderScreen } from '../../../test/renderScreen';
 import { smsComposer } from '../../adapters/smsComposer';
 import { NetworkError } from '../../api/NetworkError';
+import { startLocationService } from '../tracking/location/locationService';
+import { useCountdownStore } from './countdown/countdownStore';
+import { IncomingAlertScreen } from './screens/IncomingAlertScreen';
 import { SosScreen } from './screens/SosScreen';
+import { createSosConsumer } from './sending/sosConsumer';
 import { useSosStore } from './sending/sosStore';
 import { SosHost } from './SosHost';
 
@@ -30,6 +35,8 @@ const ALERT = {
   ...NO_FIX,
 };
 
+const messageListeners = new Set();
+
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const failWithoutNetwork = () => Promise.reject(new NetworkError('request'));
 const fireButtonEvent = (eventName) =>
@@ -47,6 +54,7 @@ async function renderSosScreen(handlers = {}, lastKnownFix = null) {
       leads: [],
     }),
     getSosAlert: async () => ALERT,
+    confirmSosAlert: async () => ({}),
     updateSosLocation: async () => ALERT,
     sendSosAlert: jest.fn(async () => ALERT),
     ...handlers,
@@ -56,7 +64,12 @@ async function renderSosScreen(handlers = {}, lastKnownFix = null) {
     getLastKnownPosition: async () => lastKnownFix,
     getCurrentPosition: () => new Promise(() => undefined),
   };
-  const realtimeChannel = { subscribeToMessages: () => () => undefined };
+  const realtimeChannel = {
+    subscribeToMessages(listener) {
+      messageListeners.add(listener);
+      return () => messageListeners.delete(listener);
+    },
+  };
   renderScreen(
     <>
       <SosScreen />
@@ -65,7 +78,7 @@ async function renderSosScreen(handlers = {}, lastKnownFix = null) {
     {
       apiClient,
       ports: { locationProvider, realtimeChannel, smsComposer },
-      routes: { 'sos/index': SosScreen },
+      routes: { 'sos/index': SosScreen, 'sos/[id]': IncomingAlertScreen, rides: () => null },
     },
   );
   await advanceTime(10);
@@ -135,10 +148,82 @@ test('a rider who is safe before the signal returns sends no alert, and ends any
     resolveSosAlert: jest.fn(failWithoutNetwork),
   });
   await holdButton(5010);
+  await advanceTime(1600);
   fireEvent.press(screen.getByText('I’m safe'));
   await advanceTime(10);
   resolveSosAlert.mockRejectedValue(new ApiError('NOT_FOUND', 'alert does not exist'));
   await advanceTime(10_000);
   expect([sendSosAlert.mock.calls.length, resolveSosAlert.mock.calls.length]).toEqual([1, 2]);
   expect(useSosStore.getState()).toMatchObject({ ownAlert: null, pendingEnds: [] });
+});
+
+test('a touch on "I’m safe" just as the alert is sent does not end it', async () => {
+  await renderSosScreen();
+  await holdButton(5010);
+  fireEvent.press(screen.getByText('I’m safe'));
+  expect(useSosStore.getState().ownAlert).not.toBeNull();
+});
+
+test('a held button keeps the touch from a native scroll view', async () => {
+  await renderSosScreen();
+  const { onStartShouldSetResponder } = screen.getByLabelText('Hold to send SOS').props;
+  expect(onStartShouldSetResponder.testOnly_pressabilityConfig()).toMatchObject({
+    cancelable: false,
+    blockNativeResponder: true,
+  });
+});
+
+test('a countdown whose button unmounts no longer asks to be held, and still sends', async () => {
+  const { sendSosAlert } = await renderSosScreen();
+  await holdButton(1000);
+  act(() => router.replace('/rides'));
+  await advanceTime(2000);
+  expect(useCountdownStore.getState().countdown.isHeld).toBe(false);
+  await advanceTime(2100);
+  expect(sendSosAlert).toHaveBeenCalledTimes(1);
+});
+
+test('an app that enters the background during a countdown without holding sends at once', async () => {
+  const { sendSosAlert } = await renderSosScreen();
+  const addEventListener = jest.spyOn(AppState, 'addEventListener').mockClear();
+  fireButtonEvent('accessibilityAction');
+  await act(async () => addEventListener.mock.calls[0][1]('background'));
+  expect(sendSosAlert).toHaveBeenCalledTimes(1);
+  await advanceTime(10_000);
+  expect(sendSosAlert).toHaveBeenCalledTimes(1);
+});
+
+test('an incoming alert opens at each start of the app until it was shown in the foreground', async () => {
+  const alert = {
+    ...ALERT,
+    userId: 'other',
+    name: 'Arjun Rao',
+    createdAt: new Date().toISOString(),
+  };
+  for (const [isFocused, expectedCount] of [
+    [false, 1],
+    [true, 1],
+    [true, 0],
+  ]) {
+    focusManager.setFocused(isFocused);
+    await renderSosScreen({ getSosAlert: async () => alert });
+    act(() => messageListeners.forEach((listener) => listener({ type: 'sos', alert })));
+    await advanceTime(10);
+    expect(screen.queryAllByText('I’m on my way')).toHaveLength(expectedCount);
+    screen.unmount();
+  }
+});
+
+test('location updates start before the composer puts the app in the background', async () => {
+  await renderSosScreen({ sendSosAlert: failWithoutNetwork });
+  const locationUpdates = {
+    setHandler: jest.fn(),
+    start: () => new Promise((resolve) => setTimeout(resolve, 200)),
+    stop: jest.fn(),
+  };
+  startLocationService({ locationUpdates }, [createSosConsumer()], Promise.resolve());
+  await holdButton(5100);
+  expect(sendSMSAsync).not.toHaveBeenCalled();
+  await advanceTime(200);
+  expect(sendSMSAsync).toHaveBeenCalledTimes(1);
 });

@@ -4,12 +4,22 @@ import { Touchable } from '../../../components/Touchable';
 import { usePorts } from '../../../ports/Ports';
 import { joinClassNames } from '../../../theme/classNames';
 import { useSosStore } from '../sending/sosStore';
-import { cancelCountdown, startCountdown, useCountdownStore } from './countdownStore';
+import {
+  cancelCountdown,
+  startCountdown,
+  updateCountdown,
+  useCountdownStore,
+} from './countdownStore';
 
 /** A shorter press is a tap. */
 const HOLD_THRESHOLD_MS = 300;
 /** Larger than any phone, so that a shaking finger that slides off the button keeps holding. */
 const PRESS_RETENTION_OFFSET = 1000;
+/**
+ * Otherwise a scroll view takes the touch from a finger that moves. Android's ignores `cancelable`,
+ * and React Native's default types omit `blockNativeResponder`.
+ */
+const RESPONDER_PROPS = { cancelable: false, blockNativeResponder: true };
 
 /**
  * Runs the SOS countdown for as long as it is held, unless an alert is already active. It has a
@@ -41,11 +51,18 @@ export function HoldTouchable({
     holdTimerRef.current = setTimeout(() => (wasHeldRef.current = false), HOLD_THRESHOLD_MS);
   }
 
-  useEffect(() => () => clearTimeout(holdTimerRef.current), []);
+  useEffect(
+    () => () => {
+      clearTimeout(holdTimerRef.current);
+      // A button that unmounts, as when the ride ends, reports no release, so Cancel takes over.
+      if (wasHeldRef.current) updateCountdown({ isHeld: false });
+    },
+    [],
+  );
 
   return (
     <Touchable
-      cancelable={false}
+      {...RESPONDER_PROPS}
       pressRetentionOffset={PRESS_RETENTION_OFFSET}
       onPressIn={beginHold}
       onPressOut={releaseHold}

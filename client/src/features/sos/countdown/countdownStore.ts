@@ -7,7 +7,7 @@ import {
   NotificationFeedbackType,
 } from 'expo-haptics';
 import { router } from 'expo-router';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 import { create } from 'zustand';
 import type { LocationFix, LocationProvider } from '../../../ports/LocationProvider';
 import type { Ports } from '../../../ports/Ports';
@@ -46,6 +46,12 @@ export function cancelCountdown(): void {
   useCountdownStore.setState({ countdown: null });
 }
 
+export function updateCountdown(changes: Partial<Countdown>): void {
+  useCountdownStore.setState(({ countdown }) => ({
+    countdown: countdown && { ...countdown, ...changes },
+  }));
+}
+
 /** `heldMs` is how long the button has been held so far. Without it, no holding is needed. */
 export function startCountdown(ports: Ports, heldMs = 0): void {
   if (useCountdownStore.getState().countdown) return;
@@ -59,8 +65,15 @@ export function startCountdown(ports: Ports, heldMs = 0): void {
     void notificationAsync(NotificationFeedbackType.Warning);
   }
 
+  // Timers sleep in the background, where calling 112 during the countdown puts the app.
+  const appStateListener = AppState.addEventListener('change', (state) => {
+    const { countdown } = useCountdownStore.getState();
+    if (state === 'background' && countdown?.endMs === endMs && !countdown.isHeld) sendAlert();
+  });
+  setTimeout(() => appStateListener.remove(), COUNTDOWN_MS);
+
   function showSecond(remainingSeconds: number): void {
-    useCountdownStore.setState({ countdown: { isHeld: heldMs > 0, endMs, remainingSeconds } });
+    updateCountdown({ remainingSeconds });
     const delayMs = endMs - (remainingSeconds - 1) * SECOND_MS - performance.now();
     setTimeout(() => {
       if (useCountdownStore.getState().countdown?.endMs !== endMs) return;
@@ -71,5 +84,8 @@ export function startCountdown(ports: Ports, heldMs = 0): void {
     void impactAsync(ImpactFeedbackStyle.Heavy);
   }
 
+  useCountdownStore.setState({
+    countdown: { isHeld: heldMs > 0, endMs, remainingSeconds: COUNTDOWN_SECONDS },
+  });
   showSecond(COUNTDOWN_SECONDS);
 }

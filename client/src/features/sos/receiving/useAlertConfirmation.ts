@@ -1,16 +1,12 @@
-import { focusManager } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
 import { isTransientError } from '../../../api/queryClient';
 import { useApiQuery } from '../../../api/useApiQuery';
+import { useIsInForeground } from './useIsInForeground';
 
 const RETRY_DELAY_MS = 3000;
 
 /** Confirms only in the foreground: a rider whose phone is in a pocket should get the SMS too. */
 export function useAlertConfirmation(alertId: string): void {
-  const isInForeground = useSyncExternalStore(
-    (listener) => focusManager.subscribe(listener),
-    () => focusManager.isFocused(),
-  );
+  const isInForeground = useIsInForeground();
   useApiQuery(
     'confirmSosAlert',
     { alertId },

@@ -1,7 +1,7 @@
 import { isAlertLive } from '@ghatline/domain/sos/policy';
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useServerMessage } from '../../../api/realtime';
 import { getServerTimeMs } from '../../../api/serverClock';
 import { createPersistedStore } from '../../../session/createPersistedStore';
@@ -30,11 +30,15 @@ export function useIncomingAlerts(isPaused: boolean): void {
   const user = useCurrentUser();
   const queryClient = useQueryClient();
   const [queuedAlertIds, setQueuedAlertIds] = useState<string[]>([]);
+  // Not persisted, so an alert that opened only in the background opens again after a restart.
+  const openedAlertIdsRef = useRef(new Set<string>());
+  const isAlertNew = (alertId: string): boolean =>
+    !openedAlertIdsRef.current.has(alertId) && !wasAlertShown(alertId);
 
   useServerMessage('sos', ({ alert }) => {
     if (alert.userId === user.id) return;
     const isLive = isAlertLive(alert, getServerTimeMs());
-    const isNew = isLive && !wasAlertShown(alert.id);
+    const isNew = isLive && isAlertNew(alert.id);
     queryClient.setQueryData(['getSosAlert', { alertId: alert.id }], alert);
     if (isNew || !isLive) void queryClient.invalidateQueries({ queryKey: ['listSosAlerts'] });
     if (isNew) setQueuedAlertIds((alertIds) => [...alertIds, alert.id]);
@@ -42,8 +46,8 @@ export function useIncomingAlerts(isPaused: boolean): void {
 
   const openAlert = useEffectEvent((alertId: string) => {
     setQueuedAlertIds((alertIds) => alertIds.filter((id) => id !== alertId));
-    if (wasAlertShown(alertId)) return;
-    markAlertShown(alertId);
+    if (!isAlertNew(alertId)) return;
+    openedAlertIdsRef.current.add(alertId);
     router.push(`/sos/${alertId}`);
   });
 

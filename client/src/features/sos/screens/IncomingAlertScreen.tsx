@@ -15,6 +15,7 @@ import { useCurrentUser } from '../../../session/sessionStore';
 import { useServerTime } from '../hooks/useServerTime';
 import { LiveAlertView } from '../receiving/LiveAlertView';
 import { markAlertShown } from '../receiving/useIncomingAlerts';
+import { useIsInForeground } from '../receiving/useIsInForeground';
 
 /** The socket brings each change at once. Polling covers a signal too weak to hold one. */
 const POLL_INTERVAL_MS = 20_000;
@@ -28,7 +29,10 @@ export function IncomingAlertScreen(): ReactNode {
     { alertId },
     { refetchInterval: ({ state }) => state.data?.state === 'active' && POLL_INTERVAL_MS },
   );
-  useEffect(() => markAlertShown(alertId), [alertId]);
+  const isInForeground = useIsInForeground();
+  useEffect(() => {
+    if (isInForeground) markAlertShown(alertId);
+  }, [alertId, isInForeground]);
 
   const alert = alertQuery.data;
   if (alert && isAlertLive(alert, nowMs)) {

@@ -1,27 +1,22 @@
 import { formatTime } from '@ghatline/domain/common/format';
 import { findAlertFix, formatFixAge } from '@ghatline/domain/sos/fix';
-import type { SosAlert, SosEndState } from '@ghatline/domain/sos/schemas';
+import type { SosAlert } from '@ghatline/domain/sos/schemas';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useEffect } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { useIsOnline } from '../../../components/feedback/useIsOnline';
 import { Screen } from '../../../components/layout/Screen';
-import { useGoBack } from '../../../components/layout/useGoBack';
 import { ListRow } from '../../../components/ListRow';
-import { usePorts } from '../../../ports/Ports';
 import { AlertHeader } from '../components/AlertHeader';
-import { EmergencyCallButton } from '../components/EmergencyCallButton';
 import { PositionCard } from '../components/PositionCard';
 import { RespondersSection } from '../components/RespondersSection';
 import { useServerTime } from '../hooks/useServerTime';
+import { ActiveAlertActions } from './ActiveAlertActions';
 import { ComposerSection } from './ComposerSection';
 import { LocationAccessBanner } from './LocationAccessBanner';
 import { RecipientsSection } from './RecipientsSection';
-import { endAlert } from './sosControls';
 import { applyServerAlert, type OwnAlert } from './sosStore';
 
 /** Polled, so that the confirmations of a large club cost one request and not one event each. */
@@ -53,8 +48,6 @@ function DeliveredAlert({ alert }: { alert: SosAlert }): ReactNode {
 }
 
 export function ActiveAlertView({ id: alertId, raisedAt, isDelivered, fix }: OwnAlert): ReactNode {
-  const ports = usePorts();
-  const goBack = useGoBack();
   const isOnline = useIsOnline();
   const nowMs = useServerTime();
   const alertQuery = useApiQuery(
@@ -65,11 +58,6 @@ export function ActiveAlertView({ id: alertId, raisedAt, isDelivered, fix }: Own
   useEffect(() => {
     if (alertQuery.data) applyServerAlert(alertQuery.data);
   }, [alertQuery.data]);
-
-  function endAndClose(state: SosEndState): void {
-    void endAlert(ports, state);
-    goBack();
-  }
 
   return (
     <Screen
@@ -84,19 +72,7 @@ export function ActiveAlertView({ id: alertId, raisedAt, isDelivered, fix }: Own
           }
         />
       }
-      footer={
-        <>
-          <EmergencyCallButton>
-            <Button
-              label="False alarm"
-              variant="outline"
-              className="flex-1"
-              onPress={() => endAndClose('cancelled')}
-            />
-          </EmergencyCallButton>
-          <Button label="I’m safe" icon={ShieldCheck} onPress={() => endAndClose('resolved')} />
-        </>
-      }
+      footer={<ActiveAlertActions raisedAt={raisedAt} />}
     >
       <LocationAccessBanner />
       {isDelivered && (

@@ -7,12 +7,14 @@ import { resolveWithin } from '../../../platform/resolveWithin';
 import type { LocationFix } from '../../../ports/LocationProvider';
 import type { Ports } from '../../../ports/Ports';
 import { useSessionStore } from '../../../session/sessionStore';
+import { waitForLocationTransition } from '../../tracking/location/locationService';
 import { buildComposerText } from '../core/composerText';
 import { toSosFix, useSosStore } from './sosStore';
 import { synchronizeSos } from './synchronizeSos';
 
 /** How long a phone that reports a connection waits for the server before it offers an SMS. */
 const SERVER_TIMEOUT_MS = 5000;
+const LOCATION_START_TIMEOUT_MS = 500;
 
 function listContactPhones(): string[] {
   return useSosStore.getState().audience?.contacts.map(({ phone }) => phone) ?? [];
@@ -42,7 +44,10 @@ export async function raiseAlert(ports: Ports, fix: LocationFix | null): Promise
   const attempt = synchronizeSos(ports.apiClient);
   if (onlineManager.isOnline()) await resolveWithin(attempt, SERVER_TIMEOUT_MS);
   const { ownAlert } = useSosStore.getState();
-  if (ownAlert?.id === id && !ownAlert.isDelivered) composeSosMessage(ports);
+  if (ownAlert?.id !== id || ownAlert.isDelivered) return;
+  // Behind Android's composer, only location updates drive the retries, and they cannot start there.
+  await resolveWithin(waitForLocationTransition(), LOCATION_START_TIMEOUT_MS);
+  composeSosMessage(ports);
 }
 
 /** Stops sharing the position at once, and tells the server as soon as it can. */

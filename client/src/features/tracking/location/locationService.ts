@@ -27,6 +27,13 @@ interface LocationState {
 
 export const useLocationStore = create<LocationState>(() => ({ position: null, isBlocked: false }));
 
+let lastTransition = Promise.resolve();
+
+/** Resolves once location updates have started or stopped as last needed, or have failed to. */
+export function waitForLocationTransition(): Promise<void> {
+  return lastTransition;
+}
+
 /** Runs location updates for as long as any consumer needs them, from `restoration` on. */
 export function startLocationService(
   ports: Ports,
@@ -37,7 +44,6 @@ export function startLocationService(
   const listActiveConsumers = (): LocationConsumer[] =>
     consumers.filter((consumer) => consumer.needsLocation());
   let isNeeded: boolean | undefined;
-  let lastTransition = Promise.resolve();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function applyDemand(): Promise<void> {
