@@ -30,6 +30,9 @@ const EXPECTED_LABELS = {
     Zanskar: 'Padum',
     ' INDIRA  NAGAR ': 'Indiranagar',
     khardungla: 'Khardung La',
+    'tiger point': 'Tiger Point',
+    mawlynnong: 'Mawlynnong',
+    'ecr uthandi': 'Uthandi, ECR',
   },
   'old names': {
     Bangalore: 'Bengaluru',
