@@ -24,6 +24,7 @@ export const notificationKindSchema = z.enum([
   'achievement_earned',
   'sos_alert',
   'sos_ended',
+  'sos_closed',
   'settlement_changed',
 ]);
 

@@ -88,6 +88,18 @@ test('an SOS or a new bike that was in flight is refused', async () => {
   await assertRefused(api.addBike({ make: 'Jawa', model: '42', year: 2022 }), 'UNAUTHENTICATED');
 });
 
+test('a join, a new club or a new ride that was in flight is refused', async () => {
+  const [admin, rider] = await createTestRiders(server, 2);
+  const { id: clubId } = await createTestClub(admin);
+  const { id: rideId } = await createTestRide(admin, { visibility: 'public' });
+  await rider.api.requestDeletion({});
+  const api = createUseCaseClient(server.dependencies, rider.id);
+  await assertRefused(api.joinClub({ clubId }), 'UNAUTHENTICATED');
+  await assertRefused(api.joinRide({ rideId }), 'UNAUTHENTICATED');
+  await assertRefused(createTestClub({ ...rider, api }), 'UNAUTHENTICATED');
+  await assertRefused(createTestRide({ ...rider, api }), 'UNAUTHENTICATED');
+});
+
 test('deletion closes a live SOS and tells its recipients, without calling the rider safe', async () => {
   const { sender, lead, contacts } = await createSosScenario(server);
   const { id: alertId } = await sender.api.sendSosAlert(SOS_POSITION);
@@ -99,7 +111,7 @@ test('deletion closes a live SOS and tells its recipients, without calling the r
   const { alert } = await socket.waitForMessage('sos', (message) => message.alert.isSenderDeleted);
   assert.deepEqual([alert.state, alert.name, alert.lat], ['cancelled', 'Deleted rider', null]);
   assert.deepEqual(await lead.api.getSosAlert({ alertId }), alert);
-  const [notice] = await listNotices(lead, 'sos_ended');
+  const [notice] = await listNotices(lead, 'sos_closed');
   assert.equal(notice.title, 'This SOS is closed');
   for (const contact of contacts) {
     const [alertText, ...laterTexts] = listSmsTexts(server.smsSender, contact);

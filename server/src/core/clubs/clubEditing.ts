@@ -17,7 +17,8 @@ export const createClub: UseCase<'createClub'> = (
   { userId },
 ) =>
   database.runInTransaction(async (transaction) => {
-    const { clubs, memberships, achievements, auditLog, now } = transaction;
+    const { clubs, memberships, achievements, auditLog, users, now } = transaction;
+    await users.lockUser(userId);
     if (await clubs.insertClub({ ...fields, id, description, createdBy: userId, createdAt: now })) {
       await memberships.upsertMembership(id, userId, {
         role: 'admin',

@@ -5,6 +5,7 @@ import type { UseCase } from '../common/UseCase';
 import {
   assertClubPermission,
   type ClubContext,
+  lockClubContext,
   recordAudit,
   runWithClubLock,
 } from './clubContext';
@@ -48,9 +49,11 @@ async function requestMembership(context: ClubContext, input: JoinInput): Promis
 }
 
 export const joinClub: UseCase<'joinClub'> = ({ database }, { clubId, ...input }, { userId }) =>
-  runWithClubLock(database, { clubId, actorId: userId }, (context) =>
-    requestMembership(context, input),
-  );
+  database.runInTransaction(async (transaction) => {
+    await transaction.users.lockUser(userId);
+    const context = await lockClubContext(transaction, { clubId, actorId: userId });
+    return requestMembership(context, input);
+  });
 
 async function withdrawRequest(context: ClubContext): Promise<Membership> {
   const { transaction, club, actorId, actorMembership } = context;

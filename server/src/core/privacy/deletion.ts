@@ -53,7 +53,7 @@ export const purgeUserJob: Job<{ userId: string }> = {
   name: 'purgeUser',
   run: ({ database }, { userId }) =>
     database.runInTransaction(async (transaction) => {
-      // A request that was in flight during the deletion may have joined a club or added a bike.
+      // A request that was in flight during the deletion may have connected a locker.
       await closeAccount(transaction, userId);
       await transaction.privacy.purgeRecords(userId);
     }),

@@ -46,7 +46,8 @@ export const createRide: UseCase<'createRide'> = async (dependencies, input, { u
   };
 
   return database.runInTransaction(async (transaction) => {
-    const { rides, participants, now } = transaction;
+    const { rides, participants, users, now } = transaction;
+    await users.lockUser(userId);
     if (draft.clubId) await lockSchedulingClub(transaction, draft.clubId, userId);
 
     for (const [index, times] of listWeeklyTimes(draft, repeatCount).entries()) {

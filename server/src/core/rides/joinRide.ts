@@ -19,7 +19,8 @@ export async function addParticipant(
   transaction: Transaction,
   { rideId, userId, hasCode }: JoinRequest,
 ): Promise<{ status: ParticipantStatus }> {
-  const { participants, now } = transaction;
+  const { participants, users, now } = transaction;
+  await users.lockUser(userId);
   const ride = await lockVisibleRide(transaction, rideId, userId, hasCode);
   const refusal = findJoinRefusal(ride, hasCode);
   if (refusal) throw new ApiError(refusal, `caller cannot join ${ride.state} ride ${rideId}`);

@@ -30,7 +30,9 @@ function buildMessage(alert: GroupAlert): PushMessage {
 }
 
 async function addInboxEntries(transaction: Transaction, alert: GroupAlert): Promise<void> {
-  const kind = alert.state === 'active' ? 'sos_alert' : 'sos_ended';
+  // `sos_ended` is shown as good news, which a deleted account is not.
+  const endKind = alert.isSenderDeleted ? 'sos_closed' : 'sos_ended';
+  const kind = alert.state === 'active' ? 'sos_alert' : endKind;
   const batchId = await transaction.notifications.insertBatch(
     alert.groupUserIds,
     { ...buildMessage(alert), kind, subjectIds: [alert.userId], groupKey: `${kind}:${alert.id}` },

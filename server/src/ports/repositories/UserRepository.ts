@@ -11,7 +11,7 @@ export interface UserRecord extends User {
 export interface UserRepository {
   findOrCreateUser(phone: string, now: Date): Promise<UserRecord>;
   getUser(userId: string): Promise<UserRecord>;
-  /** Serialises the transactions that count or replace the rider's own rows. Throws like `updateUser`. */
+  /** Serialises a rider's writes with each other and with account deletion. Throws like `updateUser`. */
   lockUser(userId: string): Promise<UserRecord>;
   /** Throws UNAUTHENTICATED for a deleted rider, so a request in flight cannot refill a tombstone. */
   updateUser(userId: string, changes: UserChanges): Promise<UserRecord>;

@@ -14,6 +14,7 @@ import Route from 'lucide-react-native/icons/route';
 import Shield from 'lucide-react-native/icons/shield';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Siren from 'lucide-react-native/icons/siren';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -43,5 +44,6 @@ export const NOTIFICATION_ICONS: Record<NotificationKind, { icon: LucideIcon; to
   achievement_earned: { icon: Award, tone: 'green' },
   sos_alert: { icon: Siren, tone: 'red' },
   sos_ended: { icon: ShieldCheck, tone: 'green' },
+  sos_closed: { icon: TriangleAlert, tone: 'amber' },
   settlement_changed: { icon: IndianRupee, tone: 'blue' },
 };
