@@ -8,7 +8,7 @@ export type EntryContent = Omit<
 >;
 
 /** The remainder goes to the payer, or one paisa each to the first riders if the payer has no share. */
-export function splitEqually(
+function splitEqually(
   amountMinor: number,
   userIds: readonly string[],
   payerId: string,

@@ -7,7 +7,7 @@ export const MAX_WAYPOINT_LABEL_LENGTH = 200;
 export const MAX_ROUTE_KM = 5000;
 export const MAX_GPX_BYTES = 10 * 1024 * 1024;
 /** A polyline of this length still fits a JSON body when every character needs an escape. */
-export const MAX_POLYLINE_LENGTH = 500_000;
+const MAX_POLYLINE_LENGTH = 500_000;
 
 export const waypointSchema = coordinateSchema.extend({
   label: createTextSchema(MAX_WAYPOINT_LABEL_LENGTH).default(''),

@@ -3,8 +3,10 @@ import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import express, { Router } from 'express';
 
+const require = createRequire(import.meta.url);
+
 const PUBLIC_DIRECTORY = fileURLToPath(new URL('../../../public', import.meta.url));
-const MAP_LIBRARY_DIRECTORY = dirname(createRequire(import.meta.url).resolve('maplibre-gl'));
+const MAP_LIBRARY_DIRECTORY = dirname(require.resolve('maplibre-gl'));
 
 /** Serves the scripts of the pages that need no app. Their policy allows no inline script. */
 export function createPageAssetRouter(): Router {

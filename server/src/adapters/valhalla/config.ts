@@ -44,7 +44,7 @@ export const ROAD_SPEEDS = [
   },
 ];
 
-export function getRoutingDirectory(datasetDirectory: string): string {
+function getRoutingDirectory(datasetDirectory: string): string {
   return join(datasetDirectory, 'routing');
 }
 
