@@ -2,16 +2,17 @@ import { queryClient } from '@ghatline/client/src/api/queryClient';
 import { createQueryOptions } from '@ghatline/client/src/api/queryOptions';
 import { getServerTimeMs } from '@ghatline/client/src/api/serverClock';
 import { useTrackerStore } from '@ghatline/client/src/features/tracking/tracker/trackerStore';
-import type { LocationFix, LocationPermission } from '@ghatline/client/src/ports/LocationProvider';
+import type { LocationPermission } from '@ghatline/client/src/ports/LocationProvider';
 import type { Ports } from '@ghatline/client/src/ports/Ports';
 import { useSessionStore } from '@ghatline/client/src/session/sessionStore';
 import { findOwnEntry } from '@ghatline/domain/rides/participants';
+import type { Fix } from '@ghatline/domain/tracking/pings';
 import { createRouteMotion } from '../demo/routeMotion';
 
 const FIX_INTERVAL_MS = 1000;
 
 /** On the route of the tracked ride, or else at the centre of the rider's city. */
-async function getSimulatedFix({ apiClient }: Ports): Promise<LocationFix | null> {
+async function getSimulatedFix({ apiClient }: Ports): Promise<Fix | null> {
   const rideId = useTrackerStore.getState().trackedRide?.rideId;
   if (rideId) {
     const ride = await queryClient.ensureQueryData(
@@ -31,7 +32,7 @@ async function getSimulatedFix({ apiClient }: Ports): Promise<LocationFix | null
 /** Only under `npm run dev`: in the export that tests use, Playwright sets the browser's location. */
 export function createLocationFakes(ports: Ports): Partial<Ports> {
   if (!process.env.EXPO_PUBLIC_DEV_API_PORT) return {};
-  let handleFixes: ((fixes: LocationFix[]) => Promise<void>) | undefined;
+  let handleFixes: ((fixes: Fix[]) => Promise<void>) | undefined;
   let timer: ReturnType<typeof setInterval> | undefined;
 
   /** It never prompts. Blocking location in the browser shows the app's denied states. */
@@ -39,7 +40,7 @@ export function createLocationFakes(ports: Ports): Partial<Ports> {
     return (await ports.locationProvider.getPermission()) === 'denied' ? 'denied' : 'granted';
   }
 
-  async function getPosition(): Promise<LocationFix | null> {
+  async function getPosition(): Promise<Fix | null> {
     return (await getPermission()) === 'granted' ? getSimulatedFix(ports).catch(() => null) : null;
   }
 

@@ -1,11 +1,10 @@
-import { normalizeReading } from '@ghatline/domain/tracking/pings';
+import { type Fix, normalizeReading } from '@ghatline/domain/tracking/pings';
 import type { LocationObject } from 'expo-location';
-import type { LocationFix } from '../ports/LocationProvider';
 
 const KMH_PER_METRE_PER_SECOND = 3.6;
 
 /** Converts a position from expo-location or from a browser, which have the same fields. */
-export function toLocationFix({ coords, timestamp }: LocationObject): LocationFix {
+export function toLocationFix({ coords, timestamp }: LocationObject): Fix {
   return {
     lat: coords.latitude,
     lng: coords.longitude,

@@ -1,7 +1,7 @@
+import type { Fix } from '@ghatline/domain/tracking/pings';
 import * as Location from 'expo-location';
 import { resolveWithin } from '../platform/resolveWithin';
 import {
-  type LocationFix,
   type LocationPermission,
   type LocationProvider,
   POSITION_TIMEOUT_MS,
@@ -14,9 +14,7 @@ function toPermission(response: Location.LocationPermissionResponse): LocationPe
 }
 
 /** expo-location rejects without permission or with location services off, and has no timeout. */
-async function readFix(
-  request: Promise<Location.LocationObject | null>,
-): Promise<LocationFix | null> {
+async function readFix(request: Promise<Location.LocationObject | null>): Promise<Fix | null> {
   const location = await resolveWithin(request, POSITION_TIMEOUT_MS).catch(() => null);
   return location ? toLocationFix(location) : null;
 }

@@ -1,5 +1,5 @@
+import type { Fix } from '@ghatline/domain/tracking/pings';
 import {
-  type LocationFix,
   type LocationPermission,
   type LocationProvider,
   POSITION_TIMEOUT_MS,
@@ -22,7 +22,7 @@ async function getPermission(): Promise<LocationPermission> {
   return state === 'prompt' ? promptAnswer : state;
 }
 
-async function readFix(options: PositionOptions): Promise<LocationFix | null> {
+async function readFix(options: PositionOptions): Promise<Fix | null> {
   if ((await getPermission()) !== 'granted') return null;
   return requestPosition(options).then(toLocationFix, () => null);
 }

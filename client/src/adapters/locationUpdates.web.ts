@@ -1,4 +1,4 @@
-import type { LocationFix } from '../ports/LocationProvider';
+import type { Fix } from '@ghatline/domain/tracking/pings';
 import type { LocationUpdates } from '../ports/LocationUpdates';
 import { toLocationFix } from './locationFix';
 import { locationProvider } from './locationProvider';
@@ -6,11 +6,11 @@ import { locationProvider } from './locationProvider';
 /** A browser reports only changes, so this long without a fix or an error means standing still. */
 const REPEAT_INTERVAL_MS = 3000;
 
-let handleFixes: ((fixes: LocationFix[]) => Promise<void>) | undefined;
+let handleFixes: ((fixes: Fix[]) => Promise<void>) | undefined;
 let watchId: number | undefined;
 let repeatTimer: ReturnType<typeof setInterval> | undefined;
 
-function emitFix(fix: LocationFix): void {
+function emitFix(fix: Fix): void {
   void handleFixes?.([{ ...fix, timestampMs: Date.now() }]);
 }
 

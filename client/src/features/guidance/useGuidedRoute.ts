@@ -1,6 +1,6 @@
 import type { Ride } from '@ghatline/domain/rides/schemas';
 import { useMemo } from 'react';
-import { useStableValue } from '../maps/hooks/useStableValue';
+import { useStableValue } from '../../hooks/useStableValue';
 import { buildGuidedRoute, type GuidedRoute } from './core/guidedRoute';
 import { useDownloadedRoute } from './useDownloadedRoute';
 

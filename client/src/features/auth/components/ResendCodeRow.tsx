@@ -18,7 +18,7 @@ interface ResendCodeRowProps {
 }
 
 /** "0:24" */
-function formatCountdown(totalSeconds: number): string {
+function formatMinutesAndSeconds(totalSeconds: number): string {
   return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
 }
 
@@ -39,7 +39,7 @@ export function ResendCodeRow({ phone, minWaitSeconds, onResent }: ResendCodeRow
   return (
     <View className="min-h-12 items-start justify-center gap-2">
       {waitSeconds > 0 ? (
-        <IconText icon={Clock}>{`Resend code in ${formatCountdown(waitSeconds)}`}</IconText>
+        <IconText icon={Clock}>{`Resend code in ${formatMinutesAndSeconds(waitSeconds)}`}</IconText>
       ) : (
         <Button
           label="Resend code"

@@ -1,6 +1,7 @@
 import { type Club, type ClubInput, clubInputSchema } from '@ghatline/domain/clubs/schemas';
 import type { ApiClient } from '@ghatline/domain/contract/apiClient';
 import { z } from 'zod';
+import { pickChanges } from '../../../api/pickChanges';
 
 export const clubFormSchema = clubInputSchema.extend({
   /** `bytes` is set for a newly picked picture, and absent for the saved one. */
@@ -8,15 +9,6 @@ export const clubFormSchema = clubInputSchema.extend({
 });
 
 export type ClubFormValues = z.infer<typeof clubFormSchema>;
-
-/** Only changed fields are sent, so that two admins who edit at once do not undo each other. */
-function pickChangedFields(fields: ClubInput, club: Club): Partial<ClubInput> {
-  return Object.fromEntries(
-    Object.entries(fields).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(club[name as keyof ClubInput]),
-    ),
-  );
-}
 
 /** Creates the club, or edits `savedClub`. After a failure at any step, it can run again. */
 export async function saveClub(
@@ -26,7 +18,8 @@ export async function saveClub(
   savedClub?: Club,
 ): Promise<void> {
   const club = savedClub ?? (await apiClient.createClub({ id: clubId, ...fields }));
-  const changes = pickChangedFields(fields, club);
+  // Only changed fields are sent, so that two admins who edit at once do not undo each other.
+  const changes = pickChanges<ClubInput>(club, fields);
   if (Object.keys(changes).length > 0) await apiClient.updateClub({ clubId, ...changes });
   if (emblem?.bytes) await apiClient.setClubEmblem({ clubId, file: emblem.bytes });
   else if (!emblem && club.emblemUrl) await apiClient.deleteClubEmblem({ clubId });

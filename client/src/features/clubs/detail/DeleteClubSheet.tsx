@@ -3,10 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/forms/TextField';
+import { matchesConfirmation } from '../../../components/forms/typedConfirmation';
 import { useGoBack } from '../../../components/layout/useGoBack';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { Text } from '../../../components/Text';
-import { isNameConfirmed } from '../core/nameConfirmation';
 import type { ClubSheetProps } from './sheetTypes';
 
 export function DeleteClubSheet({ club, onClose }: ClubSheetProps): ReactNode {
@@ -24,7 +24,7 @@ export function DeleteClubSheet({ club, onClose }: ClubSheetProps): ReactNode {
         <Button
           label="Delete club"
           variant="danger"
-          isDisabled={!isNameConfirmed(typedName, club.name)}
+          isDisabled={!matchesConfirmation(typedName, club.name)}
           isLoading={deletion.isPending}
           onPress={() => deletion.mutate({ clubId: club.id })}
         />

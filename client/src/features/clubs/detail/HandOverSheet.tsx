@@ -8,7 +8,6 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { type ReactNode, useState } from 'react';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useApiQuery } from '../../../api/useApiQuery';
-import { useDebouncedValue } from '../../../api/useDebouncedValue';
 import { Avatar } from '../../../components/Avatar';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -17,6 +16,7 @@ import { RadioGroup } from '../../../components/forms/RadioGroup';
 import { SearchField } from '../../../components/forms/SearchField';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { Text } from '../../../components/Text';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { describeMemberHistory } from '../core/clubTexts';
 import type { ClubSheetName, ClubSheetProps } from './sheetTypes';
 

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconText } from '../../../components/IconText';
-import { openUrl } from '../../../platform/openUrl';
+import { callNumber } from '../../../platform/callNumber';
 import { JoinAnswers } from '../components/JoinAnswers';
 import { describeLastRide } from '../core/clubTexts';
 
@@ -28,7 +28,7 @@ export function MemberFacts({ member }: { member: ClubMember }): ReactNode {
           icon={Phone}
           variant="outline"
           size="medium"
-          onPress={() => void openUrl(`tel:${phone}`)}
+          onPress={() => callNumber(phone)}
         />
       )}
     </>

@@ -7,11 +7,11 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useApiInfiniteQuery } from '../../../api/useApiInfiniteQuery';
-import { useDebouncedValue } from '../../../api/useDebouncedValue';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { PagedList } from '../../../components/feedback/PagedList';
 import { ChoiceChips } from '../../../components/forms/ChoiceChips';
 import { SearchField } from '../../../components/forms/SearchField';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { MemberRow } from './MemberRow';
 import { MemberSheet } from './MemberSheet';
 

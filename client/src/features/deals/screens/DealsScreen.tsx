@@ -2,16 +2,15 @@ import { type Deal, type DealCategory, dealCategorySchema } from '@ghatline/doma
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { getServerTimeMs } from '../../../api/serverClock';
 import { useApiInfiniteQuery } from '../../../api/useApiInfiniteQuery';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { PagedList } from '../../../components/feedback/PagedList';
 import { ChoiceChips } from '../../../components/forms/ChoiceChips';
 import { Screen } from '../../../components/layout/Screen';
+import { useServerTime } from '../../../hooks/useServerTime';
 import { useCurrentUser } from '../../../session/sessionStore';
 import { CityPicker } from '../../maps/components/CityPicker';
-import { useCurrentTime } from '../../rides/hooks/useCurrentTime';
 import { CityButton } from '../components/CityButton';
 import { DealCard } from '../components/DealCard';
 import { DEAL_CATEGORIES } from '../components/dealCategories';
@@ -31,7 +30,7 @@ export function DealsScreen(): ReactElement {
   const [category, setCategory] = useState<DealCategory>();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const query = useApiInfiniteQuery('listDeals', { city, category });
-  const nowMs = getServerTimeMs(useCurrentTime());
+  const nowMs = useServerTime();
 
   return (
     <Screen

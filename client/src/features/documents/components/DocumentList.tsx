@@ -14,7 +14,7 @@ import { IconButton } from '../../../components/IconButton';
 import { IconText } from '../../../components/IconText';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
-import { useCurrentTime } from '../../rides/hooks/useCurrentTime';
+import { useServerTime } from '../../../hooks/useServerTime';
 import { isReconnectError } from '../core/isReconnectError';
 import { ConnectLockerPrompt } from './ConnectLockerPrompt';
 import { DocumentCard } from './DocumentCard';
@@ -27,7 +27,7 @@ function formatUpdateTime(fetchedAt: string, nowMs: number): string {
 
 export function DocumentList(): ReactElement {
   const query = useApiQuery('listDocuments', {});
-  const nowMs = useCurrentTime();
+  const nowMs = useServerTime();
   if (isReconnectError(query.error)) {
     return <ConnectLockerPrompt isExpired />;
   }

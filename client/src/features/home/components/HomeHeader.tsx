@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Logo } from '../../../components/art/Logo';
 import { Text } from '../../../components/Text';
+import { useServerTime } from '../../../hooks/useServerTime';
 import { useCurrentUser } from '../../../session/sessionStore';
 import { InboxButton } from '../../notifications/components/InboxButton';
-import { useCurrentTime } from '../../rides/hooks/useCurrentTime';
 
 export function HomeHeader(): ReactNode {
   const { name, city } = useCurrentUser();
-  const now = useCurrentTime();
+  const now = useServerTime();
   return (
     <View className="flex-row items-center gap-3 px-4 py-2">
       <Logo size={40} />

@@ -3,7 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import type { GuidedRoute } from '../../guidance/core/guidedRoute';
 import { beginGuidance } from '../../guidance/guidanceService';
-import { useLocationPermission } from '../../profile/hooks/useLocationPermission';
+import { useLocationPermission } from '../../location/hooks/useLocationPermission';
 import { useRideTracker } from '../../tracking/tracker/useRideTracker';
 
 /** Opening Live ride begins tracking and guidance. Both go on after the screen has closed. */

@@ -1,8 +1,8 @@
 import { memo, type ReactNode, useMemo } from 'react';
+import { useStableValue } from '../../../hooks/useStableValue';
 import type { CameraTarget } from '../../maps/core/camera';
-import { useStableValue } from '../../maps/hooks/useStableValue';
+import { useGroup } from '../components/GroupProvider';
 import { layOutRiderMarkers } from '../core/markerLayout';
-import { useGroup } from '../GroupProvider';
 import { listControlBoxes } from './MapControls';
 import { RiderMarker } from './RiderMarker';
 

@@ -3,8 +3,8 @@ import type { Ride } from '@ghatline/domain/rides/schemas';
 import { type ReactElement, type ReactNode, startTransition, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { Divider } from '../../../components/Divider';
+import { useGroup } from '../components/GroupProvider';
 import { listGroupRows } from '../core/groupRows';
-import { useGroup } from '../GroupProvider';
 import { GroupRowView } from './GroupRowView';
 
 interface GroupListProps {

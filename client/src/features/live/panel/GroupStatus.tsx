@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Pill } from '../../../components/Pill';
+import { useGroup } from '../components/GroupProvider';
 import { countByFreshness } from '../core/group';
 import { summarizeAlerts } from '../core/groupTexts';
-import { useGroup } from '../GroupProvider';
 
 const FRESHNESS_TONES = [
   ['live', 'green'],

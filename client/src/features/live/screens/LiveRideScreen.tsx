@@ -7,10 +7,10 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { Skeleton } from '../../../components/feedback/Skeleton';
 import { Screen } from '../../../components/layout/Screen';
+import { useServerTime } from '../../../hooks/useServerTime';
 import { canOpenLiveRide } from '../../rides/core/mainActions';
-import { useCurrentTime } from '../../rides/hooks/useCurrentTime';
 import { useRouteRide } from '../../rides/hooks/useRouteRide';
-import { LiveRide } from '../LiveRide';
+import { LiveRide } from '../components/LiveRide';
 
 const SKELETON = (
   <>
@@ -22,7 +22,7 @@ const SKELETON = (
 
 export function LiveRideScreen(): ReactNode {
   const { rideId, query } = useRouteRide();
-  const now = useCurrentTime();
+  const now = useServerTime();
   const hasEnded = query.data !== undefined && !isRideOpen(query.data);
   const showRideDetail = useCallback(() => router.dismissTo(`/ride/${rideId}`), [rideId]);
   useFocusEffect(

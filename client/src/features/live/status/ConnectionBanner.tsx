@@ -2,7 +2,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useConnectionStatus } from '../../../api/realtime';
 import { useIsOnline } from '../../../components/feedback/useIsOnline';
-import { WarningBanner } from './WarningBanner';
+import { WarningBanner } from '../../../components/feedback/WarningBanner';
 
 export function ConnectionBanner(): ReactNode {
   const isReconnecting = useConnectionStatus() === 'reconnecting';

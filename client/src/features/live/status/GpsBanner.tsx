@@ -1,9 +1,9 @@
 import { SECOND_MS } from '@ghatline/domain/common/time';
+import type { Fix } from '@ghatline/domain/tracking/pings';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import { type ReactNode, useEffect, useState } from 'react';
-import type { LocationFix } from '../../../ports/LocationProvider';
+import { WarningBanner } from '../../../components/feedback/WarningBanner';
 import { useLocationStore } from '../../tracking/location/locationService';
-import { WarningBanner } from './WarningBanner';
 
 const FIX_TIMEOUT_MS = 30 * SECOND_MS;
 /** With only approximate location allowed, a phone reports an accuracy of kilometres. */
@@ -12,7 +12,7 @@ const MIN_APPROXIMATE_ACCURACY_M = 1000;
 /** Without it, a frozen or wrong instruction would look current, and distance would be lost unseen. */
 export function GpsBanner(): ReactNode {
   const position = useLocationStore((state) => state.position);
-  const [expiredPosition, setExpiredPosition] = useState<LocationFix | null>(null);
+  const [expiredPosition, setExpiredPosition] = useState<Fix | null>(null);
   useEffect(() => {
     const timer = setTimeout(() => setExpiredPosition(position), FIX_TIMEOUT_MS);
     return () => clearTimeout(timer);

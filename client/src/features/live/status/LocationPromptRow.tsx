@@ -1,8 +1,8 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../../components/Button';
-import { LocationDeniedSheet } from '../../profile/components/LocationDeniedSheet';
-import { useLocationPermission } from '../../profile/hooks/useLocationPermission';
+import { LocationDeniedSheet } from '../../location/components/LocationDeniedSheet';
+import { useLocationPermission } from '../../location/hooks/useLocationPermission';
 import { StatusRow } from './StatusRow';
 
 /** Shown while the permission is missing, or is granted with the phone's location switched off. */

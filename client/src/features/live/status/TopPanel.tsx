@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { Card } from '../../../components/Card';
 import { type GuidanceNotice, InstructionPanel } from '../../guidance/components/InstructionPanel';
 import type { GuidedRoute } from '../../guidance/core/guidedRoute';
-import { useLocationPermission } from '../../profile/hooks/useLocationPermission';
+import { useLocationPermission } from '../../location/hooks/useLocationPermission';
 import { useLocationStore } from '../../tracking/location/locationService';
 import { useRideTracker } from '../../tracking/tracker/useRideTracker';
 import { ConnectionBanner } from './ConnectionBanner';

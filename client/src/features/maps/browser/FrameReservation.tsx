@@ -1,7 +1,7 @@
 import { type ReactNode, useId } from 'react';
+import { useStableValue } from '../../../hooks/useStableValue';
 import type { MapSurfaceProps } from '../components/mapProps';
 import { listCornerBoxes, listEdgeBoxes } from '../core/coveredAreas';
-import { useStableValue } from '../hooks/useStableValue';
 import { buildReservationOverlay } from './overlays';
 import { useOverlay } from './useOverlay';
 

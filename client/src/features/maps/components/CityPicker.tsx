@@ -1,6 +1,6 @@
 import type { Place } from '@ghatline/domain/maps/placeSchemas';
 import type { ReactNode } from 'react';
-import { useNearbyCoordinate } from '../../profile/hooks/useNearbyCoordinate';
+import { useNearbyCoordinate } from '../../location/hooks/useNearbyCoordinate';
 import { PlaceSearchModal } from './PlaceSearchModal';
 import { SuggestedPlaces } from './SuggestedPlaces';
 

@@ -9,7 +9,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Spinner } from '../../../components/Spinner';
 import { Text } from '../../../components/Text';
 import { usePorts } from '../../../ports/Ports';
-import { useLocationPermission } from '../../profile/hooks/useLocationPermission';
+import { useLocationPermission } from '../../location/hooks/useLocationPermission';
 import { useDescribePoint } from '../hooks/useDescribePoint';
 
 export function CurrentLocationRow({ onSelect }: { onSelect: (place: Place) => void }): ReactNode {

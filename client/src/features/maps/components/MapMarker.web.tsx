@@ -2,10 +2,10 @@ import { type ReactNode, useEffect, useId, useMemo } from 'react';
 import { createPortal } from 'react-dom';
 import { View } from 'react-native';
 import { Touchable } from '../../../components/Touchable';
+import { useStableValue } from '../../../hooks/useStableValue';
 import { type MapLibreModule, useMapContext } from '../browser/mapContext';
 import { buildReservationOverlay } from '../browser/overlays';
 import { useOverlay } from '../browser/useOverlay';
-import { useStableValue } from '../hooks/useStableValue';
 import type { MapMarkerProps } from './mapProps';
 
 function createMarker({ Marker }: MapLibreModule): InstanceType<typeof Marker> {

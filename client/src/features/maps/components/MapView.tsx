@@ -1,12 +1,12 @@
 import { type Padding, subtractPadding } from '@ghatline/domain/maps/projection';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
+import { useStableValue } from '../../../hooks/useStableValue';
 import { joinClassNames } from '../../../theme/classNames';
 import { completePadding, type MapCamera, resolveCamera } from '../core/camera';
 import type { CoveredCorners } from '../core/coveredAreas';
 import { useMapTheme } from '../hooks/useMapTheme';
-import { useMeasuredSize } from '../hooks/useMeasuredSize';
-import { useStableValue } from '../hooks/useStableValue';
 import type { MapEventProps } from './mapProps';
 import { MapSurface } from './MapSurface';
 

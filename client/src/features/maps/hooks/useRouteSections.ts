@@ -1,7 +1,7 @@
 import { type LineSection, splitRouteLine } from '@ghatline/domain/maps/polyline';
 import { useMemo } from 'react';
+import { useStableValue } from '../../../hooks/useStableValue';
 import type { MapRoute } from '../components/mapProps';
-import { useStableValue } from './useStableValue';
 
 /** A route's solid and dashed sections, decoded again only when its line changes. */
 export function useRouteSections({ routePolyline, legs }: MapRoute): LineSection[] {

@@ -6,10 +6,10 @@ import { type ReactNode, useState } from 'react';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/forms/TextField';
+import { matchesConfirmation } from '../../../components/forms/typedConfirmation';
 import { IconText } from '../../../components/IconText';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { endSession } from '../../../session/sessionStore';
-import { isNameConfirmed } from '../../clubs/core/nameConfirmation';
 import { discardAllWrites } from '../../expenses/sync/writeQueueStore';
 
 const CONFIRMATION_WORD = 'DELETE';
@@ -50,7 +50,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactN
         <Button
           label="Delete my account"
           variant="danger"
-          isDisabled={!isNameConfirmed(typedText, CONFIRMATION_WORD)}
+          isDisabled={!matchesConfirmation(typedText, CONFIRMATION_WORD)}
           isLoading={deletion.isPending}
           onPress={() => deletion.mutate({})}
         />

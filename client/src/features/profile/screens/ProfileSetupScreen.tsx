@@ -6,7 +6,7 @@ import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/layout/Screen';
 import { Text } from '../../../components/Text';
 import { useSignOut } from '../../auth/hooks/useSignOut';
-import { LocationConsentCard } from '../components/LocationConsentCard';
+import { LocationConsentCard } from '../../location/components/LocationConsentCard';
 import { ProfileFields } from '../components/ProfileFields';
 import { useProfileForm } from '../hooks/useProfileForm';
 

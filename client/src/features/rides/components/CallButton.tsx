@@ -2,7 +2,7 @@ import type { Participant } from '@ghatline/domain/rides/schemas';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { IconButton } from '../../../components/IconButton';
-import { openUrl } from '../../../platform/openUrl';
+import { callNumber } from '../../../platform/callNumber';
 
 /** Renders nothing unless the participant shows their number to the viewer. */
 export function CallButton({
@@ -16,7 +16,7 @@ export function CallButton({
       icon={Phone}
       color="primary"
       label={`Call ${name}`}
-      onPress={() => void openUrl(`tel:${phone}`)}
+      onPress={() => callNumber(phone)}
     />
   );
 }

@@ -12,9 +12,9 @@ import { Card } from '../../../components/Card';
 import { IconText } from '../../../components/IconText';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
+import { useServerTime } from '../../../hooks/useServerTime';
 import { RouteThumbnail } from '../../maps/components/RouteThumbnail';
 import { formatCountdown, formatRideDistance, getStateLabel } from '../core/rideLabels';
-import { useCurrentTime } from '../hooks/useCurrentTime';
 import { RiderStack } from './RiderStack';
 import { ViewerStatus } from './ViewerStatus';
 
@@ -27,7 +27,7 @@ interface RideCardProps {
 }
 
 export function RideCard({ ride, isNext = false }: RideCardProps): ReactNode {
-  const now = useCurrentTime();
+  const now = useServerTime();
   return (
     <Card padding="none" onPress={() => router.push(`/ride/${ride.id}`)}>
       <RouteThumbnail url={ride.thumbnailUrl} size="wide" />

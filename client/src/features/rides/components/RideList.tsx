@@ -11,12 +11,12 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
 import { PagedList } from '../../../components/feedback/PagedList';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { useServerTime } from '../../../hooks/useServerTime';
 import { OwnBalances } from '../../expenses/components/OwnBalances';
-import { useNearbyCoordinate } from '../../profile/hooks/useNearbyCoordinate';
+import { useNearbyCoordinate } from '../../location/hooks/useNearbyCoordinate';
+import { groupRidesByDay } from '../core/rideListRows';
 import { RideCard } from './RideCard';
 import { RideRow } from './RideRow';
-import { groupRidesByDay } from '../core/rideListRows';
-import { useCurrentTime } from '../hooks/useCurrentTime';
 
 export type RideScope = keyof typeof EMPTY_STATES;
 
@@ -45,7 +45,7 @@ export function RideList({
   scope: RideScope;
   onDiscover: () => void;
 }): ReactNode {
-  const now = useCurrentTime();
+  const now = useServerTime();
   const coordinate = useNearbyCoordinate();
   const query = useApiInfiniteQuery('listRides', {
     scope,

@@ -7,13 +7,13 @@ import type { ReactNode } from 'react';
 import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
+import { useServerTime } from '../../../hooks/useServerTime';
 import { RouteThumbnail } from '../../maps/components/RouteThumbnail';
 import { formatRideDistance, getStateLabel } from '../core/rideLabels';
-import { useCurrentTime } from '../hooks/useCurrentTime';
 import { ViewerStatus } from './ViewerStatus';
 
 export function RideRow({ ride }: { ride: RideSummary }): ReactNode {
-  const now = useCurrentTime();
+  const now = useServerTime();
   const isUpcoming = ride.state === 'planned' && !isRideExpired(ride, now);
   return (
     <ListRow

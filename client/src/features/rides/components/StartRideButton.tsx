@@ -14,17 +14,17 @@ import { DividedList } from '../../../components/DividedList';
 import { showToast } from '../../../components/feedback/toastStore';
 import { ListRow } from '../../../components/ListRow';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { useServerTime } from '../../../hooks/useServerTime';
 import { usePorts } from '../../../ports/Ports';
-import { LocationDeniedSheet } from '../../profile/components/LocationDeniedSheet';
-import { useLocationPermission } from '../../profile/hooks/useLocationPermission';
+import { LocationDeniedSheet } from '../../location/components/LocationDeniedSheet';
+import { useLocationPermission } from '../../location/hooks/useLocationPermission';
 import { startRideOffline, startTracking } from '../../tracking/tracker/trackerControls';
 import { describeBike } from '../core/rideLabels';
-import { useCurrentTime } from '../hooks/useCurrentTime';
 import { CallButton } from './CallButton';
 
 export function StartRideButton({ ride }: { ride: Ride }): ReactNode {
   const ports = usePorts();
-  const now = useCurrentTime();
+  const now = useServerTime();
   const { permission, requestPermission } = useLocationPermission();
   const [openSheet, setOpenSheet] = useState<'locationDenied' | 'missingRiders' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);

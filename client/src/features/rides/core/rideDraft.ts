@@ -9,6 +9,7 @@ import {
 } from '@ghatline/domain/rides/inputSchemas';
 import { getMeetingTime } from '@ghatline/domain/rides/schedule';
 import type { Ride, RideVisibility } from '@ghatline/domain/rides/schemas';
+import { pickChanges } from '../../../api/pickChanges';
 import { listChosenWaypoints, type RoutePlan, suggestRideTitle } from './routePlan';
 import { getDefaultStart, getRideAgainStart } from './startChoices';
 
@@ -133,17 +134,6 @@ export function validateRideDraft(
     errors[path.slice(0, 2).join('.')] ??= message;
   }
   return errors;
-}
-
-/** The entries of `values` that differ from those of `baseValues`. */
-export function pickChanges<Values extends object>(
-  baseValues: Values,
-  values: Partial<Values>,
-): Partial<Values> {
-  const entries = Object.entries(values).filter(
-    ([key, value]) => JSON.stringify(value) !== JSON.stringify(baseValues[key as keyof Values]),
-  );
-  return Object.fromEntries(entries) as Partial<Values>;
 }
 
 /** Only what the rider changed, so that saving does not undo another lead's edit. */

@@ -96,7 +96,7 @@ export function describeAudience({ visibility, clubName, requiresApproval }: Rid
   return `${audience} can ${requiresApproval ? 'ask to join' : 'join'}`;
 }
 
-export function buildInviteMessage(
+export function buildRideInviteMessage(
   ride: Ride,
   { code, url }: { code: string; url: string },
 ): string {

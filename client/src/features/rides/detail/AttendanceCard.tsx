@@ -14,13 +14,13 @@ import { DividedList } from '../../../components/DividedList';
 import { ListRow } from '../../../components/ListRow';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
+import { useServerTime } from '../../../hooks/useServerTime';
 import { RideExpensesRow } from '../../expenses/components/RideExpensesRow';
 import { RiderStack } from '../components/RiderStack';
 import { describeBike } from '../core/rideLabels';
-import { useCurrentTime } from '../hooks/useCurrentTime';
 
 function AttendanceSummary({ ride }: { ride: Ride }): ReactNode {
-  const now = useCurrentTime();
+  const now = useServerTime();
   const riders = listJoined(ride).filter(({ isAbsent }) => !isAbsent);
   const isVisible = canViewParticipants(ride);
   const showsCapacity = isRideOpen(ride) && hasLimitedSlots(ride);

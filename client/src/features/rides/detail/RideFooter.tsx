@@ -9,13 +9,13 @@ import { View } from 'react-native';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
+import { useServerTime } from '../../../hooks/useServerTime';
 import { usePorts } from '../../../ports/Ports';
 import { trackAfterCheckIn } from '../../tracking/tracker/trackerControls';
 import { LiveRideButton } from '../components/LiveRideButton';
 import { StartRideButton } from '../components/StartRideButton';
 import { listMainActions, type MainAction } from '../core/mainActions';
 import { getLeaveTexts, JOIN_TEXTS } from '../core/signUpTexts';
-import { useCurrentTime } from '../hooks/useCurrentTime';
 import type { RideSheetName } from '../sheets/RideSheets';
 
 interface RideFooterProps {
@@ -26,7 +26,7 @@ interface RideFooterProps {
 export function RideFooter({ ride, onOpenSheet }: RideFooterProps): ReactNode {
   const rideId = ride.id;
   const ports = usePorts();
-  const actions = listMainActions(ride, useCurrentTime());
+  const actions = listMainActions(ride, useServerTime());
   const checkIn = useApiMutation('setCheckIn', {
     onSuccess: (updatedRide) => void trackAfterCheckIn(ports, updatedRide),
   });

@@ -9,9 +9,9 @@ import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
+import { useServerTime } from '../../../hooks/useServerTime';
 import { formatRiddenPeriod } from '../core/completionTexts';
 import { formatRideDistance, getStateLabel } from '../core/rideLabels';
-import { useCurrentTime } from '../hooks/useCurrentTime';
 
 export function RideHeading({ ride }: { ride: Ride }): ReactNode {
   const stopCount = ride.waypoints.length - 2;
@@ -25,7 +25,7 @@ export function RideHeading({ ride }: { ride: Ride }): ReactNode {
         <Text role="heading" variant="title" className="shrink">
           {ride.title}
         </Text>
-        <Pill {...getStateLabel(ride, useCurrentTime())} />
+        <Pill {...getStateLabel(ride, useServerTime())} />
       </View>
       <Text variant="small" color="muted" className="mb-1">
         {facts.filter(Boolean).join(' · ')}

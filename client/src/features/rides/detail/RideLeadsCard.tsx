@@ -7,17 +7,18 @@ import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { openUrl } from '../../../platform/openUrl';
+import { callNumber } from '../../../platform/callNumber';
 import { ROLE_NAMES } from '../core/rideLabels';
 
-function RoleCard({ holder, canCall }: { holder: Participant; canCall: boolean }): ReactNode {
+function RoleCard({ holder, isViewer }: { holder: Participant; isViewer: boolean }): ReactNode {
   const { userId, name, photoUrl, role, phone } = holder;
+  const canCall = phone !== null && !isViewer;
   return (
     <Card
       padding="compact"
       className="min-w-40 flex-1 flex-row items-center gap-2.5"
       accessibilityLabel={`Call ${name}, ${ROLE_NAMES[role]}`}
-      onPress={canCall ? () => void openUrl(`tel:${phone}`) : undefined}
+      onPress={canCall ? () => callNumber(phone) : undefined}
     >
       <Avatar id={userId} name={name} photoUrl={photoUrl} />
       <View className="flex-1">
@@ -44,7 +45,7 @@ export function RideLeadsCard({ ride }: { ride: Ride }): ReactNode {
         <RoleCard
           key={holder.role}
           holder={holder}
-          canCall={holder.phone !== null && holder.userId !== ride.viewer.userId}
+          isViewer={holder.userId === ride.viewer.userId}
         />
       ))}
     </View>

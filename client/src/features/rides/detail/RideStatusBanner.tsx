@@ -6,10 +6,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { Banner } from '../../../components/Banner';
-import { useCurrentTime } from '../hooks/useCurrentTime';
+import { useServerTime } from '../../../hooks/useServerTime';
 
 export function RideStatusBanner({ ride }: { ride: Ride }): ReactNode {
-  const now = useCurrentTime();
+  const now = useServerTime();
   const { status, waitlistPosition } = ride.viewer;
   if (ride.state === 'completed') return null;
   if (ride.state === 'cancelled') {

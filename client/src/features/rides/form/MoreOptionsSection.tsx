@@ -4,6 +4,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { getServerTimeMs } from '../../../api/serverClock';
 import { Card } from '../../../components/Card';
 import { DividedList } from '../../../components/DividedList';
 import { SwitchRow } from '../../../components/forms/SwitchRow';
@@ -23,7 +24,7 @@ interface MoreOptionsSectionProps extends DraftSectionProps {
 
 /** Names the options that are set, so that a copied ride hides none under the fold. */
 function describeOptions(draft: RideDraft, canRepeat: boolean): string {
-  const { meetAt, capacity, requiresApproval, notes } = toRideFields(draft, Date.now());
+  const { meetAt, capacity, requiresApproval, notes } = toRideFields(draft, getServerTimeMs());
   const descriptions = [
     meetAt && `Meet at ${formatTime(meetAt)}`,
     capacity && formatCount(capacity, 'rider'),

@@ -4,7 +4,7 @@ import { MAX_REPEAT_COUNT } from '@ghatline/domain/rides/inputSchemas';
 import type { ReactElement } from 'react';
 import { Stepper } from '../../../components/forms/Stepper';
 import { SwitchRow } from '../../../components/forms/SwitchRow';
-import { useCurrentTime } from '../hooks/useCurrentTime';
+import { useServerTime } from '../../../hooks/useServerTime';
 import type { DraftSectionProps } from './useRideDraft';
 
 const DEFAULT_REPEAT_COUNT = 4;
@@ -13,7 +13,7 @@ export function RepeatField({
   draft: { startAt, repeatCount },
   onChange,
 }: DraftSectionProps): ReactElement {
-  const now = useCurrentTime();
+  const now = useServerTime();
   const firstStart = startAt ?? now;
   const lastStart = addMilliseconds(firstStart, (repeatCount - 1) * WEEK_MS);
   return (

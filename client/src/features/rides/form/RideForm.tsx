@@ -5,6 +5,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { type ScrollView, View } from 'react-native';
+import { getServerTimeMs } from '../../../api/serverClock';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/forms/TextField';
@@ -65,7 +66,7 @@ export function RideForm({
   const gpxImport = useGpxImport({ draft, onChange: changeDraft });
 
   // Until the first save, a field that is merely not filled in yet shows no error.
-  const draftErrors = validateRideDraft(draft, Date.now(), savedRide);
+  const draftErrors = validateRideDraft(draft, getServerTimeMs(), savedRide);
   const { title, waypoints, ...immediateErrors } = draftErrors;
   const errors = saveErrors ? { ...saveErrors, ...draftErrors } : immediateErrors;
   const sectionProps = { draft, errors, onChange: changeDraft };
@@ -84,7 +85,7 @@ export function RideForm({
   }
 
   function submitDraft(): void {
-    const currentErrors = validateRideDraft(draft, Date.now(), savedRide);
+    const currentErrors = validateRideDraft(draft, getServerTimeMs(), savedRide);
     setSaveErrors(currentErrors);
     if (Object.keys(currentErrors).length > 0) return;
     if (savedRide?.seriesId && isPlanned) setIsAskingScope(true);

@@ -8,10 +8,10 @@ import { IconText } from '../../../components/IconText';
 import { Spinner } from '../../../components/Spinner';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useNearbyCoordinate } from '../../location/hooks/useNearbyCoordinate';
 import { ExpandableRouteMap } from '../../maps/components/ExpandableRouteMap';
 import { MapView } from '../../maps/components/MapView';
 import { RouteMap } from '../../maps/components/RouteMap';
-import { useNearbyCoordinate } from '../../profile/hooks/useNearbyCoordinate';
 import type { RoutePlan } from '../core/routePlan';
 import type { RoutePreview } from './useRoutePreview';
 

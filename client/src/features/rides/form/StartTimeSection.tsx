@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FieldMessage } from '../../../components/forms/FieldMessage';
 import { Text } from '../../../components/Text';
+import { useServerTime } from '../../../hooks/useServerTime';
 import { listEarlyStarts, listWeekendStarts, rollToNextDay } from '../core/startChoices';
-import { useCurrentTime } from '../hooks/useCurrentTime';
 import { QuickTimeChoices } from './QuickTimeChoices';
 import type { DraftSectionProps } from './useRideDraft';
 
@@ -13,7 +13,7 @@ export function StartTimeSection({
   errors,
   onChange,
 }: DraftSectionProps): ReactElement {
-  const now = useCurrentTime();
+  const now = useServerTime();
   const weekendStarts = listWeekendStarts(startAt, now);
   const pickerValue = { value: new Date(startAt ?? now), isEmpty: startAt === null };
 

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
+import { pickChanges } from '../../../api/pickChanges';
 import { showToast } from '../../../components/feedback/toastStore';
-import { pickChanges, type RideDraft, type RideFieldErrors } from '../core/rideDraft';
+import type { RideDraft, RideFieldErrors } from '../core/rideDraft';
 import { findDraftChanges, storeDraftChanges, useDraftStore } from './draftStore';
 
 /** The props of each section of the ride form. */

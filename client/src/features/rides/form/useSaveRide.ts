@@ -5,6 +5,7 @@ import { type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { createQueryOptions } from '../../../api/queryOptions';
+import { getServerTimeMs } from '../../../api/serverClock';
 import { showRequestError, useApiAction } from '../../../api/useApiMutation';
 import { generateUuid } from '../../../platform/generateUuid';
 import { usePorts } from '../../../ports/Ports';
@@ -37,7 +38,7 @@ export function useSaveRide({
   const { repeatCount } = draft;
 
   async function sendDraft(scope: SeriesScope): Promise<Ride> {
-    const now = Date.now();
+    const now = getServerTimeMs();
     if (savedRide) {
       const changes = getChangedRideFields(savedRide, draft, now);
       return apiClient.updateRide({ ...changes, rideId: savedRide.id, scope });

@@ -8,9 +8,9 @@ import { Divider } from '../../../components/Divider';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { VirtualList } from '../../../components/VirtualList';
+import { useServerTime } from '../../../hooks/useServerTime';
 import { RequestsBanner } from '../components/RequestsBanner';
 import { listParticipantRows, type ParticipantListRow } from '../core/participantRows';
-import { useCurrentTime } from '../hooks/useCurrentTime';
 import { CheckInCard } from './CheckInCard';
 import { ParticipantRow } from './ParticipantRow';
 import { ParticipantSheet } from './ParticipantSheet';
@@ -24,7 +24,7 @@ export function ParticipantList({
 }): ReactNode {
   const [showsCheckedIn, setShowsCheckedIn] = useState(false);
   const [selectedUserId, setSelectedUserId] = useState<string>();
-  const view = { isCheckInOpen: isCheckInOpen(ride, useCurrentTime()), showsCheckedIn, searchText };
+  const view = { isCheckInOpen: isCheckInOpen(ride, useServerTime()), showsCheckedIn, searchText };
   const selectedParticipant = ride.participants.find(({ userId }) => userId === selectedUserId);
 
   function renderRow(row: ParticipantListRow): ReactNode {

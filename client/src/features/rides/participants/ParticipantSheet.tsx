@@ -14,7 +14,7 @@ import { useApiMutation } from '../../../api/useApiMutation';
 import { Avatar } from '../../../components/Avatar';
 import { ActionSheet, type SheetAction } from '../../../components/sheets/ActionSheet';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
-import { openUrl } from '../../../platform/openUrl';
+import { callNumber } from '../../../platform/callNumber';
 import { listParticipantActions, type ParticipantAction } from '../core/participantActions';
 import { describeBike } from '../core/rideLabels';
 
@@ -43,7 +43,7 @@ export function ParticipantSheet({ ride, participant, onClose }: ParticipantShee
         label: 'Call',
         description: phone ? formatPhone(phone) : undefined,
         icon: Phone,
-        onPress: () => void openUrl(`tel:${phone}`),
+        onPress: () => phone && callNumber(phone),
       },
       undoCheckIn: {
         label: 'Undo check-in',

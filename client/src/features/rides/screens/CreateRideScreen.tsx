@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { getServerTimeMs } from '../../../api/serverClock';
 import { createBlankDraft, createCopyDraft } from '../core/rideDraft';
 import { RideForm } from '../form/RideForm';
 import { RideFormLoader } from '../form/RideFormLoader';
@@ -8,7 +9,7 @@ const HEADER_PROPS = { title: 'Create ride', navigation: 'close', fallbackHref: 
 
 export function CreateRideScreen(): ReactElement {
   const { clubId, copyFrom } = useLocalSearchParams<{ clubId?: string; copyFrom?: string }>();
-  const [openedAt] = useState(Date.now);
+  const [openedAt] = useState(getServerTimeMs);
 
   if (!copyFrom) {
     return (

@@ -2,7 +2,7 @@ import { formatAvailability } from '@ghatline/domain/rides/format';
 import { canManageRide } from '@ghatline/domain/rides/policy';
 import type { ReactNode } from 'react';
 import { InviteSheet } from '../../invites/components/InviteSheet';
-import { buildInviteMessage, describeAudience } from '../core/rideLabels';
+import { buildRideInviteMessage, describeAudience } from '../core/rideLabels';
 import type { RideSheetProps } from './rideSheetProps';
 
 export function RideInviteSheet({ ride, onClose }: RideSheetProps): ReactNode {
@@ -13,7 +13,7 @@ export function RideInviteSheet({ ride, onClose }: RideSheetProps): ReactNode {
       subtitle={`${ride.title} · ${formatAvailability(ride)}`}
       note={describeAudience(ride)}
       canRotate={canManageRide(ride)}
-      buildMessage={(invite) => buildInviteMessage(ride, invite)}
+      buildMessage={(invite) => buildRideInviteMessage(ride, invite)}
       onClose={onClose}
     />
   );

@@ -2,19 +2,19 @@ import type { Ride } from '@ghatline/domain/rides/schemas';
 import type { ReactNode } from 'react';
 import { CancelRideSheet } from './CancelRideSheet';
 import { EndRideSheet } from './EndRideSheet';
-import { HandOverSheet } from './HandOverSheet';
+import { HandOverRideSheet } from './HandOverRideSheet';
 import { LeaveRideSheet } from './LeaveRideSheet';
 import { ParticipationSheet } from './ParticipationSheet';
 import { RideInviteSheet } from './RideInviteSheet';
 import { RideMenuSheet } from './RideMenuSheet';
-import { TakeOverSheet } from './TakeOverSheet';
+import { TakeOverRideSheet } from './TakeOverRideSheet';
 
 const SHEETS = {
   invite: RideInviteSheet,
   participation: ParticipationSheet,
   leave: LeaveRideSheet,
-  handOver: HandOverSheet,
-  takeOver: TakeOverSheet,
+  handOver: HandOverRideSheet,
+  takeOver: TakeOverRideSheet,
   cancel: CancelRideSheet,
   end: EndRideSheet,
 };

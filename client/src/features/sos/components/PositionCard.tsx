@@ -7,9 +7,9 @@ import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
+import { useServerTime } from '../../../hooks/useServerTime';
 import { MapMarker } from '../../maps/components/MapMarker';
 import { MapView } from '../../maps/components/MapView';
-import { useServerTime } from '../hooks/useServerTime';
 
 const MAP_ZOOM = 13;
 

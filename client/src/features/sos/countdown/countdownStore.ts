@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@ghatline/domain/common/time';
-import { isPlaceholderCoordinate } from '@ghatline/domain/tracking/pings';
+import { type Fix, isPlaceholderCoordinate } from '@ghatline/domain/tracking/pings';
 import {
   impactAsync,
   ImpactFeedbackStyle,
@@ -9,7 +9,7 @@ import {
 import { router } from 'expo-router';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { create } from 'zustand';
-import type { LocationFix, LocationProvider } from '../../../ports/LocationProvider';
+import type { LocationProvider } from '../../../ports/LocationProvider';
 import type { Ports } from '../../../ports/Ports';
 import { resetOnSignOut } from '../../../session/sessionStore';
 import { useLocationStore } from '../../tracking/location/locationService';
@@ -32,8 +32,8 @@ export const useCountdownStore = create<{ countdown: Countdown | null }>(() => (
 resetOnSignOut(useCountdownStore);
 
 /** Returns a function that gives the newest fix found so far, so that sending never waits for one. */
-function startFixSearch(locationProvider: LocationProvider): () => LocationFix | null {
-  const fixes: (LocationFix | null)[] = [];
+function startFixSearch(locationProvider: LocationProvider): () => Fix | null {
+  const fixes: (Fix | null)[] = [];
   const requests = [locationProvider.getLastKnownPosition(), locationProvider.getCurrentPosition()];
   void Promise.allSettled(requests.map(async (request) => fixes.push(await request)));
   return () =>

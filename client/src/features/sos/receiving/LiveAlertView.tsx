@@ -12,13 +12,13 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Screen } from '../../../components/layout/Screen';
+import { useServerTime } from '../../../hooks/useServerTime';
 import { openInMaps } from '../../../platform/openInMaps';
 import { useCurrentUser } from '../../../session/sessionStore';
 import { AlertHeader } from '../components/AlertHeader';
 import { EmergencyCallButton } from '../components/EmergencyCallButton';
 import { PositionCard } from '../components/PositionCard';
 import { RespondersSection } from '../components/RespondersSection';
-import { useServerTime } from '../hooks/useServerTime';
 import { useAlertConfirmation } from './useAlertConfirmation';
 import { useOwnPosition } from './useOwnPosition';
 

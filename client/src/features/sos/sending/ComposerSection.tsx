@@ -8,10 +8,10 @@ import { DividedList } from '../../../components/DividedList';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
+import { useServerTime } from '../../../hooks/useServerTime';
 import { usePorts } from '../../../ports/Ports';
 import { useCurrentUser } from '../../../session/sessionStore';
 import { buildComposerText } from '../core/composerText';
-import { useServerTime } from '../hooks/useServerTime';
 import { composeSosMessage } from './sosControls';
 import { type OwnAlert, useSosStore } from './sosStore';
 

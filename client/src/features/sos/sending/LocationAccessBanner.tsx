@@ -1,8 +1,8 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { type ReactNode, useState } from 'react';
 import { Banner } from '../../../components/Banner';
-import { LocationDeniedSheet } from '../../profile/components/LocationDeniedSheet';
-import { useLocationPermission } from '../../profile/hooks/useLocationPermission';
+import { LocationDeniedSheet } from '../../location/components/LocationDeniedSheet';
+import { useLocationPermission } from '../../location/hooks/useLocationPermission';
 
 /** Renders nothing while the app may use the location. */
 export function LocationAccessBanner(): ReactNode {

@@ -1,4 +1,4 @@
-import type { LocationFix } from '../../../ports/LocationProvider';
+import type { Fix } from '@ghatline/domain/tracking/pings';
 import { isPingDue } from '../../tracking/core/trackedRide';
 import type { LocationConsumer } from '../../tracking/location/locationService';
 import { toSosFix, updateOwnAlert, useSosStore } from './sosStore';
@@ -6,7 +6,7 @@ import { synchronizeSos } from './synchronizeSos';
 
 /** Reports the position during an alert, whatever the rider's sharing settings are. */
 export function createSosConsumer(): LocationConsumer {
-  let lastReport: { alertId: string; position: LocationFix } | null = null;
+  let lastReport: { alertId: string; position: Fix } | null = null;
   return {
     needsLocation: () => useSosStore.getState().ownAlert !== null,
     subscribe: useSosStore.subscribe,

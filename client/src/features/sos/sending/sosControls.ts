@@ -1,10 +1,10 @@
 import type { SosEndState } from '@ghatline/domain/sos/schemas';
+import type { Fix } from '@ghatline/domain/tracking/pings';
 import { onlineManager } from '@tanstack/react-query';
 import { getServerTimeMs } from '../../../api/serverClock';
 import { showErrorToast, showToast } from '../../../components/feedback/toastStore';
 import { generateUuid } from '../../../platform/generateUuid';
 import { resolveWithin } from '../../../platform/resolveWithin';
-import type { LocationFix } from '../../../ports/LocationProvider';
 import type { Ports } from '../../../ports/Ports';
 import { useSessionStore } from '../../../session/sessionStore';
 import { waitForLocationTransition } from '../../tracking/location/locationService';
@@ -33,7 +33,7 @@ export function composeSosMessage(ports: Ports, phones = listContactPhones()): v
 }
 
 /** Always tries the server, since a phone can be wrong about being offline. */
-export async function raiseAlert(ports: Ports, fix: LocationFix | null): Promise<void> {
+export async function raiseAlert(ports: Ports, fix: Fix | null): Promise<void> {
   if (useSosStore.getState().ownAlert) return;
   const id = generateUuid();
   const raisedAt = new Date(getServerTimeMs()).toISOString();

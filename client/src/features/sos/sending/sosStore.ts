@@ -1,8 +1,8 @@
 import { findAlertFix, type SosFix } from '@ghatline/domain/sos/fix';
 import { isAlertLive } from '@ghatline/domain/sos/policy';
 import type { SosAlert, SosAudience, SosEndState } from '@ghatline/domain/sos/schemas';
+import type { Fix } from '@ghatline/domain/tracking/pings';
 import { getServerTimeMs } from '../../../api/serverClock';
-import type { LocationFix } from '../../../ports/LocationProvider';
 import { createPersistedStore } from '../../../session/createPersistedStore';
 
 export interface OwnAlert {
@@ -37,7 +37,7 @@ export function updateOwnAlert(alertId: string, changes: Partial<OwnAlert> | nul
     useSosStore.setState({ ownAlert: changes && { ...ownAlert, ...changes } });
 }
 
-export function toSosFix({ lat, lng, timestampMs }: LocationFix): SosFix {
+export function toSosFix({ lat, lng, timestampMs }: Fix): SosFix {
   return { lat, lng, fixAt: new Date(getServerTimeMs(timestampMs)).toISOString() };
 }
 

@@ -1,7 +1,6 @@
-import { isPlaceholderCoordinate } from '@ghatline/domain/tracking/pings';
+import { type Fix, isPlaceholderCoordinate } from '@ghatline/domain/tracking/pings';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import type { LocationFix } from '../../../ports/LocationProvider';
 import type { Ports } from '../../../ports/Ports';
 import { stabilizePosition } from '../core/ownPosition';
 
@@ -15,12 +14,12 @@ export interface LocationConsumer {
   /** Calls `listener` whenever the result of `needsLocation` may have changed. */
   subscribe(listener: () => void): unknown;
   /** `position` is the stabilised result of `fixes`. The phone stays awake until this settles. */
-  handleFixes(ports: Ports, position: LocationFix, fixes: LocationFix[]): Promise<void>;
+  handleFixes(ports: Ports, position: Fix, fixes: Fix[]): Promise<void>;
 }
 
 interface LocationState {
   /** The rider's own position, about once a second. Null while no consumer needs it. */
-  position: LocationFix | null;
+  position: Fix | null;
   /** Whether updates are needed but cannot start: no permission, or location is switched off. */
   isBlocked: boolean;
 }

@@ -1,9 +1,8 @@
 import { MINUTE_MS } from '@ghatline/domain/common/time';
-import type { Ping } from '@ghatline/domain/tracking/pings';
+import type { Fix, Ping } from '@ghatline/domain/tracking/pings';
 import { AppState } from 'react-native';
 import { isTransientError } from '../../../api/queryClient';
 import { getServerTimeMs } from '../../../api/serverClock';
-import type { LocationFix } from '../../../ports/LocationProvider';
 import type { Ports } from '../../../ports/Ports';
 import { listKnownPushIds, raisePush } from '../../notifications/push/raisePush';
 import { applyFix, isParkingExpired, isPingDue, type TrackedRide } from '../core/trackedRide';
@@ -46,11 +45,11 @@ async function stopParkedRide(ports: Ports, { rideId }: TrackedRide): Promise<vo
 
 /** Sums the tracked ride's distance and sends its pings. Fixes drive it, since timers may sleep. */
 export function createRideConsumer(): LocationConsumer {
-  let lastPing: LocationFix | null = null;
+  let lastPing: Fix | null = null;
   let lastSynchronizationMs = 0;
 
   /** A ping that cannot be sent is dropped, never queued. */
-  async function pingIfDue(ports: Ports, ride: TrackedRide, position: LocationFix): Promise<void> {
+  async function pingIfDue(ports: Ports, ride: TrackedRide, position: Fix): Promise<void> {
     if (!canSendPings(ride) || !isPingDue(lastPing, position)) return;
     const { timestampMs, ...readings } = position;
     const ping = { rideId: ride.rideId, ...readings, ts: new Date(timestampMs).toISOString() };

@@ -3,7 +3,7 @@ import { useApiMutation } from '../../../api/useApiMutation';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import type { RideSheetProps } from './rideSheetProps';
 
-export function TakeOverSheet({ ride, onClose }: RideSheetProps): ReactNode {
+export function TakeOverRideSheet({ ride, onClose }: RideSheetProps): ReactNode {
   const takeOver = useApiMutation('takeOverRide', {
     successText: 'You’re in charge of this ride',
     onSuccess: onClose,

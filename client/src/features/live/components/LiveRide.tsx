@@ -3,16 +3,16 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactNode, startTransition, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Screen } from '../../components/layout/Screen';
-import { useGuidedRoute } from '../guidance/useGuidedRoute';
-import { useMeasuredSize } from '../maps/hooks/useMeasuredSize';
-import type { CameraMode } from './core/liveCamera';
+import { Screen } from '../../../components/layout/Screen';
+import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
+import { useGuidedRoute } from '../../guidance/useGuidedRoute';
+import type { CameraMode } from '../core/liveCamera';
+import { useLiveSession } from '../hooks/useLiveSession';
+import { LiveMap } from '../map/LiveMap';
+import { MapControls } from '../map/MapControls';
+import { BottomPanel } from '../panel/BottomPanel';
+import { TopPanel } from '../status/TopPanel';
 import { GroupProvider } from './GroupProvider';
-import { useLiveSession } from './hooks/useLiveSession';
-import { LiveMap } from './map/LiveMap';
-import { MapControls } from './map/MapControls';
-import { BottomPanel } from './panel/BottomPanel';
-import { TopPanel } from './status/TopPanel';
 
 /** The map continues behind the rounded corners of the bottom panel. */
 const PANEL_OVERLAP = 24;

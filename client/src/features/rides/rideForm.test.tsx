@@ -1,11 +1,11 @@
 import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { renderScreen } from '../../../../test/renderScreen';
-import { NetworkError } from '../../../api/NetworkError';
-import { CreateRideScreen } from '../screens/CreateRideScreen';
+import { renderScreen } from '../../../test/renderScreen';
+import { NetworkError } from '../../api/NetworkError';
+import { CreateRideScreen } from './screens/CreateRideScreen';
 
-jest.mock('../../../platform/generateUuid', () => ({
+jest.mock('../../platform/generateUuid', () => ({
   generateUuid: jest.requireActual('node:crypto').randomUUID,
 }));
 

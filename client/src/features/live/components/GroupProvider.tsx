@@ -3,13 +3,13 @@ import type { Ride } from '@ghatline/domain/rides/schemas';
 import { useFocusEffect } from 'expo-router';
 import { createContext, type ReactNode, startTransition, use, useCallback, useState } from 'react';
 import { AppState } from 'react-native';
-import { getServerTimeMs } from '../../api/serverClock';
-import type { GuidedRoute } from '../guidance/core/guidedRoute';
-import { isPastHalfTime } from '../guidance/core/progress';
-import { getGuidance } from '../guidance/guidanceStore';
-import { useLocationStore } from '../tracking/location/locationService';
-import { getRidePositions } from '../tracking/positions/liveStore';
-import { advanceGroup, type GroupMember } from './core/group';
+import { getServerTimeMs } from '../../../api/serverClock';
+import type { GuidedRoute } from '../../guidance/core/guidedRoute';
+import { isPastHalfTime } from '../../guidance/core/progress';
+import { getGuidance } from '../../guidance/guidanceStore';
+import { useLocationStore } from '../../tracking/location/locationService';
+import { getRidePositions } from '../../tracking/positions/liveStore';
+import { advanceGroup, type GroupMember } from '../core/group';
 
 const GroupContext = createContext<GroupMember[]>([]);
 

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { IconText } from '../../../components/IconText';
+import { IconText } from '../IconText';
 
 export function WarningBanner({ icon, text }: { icon: LucideIcon; text: string }): ReactNode {
   return (

@@ -12,7 +12,7 @@ import { SwitchRow } from '../../../components/forms/SwitchRow';
 import { Sheet } from '../../../components/sheets/Sheet';
 import type { RideSheetProps } from './rideSheetProps';
 
-export function HandOverSheet({ ride, onClose }: RideSheetProps): ReactNode {
+export function HandOverRideSheet({ ride, onClose }: RideSheetProps): ReactNode {
   const rideId = ride.id;
   const [successorId, setSuccessorId] = useState<string>();
   const [isLeaving, setIsLeaving] = useState(false);
