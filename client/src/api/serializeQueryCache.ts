@@ -57,17 +57,20 @@ export function serializeQueryCache(client: PersistedClient): string {
   let remainingBytes = MAX_CACHE_BYTES;
   const storedQueries = client.clientState.queries.map(toStoredQuery);
   const essentials = findEssentialQueries(storedQueries);
-  const queries = storedQueries
+  const queryTexts = storedQueries
     .sort(
       (first, second) =>
         Number(essentials.has(second)) - Number(essentials.has(first)) ||
         second.state.dataUpdatedAt - first.state.dataUpdatedAt,
     )
-    .filter((query) => {
-      const byteCount = encoder.encode(JSON.stringify(query)).length;
+    .map((query) => JSON.stringify(query))
+    .filter((queryText) => {
+      const byteCount = encoder.encode(queryText).length;
       if (byteCount > remainingBytes) return false;
       remainingBytes -= byteCount;
       return true;
     });
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+  // This runs up to once a second, so each query is serialised only once.
+  const clientState = `{"mutations":[],"queries":[${queryTexts.join(',')}]}`;
+  return `{"buster":${JSON.stringify(client.buster)},"timestamp":${client.timestamp},"clientState":${clientState}}`;
 }

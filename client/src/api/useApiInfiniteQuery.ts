@@ -5,22 +5,27 @@ import {
   type keepPreviousData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
+  useQueryClient,
 } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { usePorts } from '../ports/Ports';
 import { createInfiniteQueryOptions, type PagedEndpointName } from './queryOptions';
+import { useIsSubscribed } from './useIsSubscribed';
 
 interface InfiniteQueryOptions {
   enabled?: boolean;
   placeholderData?: typeof keepPreviousData;
 }
 
-export type ApiInfiniteQuery<Name extends PagedEndpointName> = UseInfiniteQueryResult<
-  Output<Name>
+/** A component renders when a field that was read changes, so `isFetching` is left out. */
+export type PagedQuery<Data> = Pick<
+  UseInfiniteQueryResult<Data>,
+  'data' | 'error' | 'refetch' | 'hasNextPage' | 'isFetchingNextPage'
 > & {
   /** Fetches the next page, if there is one. Pass it to a list's `onEndReached`. */
   loadMore: () => void;
 };
+
+export type ApiInfiniteQuery<Name extends PagedEndpointName> = PagedQuery<Output<Name>>;
 
 function mergePages({ pages }: InfiniteData<Page<unknown>>): Page<unknown> {
   return {
@@ -37,18 +42,31 @@ export function useApiInfiniteQuery<Name extends PagedEndpointName>(
   options?: InfiniteQueryOptions,
 ): ApiInfiniteQuery<Name> {
   const { apiClient } = usePorts();
+  const queryClient = useQueryClient();
+  const queryOptions = createInfiniteQueryOptions(apiClient, name, input);
   const query = useInfiniteQuery({
-    ...createInfiniteQueryOptions(apiClient, name, input),
+    ...queryOptions,
     select: mergePages,
-    subscribed: useIsFocused(),
+    subscribed: useIsSubscribed(),
     ...options,
   });
+  const { data, error, refetch, hasNextPage, isFetchingNextPage } = query;
 
   async function fetchNextPage(): Promise<void> {
+    if (!hasNextPage || isFetchingNextPage) return;
     // A query runs one fetch at a time, and cancelling a refresh would keep the stale pages.
-    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-    if (query.hasNextPage) await query.fetchNextPage({ cancelRefetch: false });
+    if (queryClient.isFetching({ queryKey: queryOptions.queryKey, exact: true }))
+      await refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
-  return { ...query, loadMore: () => void fetchNextPage() } as ApiInfiniteQuery<Name>;
+  const loadMore = (): void => void fetchNextPage();
+  return {
+    data,
+    error,
+    refetch,
+    hasNextPage,
+    isFetchingNextPage,
+    loadMore,
+  } as ApiInfiniteQuery<Name>;
 }

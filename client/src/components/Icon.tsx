@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ColorToken } from '../theme/colors';
 import { useThemeColor } from '../theme/useThemeColor';
@@ -11,11 +11,15 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the accessible name. */
-export function Icon({ icon: Glyph, size = 20, color = 'foreground' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'foreground',
+}: IconProps): ReactElement {
   const strokeColor = useThemeColor(color);
   return (
     <View aria-hidden>
       <Glyph size={size} color={strokeColor} />
     </View>
   );
-}
+});

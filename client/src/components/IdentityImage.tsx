@@ -1,6 +1,6 @@
 import { getIdentityColor, getInitials } from '@ghatline/domain/common/identity';
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServerUrl } from '../api/useServerUrl';
 import { Text } from './Text';
@@ -17,7 +17,7 @@ interface IdentityImageProps extends Identity {
 }
 
 /** The photo covers the initials, which therefore show while it loads and when it fails. */
-export function IdentityImage({
+export const IdentityImage = memo(function IdentityImage({
   id,
   name,
   photoUrl,
@@ -49,4 +49,4 @@ export function IdentityImage({
       )}
     </View>
   );
-}
+});

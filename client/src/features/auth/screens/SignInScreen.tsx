@@ -1,5 +1,3 @@
-import { useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -7,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Logo } from '../../../components/art/Logo';
 import { SignInArt } from '../../../components/art/SignInArt';
 import { IconText } from '../../../components/IconText';
+import { LightStatusBar } from '../../../components/layout/LightStatusBar';
 import { Screen } from '../../../components/layout/Screen';
 import { Text } from '../../../components/Text';
 import { useSessionStore } from '../../../session/sessionStore';
@@ -37,7 +36,6 @@ function SignInHero(): ReactNode {
 
 export function SignInScreen(): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
-  const isFocused = useIsFocused();
   const hasInvitation = useSessionStore((state) => state.pendingPath?.startsWith('/invite/'));
 
   // Keeps the form in view when the keyboard or a message leaves no room for the picture.
@@ -47,7 +45,7 @@ export function SignInScreen(): ReactNode {
 
   return (
     <Screen header={null} body="fixed">
-      {isFocused && <StatusBar style="light" />}
+      <LightStatusBar />
       <ScrollView
         ref={scrollViewRef}
         contentContainerClassName="grow"

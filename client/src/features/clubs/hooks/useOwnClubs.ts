@@ -1,15 +1,15 @@
 import { MAX_PAGE_SIZE } from '@ghatline/domain/common/paging';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { type ApiInfiniteQuery, useApiInfiniteQuery } from '../../../api/useApiInfiniteQuery';
 
 /** All clubs in which the rider is a member, then those that they have asked to join. */
 export function useOwnClubs(): ApiInfiniteQuery<'listClubs'> {
   const query = useApiInfiniteQuery('listClubs', { scope: 'mine', limit: MAX_PAGE_SIZE });
-  const { data, isFetching, isError, fetchNextPage } = query;
-  const nextCursor = isFetching || isError ? null : data?.nextCursor;
+  const nextCursor = query.isFetchingNextPage || query.error ? null : query.data?.nextCursor;
+  const loadMore = useEffectEvent(query.loadMore);
   useEffect(() => {
-    if (nextCursor) void fetchNextPage({ cancelRefetch: false });
-  }, [nextCursor, fetchNextPage]);
+    if (nextCursor) loadMore();
+  }, [nextCursor]);
   return query;
 }
 

@@ -2,10 +2,10 @@ import type { DecisionResult } from '@ghatline/domain/clubs/membership';
 import { formatNumber } from '@ghatline/domain/common/format';
 import { MAX_PAGE_SIZE } from '@ghatline/domain/common/paging';
 import type { ApiClient } from '@ghatline/domain/contract/apiClient';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { Href } from 'expo-router';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { type ReactNode, useState } from 'react';
+import type { PagedQuery } from '../../../api/useApiInfiniteQuery';
 import { useApiAction } from '../../../api/useApiMutation';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/feedback/EmptyState';
@@ -30,7 +30,7 @@ interface JoinRequestQueueProps {
   fallbackHref?: Href;
   /** Offers a ban when a single request is declined. */
   canBan?: boolean;
-  query: UseInfiniteQueryResult<{ items: JoinRequest[] }> & { loadMore: () => void };
+  query: PagedQuery<{ items: JoinRequest[] }>;
   decideRequests: (decision: Decision, apiClient: ApiClient) => Promise<DecisionResult>;
 }
 

@@ -1,12 +1,12 @@
 import { hasClubPermission } from '@ghatline/domain/clubs/policy';
 import type { Club } from '@ghatline/domain/clubs/schemas';
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
+import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ErrorState } from '../../../components/feedback/ErrorState';
+import { LightStatusBar } from '../../../components/layout/LightStatusBar';
 import { Screen } from '../../../components/layout/Screen';
 import { SegmentedTabs } from '../../../components/SegmentedTabs';
 import { ClubAbout } from '../detail/ClubAbout';
@@ -31,7 +31,6 @@ function ClubDetail({ club }: { club: Club }): ReactNode {
   const [openSheet, setOpenSheet] = useState<ClubSheetName | null>(
     params.sheet === 'invite' ? 'invite' : null,
   );
-  const isFocused = useIsFocused();
   const isMember = hasClubPermission(club.membership, 'viewRoster');
   const tab = TABS.find(({ value }) => isMember && value === params.tab)?.value ?? 'rides';
   const tabs = (
@@ -52,7 +51,7 @@ function ClubDetail({ club }: { club: Club }): ReactNode {
 
   return (
     <Screen header={null} body="fixed" footer={renderFooter()}>
-      {isFocused && <StatusBar style="light" />}
+      <LightStatusBar />
       {tab === 'rides' ? (
         <ClubOverview club={club} tabs={tabs} onOpenSheet={setOpenSheet} />
       ) : (

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { Deferred } from '../../../components/layout/Deferred';
 import { Screen } from '../../../components/layout/Screen';
 import { MyClubsSection } from '../../clubs/home/MyClubsSection';
 import { NearbyClubsSection } from '../../clubs/home/NearbyClubsSection';
@@ -26,7 +27,9 @@ export function HomeScreen(): ReactNode {
       <HomeRidesSection />
       <MyClubsSection />
       <OwnBalances scope="unsettled" />
-      <NearbyClubsSection />
+      <Deferred>
+        <NearbyClubsSection />
+      </Deferred>
     </Screen>
   );
 }

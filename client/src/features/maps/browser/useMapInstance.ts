@@ -56,6 +56,8 @@ export function useMapInstance(
       map = new library.Map({
         container: containerRef.current,
         style,
+        // The style's unit test validates it.
+        validateStyle: false,
         ...toCameraOptions(lastPositionRef.current ?? getLatestProps().target),
         interactive: isInteractive,
         maxZoom: MAX_ZOOM,

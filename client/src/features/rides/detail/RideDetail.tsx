@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
+import { Deferred } from '../../../components/layout/Deferred';
 import { FloatingHeader } from '../../../components/layout/FloatingHeader';
 import { Screen } from '../../../components/layout/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -108,7 +109,9 @@ export function RideDetail({ ride, onRefresh }: RideDetailProps): ReactNode {
             </Card>
           </>
         )}
-        <RouteStops ride={ride} />
+        <Deferred>
+          <RouteStops ride={ride} />
+        </Deferred>
       </View>
       <RideSheets ride={ride} openSheet={openSheet} onChange={setOpenSheet} />
     </Screen>

@@ -1,5 +1,3 @@
-import { useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import Siren from 'lucide-react-native/icons/siren';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -7,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
+import { LightStatusBar } from '../../../components/layout/LightStatusBar';
 import { useGoBack } from '../../../components/layout/useGoBack';
 import { Text } from '../../../components/Text';
 
@@ -14,11 +13,10 @@ const MAX_LARGE_TITLE_LENGTH = 12;
 
 export function AlertHeader({ title, subtitle }: { title: string; subtitle: string }): ReactNode {
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const goBack = useGoBack();
   return (
     <View className="bg-danger" style={{ paddingTop: insets.top }}>
-      {isFocused && <StatusBar style="light" />}
+      <LightStatusBar />
       <View className="flex-row items-center gap-4 py-5 pl-4 pr-1">
         <View className="h-14 w-14 items-center justify-center rounded-full bg-white">
           <Icon icon={Siren} size={24} color="danger" />

@@ -1,0 +1,8 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+
+/** For a screen whose top is dark in both themes. It applies only while that screen is focused. */
+export function LightStatusBar(): ReactNode {
+  return useIsFocused() && <StatusBar style="light" />;
+}
