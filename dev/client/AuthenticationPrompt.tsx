@@ -3,7 +3,7 @@ import { Card } from '@ghatline/client/src/components/Card';
 import { EmptyState } from '@ghatline/client/src/components/feedback/EmptyState';
 import { IconTile } from '@ghatline/client/src/components/IconTile';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 
 interface AuthenticationPromptProps {
@@ -14,7 +14,7 @@ interface AuthenticationPromptProps {
 export function AuthenticationPrompt({
   promptText,
   onAnswer,
-}: AuthenticationPromptProps): ReactElement {
+}: AuthenticationPromptProps): ReactNode {
   return (
     <Modal transparent aria-label="Device authentication" onRequestClose={() => onAnswer(false)}>
       <View className="flex-1 items-center justify-end bg-scrim p-4">

@@ -1,5 +1,5 @@
 import { formatCount } from '@ghatline/domain/common/format';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar } from './Avatar';
 import type { Identity } from './IdentityImage';
@@ -15,7 +15,7 @@ export function AvatarStack({
   riders,
   totalCount = riders.length,
   maxVisibleCount = 4,
-}: AvatarStackProps): ReactElement {
+}: AvatarStackProps): ReactNode {
   const visibleRiders = riders.slice(0, maxVisibleCount);
   const hiddenCount = totalCount - visibleRiders.length;
   return (

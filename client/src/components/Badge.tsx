@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { type ReactElement, useId } from 'react';
+import { type ReactNode, useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { useThemeColor } from '../theme/useThemeColor';
@@ -17,7 +17,7 @@ interface BadgeProps {
   size?: number;
 }
 
-export function Badge({ icon, progress, size = 56 }: BadgeProps): ReactElement {
+export function Badge({ icon, progress, size = 56 }: BadgeProps): ReactNode {
   const gradientId = useId();
   const lightGoldColor = useThemeColor('gold-light');
   const goldColor = useThemeColor('gold');

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '../theme/colors';
 import type { LabelledAction } from './Button';
@@ -16,7 +16,7 @@ interface BannerProps {
   action?: LabelledAction;
 }
 
-export function Banner({ message, tone = 'amber', icon, action }: BannerProps): ReactElement {
+export function Banner({ message, tone = 'amber', icon, action }: BannerProps): ReactNode {
   const color = `${tone}-text` as const;
   const content = (
     <View className={`min-h-12 flex-row items-center gap-3 rounded-2xl px-4 py-3 bg-${tone}-fill`}>

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { joinClassNames } from '../theme/classNames';
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
@@ -41,7 +41,7 @@ export function Button({
   isDisabled = false,
   accessibilityLabel,
   className,
-}: ButtonProps): ReactElement {
+}: ButtonProps): ReactNode {
   const { frameClass } = VARIANTS[isDisabled && variant !== 'text' ? 'neutral' : variant];
   const color = isDisabled ? 'muted' : VARIANTS[variant].color;
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { joinClassNames } from '../theme/classNames';
 import { Touchable } from './Touchable';
@@ -21,7 +21,7 @@ export function Card({
   isSelected = false,
   padding = 'default',
   className,
-}: CardProps): ReactElement {
+}: CardProps): ReactNode {
   const cardClassName = joinClassNames(
     'overflow-hidden rounded-2xl border bg-surface',
     isSelected ? 'border-primary' : 'border-border',

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { joinClassNames } from '../theme/classNames';
 import { Text } from './Text';
@@ -11,7 +11,7 @@ interface CountBadgeProps {
   className: string;
 }
 
-export function CountBadge({ count, className }: CountBadgeProps): ReactElement | null {
+export function CountBadge({ count, className }: CountBadgeProps): ReactNode {
   if (count === 0) return null;
   return (
     <View

@@ -1,18 +1,11 @@
-import {
-  Children,
-  Fragment,
-  isValidElement,
-  type ReactElement,
-  type ReactNode,
-  useDeferredValue,
-} from 'react';
+import { Children, Fragment, isValidElement, type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Divider } from './Divider';
 
 /** The remaining rows follow in a background render, so that a long list opens promptly. */
 const INITIAL_ROW_COUNT = 6;
 
-export function DividedList({ children }: { children: ReactNode }): ReactElement {
+export function DividedList({ children }: { children: ReactNode }): ReactNode {
   const rows = Children.toArray(children);
   const rowCount = useDeferredValue(
     Infinity,

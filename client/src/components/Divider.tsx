@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-export function Divider(): ReactElement {
+export function Divider(): ReactNode {
   return <View className="h-px bg-border" />;
 }

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { type Identity, IdentityImage } from './IdentityImage';
 
-export function Emblem({ size = 40, ...identity }: Identity & { size?: number }): ReactElement {
+export function Emblem({ size = 40, ...identity }: Identity & { size?: number }): ReactNode {
   return <IdentityImage {...identity} size={size} borderRadius={size * 0.3} />;
 }

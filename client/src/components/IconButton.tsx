@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { joinClassNames } from '../theme/classNames';
 import type { ColorToken } from '../theme/colors';
 import { CountBadge } from './CountBadge';
@@ -29,7 +29,7 @@ export function IconButton({
   badgeCount = 0,
   isDisabled = false,
   className,
-}: IconButtonProps): ReactElement {
+}: IconButtonProps): ReactNode {
   return (
     <Touchable
       aria-label={label}

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { joinClassNames } from '../theme/classNames';
 import type { ColorToken } from '../theme/colors';
@@ -23,7 +23,7 @@ export function IconText({
   variant = 'small',
   className,
   ...textProps
-}: IconTextProps): ReactElement {
+}: IconTextProps): ReactNode {
   return (
     <View className={joinClassNames('flex-row items-center gap-2', className)}>
       <Icon icon={icon} size={16} color={iconColor} />

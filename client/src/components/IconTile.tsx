@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '../theme/colors';
 import { Icon } from './Icon';
@@ -16,7 +16,7 @@ export function IconTile({
   tone = 'neutral',
   size = 40,
   isRound = false,
-}: IconTileProps): ReactElement {
+}: IconTileProps): ReactNode {
   return (
     <View
       className={`items-center justify-center bg-${tone}-fill`}

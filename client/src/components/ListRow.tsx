@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorToken } from '../theme/colors';
 import { Icon } from './Icon';
@@ -42,7 +42,7 @@ export function ListRow({
   onPress,
   hasChevron = Boolean(onPress) && !trailing && !action,
   accessibilityLabel,
-}: ListRowProps): ReactElement {
+}: ListRowProps): ReactNode {
   const content = (
     <View className="min-h-14 flex-row items-center gap-3 py-2.5">
       {leading}

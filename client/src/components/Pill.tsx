@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '../theme/colors';
 import { Icon } from './Icon';
@@ -11,7 +11,7 @@ interface PillProps {
   icon?: LucideIcon;
 }
 
-export function Pill({ label, tone = 'neutral', icon }: PillProps): ReactElement {
+export function Pill({ label, tone = 'neutral', icon }: PillProps): ReactNode {
   return (
     <View className={`min-h-6 flex-row items-center gap-1 rounded-full px-2.5 bg-${tone}-fill`}>
       {icon && <Icon icon={icon} size={16} color={`${tone}-text`} />}

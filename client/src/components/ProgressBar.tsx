@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 /** Above this count, segments are too narrow to tell apart on a small screen. */
@@ -17,7 +17,7 @@ export function ProgressBar({
   max,
   label,
   isSegmented = false,
-}: ProgressBarProps): ReactElement {
+}: ProgressBarProps): ReactNode {
   const clampedValue = Math.min(value, max);
   return (
     <View

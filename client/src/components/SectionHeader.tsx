@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, type LabelledAction } from './Button';
 import { Text } from './Text';
@@ -9,7 +9,7 @@ interface SectionHeaderProps {
   action?: LabelledAction;
 }
 
-export function SectionHeader({ title, detail, action }: SectionHeaderProps): ReactElement {
+export function SectionHeader({ title, detail, action }: SectionHeaderProps): ReactNode {
   return (
     <View className="-mb-1 flex-row items-center gap-3 pt-1">
       <Text role="heading" aria-level={2} variant="label" className="flex-1">

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { joinClassNames } from '../theme/classNames';
 import { Text } from './Text';
@@ -14,7 +14,7 @@ export function SegmentedTabs<Value extends string>({
   tabs,
   value,
   onChange,
-}: SegmentedTabsProps<Value>): ReactElement {
+}: SegmentedTabsProps<Value>): ReactNode {
   return (
     <View role="tablist" className="flex-row border-b border-border bg-background px-4">
       {tabs.map((tab) => {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { joinClassNames } from '../theme/classNames';
 import { Text } from './Text';
@@ -7,7 +7,7 @@ interface StatRowProps {
   stats: readonly { label: string; value: string | number }[];
 }
 
-export function StatRow({ stats }: StatRowProps): ReactElement {
+export function StatRow({ stats }: StatRowProps): ReactNode {
   return (
     <View className="flex-row">
       {stats.map(({ label, value }, index) => (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -55,7 +55,7 @@ export function Text({
   className,
   style,
   ...textProps
-}: TextProps): ReactElement {
+}: TextProps): ReactNode {
   const maxScale = textProps.maxFontSizeMultiplier ?? VARIANTS[variant].maxScale;
   return (
     <NativeText

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 import { joinClassNames } from '../theme/classNames';
 
 /** The base of every control: a role and pressed feedback. */
-export function Touchable({ className, ...pressableProps }: PressableProps): ReactElement {
+export function Touchable({ className, ...pressableProps }: PressableProps): ReactNode {
   return (
     <Pressable
       role="button"

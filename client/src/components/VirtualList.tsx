@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 
 const FocusedContent = memo(
   ({ children }: { isFocused: boolean; children: ReactElement }) => children,
@@ -8,7 +8,7 @@ const FocusedContent = memo(
 );
 
 /** A FlashList that ignores new props while its screen is covered, since a render measures each row. */
-export function VirtualList<Row>(props: FlashListProps<Row>): ReactElement {
+export function VirtualList<Row>(props: FlashListProps<Row>): ReactNode {
   return (
     <FocusedContent isFocused={useIsFocused()}>
       <FlashList {...props} />

@@ -1,4 +1,4 @@
-import { type ReactElement, useId } from 'react';
+import { type ReactNode, useId } from 'react';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { useThemeColor } from '../../theme/useThemeColor';
 
@@ -10,7 +10,7 @@ const SUN_PATH = 'M176.5 58.1A16 16 0 1 1 191.5 58.1L190 56Q184 48 178 56Z';
 const TRAIL_PATH =
   'M86 128H150a11 11 0 0 0 0-22H100a10 10 0 0 1 0-20H133a8.5 8.5 0 0 0 0-17H118Q104 67 112 55L119 44';
 
-export function MountainIllustration(): ReactElement {
+export function MountainIllustration(): ReactNode {
   const gradientId = useId();
   const rockColor = useThemeColor('input-border');
   const sunColor = useThemeColor('gold-light');

@@ -1,4 +1,4 @@
-import { type ReactElement, useId } from 'react';
+import { type ReactNode, useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 
@@ -9,7 +9,7 @@ const RIDERS = [
 ];
 
 /** Three riders on a ghat road at dawn, the same in both themes. Fills its parent. */
-export function SignInArt(): ReactElement {
+export function SignInArt(): ReactNode {
   const id = useId();
   return (
     <View aria-hidden className="absolute inset-0">

@@ -1,11 +1,12 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../Card';
 import { Skeleton } from './Skeleton';
+import { SkeletonGroup } from './SkeletonGroup';
 
-export function CardSkeleton(): ReactElement {
+export function CardSkeleton(): ReactNode {
   return (
-    <View accessible role="progressbar" aria-label="Loading">
+    <SkeletonGroup>
       <Card padding="none">
         <Skeleton className="h-36 rounded-none" />
         <View className="gap-3 p-4">
@@ -14,6 +15,6 @@ export function CardSkeleton(): ReactElement {
           <Skeleton className="h-3 w-2/5" />
         </View>
       </Card>
-    </View>
+    </SkeletonGroup>
   );
 }

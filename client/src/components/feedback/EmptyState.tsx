@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconTile } from '../IconTile';
 import { Text } from '../Text';
@@ -19,7 +19,7 @@ export function EmptyState({
   title,
   message,
   children,
-}: EmptyStateProps): ReactElement {
+}: EmptyStateProps): ReactNode {
   return (
     <View className={illustration ? 'items-center gap-4' : 'items-center gap-4 px-4 py-8'}>
       {illustration}

@@ -2,7 +2,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { checkConnectivity } from '../../api/connectivity';
 import { describeError } from '../../api/describeError';
 import { isAccessError } from '../../api/queryClient';
@@ -27,7 +27,7 @@ function getContent(error: unknown, isOnline: boolean): ComponentProps<typeof Em
   };
 }
 
-export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
+export function ErrorState({ error, onRetry }: ErrorStateProps): ReactNode {
   const isOnline = useIsOnline();
   return (
     <EmptyState {...getContent(error, isOnline)}>

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Skeleton } from './Skeleton';
+import { SkeletonGroup } from './SkeletonGroup';
 
-export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }): ReactElement {
+export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }): ReactNode {
   return (
-    <View accessible role="progressbar" aria-label="Loading">
+    <SkeletonGroup>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} className="h-16 flex-row items-center gap-3">
           <Skeleton className="h-10 w-10 rounded-full" />
@@ -14,6 +15,6 @@ export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }): ReactElem
           </View>
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }

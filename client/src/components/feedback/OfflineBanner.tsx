@@ -1,10 +1,10 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsOnline } from './useIsOnline';
 import { WarningBanner } from './WarningBanner';
 
-export function OfflineBanner(): ReactElement | null {
+export function OfflineBanner(): ReactNode {
   if (useIsOnline()) return null;
   return (
     <View className="mb-2">

@@ -1,5 +1,5 @@
 import type { FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../Button';
 import { Divider } from '../Divider';
@@ -47,7 +47,7 @@ export function PagedList<Item, Row = Item>({
   skeleton,
   separator = 'divider',
   onScroll,
-}: PagedListProps<Item, Row>): ReactElement {
+}: PagedListProps<Item, Row>): ReactNode {
   const refreshControl = useRefreshControl(query.refetch);
   const items = query.data?.items ?? [];
   // Without `toRows`, `Row` takes its default, `Item`.

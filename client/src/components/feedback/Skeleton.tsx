@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { joinClassNames } from '../../theme/classNames';
 
 /** A block in the shape of content that is loading. `className` gives its size. */
-export function Skeleton({ className }: { className: string }): ReactElement {
+export function Skeleton({ className }: { className: string }): ReactNode {
   const hasRadius = className.includes('rounded');
   return (
     <View

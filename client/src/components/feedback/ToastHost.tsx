@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { type ReactElement, useCallback, useId } from 'react';
+import { type ReactNode, useCallback, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../Icon';
@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
  * Every screen and sheet has a host, and the frontmost one draws the toast: above a screen's pinned
  * action, or at the top of the display so that it does not cover a sheet's content.
  */
-export function ToastHost({ layer }: { layer: ToastLayer }): ReactElement | null {
+export function ToastHost({ layer }: { layer: ToastLayer }): ReactNode {
   const id = useId();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => {

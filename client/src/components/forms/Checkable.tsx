@@ -1,4 +1,4 @@
-import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
+import type { KeyboardEvent, ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { joinClassNames } from '../../theme/classNames';
 import { Touchable } from '../Touchable';
@@ -21,7 +21,7 @@ export function Checkable({
   onChange,
   className,
   ...touchableProps
-}: CheckableProps): ReactElement {
+}: CheckableProps): ReactNode {
   // react-native-web maps Space to a press only for role="button".
   function handleKeyDown(event: KeyboardEvent): void {
     if (event.key !== ' ' || isDisabled) return;

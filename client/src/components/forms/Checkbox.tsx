@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { Checkable } from './Checkable';
 import { CheckboxIndicator } from './CheckboxIndicator';
 
@@ -8,7 +8,7 @@ interface CheckboxProps {
   onChange: (isChecked: boolean) => void;
 }
 
-export function Checkbox(checkboxProps: CheckboxProps): ReactElement {
+export function Checkbox(checkboxProps: CheckboxProps): ReactNode {
   return (
     <Checkable
       role="checkbox"

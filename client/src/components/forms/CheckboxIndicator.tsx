@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../Icon';
 
-export function CheckboxIndicator({ isChecked }: { isChecked: boolean }): ReactElement {
+export function CheckboxIndicator({ isChecked }: { isChecked: boolean }): ReactNode {
   return (
     <View
       className={`h-6 w-6 items-center justify-center rounded-md ${isChecked ? 'bg-primary' : 'border-2 border-muted'}`}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { ListRow, type ListRowContent } from '../ListRow';
 import { Checkable } from './Checkable';
 import { CheckboxIndicator } from './CheckboxIndicator';
@@ -8,7 +8,7 @@ interface CheckboxRowProps extends ListRowContent {
   onChange: (isChecked: boolean) => void;
 }
 
-export function CheckboxRow({ isChecked, onChange, ...content }: CheckboxRowProps): ReactElement {
+export function CheckboxRow({ isChecked, onChange, ...content }: CheckboxRowProps): ReactNode {
   return (
     <Checkable role="checkbox" isChecked={isChecked} onChange={onChange}>
       <ListRow {...content} trailing={<CheckboxIndicator isChecked={isChecked} />} />

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { joinClassNames } from '../../theme/classNames';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -22,7 +22,7 @@ export function Chip({
   role = 'button',
   onPress,
   className,
-}: ChipProps): ReactElement {
+}: ChipProps): ReactNode {
   const color = isSelected ? 'green-text' : 'foreground';
   const chipClassName = joinClassNames(
     'min-h-12 min-w-12 flex-row items-center justify-center gap-2 rounded-xl border px-3',

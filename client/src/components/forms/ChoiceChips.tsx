@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { joinClassNames } from '../../theme/classNames';
 import { Chip } from './Chip';
@@ -15,7 +15,7 @@ export function ChoiceChips<Value>({
   value,
   onChange,
   layout = 'wrap',
-}: ChoiceChipsProps<Value>): ReactElement {
+}: ChoiceChipsProps<Value>): ReactNode {
   const chips = (
     <View
       role="radiogroup"

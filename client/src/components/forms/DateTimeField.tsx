@@ -2,7 +2,7 @@ import { formatTime } from '@ghatline/domain/common/format';
 import { toIndiaTime } from '@ghatline/domain/common/time';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { joinClassNames } from '../../theme/classNames';
 import { DateTimePicker } from './DateTimePicker';
@@ -35,7 +35,7 @@ export function DateTimeField({
   hint,
   className,
   ...pickerProps
-}: DateTimeFieldProps): ReactElement {
+}: DateTimeFieldProps): ReactNode {
   const { icon, formatValue } = MODES[pickerProps.mode];
   return (
     <View className={joinClassNames('gap-1.5', className)}>

@@ -1,5 +1,5 @@
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { type ReactElement, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { useThemeColor } from '../../theme/useThemeColor';
 import { Button } from '../Button';
@@ -15,7 +15,7 @@ export function DateTimePicker({
   onChange,
   minimumDate,
   children,
-}: DateTimePickerProps): ReactElement {
+}: DateTimePickerProps): ReactNode {
   const [sheetValue, setSheetValue] = useState<Date | null>(null);
   const accentColor = useThemeColor('primary');
   const pickerOptions = {

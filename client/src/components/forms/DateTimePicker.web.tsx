@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { type DateTimePickerProps, formatPart, replacePart } from './dateTimeValue';
 
@@ -11,7 +11,7 @@ export function DateTimePicker({
   onChange,
   minimumDate,
   children,
-}: DateTimePickerProps): ReactElement {
+}: DateTimePickerProps): ReactNode {
   return (
     <View className="rounded-xl outline-2 outline-primary focus-within:outline">
       {children}

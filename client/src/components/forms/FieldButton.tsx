@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { joinClassNames } from '../../theme/classNames';
 import { Touchable } from '../Touchable';
@@ -16,7 +16,7 @@ export function FieldButton({
   hint,
   className,
   ...valueProps
-}: FieldButtonProps): ReactElement {
+}: FieldButtonProps): ReactNode {
   const { label, value, error } = valueProps;
   return (
     <View className={joinClassNames('gap-1.5', className)}>

@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconText } from '../IconText';
 import { Text } from '../Text';
@@ -10,7 +10,7 @@ export interface FieldMessageProps {
   hint?: string;
 }
 
-export function FieldMessage({ error, hint }: FieldMessageProps): ReactElement | null {
+export function FieldMessage({ error, hint }: FieldMessageProps): ReactNode {
   if (error) {
     return (
       <View role="alert" aria-live="polite">

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { joinClassNames } from '../../theme/classNames';
 import { Icon } from '../Icon';
@@ -26,7 +26,7 @@ export function FieldValue({
   trailingIcon = ChevronDown,
   error,
   isCompact = false,
-}: FieldValueProps): ReactElement {
+}: FieldValueProps): ReactNode {
   return (
     <View
       className={joinClassNames(

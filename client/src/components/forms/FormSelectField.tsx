@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import type { FormBinding } from './formBinding';
 import { SelectField, type SelectFieldProps } from './SelectField';
@@ -7,8 +7,7 @@ export function FormSelectField<Fields extends FieldValues, Values>({
   control,
   name,
   ...fieldProps
-}: FormBinding<Fields, Values> &
-  Omit<SelectFieldProps<unknown>, 'value' | 'onChange'>): ReactElement {
+}: FormBinding<Fields, Values> & Omit<SelectFieldProps<unknown>, 'value' | 'onChange'>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
     <SelectField

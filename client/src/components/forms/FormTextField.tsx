@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import type { FormBinding } from './formBinding';
 import { TextField, type TextFieldProps } from './TextField';
@@ -7,7 +7,7 @@ export function FormTextField<Fields extends FieldValues, Values>({
   control,
   name,
   ...fieldProps
-}: FormBinding<Fields, Values> & TextFieldProps): ReactElement {
+}: FormBinding<Fields, Values> & TextFieldProps): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
     <TextField

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { DividedList } from '../DividedList';
 import { ListRow } from '../ListRow';
@@ -10,7 +10,7 @@ export function RadioGroup<Value>({
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactElement {
+}: ChoiceProps<Value>): ReactNode {
   return (
     <View role="radiogroup" aria-label={label}>
       <DividedList>

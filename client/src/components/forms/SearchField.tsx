@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { TextField, type TextFieldProps } from './TextField';
@@ -10,7 +10,7 @@ interface SearchFieldProps extends TextFieldProps {
   onChangeText: (text: string) => void;
 }
 
-export function SearchField(fieldProps: SearchFieldProps): ReactElement {
+export function SearchField(fieldProps: SearchFieldProps): ReactNode {
   const { label, value, onChangeText } = fieldProps;
   return (
     <TextField

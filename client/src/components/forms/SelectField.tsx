@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Sheet } from '../sheets/Sheet';
 import type { ChoiceProps } from './choice';
 import { FieldButton } from './FieldButton';
@@ -17,7 +17,7 @@ export function SelectField<Value>({
   value,
   onChange,
   ...buttonProps
-}: SelectFieldProps<Value>): ReactElement {
+}: SelectFieldProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
   return (

@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
@@ -24,7 +24,7 @@ export function Stepper({
   max,
   onChange,
   formatValue = String,
-}: StepperProps): ReactElement {
+}: StepperProps): ReactNode {
   return (
     <ListRow
       title={label}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { Checkable } from './Checkable';
 import { SwitchIndicator } from './SwitchIndicator';
 
@@ -9,7 +9,7 @@ interface SwitchProps {
   isDisabled?: boolean;
 }
 
-export function Switch({ value, ...checkableProps }: SwitchProps): ReactElement {
+export function Switch({ value, ...checkableProps }: SwitchProps): ReactNode {
   return (
     <Checkable
       role="switch"

@@ -1,9 +1,9 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Animated, Platform, View } from 'react-native';
 
 const THUMB_TRAVEL = 20;
 
-export function SwitchIndicator({ isOn }: { isOn: boolean }): ReactElement {
+export function SwitchIndicator({ isOn }: { isOn: boolean }): ReactNode {
   const toValue = isOn ? THUMB_TRAVEL : 0;
   const [translateX] = useState(() => new Animated.Value(toValue));
   useEffect(() => {

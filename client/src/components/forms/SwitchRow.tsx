@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { ListRow, type ListRowContent } from '../ListRow';
 import { Checkable } from './Checkable';
 import { SwitchIndicator } from './SwitchIndicator';
@@ -9,12 +9,7 @@ export interface SwitchRowProps extends ListRowContent {
   isDisabled?: boolean;
 }
 
-export function SwitchRow({
-  value,
-  onChange,
-  isDisabled,
-  ...content
-}: SwitchRowProps): ReactElement {
+export function SwitchRow({ value, onChange, isDisabled, ...content }: SwitchRowProps): ReactNode {
   return (
     <Checkable role="switch" isChecked={value} isDisabled={isDisabled} onChange={onChange}>
       <ListRow {...content} trailing={<SwitchIndicator isOn={value} />} />

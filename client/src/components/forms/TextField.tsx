@@ -1,5 +1,4 @@
 import {
-  type ReactElement,
   type ReactNode,
   type Ref,
   useContext,
@@ -41,7 +40,7 @@ export function TextField({
   onFocus,
   onBlur,
   ...inputProps
-}: TextFieldProps): ReactElement {
+}: TextFieldProps): ReactNode {
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const placeholderColor = useThemeColor('input-muted');

@@ -1,6 +1,6 @@
 import type { Href } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../IconButton';
@@ -12,7 +12,7 @@ interface FloatingHeaderProps {
 }
 
 /** Round buttons over a map or a cover that reaches under the status bar. */
-export function FloatingHeader({ actions, fallbackHref }: FloatingHeaderProps): ReactElement {
+export function FloatingHeader({ actions, fallbackHref }: FloatingHeaderProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const goBack = useGoBack(fallbackHref);
   return (

@@ -1,7 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 /** Nothing in a browser uses Gesture Handler: see SheetPanel.web.tsx. */
-export function GestureRoot({ children }: { children: ReactNode }): ReactElement {
+export function GestureRoot({ children }: { children: ReactNode }): ReactNode {
   return <View className="flex-1">{children}</View>;
 }

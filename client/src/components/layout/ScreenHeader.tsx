@@ -1,7 +1,7 @@
 import type { Href } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorToken } from '../../theme/colors';
 import { IconButton } from '../IconButton';
@@ -39,7 +39,7 @@ export function ScreenHeader({
   fallbackHref,
   onNavigate,
   color,
-}: ScreenHeaderProps): ReactElement {
+}: ScreenHeaderProps): ReactNode {
   const goBack = useGoBack(fallbackHref);
   return (
     <View className="min-h-16 flex-row flex-wrap content-center items-center justify-end gap-x-1 px-4 py-2">

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountBadge } from '../CountBadge';
@@ -13,7 +13,7 @@ interface TabBarProps {
   onSelect: (name: string) => void;
 }
 
-export function TabBar({ tabs, activeName, onSelect }: TabBarProps): ReactElement {
+export function TabBar({ tabs, activeName, onSelect }: TabBarProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
     <View

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { type ReactElement, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import type { LabelledAction } from '../Button';
 import { DividedList } from '../DividedList';
 import { ListRow } from '../ListRow';
@@ -19,7 +19,7 @@ interface ActionSheetProps extends Pick<
   actions: readonly SheetAction[];
 }
 
-export function ActionSheet({ actions, isOpen, ...sheetProps }: ActionSheetProps): ReactElement {
+export function ActionSheet({ actions, isOpen, ...sheetProps }: ActionSheetProps): ReactNode {
   // iOS presents one view controller at a time, so an action that opens another sheet, a picker or
   // the share dialog has to wait until this sheet is dismissed.
   const mustDefer = useSheetPresentation() === 'viewController';

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '../Button';
 import { Text } from '../Text';
 import { Sheet, type SheetProps } from './Sheet';
@@ -22,7 +22,7 @@ export function ConfirmSheet({
   isLoading,
   children,
   ...sheetProps
-}: ConfirmSheetProps): ReactElement {
+}: ConfirmSheetProps): ReactNode {
   return (
     <Sheet
       {...sheetProps}

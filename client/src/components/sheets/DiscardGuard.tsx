@@ -1,10 +1,10 @@
 import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
-import { type ReactElement, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { DiscardSheet } from './DiscardSheet';
 
 /** Asks before a navigation removes the screen, while `hasChanges` is true. */
-export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElement {
+export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { ConfirmSheet } from './ConfirmSheet';
 
 interface DiscardSheetProps {
@@ -7,7 +7,7 @@ interface DiscardSheetProps {
   onDiscard: () => void;
 }
 
-export function DiscardSheet({ isOpen, onClose, onDiscard }: DiscardSheetProps): ReactElement {
+export function DiscardSheet({ isOpen, onClose, onDiscard }: DiscardSheetProps): ReactNode {
   return (
     <ConfirmSheet
       isOpen={isOpen}

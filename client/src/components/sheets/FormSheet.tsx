@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { DiscardSheet } from './DiscardSheet';
 import { Sheet, type SheetProps } from './Sheet';
 
@@ -8,7 +8,7 @@ export function FormSheet({
   onClose,
   children,
   ...sheetProps
-}: SheetProps & { hasChanges: boolean }): ReactElement {
+}: SheetProps & { hasChanges: boolean }): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Sheet

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
@@ -19,7 +19,7 @@ export function SheetHeader({
   leading,
   subheader,
   onClose,
-}: SheetHeaderProps): ReactElement {
+}: SheetHeaderProps): ReactNode {
   return (
     <View className="gap-2 px-4 py-2">
       <View className="h-1 w-10 self-center rounded-full bg-input-border" />

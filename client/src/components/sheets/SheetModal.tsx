@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useId, useState } from 'react';
+import { type ReactNode, useEffect, useId, useState } from 'react';
 import { Modal, Platform } from 'react-native';
 import { create } from 'zustand';
 import { SheetStatusContext } from './SheetStatusContext';
@@ -25,7 +25,7 @@ export function SheetModal({
   onClose,
   onDismissed,
   children,
-}: SheetModalProps): ReactElement {
+}: SheetModalProps): ReactNode {
   const sheetId = useId();
   const isVisible = usePresentedSheetId((id) => isOpen && (id === null || id === sheetId));
   const [isShown, setIsShown] = useState(false);

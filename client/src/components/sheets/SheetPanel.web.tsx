@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { type GestureResponderEvent, Pressable, ScrollView, View } from 'react-native';
 import { ToastHost } from '../feedback/ToastHost';
 import { SheetHeader } from './SheetHeader';
@@ -19,7 +19,7 @@ export function SheetPanel({
   isTall = false,
   children,
   ...headerProps
-}: SheetPanelProps): ReactElement {
+}: SheetPanelProps): ReactNode {
   const dragStartYRef = useRef(0);
   const [dragDistance, setDragDistance] = useState(0);
 

@@ -3,11 +3,11 @@ import type { Announcement } from '@ghatline/domain/clubs/schemas';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { DividedList } from '../../../components/DividedList';
 import { ListRow } from '../../../components/ListRow';
-import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { DestructiveRow } from '../../../components/sheets/DestructiveRow';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { Spinner } from '../../../components/Spinner';
 import { useCurrentUser } from '../../../session/sessionStore';
@@ -18,7 +18,6 @@ export function AnnouncementOptionsSheet({
   announcement,
   onClose,
 }: ClubSheetProps & { announcement: Announcement }): ReactNode {
-  const [isConfirming, setIsConfirming] = useState(false);
   const { pinned } = announcement;
   const input = { clubId: club.id, announcementId: announcement.id };
   const canDelete = canDeleteAnnouncement(club.membership, useCurrentUser().id, announcement);
@@ -43,24 +42,16 @@ export function AnnouncementOptionsSheet({
           onPress={() => pinning.mutate({ ...input, pinned: !pinned })}
         />
         {canDelete && (
-          <ListRow
-            title="Delete"
-            icon={Trash}
-            isDestructive
-            hasChevron={false}
-            onPress={() => setIsConfirming(true)}
+          <DestructiveRow
+            row={{ title: 'Delete', icon: Trash }}
+            title="Delete this announcement?"
+            message="It also leaves every member’s inbox."
+            confirmLabel="Delete announcement"
+            isLoading={deletion.isPending}
+            onConfirm={() => deletion.mutate(input)}
           />
         )}
       </DividedList>
-      <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        title="Delete this announcement?"
-        message="It also leaves every member’s inbox."
-        confirmLabel="Delete announcement"
-        isLoading={deletion.isPending}
-        onConfirm={() => deletion.mutate(input)}
-      />
     </Sheet>
   );
 }

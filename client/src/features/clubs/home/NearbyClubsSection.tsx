@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Card } from '../../../components/Card';
-import { DividedList } from '../../../components/DividedList';
+import { ListCard } from '../../../components/ListCard';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { ClubRow } from '../components/ClubRow';
 import { excludeOwnClubs, isNearbyClub } from '../core/clubLists';
@@ -20,13 +19,11 @@ export function NearbyClubsSection(): ReactNode {
         title="Nearby clubs"
         action={{ label: 'See all', onPress: () => router.navigate('/clubs') }}
       />
-      <Card padding="rows">
-        <DividedList>
-          {clubs.map((club) => (
-            <ClubRow key={club.id} club={club} />
-          ))}
-        </DividedList>
-      </Card>
+      <ListCard>
+        {clubs.map((club) => (
+          <ClubRow key={club.id} club={club} />
+        ))}
+      </ListCard>
     </>
   );
 }

@@ -5,8 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { SwitchRow } from '../../../components/forms/SwitchRow';
-import { ListRow } from '../../../components/ListRow';
-import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { DestructiveRow } from '../../../components/sheets/DestructiveRow';
 
 interface RemoveMemberRowProps {
   clubId: string;
@@ -19,7 +18,6 @@ export function RemoveMemberRow({
   member: { userId, name },
   onRemoved,
 }: RemoveMemberRowProps): ReactNode {
-  const [isConfirming, setIsConfirming] = useState(false);
   const [ban, setBan] = useState(false);
   const firstName = getFirstName(name);
   const rideCount = useApiQuery('getClubMember', { clubId, userId }).data?.upcomingRideCount;
@@ -32,31 +30,20 @@ export function RemoveMemberRow({
   });
 
   return (
-    <>
-      <ListRow
-        title="Remove from club"
-        subtitle={consequence}
-        icon={UserRoundMinus}
-        isDestructive
-        hasChevron={false}
-        onPress={() => setIsConfirming(true)}
+    <DestructiveRow
+      row={{ title: 'Remove from club', subtitle: consequence, icon: UserRoundMinus }}
+      title={`Remove ${firstName}?`}
+      message={`${consequence}, and ${ban ? 'can’t come back unless you unban them' : 'need an admin’s approval to come back'}.`}
+      confirmLabel={ban ? 'Remove and ban' : 'Remove'}
+      isLoading={removal.isPending}
+      onConfirm={() => removal.mutate({ clubId, userId, ban })}
+    >
+      <SwitchRow
+        title={`Also ban ${firstName}`}
+        subtitle="They can’t ask again or join any club ride, even a public one."
+        value={ban}
+        onChange={setBan}
       />
-      <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        title={`Remove ${firstName}?`}
-        message={`${consequence}, and ${ban ? 'can’t come back unless you unban them' : 'need an admin’s approval to come back'}.`}
-        confirmLabel={ban ? 'Remove and ban' : 'Remove'}
-        isLoading={removal.isPending}
-        onConfirm={() => removal.mutate({ clubId, userId, ban })}
-      >
-        <SwitchRow
-          title={`Also ban ${firstName}`}
-          subtitle="They can’t ask again or join any club ride, even a public one."
-          value={ban}
-          onChange={setBan}
-        />
-      </ConfirmSheet>
-    </>
+    </DestructiveRow>
   );
 }

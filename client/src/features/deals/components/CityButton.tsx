@@ -1,11 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 
-export function CityButton({ city, onPress }: { city: string; onPress: () => void }): ReactElement {
+export function CityButton({ city, onPress }: { city: string; onPress: () => void }): ReactNode {
   return (
     <Touchable
       aria-label={`City: ${city}`}

@@ -1,7 +1,7 @@
 import { describeExpiry } from '@ghatline/domain/deals/expiry';
 import type { Deal } from '@ghatline/domain/deals/schemas';
 import Copy from 'lucide-react-native/icons/copy';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
@@ -14,7 +14,7 @@ import { DEAL_CATEGORIES } from './dealCategories';
 /** A longer description is a paragraph, which is too heavy in the heading's size. */
 const MAX_HEADING_LENGTH = 60;
 
-export function DealCard({ deal, nowMs }: { deal: Deal; nowMs: number }): ReactElement {
+export function DealCard({ deal, nowMs }: { deal: Deal; nowMs: number }): ReactNode {
   const { label, icon, color } = DEAL_CATEGORIES[deal.category];
   const expiry = describeExpiry(deal.expiresAt, nowMs);
   return (

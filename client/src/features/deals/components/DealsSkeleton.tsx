@@ -1,11 +1,12 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Skeleton } from '../../../components/feedback/Skeleton';
+import { SkeletonGroup } from '../../../components/feedback/SkeletonGroup';
 
-export function DealsSkeleton(): ReactElement {
+export function DealsSkeleton(): ReactNode {
   return (
-    <View accessible role="progressbar" aria-label="Loading" className="gap-3">
+    <SkeletonGroup className="gap-3">
       {[0, 1, 2].map((index) => (
         <Card key={index} className="gap-3">
           <View className="flex-row items-center gap-3">
@@ -16,6 +17,6 @@ export function DealsSkeleton(): ReactElement {
           <Skeleton className="h-12 rounded-xl" />
         </Card>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }

@@ -1,6 +1,6 @@
 import { type Deal, type DealCategory, dealCategorySchema } from '@ghatline/domain/deals/schemas';
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
-import { type ReactElement, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useApiInfiniteQuery } from '../../../api/useApiInfiniteQuery';
 import { Button } from '../../../components/Button';
@@ -24,7 +24,7 @@ const CATEGORY_OPTIONS = [
   }),
 ];
 
-export function DealsScreen(): ReactElement {
+export function DealsScreen(): ReactNode {
   const user = useCurrentUser();
   const [city = user.city, setCity] = useState<string>();
   const [category, setCategory] = useState<DealCategory>();

@@ -1,6 +1,6 @@
 import { PHONE_RETURN_URL } from '@ghatline/domain/documents/schemas';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useApiAction } from '../../../api/useApiMutation';
 import { Button } from '../../../components/Button';
@@ -21,7 +21,7 @@ const RECONNECT_CONTENT = {
   message: 'DigiLocker needs your permission again. Your documents are safe there.',
 };
 
-export function ConnectLockerPrompt({ isExpired = false }: { isExpired?: boolean }): ReactElement {
+export function ConnectLockerPrompt({ isExpired = false }: { isExpired?: boolean }): ReactNode {
   const connection = useApiAction(async (_input: void, apiClient) => {
     const returnTo = Platform.OS === 'web' ? 'browser' : 'phone';
     const { authorizationUrl } = await apiClient.startLockerConnection({ returnTo });

@@ -1,7 +1,7 @@
 import type { DocumentSummary } from '@ghatline/domain/documents/schemas';
 import { router } from 'expo-router';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
@@ -9,7 +9,7 @@ import { Touchable } from '../../../components/Touchable';
 import { DocumentFace } from './DocumentFace';
 import { DOCUMENT_TYPES } from './documentTypes';
 
-export function DocumentCard({ document }: { document: DocumentSummary }): ReactElement {
+export function DocumentCard({ document }: { document: DocumentSummary }): ReactNode {
   const { id, type, name, issuer, numberSuffix } = document;
   const { title } = DOCUMENT_TYPES[type];
   return (

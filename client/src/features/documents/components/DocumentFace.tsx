@@ -1,5 +1,5 @@
 import type { DocumentType } from '@ghatline/domain/documents/schemas';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { Icon } from '../../../components/Icon';
@@ -13,7 +13,7 @@ interface DocumentFaceProps {
 }
 
 /** The coloured card of a type of document, with its title, icon and ridge lines. */
-export function DocumentFace({ type, children }: DocumentFaceProps): ReactElement {
+export function DocumentFace({ type, children }: DocumentFaceProps): ReactNode {
   const { title, icon, color } = DOCUMENT_TYPES[type];
   const ridgeColor = useThemeColor('ink');
   return (

@@ -4,7 +4,7 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import Lock from 'lucide-react-native/icons/lock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { showRequestError } from '../../../api/useApiMutation';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { Card } from '../../../components/Card';
@@ -25,7 +25,7 @@ function formatUpdateTime(fetchedAt: string, nowMs: number): string {
   return isToday ? `Updated at ${formatTime(fetchedAt)}` : `Updated ${formatDayAndTime(fetchedAt)}`;
 }
 
-export function DocumentList(): ReactElement {
+export function DocumentList(): ReactNode {
   const query = useApiQuery('listDocuments', {});
   const nowMs = useServerTime();
   if (isReconnectError(query.error)) {

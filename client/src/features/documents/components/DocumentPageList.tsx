@@ -1,6 +1,6 @@
 import type { DocumentPages } from '@ghatline/domain/documents/schemas';
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 
@@ -14,7 +14,7 @@ export function DocumentPageList({
   pageCount,
   title,
   zoomFactor,
-}: DocumentPageListProps): ReactElement {
+}: DocumentPageListProps): ReactNode {
   return (
     <>
       <ScrollView

@@ -1,12 +1,12 @@
 import { documentTypeSchema } from '@ghatline/domain/documents/schemas';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { DocumentFace } from './DocumentFace';
 
 /** From the back of the stack to its front. */
 const LAYER_CLASSES = ['w-56', '-mt-20 w-64', '-mt-20 w-72'];
 
-export function DocumentsIllustration(): ReactElement {
+export function DocumentsIllustration(): ReactNode {
   return (
     <View aria-hidden className="items-center pb-4 pt-8">
       {[...documentTypeSchema.options].reverse().map((type, index) => (

@@ -1,15 +1,15 @@
 import { documentTypeSchema } from '@ghatline/domain/documents/schemas';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
 import { Skeleton } from '../../../components/feedback/Skeleton';
+import { SkeletonGroup } from '../../../components/feedback/SkeletonGroup';
 
-export function DocumentsSkeleton(): ReactElement {
+export function DocumentsSkeleton(): ReactNode {
   return (
-    <View accessible role="progressbar" aria-label="Loading" className="gap-3">
+    <SkeletonGroup className="gap-3">
       <Skeleton className="h-[66px] rounded-2xl" />
       {documentTypeSchema.options.map((type) => (
         <Skeleton key={type} className="h-[168px] rounded-2xl" />
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }

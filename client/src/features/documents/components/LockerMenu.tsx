@@ -1,12 +1,12 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Unplug from 'lucide-react-native/icons/unplug';
-import { type ReactElement, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { IconButton } from '../../../components/IconButton';
 import { ActionSheet } from '../../../components/sheets/ActionSheet';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 
-export function LockerMenu(): ReactElement {
+export function LockerMenu(): ReactNode {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
   const disconnection = useApiMutation('disconnectLocker', {

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { CardSkeleton } from '../../../components/feedback/CardSkeleton';
 import { QueryView } from '../../../components/feedback/QueryView';
@@ -19,10 +19,7 @@ interface UnlockedDocumentProps {
   zoomFactor: number;
 }
 
-export function UnlockedDocument({
-  documentId,
-  ...listProps
-}: UnlockedDocumentProps): ReactElement {
+export function UnlockedDocument({ documentId, ...listProps }: UnlockedDocumentProps): ReactNode {
   useCaptureProtection();
   const query = useApiQuery('getDocumentPages', { documentId }, UNCACHED_OPTIONS);
   const queryClient = useQueryClient();

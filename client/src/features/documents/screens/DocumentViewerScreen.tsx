@@ -5,7 +5,7 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { type ReactElement, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/layout/Screen';
@@ -31,7 +31,7 @@ const CONTENT_BY_STATUS = {
   },
 };
 
-export function DocumentViewerScreen(): ReactElement {
+export function DocumentViewerScreen(): ReactNode {
   const parameters = useLocalSearchParams<{ id: string; type?: string }>();
   const type = documentTypeSchema.safeParse(parameters.type).data;
   const title = type ? DOCUMENT_TYPES[type].title : 'Document';

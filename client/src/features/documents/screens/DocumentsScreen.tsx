@@ -1,5 +1,5 @@
 import ShieldOff from 'lucide-react-native/icons/shield-off';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryView } from '../../../components/feedback/QueryView';
@@ -22,7 +22,7 @@ const CONTENT_BY_STATUS = {
   ),
 };
 
-export function DocumentsScreen(): ReactElement {
+export function DocumentsScreen(): ReactNode {
   const query = useApiQuery('getLockerConnection', {});
   const isConnecting = useLockerCallback();
   return (

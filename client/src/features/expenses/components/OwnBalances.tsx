@@ -6,9 +6,8 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useApiQuery } from '../../../api/useApiQuery';
-import { Card } from '../../../components/Card';
-import { DividedList } from '../../../components/DividedList';
 import { IconTile } from '../../../components/IconTile';
+import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { joinClassNames } from '../../../theme/classNames';
@@ -43,19 +42,17 @@ export function OwnBalances({ scope, className }: OwnBalancesProps): ReactNode {
         title={SCOPES[scope].title}
         action={items.length > rowCount ? expandAction : undefined}
       />
-      <Card padding="rows">
-        <DividedList>
-          {items.slice(0, rowCount).map(({ rideId, title, startAt, balanceMinor }) => (
-            <ListRow
-              key={rideId}
-              leading={<IconTile icon={HandCoins} tone={balanceMinor < 0 ? 'amber' : 'green'} />}
-              title={describeBalance(balanceMinor)}
-              subtitle={`${title} · ${formatDay(startAt)}`}
-              onPress={() => router.push(`/ride/${rideId}/expenses?tab=settle`)}
-            />
-          ))}
-        </DividedList>
-      </Card>
+      <ListCard>
+        {items.slice(0, rowCount).map(({ rideId, title, startAt, balanceMinor }) => (
+          <ListRow
+            key={rideId}
+            leading={<IconTile icon={HandCoins} tone={balanceMinor < 0 ? 'amber' : 'green'} />}
+            title={describeBalance(balanceMinor)}
+            subtitle={`${title} · ${formatDay(startAt)}`}
+            onPress={() => router.push(`/ride/${rideId}/expenses?tab=settle`)}
+          />
+        ))}
+      </ListCard>
     </View>
   );
 }

@@ -3,12 +3,11 @@ import type { ExpenseFields, LedgerRider } from '@ghatline/domain/expenses/schem
 import { memo, type ReactNode, useCallback } from 'react';
 import { type Control, useController, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
-import { Card } from '../../../components/Card';
-import { DividedList } from '../../../components/DividedList';
 import { CheckboxRow } from '../../../components/forms/CheckboxRow';
 import { ChoiceChips } from '../../../components/forms/ChoiceChips';
 import { FieldMessage } from '../../../components/forms/FieldMessage';
 import { TextField } from '../../../components/forms/TextField';
+import { ListCard } from '../../../components/ListCard';
 import { ListRow, type ListRowContent } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
@@ -72,18 +71,16 @@ function EqualSplitFields({ form: { control, getValues }, riders }: SplitFieldsP
   return (
     <>
       <SectionHeader title="Who took part" action={action} />
-      <Card padding="rows">
-        <DividedList>
-          {riders.map((rider) => (
-            <ParticipantField
-              key={rider.userId}
-              rider={rider}
-              isChecked={selectedIds.includes(rider.userId)}
-              onChange={setParticipation}
-            />
-          ))}
-        </DividedList>
-      </Card>
+      <ListCard>
+        {riders.map((rider) => (
+          <ParticipantField
+            key={rider.userId}
+            rider={rider}
+            isChecked={selectedIds.includes(rider.userId)}
+            onChange={setParticipation}
+          />
+        ))}
+      </ListCard>
     </>
   );
 }
@@ -141,13 +138,11 @@ export function SplitFields({ form, riders }: SplitFieldsProps): ReactNode {
       ) : (
         <>
           <SectionHeader title="Each rider’s share" />
-          <Card padding="rows">
-            <DividedList>
-              {riders.map((rider) => (
-                <ShareField key={rider.userId} control={control} rider={rider} />
-              ))}
-            </DividedList>
-          </Card>
+          <ListCard>
+            {riders.map((rider) => (
+              <ShareField key={rider.userId} control={control} rider={rider} />
+            ))}
+          </ListCard>
         </>
       )}
     </>

@@ -2,9 +2,8 @@ import { isTransferParty } from '@ghatline/domain/expenses/transfers';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { DividedList } from '../../../components/DividedList';
 import { EmptyState } from '../../../components/feedback/EmptyState';
+import { ListCard } from '../../../components/ListCard';
 import { SectionHeader } from '../../../components/SectionHeader';
 import type { ProjectedLedger, ProjectedSettlement } from '../core/projectLedger';
 import { BalancesCard } from './BalancesCard';
@@ -42,17 +41,15 @@ export function SettleUp({ ledger }: { ledger: ProjectedLedger }): ReactNode {
         title="Who owes whom"
         detail={`${payments.length} of ${settlements.length} paid`}
       />
-      <Card padding="rows">
-        <DividedList>
-          {settlements.slice(0, rowCount).map((settlement) => (
-            <SettlementRow
-              key={settlement.id ?? settlement.fromUserId + settlement.toUserId}
-              ledger={ledger}
-              settlement={settlement}
-            />
-          ))}
-        </DividedList>
-      </Card>
+      <ListCard>
+        {settlements.slice(0, rowCount).map((settlement) => (
+          <SettlementRow
+            key={settlement.id ?? settlement.fromUserId + settlement.toUserId}
+            ledger={ledger}
+            settlement={settlement}
+          />
+        ))}
+      </ListCard>
       {settlements.length > rowCount && (
         <Button
           label="Show more"

@@ -8,6 +8,7 @@ import QRCode from 'react-native-qrcode-svg';
 import type Svg from 'react-native-svg';
 import { showRequestError } from '../../../api/useApiMutation';
 import { Skeleton } from '../../../components/feedback/Skeleton';
+import { SkeletonGroup } from '../../../components/feedback/SkeletonGroup';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { copyText } from '../../../platform/copyText';
@@ -75,10 +76,10 @@ export function InviteCode({ invite: { code, url } }: { invite: Invite }): React
 
 export function InviteCodeSkeleton(): ReactNode {
   return (
-    <View accessible role="progressbar" aria-label="Loading" className="items-center gap-3 pt-1">
+    <SkeletonGroup className="items-center gap-3 pt-1">
       <Skeleton className="h-[218px] w-[218px] rounded-2xl" />
       <Skeleton className="h-5 w-4/5" />
       <Skeleton className="h-[66px] w-full rounded-xl" />
-    </View>
+    </SkeletonGroup>
   );
 }

@@ -4,9 +4,8 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { DividedList } from '../../../components/DividedList';
 import { SwitchRow } from '../../../components/forms/SwitchRow';
+import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
 import { useLocationPermission } from '../hooks/useLocationPermission';
@@ -46,26 +45,24 @@ export function LocationConsentCard({
   }
 
   return (
-    <Card padding="rows">
-      <DividedList>
-        <ListRow
-          icon={MapPin}
-          title="Location"
-          subtitle={
-            permission === 'denied'
-              ? 'Allow it in your settings to start rides and be found in an SOS.'
-              : 'For nearby clubs, directions, and being found in an SOS.'
-          }
-          action={<PermissionAction />}
-        />
-        <SwitchRow
-          icon={Users}
-          title="Share my location on rides"
-          subtitle="Only with your group, and only while the ride is on."
-          value={isSharing}
-          onChange={changeSharing}
-        />
-      </DividedList>
-    </Card>
+    <ListCard>
+      <ListRow
+        icon={MapPin}
+        title="Location"
+        subtitle={
+          permission === 'denied'
+            ? 'Allow it in your settings to start rides and be found in an SOS.'
+            : 'For nearby clubs, directions, and being found in an SOS.'
+        }
+        action={<PermissionAction />}
+      />
+      <SwitchRow
+        icon={Users}
+        title="Share my location on rides"
+        subtitle="Only with your group, and only while the ride is on."
+        value={isSharing}
+        onChange={changeSharing}
+      />
+    </ListCard>
   );
 }

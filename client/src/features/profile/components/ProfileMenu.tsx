@@ -4,8 +4,7 @@ import History from 'lucide-react-native/icons/history';
 import IdCard from 'lucide-react-native/icons/id-card';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
-import { Card } from '../../../components/Card';
-import { DividedList } from '../../../components/DividedList';
+import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { SignOutRow } from '../../auth/components/SignOutRow';
 
@@ -18,13 +17,11 @@ const MENU_LINKS = [
 
 export function ProfileMenu(): ReactNode {
   return (
-    <Card padding="rows">
-      <DividedList>
-        {MENU_LINKS.map(({ path, ...content }) => (
-          <ListRow key={path} {...content} onPress={() => router.push(path)} />
-        ))}
-        <SignOutRow />
-      </DividedList>
-    </Card>
+    <ListCard>
+      {MENU_LINKS.map(({ path, ...content }) => (
+        <ListRow key={path} {...content} onPress={() => router.push(path)} />
+      ))}
+      <SignOutRow />
+    </ListCard>
   );
 }

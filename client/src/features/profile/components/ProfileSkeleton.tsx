@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Skeleton } from '../../../components/feedback/Skeleton';
+import { SkeletonGroup } from '../../../components/feedback/SkeletonGroup';
 
 export function ProfileSkeleton(): ReactNode {
   return (
-    <View accessible role="progressbar" aria-label="Loading" className="gap-3">
+    <SkeletonGroup className="gap-3">
       <Skeleton className="h-[68px] rounded-2xl" />
       <Skeleton className="h-44 rounded-2xl" />
       <Skeleton className="mt-2 h-4 w-20" />
       <Skeleton className="h-16 rounded-2xl" />
       <Skeleton className="mt-2 h-4 w-32" />
       <Skeleton className="h-24 rounded-2xl" />
-    </View>
+    </SkeletonGroup>
   );
 }

@@ -4,10 +4,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useApiInfiniteQuery } from '../../../api/useApiInfiniteQuery';
 import { useApiQuery } from '../../../api/useApiQuery';
-import { Card } from '../../../components/Card';
-import { DividedList } from '../../../components/DividedList';
 import { CardSkeleton } from '../../../components/feedback/CardSkeleton';
 import { QueryView } from '../../../components/feedback/QueryView';
+import { ListCard } from '../../../components/ListCard';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useDownloadedRoute } from '../../guidance/useDownloadedRoute';
 import { LiveRideButton } from './LiveRideButton';
@@ -50,13 +49,11 @@ function UpcomingRides({ rides }: { rides: RideSummary[] }): ReactNode {
             title="Also coming up"
             action={{ label: 'All rides', onPress: () => router.navigate('/rides') }}
           />
-          <Card padding="rows">
-            <DividedList>
-              {laterRides.map((ride) => (
-                <RideRow key={ride.id} ride={ride} />
-              ))}
-            </DividedList>
-          </Card>
+          <ListCard>
+            {laterRides.map((ride) => (
+              <RideRow key={ride.id} ride={ride} />
+            ))}
+          </ListCard>
         </>
       )}
     </>

@@ -9,8 +9,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Motorbike from 'lucide-react-native/icons/motorbike';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card } from '../../../components/Card';
-import { DividedList } from '../../../components/DividedList';
+import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
@@ -68,28 +67,26 @@ interface AttendanceCardProps {
 export function AttendanceCard({ ride, onEditParticipation }: AttendanceCardProps): ReactNode {
   const ownEntry = findOwnEntry(ride);
   return (
-    <Card padding="rows">
-      <DividedList>
-        <AttendanceSummary ride={ride} />
-        {isRideOpen(ride) && ownEntry && (
-          <ListRow
-            icon={Motorbike}
-            title="Your details"
-            subtitle={describeBike(ownEntry) || 'Bike, pillion and phone number'}
-            onPress={onEditParticipation}
-          />
-        )}
-        {isRideOpen(ride) && hasLimitedSlots(ride) && (
-          <ListRow
-            icon={Hourglass}
-            title="Waitlist"
-            value={ride.waitlistCount > 0 ? `${ride.waitlistCount} waiting` : 'Nobody waiting'}
-          />
-        )}
-        {ride.expenseTotalMinor !== null && (
-          <RideExpensesRow rideId={ride.id} totalMinor={ride.expenseTotalMinor} />
-        )}
-      </DividedList>
-    </Card>
+    <ListCard>
+      <AttendanceSummary ride={ride} />
+      {isRideOpen(ride) && ownEntry && (
+        <ListRow
+          icon={Motorbike}
+          title="Your details"
+          subtitle={describeBike(ownEntry) || 'Bike, pillion and phone number'}
+          onPress={onEditParticipation}
+        />
+      )}
+      {isRideOpen(ride) && hasLimitedSlots(ride) && (
+        <ListRow
+          icon={Hourglass}
+          title="Waitlist"
+          value={ride.waitlistCount > 0 ? `${ride.waitlistCount} waiting` : 'Nobody waiting'}
+        />
+      )}
+      {ride.expenseTotalMinor !== null && (
+        <RideExpensesRow rideId={ride.id} totalMinor={ride.expenseTotalMinor} />
+      )}
+    </ListCard>
   );
 }

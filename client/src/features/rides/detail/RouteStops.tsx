@@ -6,10 +6,9 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { Card } from '../../../components/Card';
-import { DividedList } from '../../../components/DividedList';
 import { Icon } from '../../../components/Icon';
 import { IconText } from '../../../components/IconText';
+import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { openInMaps } from '../../../platform/openInMaps';
@@ -21,24 +20,22 @@ export function RouteStops({ ride }: { ride: Ride }): ReactNode {
   return (
     <>
       <SectionHeader title="Route" detail={formatRouteDuration(ride)} />
-      <Card padding="rows">
-        <DividedList>
-          {ride.waypoints.map((waypoint, index) => {
-            const kind = getWaypointKind(index, ride.waypoints.length);
-            return (
-              <ListRow
-                key={index}
-                leading={<WaypointSymbol kind={kind} />}
-                title={waypoint.label}
-                subtitle={formatWaypointKind(kind, index)}
-                accessibilityLabel={`Open ${waypoint.label} in maps`}
-                trailing={<Icon icon={ExternalLink} color="muted" />}
-                onPress={() => void openInMaps(waypoint)}
-              />
-            );
-          })}
-        </DividedList>
-      </Card>
+      <ListCard>
+        {ride.waypoints.map((waypoint, index) => {
+          const kind = getWaypointKind(index, ride.waypoints.length);
+          return (
+            <ListRow
+              key={index}
+              leading={<WaypointSymbol kind={kind} />}
+              title={waypoint.label}
+              subtitle={formatWaypointKind(kind, index)}
+              accessibilityLabel={`Open ${waypoint.label} in maps`}
+              trailing={<Icon icon={ExternalLink} color="muted" />}
+              onPress={() => void openInMaps(waypoint)}
+            />
+          );
+        })}
+      </ListCard>
       {ride.isApproximate && isRideOpen(ride) && <RouteEstimateNote />}
       {isRideOpen(ride) && (
         <IconText icon={ride.visibility === 'public' ? Globe : Lock}>

@@ -2,7 +2,7 @@ import { hasClubPermission } from '@ghatline/domain/clubs/policy';
 import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Emblem } from '../../../components/Emblem';
 import { SelectField } from '../../../components/forms/SelectField';
@@ -28,7 +28,7 @@ export function AudienceSection({
   errors,
   onChange,
   canChangeClub,
-}: DraftSectionProps & { canChangeClub: boolean }): ReactElement {
+}: DraftSectionProps & { canChangeClub: boolean }): ReactNode {
   const clubOptions = (useOwnClubs().data?.items ?? [])
     .filter(
       ({ id, membership }) => id === draft.clubId || hasClubPermission(membership, 'leadRides'),

@@ -1,6 +1,6 @@
 import { formatTime } from '@ghatline/domain/common/format';
 import { addMilliseconds, MINUTE_MS } from '@ghatline/domain/common/time';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FieldMessage } from '../../../components/forms/FieldMessage';
 import { Text } from '../../../components/Text';
@@ -14,7 +14,7 @@ export function MeetingTimeField({
   draft: { startAt, meetingLeadMs },
   errors,
   onChange,
-}: DraftSectionProps): ReactElement | null {
+}: DraftSectionProps): ReactNode {
   if (startAt === null) return null;
   return (
     <View className="gap-2">

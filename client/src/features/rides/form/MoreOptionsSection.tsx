@@ -2,14 +2,13 @@ import { formatCount, formatTime } from '@ghatline/domain/common/format';
 import { MAX_RIDE_CAPACITY } from '@ghatline/domain/rides/inputSchemas';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { type ReactElement, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { getServerTimeMs } from '../../../api/serverClock';
-import { Card } from '../../../components/Card';
-import { DividedList } from '../../../components/DividedList';
 import { SwitchRow } from '../../../components/forms/SwitchRow';
 import { TextField } from '../../../components/forms/TextField';
 import { Icon } from '../../../components/Icon';
+import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { Touchable } from '../../../components/Touchable';
 import { type RideDraft, toRideFields } from '../core/rideDraft';
@@ -42,7 +41,7 @@ export function MoreOptionsSection({
   canChangeTimes,
   canRepeat,
   ...sectionProps
-}: MoreOptionsSectionProps): ReactElement {
+}: MoreOptionsSectionProps): ReactNode {
   const { draft, errors, onChange } = sectionProps;
   const [isExpanded, setIsExpanded] = useState(false);
   if (!isExpanded && (errors.meetAt ?? errors.capacity ?? errors.notes)) setIsExpanded(true);
@@ -72,17 +71,15 @@ export function MoreOptionsSection({
             error={errors.capacity}
             onChangeText={(capacity) => onChange({ capacity })}
           />
-          <Card padding="rows">
-            <DividedList>
-              <SwitchRow
-                title="Approve each rider"
-                subtitle="Riders ask, and a lead decides"
-                value={draft.requiresApproval}
-                onChange={(requiresApproval) => onChange({ requiresApproval })}
-              />
-              {canRepeat && <RepeatField {...sectionProps} />}
-            </DividedList>
-          </Card>
+          <ListCard>
+            <SwitchRow
+              title="Approve each rider"
+              subtitle="Riders ask, and a lead decides"
+              value={draft.requiresApproval}
+              onChange={(requiresApproval) => onChange({ requiresApproval })}
+            />
+            {canRepeat && <RepeatField {...sectionProps} />}
+          </ListCard>
           <TextField
             label="Notes"
             placeholder="Pace, gear, breakfast stop"

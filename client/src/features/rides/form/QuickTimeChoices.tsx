@@ -1,6 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ChoiceChips } from '../../../components/forms/ChoiceChips';
 import { DateTimePicker } from '../../../components/forms/DateTimePicker';
@@ -24,7 +24,7 @@ export function QuickTimeChoices<Value>({
   formatChoice,
   picker,
   ...chipProps
-}: QuickTimeChoicesProps<Value>): ReactElement {
+}: QuickTimeChoicesProps<Value>): ReactNode {
   const values = choices.slice(0, CHIP_COUNT);
   const selectedValue = chipProps.value;
   if (selectedValue !== undefined && !values.includes(selectedValue)) {

@@ -1,7 +1,7 @@
 import { createRequiredTextSchema } from '@ghatline/domain/common/schemas';
 import { MAX_WAYPOINT_LABEL_LENGTH } from '@ghatline/domain/maps/routeSchemas';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '../../../components/Button';
@@ -22,7 +22,7 @@ export function RenameWaypointSheet({
   label,
   onRename,
   onClose,
-}: RenameWaypointSheetProps): ReactElement {
+}: RenameWaypointSheetProps): ReactNode {
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(renameSchema),
     defaultValues: { label },

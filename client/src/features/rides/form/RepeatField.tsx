@@ -1,7 +1,7 @@
 import { formatDay } from '@ghatline/domain/common/format';
 import { addMilliseconds, toIndiaTime, WEEK_MS } from '@ghatline/domain/common/time';
 import { MAX_REPEAT_COUNT } from '@ghatline/domain/rides/inputSchemas';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { Stepper } from '../../../components/forms/Stepper';
 import { SwitchRow } from '../../../components/forms/SwitchRow';
 import { useServerTime } from '../../../hooks/useServerTime';
@@ -12,7 +12,7 @@ const DEFAULT_REPEAT_COUNT = 4;
 export function RepeatField({
   draft: { startAt, repeatCount },
   onChange,
-}: DraftSectionProps): ReactElement {
+}: DraftSectionProps): ReactNode {
   const now = useServerTime();
   const firstStart = startAt ?? now;
   const lastStart = addMilliseconds(firstStart, (repeatCount - 1) * WEEK_MS);

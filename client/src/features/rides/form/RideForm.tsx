@@ -3,7 +3,7 @@ import type { Ride } from '@ghatline/domain/rides/schemas';
 import Calendar from 'lucide-react-native/icons/calendar';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { type ScrollView, View } from 'react-native';
 import { getServerTimeMs } from '../../../api/serverClock';
 import { Banner } from '../../../components/Banner';
@@ -42,7 +42,7 @@ export function RideForm({
   draftKey,
   baseDraft,
   savedRide,
-}: RideFormProps): ReactElement {
+}: RideFormProps): ReactNode {
   const {
     draft: storedDraft,
     isRestored,

@@ -1,5 +1,5 @@
 import type { Ride } from '@ghatline/domain/rides/schemas';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { CardSkeleton } from '../../../components/feedback/CardSkeleton';
 import { ErrorState } from '../../../components/feedback/ErrorState';
@@ -10,7 +10,7 @@ import type { ScreenHeaderProps } from '../../../components/layout/ScreenHeader'
 interface RideFormLoaderProps {
   rideId: string;
   headerProps: ScreenHeaderProps;
-  children: (ride: Ride) => ReactElement;
+  children: (ride: Ride) => ReactNode;
 }
 
 /** Loads the ride that a form edits or copies. */

@@ -1,7 +1,7 @@
 import { formatRouteDistance, formatRouteDuration } from '@ghatline/domain/maps/routeFormat';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import RouteIcon from 'lucide-react-native/icons/route';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { IconText } from '../../../components/IconText';
@@ -29,7 +29,7 @@ export function RoutePreviewMap({
   waypoints,
   preview: { route, status },
   onChooseOnMap,
-}: RoutePreviewMapProps): ReactElement {
+}: RoutePreviewMapProps): ReactNode {
   const center = useNearbyCoordinate();
 
   if (waypoints.includes(null)) {

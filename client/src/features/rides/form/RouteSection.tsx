@@ -3,7 +3,7 @@ import type { Ride } from '@ghatline/domain/rides/schemas';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import Plus from 'lucide-react-native/icons/plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { type ReactElement, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -25,7 +25,7 @@ export function RouteSection({
   errors: formErrors,
   onChange,
   savedRide,
-}: DraftSectionProps & { savedRide: Ride | undefined }): ReactElement {
+}: DraftSectionProps & { savedRide: Ride | undefined }): ReactNode {
   const { waypoints, routePolyline } = routePlan;
   const preview = useRoutePreview(routePlan, savedRide);
   const [overlay, setOverlay] = useState<OverlayState | null>(null);

@@ -1,5 +1,5 @@
 import { formatDay, formatTime } from '@ghatline/domain/common/format';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FieldMessage } from '../../../components/forms/FieldMessage';
 import { Text } from '../../../components/Text';
@@ -12,7 +12,7 @@ export function StartTimeSection({
   draft: { startAt, clubId },
   errors,
   onChange,
-}: DraftSectionProps): ReactElement {
+}: DraftSectionProps): ReactNode {
   const now = useServerTime();
   const weekendStarts = listWeekendStarts(startAt, now);
   const pickerValue = { value: new Date(startAt ?? now), isEmpty: startAt === null };

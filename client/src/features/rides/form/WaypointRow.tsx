@@ -2,7 +2,7 @@ import type { Waypoint } from '@ghatline/domain/maps/routeSchemas';
 import { getWaypointKind } from '@ghatline/domain/maps/waypointSymbols';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FieldMessage } from '../../../components/forms/FieldMessage';
 import { Icon } from '../../../components/Icon';
@@ -28,7 +28,7 @@ export function WaypointRow({
   error,
   onPress,
   onRemove,
-}: WaypointRowProps): ReactElement {
+}: WaypointRowProps): ReactNode {
   const kind = getWaypointKind(index, waypointCount);
   const kindLabel = formatWaypointKind(kind, index);
   const placeholder = `Choose the ${kind}`;

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { getServerTimeMs } from '../../../api/serverClock';
 import { createBlankDraft, createCopyDraft } from '../core/rideDraft';
 import { RideForm } from '../form/RideForm';
@@ -7,7 +7,7 @@ import { RideFormLoader } from '../form/RideFormLoader';
 
 const HEADER_PROPS = { title: 'Create ride', navigation: 'close', fallbackHref: '/rides' } as const;
 
-export function CreateRideScreen(): ReactElement {
+export function CreateRideScreen(): ReactNode {
   const { clubId, copyFrom } = useLocalSearchParams<{ clubId?: string; copyFrom?: string }>();
   const [openedAt] = useState(getServerTimeMs);
 

@@ -1,14 +1,14 @@
 import { canManageRide, isRideOpen } from '@ghatline/domain/rides/policy';
 import { useLocalSearchParams } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Screen } from '../../../components/layout/Screen';
 import { createEditDraft } from '../core/rideDraft';
 import { RideForm } from '../form/RideForm';
 import { RideFormLoader } from '../form/RideFormLoader';
 
-export function EditRideScreen(): ReactElement {
+export function EditRideScreen(): ReactNode {
   const { id: rideId } = useLocalSearchParams<{ id: string }>();
   const headerProps = {
     title: 'Edit ride',

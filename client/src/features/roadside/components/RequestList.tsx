@@ -3,8 +3,7 @@ import type { RoadsideRequest } from '@ghatline/domain/roadside/schemas';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ComponentProps, ReactNode } from 'react';
-import { Card } from '../../../components/Card';
-import { DividedList } from '../../../components/DividedList';
+import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -27,19 +26,17 @@ export function RequestList({
   return (
     <>
       <SectionHeader title={title} />
-      <Card padding="rows">
-        <DividedList>
-          {requests.map(({ id, issue, placeLabel, createdAt, status }) => (
-            <ListRow
-              key={id}
-              icon={ISSUES[issue].icon}
-              title={ISSUES[issue].label}
-              subtitle={`${placeLabel}\n${formatDayAndTime(createdAt)}`}
-              trailing={<Pill {...STATUS_PILLS[status]} />}
-            />
-          ))}
-        </DividedList>
-      </Card>
+      <ListCard>
+        {requests.map(({ id, issue, placeLabel, createdAt, status }) => (
+          <ListRow
+            key={id}
+            icon={ISSUES[issue].icon}
+            title={ISSUES[issue].label}
+            subtitle={`${placeLabel}\n${formatDayAndTime(createdAt)}`}
+            trailing={<Pill {...STATUS_PILLS[status]} />}
+          />
+        ))}
+      </ListCard>
     </>
   );
 }

@@ -2,8 +2,7 @@ import { formatPhone } from '@ghatline/domain/auth/phone';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../../components/Avatar';
 import type { LabelledAction } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { DividedList } from '../../../components/DividedList';
+import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useSosStore } from '../sending/sosStore';
@@ -16,22 +15,20 @@ export function AudienceSection({ action }: { action?: LabelledAction }): ReactN
   return (
     <>
       <SectionHeader title="Your live location will go to" action={action} />
-      <Card padding="rows">
-        <DividedList>
-          {group.riderCount > 0 && <GroupRow {...group} />}
-          {contacts.map(({ name, phone }) => (
-            <ListRow
-              key={phone}
-              leading={<Avatar id={phone} name={name} />}
-              title={name}
-              subtitle={`SMS to ${formatPhone(phone)}`}
-            />
-          ))}
-          {group.riderCount + contacts.length === 0 && (
-            <ListRow title="Nobody yet" subtitle="Add a contact, or join a ride or a club." />
-          )}
-        </DividedList>
-      </Card>
+      <ListCard>
+        {group.riderCount > 0 && <GroupRow {...group} />}
+        {contacts.map(({ name, phone }) => (
+          <ListRow
+            key={phone}
+            leading={<Avatar id={phone} name={name} />}
+            title={name}
+            subtitle={`SMS to ${formatPhone(phone)}`}
+          />
+        ))}
+        {group.riderCount + contacts.length === 0 && (
+          <ListRow title="Nobody yet" subtitle="Add a contact, or join a ride or a club." />
+        )}
+      </ListCard>
     </>
   );
 }

@@ -2,8 +2,7 @@ import type { SosAlert } from '@ghatline/domain/sos/schemas';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../../components/Avatar';
-import { Card } from '../../../components/Card';
-import { DividedList } from '../../../components/DividedList';
+import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -13,18 +12,16 @@ export function RespondersSection({ responders }: Pick<SosAlert, 'responders'>):
   return (
     <>
       <SectionHeader title="Coming to help" />
-      <Card padding="rows">
-        <DividedList>
-          {responders.map(({ userId, name, photoUrl }) => (
-            <ListRow
-              key={userId}
-              leading={<Avatar id={userId} name={name} photoUrl={photoUrl} />}
-              title={name}
-              trailing={<Pill label="On the way" tone="blue" icon={Navigation} />}
-            />
-          ))}
-        </DividedList>
-      </Card>
+      <ListCard>
+        {responders.map(({ userId, name, photoUrl }) => (
+          <ListRow
+            key={userId}
+            leading={<Avatar id={userId} name={name} photoUrl={photoUrl} />}
+            title={name}
+            trailing={<Pill label="On the way" tone="blue" icon={Navigation} />}
+          />
+        ))}
+      </ListCard>
     </>
   );
 }

@@ -7,12 +7,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { DividedList } from '../../../components/DividedList';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { IconText } from '../../../components/IconText';
 import { Screen } from '../../../components/layout/Screen';
+import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { ContactSheet } from '../contacts/ContactSheet';
 import { useSosAudience } from '../hooks/useSosAudience';
@@ -47,19 +46,17 @@ export function EmergencyContactsScreen(): ReactNode {
             <EmptyState icon={HeartHandshake} title="No contacts yet" message={PURPOSE_TEXT} />
           ) : (
             <>
-              <Card padding="rows">
-                <DividedList>
-                  {contacts.map((contact) => (
-                    <ListRow
-                      key={contact.id}
-                      leading={<Avatar id={contact.phone} name={contact.name} />}
-                      title={contact.name}
-                      subtitle={formatPhone(contact.phone)}
-                      onPress={() => setSheet({ contact })}
-                    />
-                  ))}
-                </DividedList>
-              </Card>
+              <ListCard>
+                {contacts.map((contact) => (
+                  <ListRow
+                    key={contact.id}
+                    leading={<Avatar id={contact.phone} name={contact.name} />}
+                    title={contact.name}
+                    subtitle={formatPhone(contact.phone)}
+                    onPress={() => setSheet({ contact })}
+                  />
+                ))}
+              </ListCard>
               <IconText icon={MessageSquareText}>{PURPOSE_TEXT}</IconText>
               <IconText icon={Lock}>Other riders never see your contacts.</IconText>
             </>

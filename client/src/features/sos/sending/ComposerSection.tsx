@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { DividedList } from '../../../components/DividedList';
+import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
@@ -52,26 +52,24 @@ export function ComposerSection({ fix }: Pick<OwnAlert, 'fix'>): ReactNode {
         />
       </Card>
       {people.length > 0 && (
-        <Card padding="rows">
-          <DividedList>
-            {people.map(({ id, name, phone, subtitle }) => (
-              <ListRow
-                key={id}
-                leading={<Avatar id={id} name={name} />}
-                title={name}
-                subtitle={subtitle}
-                trailing={
-                  <Button
-                    label="Text"
-                    accessibilityLabel={`Text ${name}`}
-                    variant="neutral"
-                    onPress={() => composeSosMessage(ports, [phone])}
-                  />
-                }
-              />
-            ))}
-          </DividedList>
-        </Card>
+        <ListCard>
+          {people.map(({ id, name, phone, subtitle }) => (
+            <ListRow
+              key={id}
+              leading={<Avatar id={id} name={name} />}
+              title={name}
+              subtitle={subtitle}
+              trailing={
+                <Button
+                  label="Text"
+                  accessibilityLabel={`Text ${name}`}
+                  variant="neutral"
+                  onPress={() => composeSosMessage(ports, [phone])}
+                />
+              }
+            />
+          ))}
+        </ListCard>
       )}
     </>
   );

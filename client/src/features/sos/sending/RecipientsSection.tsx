@@ -6,8 +6,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ComponentProps, ReactNode } from 'react';
 import { Avatar } from '../../../components/Avatar';
 import { Banner } from '../../../components/Banner';
-import { Card } from '../../../components/Card';
-import { DividedList } from '../../../components/DividedList';
+import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -62,22 +61,20 @@ export function RecipientsSection({ alert }: { alert: SosAlert }): ReactNode {
         <Banner message="We couldn’t text all your contacts" action={textAction} />
       )}
       <SectionHeader title="Who was alerted" />
-      <Card padding="rows">
-        <DividedList>
-          {renderGroupRow(confirmedCount, 'confirmed')}
-          {renderGroupRow(textedCount, 'sent')}
-          {renderGroupRow(waitingCount, 'waiting')}
-          {[...namedRiders, ...contacts].map(({ id, userId, name, photoUrl, phone, status }) => (
-            <ListRow
-              key={id}
-              leading={<Avatar id={userId ?? phone ?? id} name={name} photoUrl={photoUrl} />}
-              title={name}
-              subtitle={phone ? formatPhone(phone) : 'Rider · not seen yet'}
-              trailing={<Pill {...STATUS_PILLS[status]} />}
-            />
-          ))}
-        </DividedList>
-      </Card>
+      <ListCard>
+        {renderGroupRow(confirmedCount, 'confirmed')}
+        {renderGroupRow(textedCount, 'sent')}
+        {renderGroupRow(waitingCount, 'waiting')}
+        {[...namedRiders, ...contacts].map(({ id, userId, name, photoUrl, phone, status }) => (
+          <ListRow
+            key={id}
+            leading={<Avatar id={userId ?? phone ?? id} name={name} photoUrl={photoUrl} />}
+            title={name}
+            subtitle={phone ? formatPhone(phone) : 'Rider · not seen yet'}
+            trailing={<Pill {...STATUS_PILLS[status]} />}
+          />
+        ))}
+      </ListCard>
     </>
   );
 }
