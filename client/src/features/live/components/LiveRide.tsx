@@ -66,7 +66,7 @@ export function LiveRide({ ride }: { ride: Ride }): ReactNode {
             rideId={ride.id}
             topInset={topInset}
             cameraMode={cameraMode}
-            onCameraModeChange={setCameraMode}
+            onCameraModeChange={(mode) => startTransition(() => setCameraMode(mode))}
           />
         )}
       </Screen>
