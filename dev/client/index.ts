@@ -1,8 +1,8 @@
 import { createPorts } from '@ghatline/client/src/adapters/createPorts';
 import { registerApp } from '@ghatline/client/src/registerApp';
 import { deviceAuthenticator } from './deviceAuthenticator';
+import { createLocationFakes } from './locationFakes';
 import { getDevServerUrl } from './serverUrl';
-import { createLocationFakes } from './simulatedLocation';
 
 const ports = createPorts(getDevServerUrl());
 registerApp({ ...ports, ...createLocationFakes(ports), deviceAuthenticator });

@@ -8,8 +8,7 @@ import { useSessionStore } from '@ghatline/client/src/session/sessionStore';
 import { findOwnEntry } from '@ghatline/domain/rides/participants';
 import type { Fix } from '@ghatline/domain/tracking/pings';
 import { createRouteMotion } from '../demo/routeMotion';
-
-const FIX_INTERVAL_MS = 1000;
+import { createPolledLocationUpdates } from './polledLocationUpdates';
 
 /** On the route of the tracked ride, or else at the centre of the rider's city. */
 async function getSimulatedFix({ apiClient }: Ports): Promise<Fix | null> {
@@ -32,8 +31,6 @@ async function getSimulatedFix({ apiClient }: Ports): Promise<Fix | null> {
 /** Only under `npm run dev`: in the export that tests use, Playwright sets the browser's location. */
 export function createLocationFakes(ports: Ports): Partial<Ports> {
   if (!process.env.EXPO_PUBLIC_DEV_API_PORT) return {};
-  let handleFixes: ((fixes: Fix[]) => Promise<void>) | undefined;
-  let timer: ReturnType<typeof setInterval> | undefined;
 
   /** It never prompts. Blocking location in the browser shows the app's denied states. */
   async function getPermission(): Promise<LocationPermission> {
@@ -44,26 +41,11 @@ export function createLocationFakes(ports: Ports): Partial<Ports> {
     return (await getPermission()) === 'granted' ? getSimulatedFix(ports).catch(() => null) : null;
   }
 
-  async function emitFix(): Promise<void> {
-    const fix = await getPosition();
-    if (fix) await handleFixes?.([fix]);
-  }
-
-  return {
-    locationProvider: {
-      getPermission,
-      requestPermission: getPermission,
-      getCurrentPosition: getPosition,
-      getLastKnownPosition: getPosition,
-    },
-    locationUpdates: {
-      setHandler: (handler) => void (handleFixes = handler),
-      async start() {
-        if ((await getPermission()) === 'denied') throw new Error('location permission is denied');
-        clearInterval(timer);
-        timer = setInterval(() => void emitFix(), FIX_INTERVAL_MS);
-      },
-      stop: () => Promise.resolve(clearInterval(timer)),
-    },
+  const locationProvider = {
+    getPermission,
+    requestPermission: getPermission,
+    getCurrentPosition: getPosition,
+    getLastKnownPosition: getPosition,
   };
+  return { locationProvider, locationUpdates: createPolledLocationUpdates(locationProvider) };
 }
