@@ -175,7 +175,9 @@ test('acceptance check 10: only the eligible club shows the roadside card, which
   await expect(getButton(page, 'Call 1033')).toBeVisible();
   await getButton(page, 'Request help').click();
   await page.getByRole('radio', { name: 'Puncture' }).click();
-  await expect(getButton(page, /^Location: Near/)).toBeVisible();
+  await getButton(page, /^Location: Near/).click();
+  await getButton(page, 'Use my location').click();
+  await expect(getHeading(page, 'Your location')).toBeHidden();
   await getButton(page, 'Send request').click();
   await expect(getVisibleText(page, /^Open$/)).toBeVisible();
   await server.db.executeStatement(sql`UPDATE roadside_requests SET status = 'assigned'`);

@@ -63,7 +63,10 @@ export function RequestSheet({
         isOpen={isPickingPlace}
         title="Your location"
         near={place.field.value}
-        onSelect={place.field.onChange}
+        onSelect={(selectedPlace) => {
+          setIsPickingPlace(false);
+          place.field.onChange(selectedPlace);
+        }}
         onClose={() => setIsPickingPlace(false)}
       />
     </Sheet>
