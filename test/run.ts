@@ -3,10 +3,9 @@ import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { runProgram } from '@ghatline/server/composition/program';
 import { PROJECT_DIRECTORY } from '@ghatline/server/composition/settings';
-import { dropDatabase } from '../dev/database';
 import { runCommand } from './support/runCommand';
 import { buildTestApp } from './support/testApp';
-import { prepareTemplateDatabase } from './support/testDatabase';
+import { runWithTemplateDatabase } from './support/testDatabase';
 
 const NODE_TEST_DIRECTORIES = ['test', 'domain/src', 'server/src', 'client/src'];
 
@@ -44,15 +43,11 @@ async function runStage(name: string, run: () => Promise<boolean | void>) {
 }
 
 await runProgram(async () => {
-  // Starting a server on the template also builds the map data.
-  const templateName = await prepareTemplateDatabase();
-  try {
+  await runWithTemplateDatabase(async () => {
     const appBuild = runStage('app build', buildTestApp);
     await runStage('unit and API tests', runNodeTests);
     await runStage('component tests', () => runCommand('npm', ['test', '--workspace', 'client']));
     if (await appBuild) await runStage('browser tests', () => runCommand('playwright', ['test']));
-  } finally {
-    await dropDatabase(templateName);
-  }
+  });
   console.log(`\n${summaryLines.join('\n')}`);
 });

@@ -1,95 +1,100 @@
 import { getDemoClub } from '../../dev/demo/clubCatalog';
 import { addTestMember, createTestClub } from '../support/clubs';
-import { createTestRide } from '../support/rides';
-import { defineScene, defineStateScenes } from './support/scenes';
+import { defineScene, defineScreen } from './support/scenes';
+import { tapButtons } from './support/steps';
 
 const clubId = getDemoClub('Kaapi & Corners').id;
 const path = `/club/${clubId}`;
+const membersPath = `${path}?tab=members`;
+const announcementsPath = `${path}/announcements`;
 const outsiderPath = `/club/${getDemoClub('Monsoon Mile Tourers').id}`;
 
-function tapButtons(...names) {
-  return async ({ page }) => {
-    for (const name of names) await page.getByRole('button', { name }).last().click();
+function typeSearch(query) {
+  return ({ page }) => page.getByRole('textbox').fill(query);
+}
+
+function createNewClubScene(suffix = '') {
+  return {
+    login: 'emptyRider',
+    path: async ({ api }) =>
+      `/club/${(await createTestClub({ api }, { name: 'Sunday Throttle', privacy: 'approval' })).id}${suffix}`,
   };
 }
 
-const MAIN_SCENES = {
-  'clubs-list': { path: '/clubs' },
-  'clubs-detail': { path },
-  'clubs-members': { path: `${path}?tab=members` },
-  'clubs-about': { path: `${path}?tab=about` },
-  'clubs-requests': { path: `${path}/requests` },
-  'clubs-announcements': { path: `${path}/announcements` },
-  'clubs-audit-log': { path: `${path}/audit-log` },
-  'clubs-banned': { path: `${path}/banned` },
-  'clubs-edit': { path: `${path}/edit` },
-};
-
-for (const [name, scene] of Object.entries(MAIN_SCENES)) {
-  defineScene(name, scene);
-  defineStateScenes(name, scene);
-}
-
+defineScreen('clubs-list', { path: '/clubs' });
 defineScene('clubs-list-newcomer', { login: 'emptyRider', path: '/clubs' });
-defineScene('clubs-search', {
-  path: '/clubs',
-  prepare: ({ page }) => page.getByRole('textbox').fill('ridres'),
+defineScene('clubs-search', { path: '/clubs', prepare: typeSearch('ridres') });
+defineScene('clubs-search-empty', { path: '/clubs', prepare: typeSearch('qqqqzz') });
+
+const PATH_SUFFIXES = {
+  detail: '',
+  members: '?tab=members',
+  about: '?tab=about',
+  requests: '/requests',
+  announcements: '/announcements',
+  'audit-log': '/audit-log',
+};
+for (const [name, suffix] of Object.entries(PATH_SUFFIXES)) {
+  defineScreen(`clubs-${name}`, { path: path + suffix });
+  defineScene(`clubs-${name}-empty`, createNewClubScene(suffix));
+}
+defineScreen('clubs-banned', {
+  async path({ api, server }) {
+    const rider = await server.createTestUser({ name: 'Rakesh Verma' });
+    await addTestMember({ api }, clubId, rider);
+    await api.removeMember({ clubId, userId: rider.id, ban: true });
+    return `${path}/banned`;
+  },
 });
-defineScene('clubs-join-by-code', { path: '/clubs', prepare: tapButtons('Join by code') });
-defineScene('clubs-create', { path: '/club/new' });
-defineScene('clubs-outsider', { path: outsiderPath });
-defineScene('clubs-join-form', { path: outsiderPath, prepare: tapButtons('Ask to join') });
-defineScene('clubs-invite', { path, prepare: tapButtons('Invite riders') });
-defineScene('clubs-options', { path, prepare: tapButtons('Club options') });
-defineScene('clubs-delete', { path, prepare: tapButtons('Club options', 'Delete club') });
-defineScene('clubs-member', { path: `${path}?tab=members`, prepare: tapButtons('Kiran Shetty') });
-defineScene('clubs-member-remove', {
-  path: `${path}?tab=members`,
-  prepare: tapButtons('Kiran Shetty', 'Remove from club'),
-});
-defineScene('clubs-decline', { path: `${path}/requests`, prepare: tapButtons('Decline Sameer') });
+defineScene('clubs-banned-empty', createNewClubScene('/banned'));
+defineScreen('clubs-outsider', { path: outsiderPath }, ['long-content']);
 defineScene('clubs-requests-selected', {
   path: `${path}/requests`,
   async prepare({ page }) {
     for (const name of ['Sameer', 'Pooja']) await page.getByRole('checkbox', { name }).click();
   },
 });
-defineScene('clubs-announce', {
-  path: `${path}/announcements`,
-  prepare: tapButtons('New announcement'),
-});
 
-async function createClubWithLongContent({ server, api }) {
-  const club = await createTestClub(
-    { api },
-    {
-      name: 'Thiruvananthapuram Long-Distance Motorcycle Touring Society',
-      city: 'Thiruvananthapuram',
-      lat: 8.52,
-      lng: 76.94,
-    },
-  );
-  const name = 'Venkatanarasimha Rajuvaripeta Subrahmanyam Krishnamoorthy';
-  await addTestMember({ api }, club.id, await server.createTestUser({ name }), 'lead');
-  return `/club/${club.id}`;
+defineScreen('clubs-create', { path: '/club/new' }, ['offline']);
+defineScene('clubs-create-invalid', { path: '/club/new', prepare: tapButtons('Create club') });
+defineScreen('clubs-edit', { path: `${path}/edit` });
+
+/** Each sheet's path, and the buttons that open it. */
+const SHEETS = {
+  'join-form': [outsiderPath, 'Ask to join'],
+  options: [path, 'Club options'],
+  delete: [path, 'Club options', 'Delete club'],
+  leave: [path, 'Club options', 'Leave club'],
+  member: [membersPath, 'Kiran Shetty'],
+  'member-remove': [membersPath, 'Kiran Shetty', 'Remove from club'],
+  decline: [`${path}/requests`, 'Decline Sameer'],
+  announce: [announcementsPath, 'New announcement'],
+  'announcement-options': [announcementsPath, 'Announcement options'],
+};
+for (const [name, [sheetPath, ...buttonNames]] of Object.entries(SHEETS)) {
+  const scene = { path: sheetPath, prepare: tapButtons(...buttonNames) };
+  defineScreen(`clubs-${name}`, scene, ['long-content']);
 }
-
-defineScene('clubs-long-content', { login: 'emptyRider', path: createClubWithLongContent });
-defineScene('clubs-hand-over', {
-  login: 'emptyRider',
-  path: createClubWithLongContent,
+defineScene('clubs-announcement-delete', {
+  path: announcementsPath,
+  prepare: tapButtons('Announcement options', 'Delete'),
+});
+defineScene('clubs-leave-alone', {
+  ...createNewClubScene(),
   prepare: tapButtons('Club options', 'Leave club'),
 });
-
-defineScene('invites-expired', { path: '/invite/A3A3A3A3' });
-defineScene('invites-private-ride', {
-  async path({ server }) {
-    const creator = await server.createTestUser();
-    const ride = await createTestRide(creator, { visibility: 'private' });
-    return `/invite/${(await creator.api.getRideInvite({ rideId: ride.id })).code}`;
+defineScreen(
+  'clubs-hand-over',
+  {
+    login: 'emptyRider',
+    async path({ api, server }) {
+      const { id } = await createTestClub({ api }, { name: 'Sunday Throttle' });
+      for (const name of ['Bala Nair', 'Chitra Rao']) {
+        await addTestMember({ api }, id, await server.createTestUser({ name }));
+      }
+      return `/club/${id}`;
+    },
+    prepare: tapButtons('Club options', 'Leave club'),
   },
-});
-defineScene('invites-landing-page', {
-  path,
-  prepare: async ({ page, api }) => page.goto((await api.getClubInvite({ clubId })).url),
-});
+  ['long-content'],
+);

@@ -1,9 +1,8 @@
 import { chooseCity } from '../e2e/support/places';
-import { defineScene, defineStateScenes } from './support/scenes';
+import { defineScene, defineScreen } from './support/scenes';
 
-defineScene('deals', { path: '/deals' });
+defineScreen('deals', { path: '/deals' });
 defineScene('deals-empty', {
   path: '/deals',
   prepare: ({ page }) => chooseCity(page, 'Thiruvananthapuram'),
 });
-defineStateScenes('deals', { path: '/deals' });

@@ -1,17 +1,20 @@
-import { getButton } from '../e2e/support/app';
 import { connectTestLocker } from '../support/documents';
-import { defineScene, defineStateScenes } from './support/scenes';
+import { defineScene, defineScreen } from './support/scenes';
+import { tapButtons } from './support/steps';
 
 async function getConnectedPath(context) {
   await connectTestLocker(context);
   return '/documents';
 }
 
-defineScene('documents-connect', { login: 'emptyRider', path: '/documents' });
-defineScene('documents', { path: getConnectedPath });
-defineStateScenes('documents', { path: getConnectedPath });
+function createLockerScene(...buttonNames) {
+  return { path: getConnectedPath, prepare: tapButtons(...buttonNames) };
+}
 
+defineScreen('documents', createLockerScene(), ['loading', 'error', 'offline']);
+defineScene('documents-empty', { login: 'emptyRider', path: '/documents' });
 defineScene('documents-expired', {
+  expectsHttpError: true,
   async path(context) {
     const path = await getConnectedPath(context);
     const { lockerClient } = context.server;
@@ -19,19 +22,12 @@ defineScene('documents-expired', {
     return path;
   },
 });
+defineScene('documents-options', createLockerScene('Locker options'));
+defineScene('documents-disconnect', createLockerScene('Locker options', 'Disconnect locker'));
 
-defineScene('documents-prompt', {
-  path: getConnectedPath,
-  prepare: ({ page }) => getButton(page, 'View Driving licence').click(),
-});
-
-for (const name of ['licence', 'registration', 'insurance']) {
-  defineScene(`documents-${name}`, {
-    path: getConnectedPath,
-    async prepare({ page }) {
-      await getButton(page, name).click();
-      await getButton(page, 'Authenticate').click();
-      await page.getByRole('img', { name: 'page 1' }).waitFor();
-    },
-  });
-}
+defineScreen(
+  'documents-viewer',
+  { ...createLockerScene('licence', 'Authenticate'), endpointName: 'getDocumentPages' },
+  ['loading', 'error'],
+);
+defineScene('documents-viewer-locked', createLockerScene('licence'));

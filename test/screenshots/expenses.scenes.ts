@@ -2,13 +2,11 @@ import { getButton } from '../e2e/support/app';
 import { addExpenseOnScreen } from '../e2e/support/expenses';
 import { createExpenseInput } from '../support/expenses';
 import { createRideInput, createTestRiders, joinTestRide } from '../support/rides';
-import { defineScene, defineStateScenes } from './support/scenes';
+import { defineScene, defineScreen } from './support/scenes';
+import { getRidePath, tapButtons } from './support/steps';
 
 function getCoorgPath(suffix) {
-  return async ({ api }) => {
-    const { items } = await api.listRides({ scope: 'history' });
-    return `/ride/${items.find(({ title }) => title === 'New Year in Coorg').id}${suffix}`;
-  };
+  return getRidePath('New Year in Coorg', suffix);
 }
 
 function createLongLedger(suffix) {
@@ -19,7 +17,6 @@ function createLongLedger(suffix) {
       name: 'Venkatanarasimharajuvaripeta Subrahmanyam',
     });
     await joinTestRide(ride, [payer, ...(await createTestRiders(server, 98))]);
-    await api.updateRide({ rideId: ride.id, visibility: 'private' });
     const description = 'Rooms, tents and sleeping bags for three nights beside the lake';
     for (const amountMinor of [10_000_050, 99_999_999]) {
       await api.saveExpense(createExpenseInput(ride.id, payer, amountMinor, { description }));
@@ -31,14 +28,21 @@ function createLongLedger(suffix) {
 const path = getCoorgPath('/expenses');
 const settlePath = getCoorgPath('/expenses?tab=settle');
 
-defineScene('expenses-list', { path });
-defineStateScenes('expenses', { path });
-defineScene('expenses-ride', { path: getCoorgPath('') });
-defineScene('expenses-settle', { path: settlePath });
-defineScene('expenses-detail', { path, prepare: ({ page }) => getButton(page, /^Fuel/).click() });
-defineScene('expenses-payment', {
-  path: settlePath,
-  prepare: ({ page }) => getButton(page, 'Record a payment').click(),
+defineScreen('expenses-list', { path });
+defineScreen('expenses-settle', { path: settlePath });
+defineScreen('expenses-detail', { path, prepare: tapButtons(/^Fuel/) }, ['long-content']);
+defineScene('expenses-delete', { path, prepare: tapButtons(/^Homestay/, 'Delete') });
+defineScreen('expenses-payment', { path: settlePath, prepare: tapButtons('Record a payment') }, [
+  'long-content',
+]);
+defineScene('expenses-undo-payment', { path: settlePath, prepare: tapButtons(/^Paid: /) });
+defineScreen('expenses-edit', {
+  async path({ api }) {
+    const ride = await api.createRide(createRideInput());
+    const input = createExpenseInput(ride.id, await api.getCurrentUser({}), 165_984);
+    await api.saveExpense(input);
+    return `/ride/${ride.id}/expense?expenseId=${input.expenseId}`;
+  },
 });
 defineScene('expenses-form', {
   path: getCoorgPath('/expense'),
@@ -62,15 +66,12 @@ defineScene('expenses-waiting', {
   state: 'offline',
   prepare: ({ page }) => addExpenseOnScreen(page, 'Chai', '180'),
 });
-defineScene('expenses-empty', {
-  login: 'emptyRider',
-  async path({ api }) {
-    const ride = await api.createRide(createRideInput({ visibility: 'private' }));
-    return `/ride/${ride.id}/expenses`;
-  },
-});
-defineScene('expenses-long-list', { login: 'emptyRider', path: createLongLedger('/expenses') });
-defineScene('expenses-long-settle', {
-  login: 'emptyRider',
-  path: createLongLedger('/expenses?tab=settle'),
-});
+for (const [name, suffix] of Object.entries({
+  list: '/expenses',
+  settle: '/expenses?tab=settle',
+})) {
+  defineScene(`expenses-${name}-empty`, {
+    path: async ({ api }) => `/ride/${(await api.createRide(createRideInput())).id}${suffix}`,
+  });
+  defineScene(`expenses-${name}-large-amounts`, { path: createLongLedger(suffix) });
+}

@@ -7,7 +7,8 @@ import {
 import { getButton } from '../e2e/support/app';
 import { createLocationOptions, moveTo } from '../e2e/support/location';
 import { BENGALURU, createActiveTestRide, MANDYA, MYSURU } from '../support/rides';
-import { defineScene, defineStateScenes } from './support/scenes';
+import { defineScene, defineScreen } from './support/scenes';
+import { getRidePath } from './support/steps';
 
 const LEAD_KM = 44;
 const FIRST_NAMES = ['Anil', 'Bhavana', 'Chetan', 'Deepa', 'Imran', 'Leela', 'Venkataramanan'];
@@ -41,6 +42,8 @@ const GROUP = [
   { name: 'Nisha Kamath' },
 ];
 
+const PAIR = GROUP.slice(0, 1);
+
 /** A ride that the scene's rider leads. Each of `riders` is `gapKm` behind, or has no position. */
 function getLivePath(riders) {
   return async ({ server, api }) => {
@@ -51,8 +54,6 @@ function getLivePath(riders) {
     const { id: rideId } = await createActiveTestRide({ api }, users, {
       waypoints: [BENGALURU, MANDYA, MYSURU],
     });
-    // Other scenes list the public rides of the same server.
-    await api.updateRide({ rideId, visibility: 'private' });
     const route = await api.getRideRoute({ rideId });
     for (const [index, { gapKm, ageMinutes = 0, role }] of riders.entries()) {
       const user = users[index];
@@ -86,17 +87,18 @@ function createLiveScene(riders, ...buttonNames) {
   };
 }
 
-defineScene('live-follow', createLiveScene(GROUP));
+defineScreen('live', createLiveScene(GROUP));
+defineScene('live-empty', createLiveScene([], 'Show 1 rider'));
 defineScene('live-group', createLiveScene(GROUP, 'Show the whole group'));
-defineScene('live-riders', createLiveScene(GROUP, 'Show 23 riders'));
-defineScene('live-end-ride', createLiveScene(GROUP, 'End ride'));
+defineScreen('live-riders', createLiveScene(GROUP, 'Show 23 riders'), ['long-content']);
+defineScene('live-end-ride', createLiveScene(PAIR, 'End ride'));
+defineScene('live-finish', createLiveScene(PAIR, 'Show 2 riders', 'Finish my ride'));
 defineScene('live-fuel-stop', createLiveScene(createCrowd(99, 0, 0.0004), 'Show the whole group'));
-defineScene('live-no-location', { login: 'emptyRider', path: getLivePath(GROUP) });
-defineStateScenes('live', createLiveScene(GROUP));
-
-defineScene('live-summary', {
-  async path({ api }) {
-    const { items } = await api.listRides({ scope: 'history' });
-    return `/ride/${items.find(({ title }) => title === 'New Year in Coorg').id}`;
-  },
+defineScene('live-no-location', { login: 'emptyRider', path: getLivePath(PAIR) });
+defineScene('live-not-started', { path: getRidePath('Yercaud', '/live') });
+defineScene('live-share-location', {
+  login: 'emptyRider',
+  path: async ({ api }) => `/ride/${(await createActiveTestRide({ api })).id}/live`,
+  contextOptions: createLocationOptions(BENGALURU),
+  prepare: ({ page }) => page.getByRole('switch', { name: 'Share my location' }).click(),
 });

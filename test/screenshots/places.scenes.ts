@@ -1,40 +1,38 @@
 import type { Page } from '@playwright/test';
+import { getButton } from '../e2e/support/app';
 import { waitForMap } from '../e2e/support/map';
 import { choosePlace } from '../e2e/support/places';
-import { defineScene } from './support/scenes';
+import { defineScene, defineScreen } from './support/scenes';
+import { tapButtons } from './support/steps';
 
-function definePickerScene(
-  name: string,
-  preparePicker: (page: Page) => Promise<unknown>,
-  state?: 'offline' | 'large-text',
-) {
-  defineScene(`place-picker-${name}`, {
+function createPickerScene(preparePicker: (page: Page) => Promise<unknown>) {
+  return {
     path: '/ride/new',
-    state,
+    endpointName: 'searchPlaces',
     async prepare({ page }) {
-      await page.getByRole('button', { name: 'Choose the start' }).click();
+      await getButton(page, 'Choose the start').click();
       await preparePicker(page);
     },
-  });
+  };
 }
 
-function typeQuery(page: Page, query: string) {
-  return page.getByRole('textbox', { name: 'Search for a place' }).fill(query);
+function createSearchScene(query: string) {
+  return createPickerScene((page) =>
+    page.getByRole('textbox', { name: 'Search for a place' }).fill(query),
+  );
 }
 
-definePickerScene('recent', (page) => choosePlace(page, 'Cubbon Park'));
-definePickerScene('results', (page) => typeQuery(page, 'ma'));
-definePickerScene('empty', (page) => typeQuery(page, 'qqqqzz'));
-definePickerScene('large-text', (page) => typeQuery(page, 'dadra'), 'large-text');
-definePickerScene('offline', (page) => page.getByText('No connection').waitFor(), 'offline');
-definePickerScene('map', async (page) => {
+async function tapMap(page: Page) {
   const picker = page.getByRole('dialog');
-  await picker.getByRole('button', { name: 'Choose on map' }).click();
+  await getButton(picker, 'Choose on map').click();
   await (await waitForMap(picker)).click({ position: { x: 150, y: 240 } });
-});
+}
 
-defineScene('city-picker', {
-  login: 'newRider',
-  path: '/',
-  prepare: ({ page }) => page.getByRole('button', { name: 'City' }).click(),
-});
+defineScreen('place-picker', createSearchScene('dadra'), ['loading', 'error', 'offline']);
+defineScene('place-picker-empty', createSearchScene('qqqqzz'));
+defineScene(
+  'place-picker-recent',
+  createPickerScene((page) => choosePlace(page, 'Cubbon Park')),
+);
+defineScene('place-picker-map', createPickerScene(tapMap));
+defineScene('city-picker', { login: 'newRider', path: '/', prepare: tapButtons(/^City/) });

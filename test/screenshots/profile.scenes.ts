@@ -1,5 +1,6 @@
 import { getButton } from '../e2e/support/app';
-import { defineScene, defineStateScenes } from './support/scenes';
+import { defineScene, defineScreen } from './support/scenes';
+import { tapButtons } from './support/steps';
 
 const riderScene = {
   async path({ api }) {
@@ -12,20 +13,34 @@ const riderScene = {
 const nearbyRidersScene = {
   path: '/clubs',
   prepare: ({ page }) => page.getByRole('tab', { name: 'Riders' }).click(),
+  endpointName: 'listNearbyRiders',
 };
 
-function pressButton(name) {
-  return ({ page }) => getButton(page, name).click();
-}
-
+defineScreen('profile', { path: '/profile' });
 defineScene('profile-empty', { login: 'emptyRider', path: '/profile' });
-defineScene('profile-achievements', { path: '/profile', prepare: pressButton('First ride') });
-defineStateScenes('profile', { path: '/profile' });
-defineScene('ride-history', { path: '/ride-history' });
+defineScene('profile-achievements', { path: '/profile', prepare: tapButtons('First ride') });
+defineScene('profile-sign-out', { path: '/profile', prepare: tapButtons('Sign out') });
+defineScreen('profile-edit', { path: '/edit-profile' }, ['offline', 'long-content']);
 
-defineScene('garage', { path: '/garage' });
+defineScreen('garage', { path: '/garage' });
 defineScene('garage-empty', { login: 'emptyRider', path: '/garage' });
-defineScene('garage-edit', { path: '/garage', prepare: pressButton('Himalayan') });
+defineScreen('garage-edit', { path: '/garage', prepare: tapButtons('Himalayan') }, [
+  'long-content',
+]);
+defineScreen(
+  'garage-remove',
+  { path: '/garage', prepare: tapButtons('Himalayan', 'Remove from garage') },
+  ['long-content'],
+);
+defineScene('garage-discard', {
+  path: '/garage',
+  async prepare({ page }) {
+    await getButton(page, 'Add a bike').click();
+    await page.getByRole('textbox', { name: 'Make' }).fill('Jawa');
+    await page.keyboard.press('Escape');
+    await page.getByRole('heading', { name: 'Discard changes?' }).waitFor();
+  },
+});
 defineScene('garage-invalid', {
   path: '/garage',
   async prepare({ page }) {
@@ -34,20 +49,15 @@ defineScene('garage-invalid', {
     await getButton(page, 'Save bike').click();
   },
 });
-defineStateScenes('garage', { path: '/garage' });
 
-defineScene('nearby-riders', nearbyRidersScene);
-defineScene('nearby-riders-no-club', { ...nearbyRidersScene, login: 'emptyRider' });
-defineScene('rider', riderScene);
+defineScreen('nearby-riders', nearbyRidersScene);
+defineScene('nearby-riders-empty', { ...nearbyRidersScene, login: 'emptyRider' });
+defineScreen('rider', riderScene);
 defineScene('rider-hidden', {
+  expectsHttpError: true,
   path: async ({ server }) => `/rider/${(await server.createTestUser()).id}`,
 });
-defineStateScenes('rider', riderScene);
 
-defineScene('privacy', { path: '/privacy' });
-defineScene('privacy-large-text', { path: '/privacy', state: 'large-text' });
+defineScreen('privacy', { path: '/privacy' }, ['offline']);
 defineScene('privacy-who-sees-what', { path: '/privacy/who-sees-what' });
-defineScene('privacy-deletion', {
-  path: '/privacy',
-  prepare: pressButton('Request data deletion'),
-});
+defineScene('privacy-deletion', { path: '/privacy', prepare: tapButtons('Request data deletion') });

@@ -1,17 +1,13 @@
 import { getDemoClub } from '../../dev/demo/clubCatalog';
 import { choosePlace } from '../e2e/support/places';
 import { chooseRouteEnds } from '../e2e/support/rideForm';
-import { defineScene, defineStateScenes } from './support/scenes';
+import { createRideInput } from '../support/rides';
+import { defineScene, defineScreen } from './support/scenes';
+import { getRidePath, tapButtons } from './support/steps';
 
-async function getEditPath({ api }) {
-  const { items } = await api.listRides({ scope: 'mine' });
-  const ride = items.find(
-    ({ state, creatorId, viewer }) => state === 'planned' && creatorId === viewer.userId,
-  );
-  return `/ride/${ride.id}/edit`;
-}
+const editPath = getRidePath('Coffee country run', '/edit');
 
-defineScene('ride-form-empty', { login: 'emptyRider', path: '/ride/new' });
+defineScreen('ride-form-empty', { login: 'emptyRider', path: '/ride/new' }, ['offline']);
 
 defineScene('ride-form-filled', {
   path: `/ride/new?clubId=${getDemoClub('Kaapi & Corners').id}`,
@@ -33,6 +29,7 @@ defineScene('ride-form-options', {
 });
 
 defineScene('ride-form-invalid', {
+  expectsHttpError: true,
   path: '/ride/new',
   async prepare({ page }) {
     await chooseRouteEnds(page, 'Mangaluru', '13.0, 73.9');
@@ -42,9 +39,16 @@ defineScene('ride-form-invalid', {
   },
 });
 
-defineScene('ride-form-waypoint', {
-  path: getEditPath,
-  prepare: ({ page }) => page.getByRole('button', { name: /^End: / }).click(),
-});
+defineScreen('ride-form-edit', { path: editPath });
+defineScene('ride-form-club', { path: '/ride/new', prepare: tapButtons(/^Club/) });
+defineScene('ride-form-waypoint', { path: editPath, prepare: tapButtons(/^End: /) });
+defineScene('ride-form-rename', { path: editPath, prepare: tapButtons(/^End: /, 'Rename') });
 
-defineStateScenes('ride-form-edit', { path: getEditPath });
+defineScene('ride-form-series', {
+  path: async ({ api }) =>
+    `/ride/${(await api.createRide(createRideInput({ repeatCount: 3 }))).id}/edit`,
+  async prepare({ page }) {
+    await page.getByLabel('Title').fill('Mysuru dosa run');
+    await page.getByRole('button', { name: 'Save ride' }).click();
+  },
+});

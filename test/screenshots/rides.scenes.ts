@@ -1,6 +1,3 @@
-import type { ApiClient } from '@ghatline/domain/contract/apiClient';
-import type { Page } from '@playwright/test';
-import { waitForMap } from '../e2e/support/map';
 import {
   BENGALURU,
   createRideInput,
@@ -8,80 +5,81 @@ import {
   joinTestRide,
   MYSURU,
 } from '../support/rides';
-import { defineScene, defineStateScenes } from './support/scenes';
+import { defineScene, defineScreen } from './support/scenes';
+import { getRidePath, tapButtons } from './support/steps';
 
-function getRidePath(title: string, suffix = '') {
-  return async ({ api }: { api: ApiClient }) => {
-    const pages = await Promise.all(
-      ['discover', 'history'].map((scope) => api.listRides({ scope })),
-    );
-    const ride = pages.flatMap(({ items }) => items).find((item) => item.title.includes(title));
-    return `/ride/${ride.id}${suffix}`;
-  };
-}
-
-function clickButtons(...names: string[]) {
-  return async ({ page }: { page: Page }) => {
-    await waitForMap(page);
-    for (const name of names) await page.getByRole('button', { name }).last().click();
-  };
-}
-
-function selectTab(name: string) {
-  return ({ page }: { page: Page }) => page.getByRole('tab', { name }).click();
-}
-
+const SHILLONG = { city: 'Shillong', cityLat: 25.57, cityLng: 91.88 };
 const path = getRidePath('Coffee country run');
-const prepare = clickButtons();
+const participantsPath = getRidePath('Coffee country run', '/participants');
 
-defineScene('rides-mine', { path: '/rides' });
-defineScene('rides-discover', {
-  login: 'emptyRider',
-  path: '/rides',
-  prepare: selectTab('Discover'),
-});
-defineScene('rides-past', { path: '/rides', prepare: selectTab('Past') });
-defineScene('rides-empty', { login: 'emptyRider', path: '/rides' });
-defineStateScenes('rides', { path: '/rides' });
+for (const [name, scope] of Object.entries({
+  mine: 'mine',
+  discover: 'discover',
+  past: 'history',
+})) {
+  const tabPath = `/rides?scope=${scope}`;
+  defineScreen(`rides-${name}`, { path: tabPath });
+  defineScene(`rides-${name}-empty`, {
+    login: 'emptyRider',
+    path: ({ api }) => api.updateProfile(SHILLONG).then(() => tabPath),
+  });
+}
+defineScreen('ride-history', { path: '/ride-history' });
+defineScene('ride-history-empty', { login: 'emptyRider', path: '/ride-history' });
 
-defineScene('ride-detail', { login: 'member', path, prepare });
-defineScene('ride-detail-lead', { path: getRidePath('Yercaud'), prepare });
-defineScene('ride-detail-outsider', { path: getRidePath('Maddur'), prepare });
-defineScene('ride-detail-check-in', { login: 'member', path: getRidePath('Nandi'), prepare });
-defineScene('ride-detail-cancelled', { path: getRidePath('dosa dash'), prepare });
-defineStateScenes('ride-detail', { path });
-
-defineScene('ride-menu', { path, prepare: clickButtons('Ride options') });
-defineScene('ride-invite', { path, prepare: clickButtons('Invite riders') });
-defineScene('ride-own-details', { path, prepare: clickButtons('Your details') });
-defineScene('ride-cancel', { path, prepare: clickButtons('Ride options', 'Cancel ride') });
-defineScene('ride-hand-over', { path, prepare: clickButtons('Ride options', 'Hand over') });
-defineScene('ride-start', {
-  path: getRidePath('Nandi'),
-  prepare: clickButtons('Start ride'),
-  contextOptions: { permissions: ['geolocation'] },
-});
-
-defineScene('ride-requests', { path: getRidePath('Yercaud', '/requests') });
-defineScene('ride-participants', { path: getRidePath('Coffee country run', '/participants') });
-defineScene('ride-check-in', { path: getRidePath('Nandi', '/participants') });
-defineStateScenes('ride-check-in', { path: getRidePath('Nandi', '/participants') });
-
-defineScene('ride-long-content', {
-  login: 'emptyRider',
+defineScreen('ride-detail', { login: 'member', path });
+defineScene('ride-detail-lead', { path: getRidePath('Yercaud') });
+defineScene('ride-detail-outsider', { path: getRidePath('Maddur vada') });
+defineScene('ride-detail-check-in', { login: 'member', path: getRidePath('Nandi Hills chai') });
+defineScene('ride-detail-cancelled', { path: getRidePath('dosa dash') });
+defineScene('ride-detail-completed', { path: getRidePath('New Year in Coorg') });
+defineScene('ride-detail-crowded', {
+  state: 'long-content',
   async path({ api, server }) {
+    const label = 'Sri Kanteerava Outdoor Stadium, Kasturba Road main entrance';
     const ride = await api.createRide(
-      createRideInput({
-        title: 'Annual Dasara palace illumination ride for members and guests',
-        waypoints: [
-          { ...BENGALURU, label: 'Sri Kanteerava Outdoor Stadium, Kasturba Road main entrance' },
-          MYSURU,
-        ],
-      }),
+      createRideInput({ waypoints: [{ ...BENGALURU, label }, MYSURU] }),
     );
     await joinTestRide(ride, await createTestRiders(server, 101));
-    await api.updateRide({ rideId: ride.id, visibility: 'private' });
     return `/ride/${ride.id}`;
   },
-  prepare,
 });
+
+/** Each sheet's path, and the buttons that open it. */
+const SHEETS = {
+  map: [path, 'Open the map full screen'],
+  menu: [path, 'Ride options'],
+  invite: [path, 'Invite riders'],
+  'own-details': [path, 'Your details'],
+  cancel: [path, 'Ride options', 'Cancel ride'],
+  'hand-over': [path, 'Ride options', 'Hand over'],
+  participant: [participantsPath, /^Divya Menon/],
+};
+for (const [name, [sheetPath, ...buttonNames]] of Object.entries(SHEETS)) {
+  const scene = { path: sheetPath, prepare: tapButtons(...buttonNames) };
+  defineScreen(`ride-${name}`, scene, ['long-content']);
+}
+defineScene('ride-take-over', {
+  path: getRidePath('Lepakshi breakfast'),
+  prepare: tapButtons('Ride options', 'Take over'),
+});
+defineScene('ride-leave', { login: 'member', path, prepare: tapButtons('Leave ride') });
+defineScene('ride-start', {
+  path: getRidePath('Nandi Hills chai', '/participants'),
+  prepare: tapButtons('Start ride'),
+  contextOptions: { permissions: ['geolocation'] },
+});
+defineScene('ride-participant-remove', {
+  path: participantsPath,
+  prepare: tapButtons(/^Divya Menon/, 'Remove from ride'),
+});
+
+defineScreen('ride-requests', { path: getRidePath('Yercaud', '/requests') });
+defineScene('ride-requests-empty', { path: getRidePath('Coffee country run', '/requests') });
+defineScreen('ride-participants', { path: participantsPath });
+defineScene('ride-participants-empty', {
+  path: async ({ api }) => `/ride/${(await api.createRide(createRideInput())).id}/participants`,
+});
+defineScreen('ride-check-in', { path: getRidePath('Nandi Hills chai', '/participants') }, [
+  'long-content',
+]);

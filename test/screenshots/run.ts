@@ -1,8 +1,10 @@
 import { parseArgs } from 'node:util';
 import { runProgram } from '@ghatline/server/composition/program';
+import { loadDemoData } from '../../dev/demo/demoData';
+import { createAdjustableTimeSource } from '../../dev/fakes/timeSource';
 import { runCommand } from '../support/runCommand';
 import { buildTestApp } from '../support/testApp';
-import { prepareTemplateDatabase } from '../support/testDatabase';
+import { runWithTemplateDatabase } from '../support/testDatabase';
 
 await runProgram(async () => {
   const { values, positionals: namePatterns } = parseArgs({
@@ -13,16 +15,20 @@ await runProgram(async () => {
       'no-build': { type: 'boolean' },
     },
   });
-  await prepareTemplateDatabase();
   if (!values['no-build']) await buildTestApp();
 
-  const isPassed = await runCommand(
-    'playwright',
-    ['test', '--config', 'test/screenshots/playwright.config.ts'],
+  const timeSource = createAdjustableTimeSource();
+  const isPassed = await runWithTemplateDatabase(
+    () =>
+      runCommand('playwright', ['test', '--config', 'test/screenshots/playwright.config.ts'], {
+        SCENE_PATTERN: namePatterns.join('|'),
+        SCENE_WIDTHS: values.width.join(),
+        SCENE_SCALE: values.scale,
+      }),
     {
-      SCENE_PATTERN: namePatterns.join('|'),
-      SCENE_WIDTHS: values.width.join(),
-      SCENE_SCALE: values.scale,
+      timeSource,
+      prepareData: (dependencies) =>
+        loadDemoData(dependencies, timeSource, dependencies.settings.databaseUrl),
     },
   );
   if (!isPassed) process.exitCode = 1;

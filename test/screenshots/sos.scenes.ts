@@ -2,113 +2,134 @@ import sql from 'sql-template-tag';
 import { getDemoClub } from '../../dev/demo/clubCatalog';
 import { createUseCaseClient } from '../../dev/demo/demoContext';
 import { getButton } from '../e2e/support/app';
-import { waitForMap } from '../e2e/support/map';
-import { defineScene, defineStateScenes } from './support/scenes';
+import { createLocationOptions } from '../e2e/support/location';
+import { defineScene, defineScreen } from './support/scenes';
+import { tapButtons } from './support/steps';
 
 const POSITION = { lat: 12.9985, lng: 77.5712 };
-const contextOptions = {
-  permissions: ['geolocation'],
-  geolocation: { latitude: POSITION.lat, longitude: POSITION.lng },
-};
+const contextOptions = createLocationOptions(POSITION);
 const clubId = getDemoClub('Kaapi & Corners').id;
 const roadsidePath = `/club/${clubId}/roadside`;
+const contactsPath = '/emergency-contacts';
 
-/** Scenes share one server, where an alert that stayed active would cover every later scene. */
-async function freezeAlertScene({ page, server }) {
-  await page.route(
-    ({ pathname }) => /^\/(sos\/|s$)/.test(pathname),
-    (route) => route.fulfill({ status: 503 }),
+function startCountdown(page) {
+  return getButton(page, 'Hold to send SOS').dispatchEvent('click');
+}
+
+async function sendDemoAlert(server) {
+  const [userId] = await server.db.queryValues(
+    sql`SELECT id FROM users WHERE name LIKE 'Farhan Ali%'`,
   );
-  await server.db.executeStatement(sql`DELETE FROM sos_alerts`);
-  await server.db.executeStatement(sql`DELETE FROM notifications WHERE kind = 'sos_alert'`);
+  const senderApi = createUseCaseClient(server.dependencies, userId);
+  const { id: alertId } = await senderApi.sendSosAlert({ lat: 13.0105, lng: 77.5645 });
+  return { alertId, senderApi };
 }
 
-async function startCountdown({ page }) {
-  await getButton(page, 'Hold to send SOS').dispatchEvent('click');
-}
-
-defineScene('sos-ready', { path: '/sos', contextOptions });
+defineScreen('sos-ready', { path: '/sos', contextOptions });
 defineScene('sos-ready-empty', { login: 'emptyRider', path: '/sos' });
-defineStateScenes('sos-ready', { path: '/sos', contextOptions });
+defineScene('sos-location-denied', {
+  path: '/sos',
+  contextOptions: { permissions: [] },
+  prepare: tapButtons('Allow'),
+});
 
 defineScene('sos-countdown', {
   path: '/sos',
   contextOptions,
   async prepare({ page }) {
     await page.getByText('Nikhil Hegde').waitFor();
-    await page.clock.install();
-    await page.clock.pauseAt(Date.now() + 5000);
-    await startCountdown({ page });
+    // Playwright's paused clock would also stop the zero-delay timers that axe needs.
+    await page.evaluate(() => {
+      const nowMs = performance.now();
+      const startTimer = window.setTimeout;
+      performance.now = () => nowMs;
+      window.setTimeout = (handler, delayMs) => (delayMs > 500 ? 0 : startTimer(handler, delayMs));
+    });
+    await startCountdown(page);
     await page.getByText('Sending SOS').waitFor();
-    await page.clock.runFor(2800);
   },
 });
 
-defineScene('sos-sent', {
-  contextOptions,
-  async path({ api, server }) {
-    const { id, recipients } = await api.sendSosAlert(POSITION);
-    const lastRiderId = recipients.findLast(({ userId }) => userId).userId;
-    await server.db.executeStatement(sql`
-      INSERT INTO sos_confirmations (alert_id, user_id)
-      SELECT id, unnest(array_remove(group_user_ids, ${lastRiderId})) FROM sos_alerts WHERE id = ${id}`);
-    await server.runDueJobs();
-    return '/sos';
+defineScreen(
+  'sos-sent',
+  {
+    contextOptions,
+    async path({ api, server }) {
+      const { id, recipients } = await api.sendSosAlert(POSITION);
+      const lastRiderId = recipients.findLast(({ userId }) => userId).userId;
+      await server.db.executeStatement(sql`
+        INSERT INTO sos_confirmations (alert_id, user_id)
+        SELECT id, unnest(array_remove(group_user_ids, ${lastRiderId})) FROM sos_alerts WHERE id = ${id}`);
+      await server.runDueJobs();
+      return '/sos';
+    },
   },
-  async prepare(context) {
-    await waitForMap(context.page);
-    await freezeAlertScene(context);
-  },
-});
+  ['offline', 'long-content'],
+);
 
-defineScene('sos-no-network', {
+defineScene('sos-not-sent', {
   path: '/sos',
   state: 'offline',
   contextOptions,
   async prepare({ page }) {
-    await startCountdown({ page });
+    await startCountdown(page);
     await page.getByText('Not sent yet').waitFor();
   },
 });
 
-async function sendDemoAlert(server) {
-  const [userId] = await server.db.queryValues(sql`SELECT id FROM users WHERE name = 'Farhan Ali'`);
-  return createUseCaseClient(server.dependencies, userId).sendSosAlert({
-    lat: 13.0105,
-    lng: 77.5645,
-  });
-}
-
-defineScene('sos-incoming', {
+defineScreen('sos-incoming', {
   contextOptions,
-  path: async ({ server }) => `/sos/${(await sendDemoAlert(server)).id}`,
-  async prepare(context) {
-    await waitForMap(context.page);
-    await freezeAlertScene(context);
+  path: async ({ server }) => `/sos/${(await sendDemoAlert(server)).alertId}`,
+});
+defineScene('sos-incoming-ended', {
+  async path({ server }) {
+    const { alertId, senderApi } = await sendDemoAlert(server);
+    await senderApi.resolveSosAlert({ alertId });
+    return `/sos/${alertId}`;
   },
 });
 
-defineScene('sos-live-link', {
+defineScreen(
+  'sos-page',
+  {
+    login: null,
+    path: '/sign-in',
+    async prepare({ page, server }) {
+      const { alertId } = await sendDemoAlert(server);
+      const { linkToken } = await server.dependencies.database.sos.findAlert(alertId);
+      await page.goto(`/s?t=${linkToken}`);
+      await page.locator('.marker').waitFor();
+    },
+  },
+  ['long-content'],
+);
+defineScene('sos-page-expired', {
+  expectsHttpError: true,
   login: null,
   path: '/sign-in',
-  async prepare({ page, server }) {
-    const { id } = await sendDemoAlert(server);
-    const { linkToken } = await server.dependencies.database.sos.findAlert(id);
-    const body = await (await page.goto(`/s?t=${linkToken}`)).text();
-    await page.locator('.marker').waitFor();
-    await freezeAlertScene({ page, server });
-    await page.route(page.url(), (route) => route.fulfill({ body }));
+  prepare: ({ page }) => page.goto('/s?t=unknown'),
+});
+
+defineScreen('emergency-contacts', { path: contactsPath });
+defineScene('emergency-contacts-empty', { login: 'emptyRider', path: contactsPath });
+defineScene('emergency-contacts-invalid', {
+  path: contactsPath,
+  prepare: tapButtons('Add contact', 'Save contact'),
+});
+defineScene('emergency-contacts-edit', { path: contactsPath, prepare: tapButtons('Nikhil Hegde') });
+defineScreen(
+  'emergency-contacts-delete',
+  { path: contactsPath, prepare: tapButtons('Nikhil Hegde', 'Delete contact') },
+  ['long-content'],
+);
+
+defineScreen('roadside', {
+  async path({ api }) {
+    await api.createRoadsideRequest({ clubId, ...POSITION, issue: 'puncture' });
+    return roadsidePath;
   },
 });
-
-defineScene('emergency-contacts', { path: '/emergency-contacts' });
-defineScene('emergency-contacts-add', {
-  login: 'emptyRider',
-  path: '/emergency-contacts',
-  prepare: ({ page }) => getButton(page, 'Add contact').click(),
-});
-defineStateScenes('emergency-contacts', { path: '/emergency-contacts' });
-
+defineScene('roadside-empty', { login: 'member', path: roadsidePath });
 defineScene('roadside-request', {
   path: roadsidePath,
   contextOptions,
@@ -117,10 +138,3 @@ defineScene('roadside-request', {
     await page.getByRole('radio', { name: 'Puncture' }).click();
   },
 });
-defineScene('roadside-status', {
-  async path({ api }) {
-    await api.createRoadsideRequest({ clubId, ...POSITION, issue: 'puncture' });
-    return roadsidePath;
-  },
-});
-defineStateScenes('roadside', { path: roadsidePath });

@@ -1,12 +1,11 @@
 import { blockApi } from '../e2e/support/app';
 import { getCodeField, submitPhone } from '../e2e/support/signIn';
-import { defineScene, defineStateScenes } from './support/scenes';
+import { defineScene, defineScreen } from './support/scenes';
+import { tapButtons } from './support/steps';
 
 const PHONE = '98450 12345';
-const LONG_NAME = 'Venkatanarasimharajuvaripeta Lakshminarayanan Subrahmanyam';
 
 defineScene('auth-sign-in', { login: null, path: '/' });
-defineScene('auth-sign-in-large-text', { login: null, path: '/', state: 'large-text' });
 defineScene('auth-sign-in-retry', {
   login: null,
   path: '/',
@@ -17,6 +16,7 @@ defineScene('auth-sign-in-retry', {
 });
 for (const [name, code] of Object.entries({ 'auth-code': '4827', 'auth-code-wrong': '482713' })) {
   defineScene(name, {
+    expectsHttpError: true,
     login: null,
     path: '/',
     async prepare({ page }) {
@@ -26,21 +26,17 @@ for (const [name, code] of Object.entries({ 'auth-code': '4827', 'auth-code-wron
   });
 }
 
-defineScene('profile-setup', { login: 'newRider', path: '/' });
-defineScene('profile-setup-large-text', { login: 'newRider', path: '/', state: 'large-text' });
-defineScene('profile', { path: '/profile' });
-defineScene('profile-edit', { path: '/edit-profile' });
-defineScene('profile-long-name', {
-  login: 'emptyRider',
-  path: ({ api }) => api.updateProfile({ name: LONG_NAME }).then(() => '/profile'),
+defineScreen('profile-setup', { login: 'newRider', path: '/' }, ['offline']);
+defineScene('profile-setup-invalid', {
+  login: 'newRider',
+  path: '/',
+  prepare: tapButtons('Continue'),
 });
 
-defineScene('home', { path: '/' });
+defineScreen('home', { path: '/' });
 defineScene('home-empty', { login: 'emptyRider', path: '/' });
-defineStateScenes('home', { path: '/' });
 
-defineScene('inbox', { path: '/notifications' });
+defineScreen('inbox', { path: '/notifications' });
 defineScene('inbox-empty', { login: 'emptyRider', path: '/notifications' });
-defineStateScenes('inbox', { path: '/notifications' });
 
 defineScene('not-found', { path: '/no/such/route' });

@@ -13,11 +13,11 @@ import {
   getDatabaseUrl,
   listDatabaseNames,
 } from '../../dev/database';
-import { startTestInstance } from './testInstance';
+import { startTestInstance, type TestInstanceOptions } from './testInstance';
 
 loadEnvironmentFile();
 
-function getTemplateName() {
+function getCachedTemplateName() {
   const hash = createHash('sha256');
   for (const fileName of readdirSync(MIGRATIONS_DIRECTORY)) {
     hash.update(fileName).update(readFileSync(join(MIGRATIONS_DIRECTORY, fileName)));
@@ -26,20 +26,50 @@ function getTemplateName() {
   return `ghatline_template_${hash.digest('hex').slice(0, 12)}`;
 }
 
-/** Returns the name of a database that a server has initialised, for tests to copy. */
-export function prepareTemplateDatabase() {
-  const templateName = getTemplateName();
-  return runExclusively(getDatabaseUrl('postgres'), templateName, async () => {
-    if (!(await listDatabaseNames()).includes(templateName)) {
-      await createDatabase(templateName);
-      await (await startTestInstance(getDatabaseUrl(templateName))).stop();
-    }
-    return templateName;
+function generateDatabaseName(prefix: string) {
+  return `${prefix}_${randomBytes(6).toString('hex')}`;
+}
+
+/** Starting a server on the database migrates it, loads the places and builds the map data. */
+async function createTemplate(name: string, options?: TestInstanceOptions) {
+  await createDatabase(name);
+  const instance = await startTestInstance(getDatabaseUrl(name), options);
+  await instance.runDueJobs();
+  await instance.stop();
+}
+
+/** The template of test files that are run directly. It is kept for the next such run. */
+function prepareCachedTemplate() {
+  const name = getCachedTemplateName();
+  return runExclusively(getDatabaseUrl('postgres'), name, async () => {
+    if (!(await listDatabaseNames()).includes(name)) await createTemplate(name);
+    return name;
   });
 }
 
+/**
+ * Creates the template that the processes started by `runTests` copy. Afterwards it drops the
+ * template, and any copy that a crashed process left.
+ */
+export async function runWithTemplateDatabase<Result>(
+  runTests: () => Promise<Result>,
+  options?: TestInstanceOptions,
+) {
+  const templateName = generateDatabaseName('ghatline_test');
+  try {
+    await createTemplate(templateName, options);
+    process.env.TEST_TEMPLATE_DATABASE = templateName;
+    return await runTests();
+  } finally {
+    for (const name of await listDatabaseNames()) {
+      if (name.startsWith(templateName)) await dropDatabase(name);
+    }
+  }
+}
+
 export async function createTestDatabase() {
-  const name = `ghatline_test_${randomBytes(6).toString('hex')}`;
-  await createDatabase(name, await prepareTemplateDatabase());
+  const templateName = process.env.TEST_TEMPLATE_DATABASE ?? (await prepareCachedTemplate());
+  const name = generateDatabaseName(templateName);
+  await createDatabase(name, templateName);
   return { url: getDatabaseUrl(name), drop: () => dropDatabase(name) };
 }

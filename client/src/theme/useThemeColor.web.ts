@@ -1,11 +1,11 @@
-import { useColorScheme } from 'react-native';
 import type { ColorToken } from './colors';
+import { useThemeName } from './useThemeName';
 
 // `getComputedStyle` forces a style recalculation, which is too slow to repeat for every icon.
 const colorCache = new Map<string, string>();
 
 export function useThemeColor(token: ColorToken): string {
-  const cacheKey = `${useColorScheme()}:${token}`;
+  const cacheKey = `${useThemeName()}:${token}`;
   const color =
     colorCache.get(cacheKey) ||
     getComputedStyle(document.documentElement).getPropertyValue(`--color-${token}`).trim();

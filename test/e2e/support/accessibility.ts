@@ -1,17 +1,26 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { expect, type Page } from '@playwright/test';
 
-const WCAG_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+const AXE_SOURCE = readFileSync(
+  createRequire(import.meta.url).resolve('axe-core/axe.min.js'),
+  'utf8',
+);
 
-/** Asserts that axe finds no WCAG 2.2 AA violation on the open screen. */
+/** Runs axe's default rules and WCAG 2.2's target size, and describes each violation. */
+export async function listAxeViolations(page: Page): Promise<string[]> {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(AXE_SOURCE);
+  return page.evaluate(async () => {
+    const { violations } = await window.axe.run({
+      resultTypes: ['violations'],
+      rules: { 'target-size': { enabled: true } },
+    });
+    return violations.flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.html.slice(0, 300)}\n${node.failureSummary}`),
+    );
+  });
+}
+
 export async function expectAccessible(page: Page) {
-  // Legacy mode skips the extra page that axe opens to merge the results of iframes.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .withTags(WCAG_AA_TAGS)
-    .analyze();
-  const descriptions = violations.flatMap(({ id, nodes }) =>
-    nodes.map((node) => `${id}: ${node.html.slice(0, 300)}\n${node.failureSummary}`),
-  );
-  expect(descriptions, 'axe violations').toEqual([]);
+  expect(await listAxeViolations(page), 'axe violations').toEqual([]);
 }

@@ -25,6 +25,8 @@ export async function createAppPage(
   const localStorage = user ? await createSessionStorage(user) : [];
   const context = await browser.newContext({
     baseURL: serverUrl,
+    // Otherwise the server compresses 4 MB of scripts again for each context.
+    extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
     reducedMotion: 'reduce',
     storageState: { cookies: [], origins: [{ origin: serverUrl, localStorage }] },
     ...options,

@@ -2,11 +2,9 @@ import { type BrowserContextOptions, expect, type Page, test as baseTest } from 
 import type { TestInstanceOptions } from '../../support/testInstance';
 import { type AppServer, goToRoute, startAppServer } from './app';
 import { type AppUser, createAppPage } from './appPage';
+import { collectBrowserErrors } from './browserErrors';
 
 export { expect };
-
-/** Chromium itself logs each refused or failed request, which tests cause on purpose. */
-const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
 
 interface Fixtures {
   /** Set with `test.use`. */
@@ -32,11 +30,7 @@ export const test = baseTest.extend<Fixtures>({
     await use(async (user, path = '/', options) => {
       const page = await createAppPage(browser, server.url, user, options);
       pages.push(page);
-      page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
-      page.on('console', (message) => {
-        const text = message.text();
-        if (message.type() === 'error' && !NETWORK_LOG_PATTERN.test(text)) errors.push(text);
-      });
+      collectBrowserErrors(page, errors);
       await goToRoute(page, path);
       return page;
     });

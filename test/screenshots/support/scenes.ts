@@ -1,26 +1,28 @@
 import type { ApiClient } from '@ghatline/domain/contract/apiClient';
+import { type EndpointName, endpoints } from '@ghatline/domain/contract/endpoints';
 import { startSession } from '@ghatline/server/core/auth/sessions';
-import { type BrowserContextOptions, type Page, test as baseTest } from '@playwright/test';
-import { loadDemoData } from '../../../dev/demo/demoData';
+import type { BrowserContextOptions, Page } from '@playwright/test';
 import { DEMO_LOGINS } from '../../../dev/demo/logins';
 import { DEMO_CITIES } from '../../../dev/demo/riders';
-import { createAdjustableTimeSource } from '../../../dev/fakes/timeSource';
-import {
-  type AppServer,
-  blockApi,
-  goToRoute,
-  isApiUrl,
-  startAppServer,
-} from '../../e2e/support/app';
+import { type AppServer, blockApi, getButton, goToRoute, isApiUrl } from '../../e2e/support/app';
 import { createAppPage } from '../../e2e/support/appPage';
+import { collectBrowserErrors } from '../../e2e/support/browserErrors';
+import { expect, test } from '../../e2e/support/fixtures';
 import { createTestApiClient } from '../../support/testInstance';
-import { doubleTextSize, saveScreenshots, takeStableScreenshot, trackActivity } from './capture';
+import { doubleTextSize, saveScreenshots } from './capture';
+import { lengthenTexts } from './longContent';
+import { trackActivity } from './pageActivity';
 
-const SCREEN_STATES = ['loading', 'error', 'offline', 'large-text'] as const;
+const SCREEN_STATES = ['loading', 'error', 'offline', 'long-content'] as const;
 /** The app writes its query cache at most once a second. */
-const CACHE_WRITE_DELAY_MS = 1500;
+const CACHE_WRITE_DELAY_MS = 1200;
+/** Longer than the debounce of a search field and the animation of a sheet. */
+const INITIAL_IDLE_MS = 400;
+
+type ScreenState = (typeof SCREEN_STATES)[number];
 
 interface SceneContext {
+  /** A server with its own copy of the demo data. */
   server: AppServer;
   /** A client of the scene's rider. */
   api: ApiClient;
@@ -33,24 +35,12 @@ interface Scene {
   /** Brings the opened screen into the state to capture. */
   prepare?: (context: SceneContext & { page: Page }) => Promise<unknown>;
   contextOptions?: BrowserContextOptions;
-  state?: (typeof SCREEN_STATES)[number];
+  state?: ScreenState;
+  /** The request that `loading` holds and `error` fails. Without it, all do and `prepare` is skipped. */
+  endpointName?: EndpointName;
+  /** Allows a 4xx or 5xx response, which the browser logs as a console error. */
+  expectsHttpError?: boolean;
 }
-
-const test = baseTest.extend<object, { server: AppServer }>({
-  server: [
-    async ({ browser: _browser }, use) => {
-      const timeSource = createAdjustableTimeSource();
-      const server = await startAppServer({
-        timeSource,
-        prepareData: (dependencies) =>
-          loadDemoData(dependencies, timeSource, dependencies.settings.databaseUrl),
-      });
-      await use(server);
-      await server.stop();
-    },
-    { scope: 'worker' },
-  ],
-});
 
 async function signInAs(server: AppServer, login: NonNullable<Scene['login']>) {
   if (login === 'emptyRider') {
@@ -63,62 +53,85 @@ async function signInAs(server: AppServer, login: NonNullable<Scene['login']>) {
   return { token, api: createTestApiClient(server.url, token) };
 }
 
-/** Declares a picture, saved as `screenshots/NAME.THEME.WIDTH.png`. */
+function isInterceptedUrl({ endpointName }: Scene, url: URL) {
+  if (!endpointName) return isApiUrl(url) && url.pathname !== '/health';
+  const pathPattern = endpoints[endpointName].path.replaceAll(/:\w+/g, '[^/]+');
+  return new RegExp(`^${pathPattern}$`).test(url.pathname);
+}
+
+/** Opens `scene` in `page`, and returns a function that waits until the page is idle. */
+async function openScene(page: Page, routePath: string, scene: Scene, context: SceneContext) {
+  const { state, prepare, endpointName } = scene;
+  const isIntercepted = (url: URL) => isInterceptedUrl(scene, url);
+  const waitForIdle = trackActivity(page, (url) => state === 'loading' && isIntercepted(url));
+  if (state === 'loading') await page.route(isIntercepted, () => undefined);
+  if (state === 'error') await page.route(isIntercepted, (route) => route.fulfill({ status: 503 }));
+  await goToRoute(page, routePath);
+  await page.locator('#root [role]').first().waitFor({ state: 'attached' });
+
+  if (state === 'offline') {
+    await waitForIdle();
+    await page.waitForTimeout(CACHE_WRITE_DELAY_MS);
+    await blockApi(page);
+    await page.routeWebSocket('**', (socket) => socket.close());
+    await page.reload();
+    await page
+      .getByText(/offline/i)
+      .first()
+      .waitFor();
+  }
+  const hasData = state !== 'loading' && state !== 'error';
+  if (hasData || endpointName) await prepare?.({ ...context, page });
+  if (state === 'error') await getButton(page, 'Retry').first().waitFor();
+  await waitForIdle(INITIAL_IDLE_MS);
+  return waitForIdle;
+}
+
+/**
+ * Declares the pictures `screenshots/NAME.THEME.WIDTH.png`. A scene without a `state` is also saved
+ * at 200% text, as `NAME-large-text`.
+ */
 export function defineScene(name: string, scene: Scene) {
   if (!new RegExp(process.env.SCENE_PATTERN ?? '').test(name)) return;
-  const { login = 'admin', path, prepare, contextOptions, state } = scene;
+  const {
+    login = 'admin',
+    path,
+    contextOptions,
+    state,
+    expectsHttpError = state === 'error',
+  } = scene;
 
   test(name, async ({ browser, server }) => {
     const user = login && (await signInAs(server, login));
     const context = { server, api: user?.api ?? server.api };
     const routePath = typeof path === 'string' ? path : await path(context);
+    if (state === 'long-content') await lengthenTexts(server);
     const page = await createAppPage(browser, server.url, user, {
       deviceScaleFactor: Number(process.env.SCENE_SCALE ?? 1),
       ...contextOptions,
     });
-    page.on('pageerror', (error) => console.error(`${name}: ${error.stack}`));
-    const isBusy = trackActivity(page);
+    const problems: string[] = [];
+    collectBrowserErrors(page, problems);
+    page.on('response', (response) => {
+      if (response.status() < 400 || expectsHttpError) return;
+      problems.push(`status ${response.status()} from ${response.url()}`);
+    });
 
-    if (state === 'loading') await page.route(isApiUrl, () => undefined);
-    if (state === 'error') {
-      await page.route(
-        (url) => isApiUrl(url) && url.pathname !== '/health',
-        (route) => route.fulfill({ status: 503 }),
-      );
-    }
-    await goToRoute(page, routePath);
-    await page.locator('#root [role]').first().waitFor({ state: 'attached' });
-
-    if (state === 'loading') {
-      await saveScreenshots(page, name);
-    } else if (state === 'error') {
-      await page.getByRole('button', { name: 'Retry' }).first().waitFor();
-      await saveScreenshots(page, name);
-    } else if (state === 'offline') {
-      await takeStableScreenshot(page, isBusy);
-      await page.waitForTimeout(CACHE_WRITE_DELAY_MS);
-      await blockApi(page);
-      await page.routeWebSocket('**', (socket) => socket.close());
-      await page.reload();
-      await page
-        .getByText(/offline/i)
-        .first()
-        .waitFor();
-      await prepare?.({ ...context, page });
-      await saveScreenshots(page, name);
-    } else {
-      await prepare?.({ ...context, page });
-      if (state === 'large-text') {
-        await takeStableScreenshot(page, isBusy);
-        await doubleTextSize(page);
-      }
-      await saveScreenshots(page, name, isBusy);
-    }
+    const waitForIdle = await openScene(page, routePath, scene, context);
+    problems.push(
+      ...(await saveScreenshots(page, name, { waitForIdle, includeLargeText: !state })),
+    );
+    expect.soft(problems, 'browser errors and axe violations').toEqual([]);
     await page.context().close();
   });
 }
 
-/** Declares `NAME-loading`, `NAME-error`, `NAME-offline` and `NAME-large-text`. */
-export function defineStateScenes(name: string, scene: Scene) {
-  for (const state of SCREEN_STATES) defineScene(`${name}-${state}`, { ...scene, state });
+/** Declares the scene `NAME`, and `NAME-STATE` for each of `states`. */
+export function defineScreen(
+  name: string,
+  scene: Scene,
+  states: readonly ScreenState[] = SCREEN_STATES,
+) {
+  defineScene(name, scene);
+  for (const state of states) defineScene(`${name}-${state}`, { ...scene, state });
 }

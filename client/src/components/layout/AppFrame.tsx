@@ -1,13 +1,14 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { View } from 'react-native';
 import { useThemeColor } from '../../theme/useThemeColor';
 import { GestureRoot } from './GestureRoot';
+import { useThemeName } from '../../theme/useThemeName';
 
 /** Wraps the root navigator: gestures, the navigation theme, and a centred column on wide screens. */
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {
-  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const baseTheme = useThemeName() === 'dark' ? DarkTheme : DefaultTheme;
   const background = useThemeColor('background');
   const navigationTheme = useMemo(
     () => ({ ...baseTheme, colors: { ...baseTheme.colors, background } }),

@@ -10,7 +10,10 @@ import { useRevealFocusedInput } from './useRevealFocusedInput';
 
 interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
-  /** Replaces the standard header. With `null`, the body reaches under the status bar. */
+  /**
+   * Replaces the standard header. With `null`, the body reaches under the status bar, and only
+   * screen readers get `title`.
+   */
   header?: ReactNode;
   subheader?: ReactNode;
   /** The main action, pinned above the bottom inset and the keyboard. */
@@ -19,6 +22,8 @@ interface ScreenProps extends ScreenHeaderProps {
   bottomPanel?: ReactNode;
   /** `fixed` is for a body that scrolls by itself, such as a list, or not at all. */
   body?: 'scroll' | 'scrollFullWidth' | 'fixed';
+  /** Set inside a `Modal`, where the screen underneath already is the main landmark. */
+  isInDialog?: boolean;
   onRefresh?: () => Promise<unknown>;
   scrollRef?: RefObject<ScrollView | null>;
 }
@@ -30,6 +35,7 @@ export function Screen({
   footer,
   bottomPanel,
   body = 'scroll',
+  isInDialog,
   onRefresh,
   scrollRef: callerScrollRef,
   ...headerProps
@@ -43,7 +49,11 @@ export function Screen({
   const bottomInset = headerProps.isTab || bottomPanel ? 0 : insets.bottom;
 
   return (
-    <View role="main" className="flex-1 bg-background" style={{ paddingBottom: bottomInset }}>
+    <View
+      role={isInDialog ? undefined : 'main'}
+      className="flex-1 bg-background"
+      style={{ paddingBottom: bottomInset }}
+    >
       {/* An edge-to-edge Android window is not resized for the keyboard, so it needs padding too. */}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         {hasHeader && (
@@ -51,6 +61,14 @@ export function Screen({
             {header ?? <ScreenHeader {...headerProps} />}
             <OfflineBanner />
           </View>
+        )}
+        {!hasHeader && Boolean(headerProps.title) && (
+          <View
+            accessible
+            role="heading"
+            aria-label={headerProps.title}
+            className="absolute h-px w-px"
+          />
         )}
         {subheader}
         <View className="flex-1">

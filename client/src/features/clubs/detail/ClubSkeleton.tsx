@@ -7,7 +7,7 @@ import { Screen } from '../../../components/layout/Screen';
 
 export function ClubSkeleton(): ReactNode {
   return (
-    <Screen header={null} body="fixed">
+    <Screen title="Club" header={null} body="fixed">
       <FloatingHeader fallbackHref="/clubs" />
       <Skeleton className="h-40 rounded-none" />
       <View className="gap-4 p-4">

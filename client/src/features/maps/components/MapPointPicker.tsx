@@ -50,6 +50,7 @@ export function MapPointPicker({
 
   return (
     <Screen
+      isInDialog
       title={title}
       onNavigate={onBack}
       body="fixed"

@@ -102,6 +102,7 @@ function PlaceSearch({
   return (
     replacementScreen || (
       <Screen
+        isInDialog
         title={title}
         navigation="close"
         onNavigate={onClose}

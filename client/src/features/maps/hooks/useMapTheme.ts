@@ -1,7 +1,7 @@
 import { MAP_COLORS, type MapColors, type MapTheme } from '@ghatline/domain/maps/mapColors';
-import { useColorScheme } from 'react-native';
+import { useThemeName } from '../../../theme/useThemeName';
 
 export function useMapTheme(): { theme: MapTheme; colors: MapColors } {
-  const theme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const theme = useThemeName();
   return { theme, colors: MAP_COLORS[theme] };
 }

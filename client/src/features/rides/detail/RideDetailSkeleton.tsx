@@ -6,7 +6,7 @@ import { Screen } from '../../../components/layout/Screen';
 
 export function RideDetailSkeleton(): ReactNode {
   return (
-    <Screen header={null} body="fixed">
+    <Screen title="Ride" header={null} body="fixed">
       <FloatingHeader fallbackHref="/rides" />
       <View accessible role="progressbar" aria-label="Loading">
         <Skeleton className="h-[260px] rounded-none" />

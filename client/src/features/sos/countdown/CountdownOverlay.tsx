@@ -52,7 +52,7 @@ export function CountdownOverlay({ countdown }: { countdown: Countdown }): React
       className="absolute inset-0 z-50 bg-background web:select-none"
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom, outlineWidth: 0 }}
     >
-      <ScrollView contentContainerClassName="gap-3 px-4 pt-4">
+      <ScrollView tabIndex={0} contentContainerClassName="gap-3 px-4 pt-4">
         <View className="items-center gap-1">
           <Text role="heading" variant="display">
             Sending SOS

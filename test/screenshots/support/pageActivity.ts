@@ -1,0 +1,52 @@
+import type { Page, Request } from '@playwright/test';
+
+const DEFAULT_IDLE_MS = 100;
+/** A live screen may never stop changing. */
+const IDLE_TIMEOUT_MS = 10_000;
+
+/** Waits until the DOM is unchanged for `idleMs` and a frame, and every visible map is drawn. */
+function waitForRendering(page: Page, idleMs: number, deadlineMs: number) {
+  return page.evaluate(
+    async (limits) => {
+      const undrawnMapSelector = '[data-testid="map"]:not([data-status="drawn"])';
+      let isBusy = true;
+      const observer = new MutationObserver(() => (isBusy = true));
+      observer.observe(document, { subtree: true, childList: true, attributes: true });
+      while (isBusy && Date.now() < limits.deadlineMs) {
+        await new Promise(requestAnimationFrame);
+        isBusy = false;
+        await new Promise((resolve) => setTimeout(resolve, limits.idleMs));
+        const undrawnMaps = [...document.querySelectorAll(undrawnMapSelector)];
+        isBusy ||= undrawnMaps.some((map) => map.checkVisibility());
+      }
+      observer.disconnect();
+    },
+    { idleMs, deadlineMs },
+  );
+}
+
+/**
+ * Returns a function that waits until the page has neither rendered nor fetched for `idleMs`.
+ * `isHeldUrl` selects the requests that will never get a response.
+ */
+export function trackActivity(page: Page, isHeldUrl: (url: URL) => boolean) {
+  const pendingRequests = new Set<Request>();
+  let hasFetched = false;
+  page.on('request', (request) => {
+    const url = new URL(request.url());
+    if (request.isNavigationRequest()) pendingRequests.clear();
+    if (url.protocol !== 'http:' || isHeldUrl(url)) return;
+    pendingRequests.add(request);
+    hasFetched = true;
+  });
+  page.on('response', (response) => pendingRequests.delete(response.request()));
+  page.on('requestfailed', (request) => pendingRequests.delete(request));
+
+  return async (idleMs = DEFAULT_IDLE_MS) => {
+    const deadlineMs = Date.now() + IDLE_TIMEOUT_MS;
+    do {
+      hasFetched = pendingRequests.size > 0;
+      await waitForRendering(page, idleMs, deadlineMs);
+    } while (hasFetched && Date.now() < deadlineMs);
+  };
+}
