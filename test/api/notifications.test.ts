@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR_MS, SECOND_MS } from '@ghatline/domain/common/time';
 import { notifyUsers } from '@ghatline/server/core/notifications/notifyUsers';
+import { addSosInboxEntriesJob } from '@ghatline/server/core/sos/groupDelivery';
 import { setUpApiTest } from '../support/apiTest';
+import { createTestClub } from '../support/clubs';
 
 const server = await setUpApiTest();
 const { database } = server.dependencies;
@@ -77,4 +79,17 @@ test('a transaction that rolls back notifies nobody', async () => {
   await server.runDueJobs();
   assert.equal(countPushes(rider), 0);
   assert.deepEqual((await rider.api.listNotifications({})).items, []);
+});
+
+test('an SOS inbox job that runs again adds no entry, even after the first is read', async () => {
+  const [sender, rider] = [await server.createTestUser(), await server.createTestUser()];
+  const club = await createTestClub(sender, { privacy: 'open' });
+  await rider.api.joinClub({ clubId: club.id });
+  const { id: alertId } = await sender.api.sendSosAlert({});
+  await rider.api.markNotificationsRead({});
+
+  await addSosInboxEntriesJob.run(server.dependencies, { alertId, state: 'active' });
+
+  const { items, unreadCount } = await rider.api.listNotifications({});
+  assert.deepEqual([items.map(({ kind }) => kind), unreadCount], [['sos_alert'], 0]);
 });

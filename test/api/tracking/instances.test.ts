@@ -104,7 +104,7 @@ test('a ride completes exactly once when both instances and the lead end it toge
   assert.equal((await listNotices(rider, 'ride_completed')).length, 1);
 });
 
-test('a reminder whose job runs twice is pushed once', async () => {
+test('a reminder whose job runs twice is pushed and listed once, even after it is read', async () => {
   const lead = await first.createTestUser();
   const ride = await createTestRide(lead);
   for (const { dependencies } of [first, second]) {
@@ -114,6 +114,7 @@ test('a reminder whose job runs twice is pushed once', async () => {
       dueAt: ride.startAt,
     });
     await first.runDueJobs();
+    await lead.api.markNotificationsRead({});
   }
   assert.equal((await first.dependencies.database.pushes.listRecentPushes(lead.id)).length, 1);
   assert.equal((await listNotices(lead, 'ride_reminder')).length, 1);

@@ -1,12 +1,12 @@
 import type { notificationEndpoints } from '@ghatline/domain/notifications/endpoints';
 import type { Feature } from '../common/Feature';
 import { broadcastInboxChange, listNotifications, markNotificationsRead } from './inbox';
-import { sendPushJob, sendUrgentPushJob } from './notifyUsers';
+import { sendPushJob } from './notifyUsers';
 import { deleteExpiredPushesJob } from './pushRelay';
 
 export const notificationFeature: Feature<typeof notificationEndpoints> = {
   useCases: { listNotifications, markNotificationsRead },
-  jobs: [sendPushJob, sendUrgentPushJob, deleteExpiredPushesJob],
+  jobs: [sendPushJob, deleteExpiredPushesJob],
   eventHandlers: {
     notifications_created: broadcastInboxChange,
     push_created: ({ pushRelay }, { pushId }) => pushRelay.deliverPush(pushId),

@@ -7,13 +7,12 @@ import { type RideSmsKey, scheduleSmsFallback } from './smsFallback';
 
 export interface RideNotice extends Pick<
   NotificationDraft,
-  'kind' | 'title' | 'body' | 'groupKey'
+  'kind' | 'title' | 'body' | 'groupKey' | 'idempotencyKey'
 > {
   /** The default is the ride's own screen. */
   path?: string;
   /** The riders whom the text names. */
   quotedUserIds?: string[];
-  pushKey?: string;
   /** The SMS that follows if the notice stays unread. */
   smsKey?: RideSmsKey;
 }

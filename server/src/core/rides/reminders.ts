@@ -43,7 +43,7 @@ export const sendRideReminderJob: Job<{ rideId: string; kind: ReminderKind; dueA
       await notifyAboutRide(transaction, ride, userIds, {
         kind: 'ride_reminder',
         groupKey: `rideReminder:${rideId}`,
-        pushKey: `rideReminder:${rideId}:${kind}:${dueAt}`,
+        idempotencyKey: `rideReminder:${rideId}:${kind}:${dueAt}`,
         ...getReminderText(ride, kind),
       });
     }),

@@ -8,6 +8,7 @@ import type { RiderSocket } from '../../ports/SocketRegistry';
 import type { Dependencies } from '../common/Dependencies';
 import type { EventHandler } from '../common/Feature';
 import { type Job, URGENT_RETRY_INTERVAL_MS } from '../common/Job';
+import { addInboxEntries } from '../notifications/notifyUsers';
 import { toGroupView } from './alertAccess';
 
 type GroupAlert = Pick<
@@ -29,16 +30,16 @@ function buildMessage(alert: GroupAlert): PushMessage {
   return { title, body, priority: 'normal', path };
 }
 
-async function addInboxEntries(transaction: Transaction, alert: GroupAlert): Promise<void> {
+async function addAlertInboxEntries(transaction: Transaction, alert: GroupAlert): Promise<void> {
   // `sos_ended` is shown as good news, which a deleted account is not.
   const endKind = alert.isSenderDeleted ? 'sos_closed' : 'sos_ended';
   const kind = alert.state === 'active' ? 'sos_alert' : endKind;
-  const batchId = await transaction.notifications.insertBatch(
-    alert.groupUserIds,
-    { ...buildMessage(alert), kind, subjectIds: [alert.userId], groupKey: `${kind}:${alert.id}` },
-    transaction.now,
-  );
-  transaction.publishEvent({ type: 'notifications_created', batchId });
+  await addInboxEntries(transaction, alert.groupUserIds, {
+    ...buildMessage(alert),
+    kind,
+    subjectIds: [alert.userId],
+    idempotencyKey: `${kind}:${alert.id}`,
+  });
 }
 
 /** A job does nothing once the alert has left `state`, so "needs help" never follows "is safe". */
@@ -61,7 +62,7 @@ export const addSosInboxEntriesJob: GroupJob = {
   run: ({ database }, { alertId, state }) =>
     database.runInTransaction(async (transaction) => {
       const alert = await transaction.sos.findAlert(alertId);
-      if (alert?.state === state) await addInboxEntries(transaction, alert);
+      if (alert?.state === state) await addAlertInboxEntries(transaction, alert);
     }),
 };
 
@@ -75,7 +76,7 @@ export async function notifyGroup(transaction: Transaction, alert: GroupAlert): 
   if (alert.groupUserIds.length > MAX_INLINE_INBOX_COUNT) {
     transaction.enqueueJob(addSosInboxEntriesJob, payload);
   } else {
-    await addInboxEntries(transaction, alert);
+    await addAlertInboxEntries(transaction, alert);
   }
 }
 

@@ -12,6 +12,8 @@ export interface NotificationDraft extends Omit<PushMessage, 'priority'> {
   subjectIds: string[];
   /** Replaces the recipient's unread notification with the same key, so a burst is one entry. */
   groupKey?: string;
+  /** For a job, which can run twice: a second draft with the same key notifies nobody. */
+  idempotencyKey?: string;
 }
 
 export interface NotificationBatch extends PushMessage {
@@ -20,8 +22,8 @@ export interface NotificationBatch extends PushMessage {
 }
 
 export interface NotificationRepository {
-  /** Returns the id of the new batch. */
-  insertBatch(userIds: string[], draft: NotificationDraft, now: Date): Promise<string>;
+  /** Returns the id of the new batch, or null if it added no notification. */
+  insertBatch(userIds: string[], draft: NotificationDraft, now: Date): Promise<string | null>;
   /** Returns null if every row of the batch has been replaced or deleted. */
   findBatch(batchId: string): Promise<NotificationBatch | null>;
   /**

@@ -3,27 +3,30 @@ import type { Notification } from '@ghatline/domain/notifications/schemas';
 import sql, { empty, join } from 'sql-template-tag';
 import type { NotificationRepository } from '../../../ports/repositories/NotificationRepository';
 import { includeIf } from '../fragments';
+import { deriveUuid } from '../idempotentId';
 import { queryPage, timeAndIdKeySchema } from '../paging';
 import type { QueryRunner } from '../queryRunner';
 
 export function createNotificationRepository(db: QueryRunner): NotificationRepository {
   return {
     async insertBatch(userIds, draft, now) {
-      const batchId = randomUUID();
+      const batchId = draft.idempotencyKey ? deriveUuid(draft.idempotencyKey) : randomUUID();
+      const isNewBatch = sql`AND NOT EXISTS (SELECT FROM notifications WHERE batch_id = ${batchId})`;
       // Ordered, so that concurrent batches lock the grouped rows in the same sequence.
-      await db.executeStatement(sql`
+      const rowCount = await db.executeStatement(sql`
         INSERT INTO notifications
           (user_id, batch_id, kind, title, body, path, priority, subject_ids, group_key, created_at)
         SELECT id, ${batchId}, ${draft.kind}, ${draft.title}, ${draft.body}, ${draft.path},
           ${draft.priority ?? 'normal'}, ${draft.subjectIds}, ${draft.groupKey}, ${now}
         FROM users
         WHERE id = ANY(${userIds}) AND deletion_requested_at IS NULL
+          ${includeIf(draft.idempotencyKey, isNewBatch)}
         ORDER BY id
         ON CONFLICT (user_id, group_key) WHERE read_at IS NULL DO UPDATE SET
           batch_id = excluded.batch_id, kind = excluded.kind, title = excluded.title,
           body = excluded.body, path = excluded.path, priority = excluded.priority,
           subject_ids = excluded.subject_ids, created_at = excluded.created_at`);
-      return batchId;
+      return rowCount > 0 ? batchId : null;
     },
 
     findBatch(batchId) {

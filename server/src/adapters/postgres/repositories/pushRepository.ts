@@ -1,6 +1,7 @@
 import { MAX_RECENT_PUSH_COUNT, type Push } from '@ghatline/domain/notifications/pushes';
 import sql from 'sql-template-tag';
 import type { PushRepository } from '../../../ports/repositories/PushRepository';
+import { deriveUuid } from '../idempotentId';
 import type { QueryRunner } from '../queryRunner';
 
 const PUSH_COLUMNS = sql`id, title, body, priority, path, sent_at`;
@@ -10,7 +11,7 @@ export function createPushRepository(db: QueryRunner): PushRepository {
     async insertPush(userIds, { title, body, priority, path }, idempotencyKey, sentAt) {
       const [id = null] = await db.queryValues<string>(sql`
         INSERT INTO pushes (id, user_ids, title, body, priority, path, sent_at)
-        VALUES (encode(substr(sha256(convert_to(${idempotencyKey}, 'UTF8')), 1, 16), 'hex')::uuid,
+        VALUES (${deriveUuid(idempotencyKey)},
           ${userIds}, ${title}, ${body}, ${priority}, ${path}, ${sentAt})
         ON CONFLICT (id) DO NOTHING
         RETURNING id`);
