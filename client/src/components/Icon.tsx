@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorToken } from '../theme/colors';
 import { useThemeColor } from '../theme/useThemeColor';
@@ -15,7 +15,7 @@ export const Icon = memo(function Icon({
   icon: Glyph,
   size = 20,
   color = 'foreground',
-}: IconProps): ReactElement {
+}: IconProps): ReactNode {
   const strokeColor = useThemeColor(color);
   return (
     <View aria-hidden>

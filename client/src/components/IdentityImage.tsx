@@ -1,6 +1,6 @@
 import { getIdentityColor, getInitials } from '@ghatline/domain/common/identity';
 import { Image } from 'expo-image';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServerUrl } from '../api/useServerUrl';
 import { Text } from './Text';
@@ -23,7 +23,7 @@ export const IdentityImage = memo(function IdentityImage({
   photoUrl,
   size,
   borderRadius,
-}: IdentityImageProps): ReactElement {
+}: IdentityImageProps): ReactNode {
   const uri = useServerUrl(photoUrl);
   return (
     <View

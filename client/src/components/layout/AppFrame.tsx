@@ -1,13 +1,13 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { useThemeColor } from '../../theme/useThemeColor';
-import { GestureRoot } from './GestureRoot';
 import { useThemeName } from '../../theme/useThemeName';
+import { GestureRoot } from './GestureRoot';
 
 /** Wraps the root navigator: gestures, the navigation theme, and a centred column on wide screens. */
-export function AppFrame({ children }: { children: ReactNode }): ReactElement {
+export function AppFrame({ children }: { children: ReactNode }): ReactNode {
   const baseTheme = useThemeName() === 'dark' ? DarkTheme : DefaultTheme;
   const background = useThemeColor('background');
   const navigationTheme = useMemo(

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, type RefObject, useRef } from 'react';
+import { type ReactNode, type RefObject, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { joinClassNames } from '../../theme/classNames';
@@ -39,7 +39,7 @@ export function Screen({
   onRefresh,
   scrollRef: callerScrollRef,
   ...headerProps
-}: ScreenProps): ReactElement {
+}: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const ownScrollRef = useRef<ScrollView>(null);

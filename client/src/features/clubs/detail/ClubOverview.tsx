@@ -7,10 +7,10 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { PagedList } from '../../../components/feedback/PagedList';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
+import { JoinRequestsBanner } from '../../joinRequests/components/JoinRequestsBanner';
 import { RideRow } from '../../rides/components/RideRow';
 import { RoadsideCard } from '../../roadside/components/RoadsideCard';
 import { AnnouncementsCard } from '../announcements/AnnouncementsCard';
-import { RequestsBanner } from '../components/RequestsBanner';
 import { ClubAbout } from './ClubAbout';
 import { type ClubHeaderProps, CompactClubHeader, FloatingClubHeader } from './ClubHeaders';
 import { ClubHero } from './ClubHero';
@@ -51,7 +51,10 @@ export function ClubOverview({
             <View className="gap-3 px-4 pb-2 pt-4">
               {isMember ? (
                 <>
-                  <RequestsBanner club={club} />
+                  <JoinRequestsBanner
+                    requestCount={club.pendingCount}
+                    href={`/club/${club.id}/requests`}
+                  />
                   <AnnouncementsCard club={club} />
                   <RoadsideCard club={club} />
                 </>

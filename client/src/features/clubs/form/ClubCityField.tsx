@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
-import { CityField } from '../../maps/components/CityField';
+import { CityField } from '../../places/components/CityField';
 import type { ClubFormValues } from '../core/clubForm';
 
 export function ClubCityField({ form }: { form: UseFormReturn<ClubFormValues> }): ReactNode {

@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react';
-import { RequestsBanner } from '../components/RequestsBanner';
+import { JoinRequestsBanner } from '../../joinRequests/components/JoinRequestsBanner';
 import { useOwnClubs } from '../hooks/useOwnClubs';
 
 export function PendingRequestsBanner(): ReactNode {
   return useOwnClubs().data?.items.map((club) => (
-    <RequestsBanner key={club.id} club={club} hasClubName />
+    <JoinRequestsBanner
+      key={club.id}
+      requestCount={club.pendingCount}
+      subjectName={club.name}
+      href={`/club/${club.id}/requests`}
+    />
   ));
 }

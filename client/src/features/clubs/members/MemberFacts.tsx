@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconText } from '../../../components/IconText';
 import { callNumber } from '../../../platform/callNumber';
-import { JoinAnswers } from '../components/JoinAnswers';
+import { JoinAnswers } from '../../joinRequests/components/JoinAnswers';
 import { describeLastRide } from '../core/clubTexts';
 
 export function MemberFacts({ member }: { member: ClubMember }): ReactNode {

@@ -1,7 +1,7 @@
 import type { ClubMember } from '@ghatline/domain/clubs/membership';
 import { memo, type ReactNode } from 'react';
-import { Avatar } from '../../../components/Avatar';
 import { ListRow } from '../../../components/ListRow';
+import { RiderAvatar } from '../../../components/RiderAvatar';
 import { Text } from '../../../components/Text';
 import { useCurrentUser } from '../../../session/sessionStore';
 import { MembershipPill } from '../components/MembershipPill';
@@ -13,7 +13,7 @@ interface MemberRowProps {
 }
 
 export const MemberRow = memo(function MemberRow({ member, onPress }: MemberRowProps): ReactNode {
-  const { userId, name, photoUrl, bikes, lastRideAt } = member;
+  const { userId, name, bikes, lastRideAt } = member;
   const isCurrentUser = userId === useCurrentUser().id;
   return (
     <ListRow
@@ -31,7 +31,7 @@ export const MemberRow = memo(function MemberRow({ member, onPress }: MemberRowP
           </Text>
         </>
       }
-      leading={<Avatar id={userId} name={name} photoUrl={photoUrl} />}
+      leading={<RiderAvatar rider={member} />}
       trailing={<MembershipPill membership={member} />}
       onPress={() => onPress(userId)}
     />

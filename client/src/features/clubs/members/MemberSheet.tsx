@@ -9,11 +9,11 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactNode, useState } from 'react';
 import { useApiMutation } from '../../../api/useApiMutation';
-import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { DividedList } from '../../../components/DividedList';
 import { RadioGroup } from '../../../components/forms/RadioGroup';
 import { ListRow } from '../../../components/ListRow';
+import { RiderAvatar } from '../../../components/RiderAvatar';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { useCurrentUser } from '../../../session/sessionStore';
 import { describeMemberHistory } from '../core/clubTexts';
@@ -52,7 +52,7 @@ export function MemberSheet({
       onClose={onClose}
       title={name}
       subtitle={describeMemberHistory(member)}
-      leading={<Avatar id={userId} name={name} photoUrl={member.photoUrl} size={48} />}
+      leading={<RiderAvatar rider={member} size={48} />}
       footer={
         canManage &&
         role !== member.role && (

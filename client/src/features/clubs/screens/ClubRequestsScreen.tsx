@@ -1,8 +1,8 @@
 import { MAX_PAGE_SIZE } from '@ghatline/domain/common/paging';
 import type { ReactNode } from 'react';
 import { useApiInfiniteQuery } from '../../../api/useApiInfiniteQuery';
+import { JoinRequestQueue } from '../../joinRequests/components/JoinRequestQueue';
 import { useRouteClub } from '../hooks/useRouteClub';
-import { JoinRequestQueue } from '../requests/JoinRequestQueue';
 
 export function ClubRequestsScreen(): ReactNode {
   const { clubId, clubQuery } = useRouteClub();

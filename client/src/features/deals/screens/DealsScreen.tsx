@@ -10,7 +10,7 @@ import { ChoiceChips } from '../../../components/forms/ChoiceChips';
 import { Screen } from '../../../components/layout/Screen';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { useCurrentUser } from '../../../session/sessionStore';
-import { CityPicker } from '../../maps/components/CityPicker';
+import { CityPicker } from '../../places/components/CityPicker';
 import { CityButton } from '../components/CityButton';
 import { DealCard } from '../components/DealCard';
 import { DEAL_CATEGORIES } from '../components/dealCategories';

@@ -12,7 +12,7 @@ import { useGoBack } from '../../../components/layout/useGoBack';
 import { DiscardGuard } from '../../../components/sheets/DiscardGuard';
 import { generateUuid } from '../../../platform/generateUuid';
 import { QUICK_DESCRIPTIONS } from '../components/categories';
-import { createRiderOption } from '../components/LedgerAvatar';
+import { createRiderOption } from '../components/riderOption';
 import { expenseFormSchema, getDefaultValues } from '../core/expenseForm';
 import { describeRejection } from '../core/ledgerTexts';
 import { mergeRiders, type ProjectedLedger } from '../core/projectLedger';

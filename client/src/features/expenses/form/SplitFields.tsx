@@ -9,9 +9,9 @@ import { FieldMessage } from '../../../components/forms/FieldMessage';
 import { TextField } from '../../../components/forms/TextField';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow, type ListRowContent } from '../../../components/ListRow';
+import { RiderAvatar } from '../../../components/RiderAvatar';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
-import { LedgerAvatar } from '../components/LedgerAvatar';
 import type { ExpenseFormFields } from '../core/expenseForm';
 
 const SPLIT_OPTIONS = [
@@ -31,7 +31,7 @@ function getRowContent(rider: LedgerRider): ListRowContent {
   return {
     title: rider.name,
     subtitle: rider.isJoined ? attendanceText : 'Left the ride',
-    leading: <LedgerAvatar rider={rider} size={32} />,
+    leading: <RiderAvatar rider={rider} size={32} />,
   };
 }
 

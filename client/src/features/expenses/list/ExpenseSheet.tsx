@@ -12,10 +12,10 @@ import { Button } from '../../../components/Button';
 import { DividedList } from '../../../components/DividedList';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
+import { RiderAvatar } from '../../../components/RiderAvatar';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { getExpenseIcon } from '../components/categories';
-import { LedgerAvatar } from '../components/LedgerAvatar';
 import { Money } from '../components/Money';
 import type { ExpenseListRow } from '../core/expenseRows';
 import { describeEntry, describeLastWrite, describeRejection, getRider } from '../core/ledgerTexts';
@@ -93,7 +93,7 @@ export function ExpenseSheet({
         {createShareDecoder(ledger.riders)(entry).map(({ userId, amountMinor }) => (
           <ListRow
             key={userId}
-            leading={<LedgerAvatar rider={getRider(ledger, userId)} size={32} />}
+            leading={<RiderAvatar rider={getRider(ledger, userId)} size={32} />}
             title={getRider(ledger, userId).name}
             trailing={<Money variant="body" amountMinor={amountMinor} />}
           />

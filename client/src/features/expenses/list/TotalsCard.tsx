@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
-import { RiderStack } from '../../rides/components/RiderStack';
+import { RiderStack } from '../../../components/RiderStack';
 import { getBalanceColor } from '../components/balanceColor';
 import { Money } from '../components/Money';
 import { getBalanceLabel } from '../core/ledgerTexts';

@@ -9,7 +9,7 @@ import { FormSelectField } from '../../../components/forms/FormSelectField';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { FormSheet } from '../../../components/sheets/FormSheet';
 import { generateUuid } from '../../../platform/generateUuid';
-import { createRiderOption } from '../components/LedgerAvatar';
+import { createRiderOption } from '../components/riderOption';
 import type { ProjectedLedger } from '../core/projectLedger';
 
 const paymentFormSchema = z.object({

@@ -7,9 +7,9 @@ import { useApiMutation } from '../../../api/useApiMutation';
 import { Button } from '../../../components/Button';
 import { showToast } from '../../../components/feedback/toastStore';
 import { IconText } from '../../../components/IconText';
+import { RiderAvatar } from '../../../components/RiderAvatar';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { Text } from '../../../components/Text';
-import { LedgerAvatar } from '../components/LedgerAvatar';
 import { Money } from '../components/Money';
 import { WaitingPill } from '../components/WaitingPill';
 import { describeSettlement, getRider, getShortName } from '../core/ledgerTexts';
@@ -86,7 +86,7 @@ export function SettlementRow({ ledger, settlement }: SettlementRowProps): React
   const picturedId = fromUserId === ledger.viewer.userId ? toUserId : fromUserId;
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-3 py-3">
-      <LedgerAvatar rider={getRider(ledger, picturedId)} />
+      <RiderAvatar rider={getRider(ledger, picturedId)} />
       <View className="min-w-24 flex-1">
         <Text variant="small" color="muted">
           {describeSettlement(ledger, settlement)}

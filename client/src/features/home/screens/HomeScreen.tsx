@@ -2,12 +2,12 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Deferred } from '../../../components/layout/Deferred';
 import { Screen } from '../../../components/layout/Screen';
-import { MyClubsSection } from '../../clubs/home/MyClubsSection';
 import { NearbyClubsSection } from '../../clubs/home/NearbyClubsSection';
+import { OwnClubsSection } from '../../clubs/home/OwnClubsSection';
 import { PendingRequestsBanner } from '../../clubs/home/PendingRequestsBanner';
 import { OwnBalances } from '../../expenses/components/OwnBalances';
 import { RejectedWriteBanners } from '../../expenses/components/RejectedWriteBanners';
-import { HomeRidesSection } from '../../rides/components/HomeRidesSection';
+import { UpcomingRidesSection } from '../../rides/home/UpcomingRidesSection';
 import { HomeSosBanners } from '../../sos/components/HomeSosBanners';
 import { SosButton } from '../../sos/components/SosButton';
 import { HomeHeader } from '../components/HomeHeader';
@@ -24,8 +24,8 @@ export function HomeScreen(): ReactNode {
       <HomeSosBanners />
       <PendingRequestsBanner />
       <RejectedWriteBanners />
-      <HomeRidesSection />
-      <MyClubsSection />
+      <UpcomingRidesSection />
+      <OwnClubsSection />
       <OwnBalances scope="unsettled" />
       <Deferred>
         <NearbyClubsSection />

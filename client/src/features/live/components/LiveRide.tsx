@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../../../components/layout/Screen';
 import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
-import { useGuidedRoute } from '../../guidance/useGuidedRoute';
+import { useGuidedRoute } from '../../guidance/hooks/useGuidedRoute';
 import type { CameraMode } from '../core/liveCamera';
 import { useLiveSession } from '../hooks/useLiveSession';
 import { LiveMap } from '../map/LiveMap';

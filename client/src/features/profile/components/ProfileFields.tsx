@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { type UseFormReturn, useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { FormTextField } from '../../../components/forms/FormTextField';
-import { CityField } from '../../maps/components/CityField';
+import { CityField } from '../../places/components/CityField';
 import type { ProfileFormValues } from '../hooks/useProfileForm';
 import { ProfilePhotoField } from './ProfilePhotoField';
 

@@ -11,11 +11,11 @@ import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { IconText } from '../../../components/IconText';
 import { Pill } from '../../../components/Pill';
+import { RiderStack } from '../../../components/RiderStack';
 import { Text } from '../../../components/Text';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { RouteThumbnail } from '../../maps/components/RouteThumbnail';
 import { formatCountdown, formatRideDistance, getStateLabel } from '../core/rideLabels';
-import { RiderStack } from './RiderStack';
 import { ViewerStatus } from './ViewerStatus';
 
 const FACT_PROPS = { color: 'foreground', iconColor: 'muted' } as const;

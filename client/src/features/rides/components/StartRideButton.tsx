@@ -8,11 +8,11 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { type ReactNode, useState } from 'react';
 import { isTransientError } from '../../../api/queryClient';
 import { showRequestError, useApiMutation } from '../../../api/useApiMutation';
-import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { DividedList } from '../../../components/DividedList';
 import { showToast } from '../../../components/feedback/toastStore';
 import { ListRow } from '../../../components/ListRow';
+import { RiderAvatar } from '../../../components/RiderAvatar';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { usePorts } from '../../../ports/Ports';
@@ -92,7 +92,7 @@ export function StartRideButton({ ride }: { ride: Ride }): ReactNode {
           {missingRiders.map((rider) => (
             <ListRow
               key={rider.userId}
-              leading={<Avatar id={rider.userId} name={rider.name} photoUrl={rider.photoUrl} />}
+              leading={<RiderAvatar rider={rider} />}
               title={rider.name}
               subtitle={describeBike(rider)}
               action={<CallButton participant={rider} />}

@@ -12,10 +12,10 @@ import { View } from 'react-native';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { ProgressBar } from '../../../components/ProgressBar';
+import { RiderStack } from '../../../components/RiderStack';
 import { Text } from '../../../components/Text';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { RideExpensesRow } from '../../expenses/components/RideExpensesRow';
-import { RiderStack } from '../components/RiderStack';
 import { describeBike } from '../core/rideLabels';
 
 function AttendanceSummary({ ride }: { ride: Ride }): ReactNode {

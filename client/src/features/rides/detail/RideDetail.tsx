@@ -14,9 +14,9 @@ import { Screen } from '../../../components/layout/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import { shareText } from '../../../platform/shareText';
-import { useDownloadedRoute } from '../../guidance/useDownloadedRoute';
+import { useDownloadedRoute } from '../../guidance/hooks/useDownloadedRoute';
 import { ExpandableRouteMap } from '../../maps/components/ExpandableRouteMap';
-import { RequestsBanner } from '../components/RequestsBanner';
+import { RideRequestsBanner } from '../components/RideRequestsBanner';
 import { buildSummaryMessage } from '../core/completionTexts';
 import { type RideSheetName, RideSheets } from '../sheets/RideSheets';
 import { AttendanceCard } from './AttendanceCard';
@@ -98,7 +98,7 @@ export function RideDetail({ ride, onRefresh }: RideDetailProps): ReactNode {
         <RideHeading ride={ride} />
         {ride.state === 'completed' && <CompletionSummary ride={ride} />}
         <RideStatusBanner ride={ride} />
-        <RequestsBanner ride={ride} />
+        <RideRequestsBanner ride={ride} />
         {ride.state !== 'completed' && <RideLeadsCard ride={ride} />}
         <AttendanceCard ride={ride} onEditParticipation={() => setOpenSheet('participation')} />
         {ride.notes !== '' && (

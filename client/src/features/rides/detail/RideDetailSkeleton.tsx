@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Skeleton } from '../../../components/feedback/Skeleton';
+import { SkeletonGroup } from '../../../components/feedback/SkeletonGroup';
 import { FloatingHeader } from '../../../components/layout/FloatingHeader';
 import { Screen } from '../../../components/layout/Screen';
 
@@ -8,7 +9,7 @@ export function RideDetailSkeleton(): ReactNode {
   return (
     <Screen title="Ride" header={null} body="fixed">
       <FloatingHeader fallbackHref="/rides" />
-      <View accessible role="progressbar" aria-label="Loading">
+      <SkeletonGroup>
         <Skeleton className="h-[260px] rounded-none" />
         <View className="gap-3 p-4">
           <Skeleton className="h-7 w-3/5" />
@@ -17,7 +18,7 @@ export function RideDetailSkeleton(): ReactNode {
           <Skeleton className="h-16" />
           <Skeleton className="h-32" />
         </View>
-      </View>
+      </SkeletonGroup>
     </Screen>
   );
 }

@@ -3,15 +3,15 @@ import type { Participant, Ride } from '@ghatline/domain/rides/schemas';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
+import { RiderAvatar } from '../../../components/RiderAvatar';
 import { Text } from '../../../components/Text';
 import { callNumber } from '../../../platform/callNumber';
 import { ROLE_NAMES } from '../core/rideLabels';
 
 function RoleCard({ holder, isViewer }: { holder: Participant; isViewer: boolean }): ReactNode {
-  const { userId, name, photoUrl, role, phone } = holder;
+  const { name, role, phone } = holder;
   const canCall = phone !== null && !isViewer;
   return (
     <Card
@@ -20,7 +20,7 @@ function RoleCard({ holder, isViewer }: { holder: Participant; isViewer: boolean
       accessibilityLabel={`Call ${name}, ${ROLE_NAMES[role]}`}
       onPress={canCall ? () => callNumber(phone) : undefined}
     >
-      <Avatar id={userId} name={name} photoUrl={photoUrl} />
+      <RiderAvatar rider={holder} />
       <View className="flex-1">
         <View className="flex-row items-center justify-between">
           <Text variant="caption" color="muted">

@@ -7,7 +7,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ActionSheet } from '../../../components/sheets/ActionSheet';
-import { PlacePicker } from '../../maps/components/PlacePicker';
+import { PlacePicker } from '../../places/components/PlacePicker';
 import type { RouteEdit, RoutePlan } from '../core/routePlan';
 import { RenameWaypointSheet } from './RenameWaypointSheet';
 

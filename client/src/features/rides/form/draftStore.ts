@@ -1,7 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
-import { resetOnSignOut } from '../../../session/sessionStore';
+import { createPersistedStore } from '../../../session/createPersistedStore';
 import type { RideDraft } from '../core/rideDraft';
 
 /** Three drafts with the longest GPX line stay under Android's 2 MB limit for a stored value. */
@@ -12,13 +9,7 @@ interface DraftState {
   drafts: { key: string; changes: Partial<RideDraft> }[];
 }
 
-export const useDraftStore = create<DraftState>()(
-  persist((): DraftState => ({ drafts: [] }), {
-    name: 'ghatline.rideDrafts',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
-);
-resetOnSignOut(useDraftStore);
+export const useDraftStore = createPersistedStore<DraftState>('rideDrafts', { drafts: [] });
 
 export function findDraftChanges(
   key: string,

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ProgressBar } from '../../../components/ProgressBar';
+import { RiderStack } from '../../../components/RiderStack';
 import { Text } from '../../../components/Text';
-import { RiderStack } from '../components/RiderStack';
 
 interface CheckInCardProps {
   ride: Ride;

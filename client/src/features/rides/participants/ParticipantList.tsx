@@ -9,7 +9,7 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { VirtualList } from '../../../components/VirtualList';
 import { useServerTime } from '../../../hooks/useServerTime';
-import { RequestsBanner } from '../components/RequestsBanner';
+import { RideRequestsBanner } from '../components/RideRequestsBanner';
 import { listParticipantRows, type ParticipantListRow } from '../core/participantRows';
 import { CheckInCard } from './CheckInCard';
 import { ParticipantRow } from './ParticipantRow';
@@ -68,7 +68,7 @@ export function ParticipantList({
         renderItem={({ item }) => <View className="px-4">{renderRow(item)}</View>}
         ListHeaderComponent={
           <View className="gap-3 px-4">
-            <RequestsBanner ride={ride} />
+            <RideRequestsBanner ride={ride} />
             {view.isCheckInOpen && searchText === '' && (
               <CheckInCard
                 ride={ride}

@@ -4,11 +4,11 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactNode } from 'react';
 import { useApiMutation } from '../../../api/useApiMutation';
-import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
+import { RiderAvatar } from '../../../components/RiderAvatar';
 import { usePorts } from '../../../ports/Ports';
 import { trackAfterCheckIn } from '../../tracking/tracker/trackerControls';
 import { canChangeCheckIn, listParticipantActions } from '../core/participantActions';
@@ -30,7 +30,7 @@ export function ParticipantRow({
   isCheckInOpen,
   onSelect,
 }: ParticipantRowProps): ReactNode {
-  const { userId, name, photoUrl, role, status, isCheckedIn } = participant;
+  const { userId, name, role, status, isCheckedIn } = participant;
   const ports = usePorts();
   const checkIn = useApiMutation('setCheckIn', {
     onSuccess(updatedRide, input) {
@@ -48,7 +48,7 @@ export function ParticipantRow({
 
   return (
     <ListRow
-      leading={<Avatar id={userId} name={name} photoUrl={photoUrl} />}
+      leading={<RiderAvatar rider={participant} />}
       title={userId === ride.viewer.userId ? `${name} (you)` : name}
       titleAccessory={
         role === 'rider' ? (

@@ -11,7 +11,7 @@ import User from 'lucide-react-native/icons/user';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { type ReactNode, useState } from 'react';
 import { useApiMutation } from '../../../api/useApiMutation';
-import { Avatar } from '../../../components/Avatar';
+import { RiderAvatar } from '../../../components/RiderAvatar';
 import { ActionSheet, type SheetAction } from '../../../components/sheets/ActionSheet';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { callNumber } from '../../../platform/callNumber';
@@ -92,14 +92,7 @@ export function ParticipantSheet({ ride, participant, onClose }: ParticipantShee
           isOpen
           title={participant.name}
           subtitle={describeBike(participant)}
-          leading={
-            <Avatar
-              id={participant.userId}
-              name={participant.name}
-              photoUrl={participant.photoUrl}
-              size={48}
-            />
-          }
+          leading={<RiderAvatar rider={participant} size={48} />}
           actions={buildActions(participant)}
           onClose={onClose}
         />

@@ -1,7 +1,7 @@
 import { listUserIds } from '@ghatline/domain/rides/participants';
 import type { ReactNode } from 'react';
 import { useApiInfiniteQuery } from '../../../api/useApiInfiniteQuery';
-import { JoinRequestQueue } from '../../clubs/requests/JoinRequestQueue';
+import { JoinRequestQueue } from '../../joinRequests/components/JoinRequestQueue';
 import { useRouteRide } from '../hooks/useRouteRide';
 
 export function RideRequestsScreen(): ReactNode {

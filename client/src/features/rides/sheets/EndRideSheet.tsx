@@ -4,10 +4,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, useState } from 'react';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useApiQuery } from '../../../api/useApiQuery';
-import { Avatar } from '../../../components/Avatar';
 import { DividedList } from '../../../components/DividedList';
 import { CheckboxRow } from '../../../components/forms/CheckboxRow';
 import { IconText } from '../../../components/IconText';
+import { RiderAvatar } from '../../../components/RiderAvatar';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import type { RideSheetProps } from './rideSheetProps';
@@ -55,7 +55,7 @@ export function EndRideSheet({ ride, onClose }: RideSheetProps): ReactNode {
             {riders.map((rider) => (
               <CheckboxRow
                 key={rider.userId}
-                leading={<Avatar id={rider.userId} name={rider.name} photoUrl={rider.photoUrl} />}
+                leading={<RiderAvatar rider={rider} />}
                 title={rider.name}
                 subtitle={!wasSeen(rider) && UNSEEN_NOTE}
                 isChecked={absentUserIds.includes(rider.userId)}

@@ -10,7 +10,7 @@ import { RadioGroup } from '../../../components/forms/RadioGroup';
 import { Icon } from '../../../components/Icon';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { callNumber } from '../../../platform/callNumber';
-import { PlacePicker } from '../../maps/components/PlacePicker';
+import { PlacePicker } from '../../places/components/PlacePicker';
 import { useRequestForm } from '../hooks/useRequestForm';
 import { ISSUE_OPTIONS } from './issueOptions';
 

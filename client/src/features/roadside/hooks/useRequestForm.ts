@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { type ApiForm, useApiForm } from '../../../api/useApiForm';
 import { generateUuid } from '../../../platform/generateUuid';
 import { usePorts } from '../../../ports/Ports';
-import { useDescribePoint } from '../../maps/hooks/useDescribePoint';
+import { useDescribePoint } from '../../places/hooks/useDescribePoint';
 
 const requestFormSchema = z.object({
   issue: roadsideIssueSchema,

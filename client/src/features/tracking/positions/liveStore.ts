@@ -13,7 +13,7 @@ const SNAPSHOT_TIMEOUT_MS = 3000;
 const NO_POSITIONS: RidePositions = new Map();
 
 /** The positions of each active ride, by ride id. They are never stored on the phone. */
-export const useLiveStore = create<Record<string, RidePositions>>(() => ({}));
+const useLiveStore = create<Record<string, RidePositions>>(() => ({}));
 resetOnSignOut(useLiveStore);
 
 /** Includes the rider's own position while they share it. */

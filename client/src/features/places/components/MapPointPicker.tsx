@@ -9,9 +9,9 @@ import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { Screen } from '../../../components/layout/Screen';
 import { ListRow } from '../../../components/ListRow';
+import { MapMarker } from '../../maps/components/MapMarker';
+import { MapView } from '../../maps/components/MapView';
 import { useDescribePoint } from '../hooks/useDescribePoint';
-import { MapMarker } from './MapMarker';
-import { MapView } from './MapView';
 
 /** Shows a city and the towns within a morning's ride of it. */
 const INITIAL_ZOOM = 8;

@@ -1,8 +1,5 @@
 import type { Place } from '@ghatline/domain/maps/placeSchemas';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
-import { resetOnSignOut } from '../../session/sessionStore';
+import { createPersistedStore } from '../../session/createPersistedStore';
 
 const MAX_RECENT_PLACE_COUNT = 5;
 
@@ -11,13 +8,9 @@ interface RecentPlaceState {
   places: Place[];
 }
 
-export const useRecentPlaceStore = create<RecentPlaceState>()(
-  persist((): RecentPlaceState => ({ places: [] }), {
-    name: 'ghatline.recentPlaces',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
-);
-resetOnSignOut(useRecentPlaceStore);
+export const useRecentPlaceStore = createPersistedStore<RecentPlaceState>('recentPlaces', {
+  places: [],
+});
 
 export function addRecentPlace(place: Place): void {
   useRecentPlaceStore.setState(({ places }) => {

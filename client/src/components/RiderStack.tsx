@@ -1,21 +1,22 @@
 import { formatCount } from '@ghatline/domain/common/format';
+import type { RiderSummary } from '@ghatline/domain/profile/schemas';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Avatar } from './Avatar';
-import type { Identity } from './IdentityImage';
+import { RiderAvatar } from './RiderAvatar';
 import { Text } from './Text';
 
-interface AvatarStackProps {
-  riders: readonly Identity[];
+interface RiderStackProps {
+  riders: readonly RiderSummary[];
   totalCount?: number;
   maxVisibleCount?: number;
 }
 
-export function AvatarStack({
+export function RiderStack({
   riders,
   totalCount = riders.length,
   maxVisibleCount = 4,
-}: AvatarStackProps): ReactNode {
+}: RiderStackProps): ReactNode {
+  if (riders.length === 0) return null;
   const visibleRiders = riders.slice(0, maxVisibleCount);
   const hiddenCount = totalCount - visibleRiders.length;
   return (
@@ -25,9 +26,12 @@ export function AvatarStack({
       aria-label={formatCount(totalCount, 'rider')}
       className="flex-row pl-1"
     >
-      {visibleRiders.map(({ id, name, photoUrl }) => (
-        <View key={id} className="-ml-1.5 rounded-full border-2 border-surface bg-surface">
-          <Avatar id={id} name={name} photoUrl={photoUrl} size={32} />
+      {visibleRiders.map((rider) => (
+        <View
+          key={rider.userId}
+          className="-ml-1.5 rounded-full border-2 border-surface bg-surface"
+        >
+          <RiderAvatar rider={rider} size={32} />
         </View>
       ))}
       {hiddenCount > 0 && (

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@ghatline/domain/common/time';
 import type { Route } from '@ghatline/domain/maps/routeSchemas';
 import { hasJoinedRide, isRideOpen } from '@ghatline/domain/rides/policy';
 import type { Ride } from '@ghatline/domain/rides/schemas';
-import { useApiQuery } from '../../api/useApiQuery';
+import { useApiQuery } from '../../../api/useApiQuery';
 
 /** Renaming a stop changes the steps and not the line. */
 const MAX_ROUTE_AGE_MS = 30 * MINUTE_MS;

@@ -9,7 +9,7 @@ import { useOwnClubs } from '../hooks/useOwnClubs';
 
 const MAX_CLUB_COUNT = 4;
 
-export function MyClubsSection(): ReactNode {
+export function OwnClubsSection(): ReactNode {
   const clubs = useOwnClubs().data?.items.slice(0, MAX_CLUB_COUNT) ?? [];
   if (clubs.length === 0) return null;
   return (

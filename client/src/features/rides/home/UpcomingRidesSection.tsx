@@ -8,11 +8,11 @@ import { CardSkeleton } from '../../../components/feedback/CardSkeleton';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { ListCard } from '../../../components/ListCard';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { useDownloadedRoute } from '../../guidance/useDownloadedRoute';
-import { LiveRideButton } from './LiveRideButton';
+import { useDownloadedRoute } from '../../guidance/hooks/useDownloadedRoute';
+import { LiveRideButton } from '../components/LiveRideButton';
+import { RideCard } from '../components/RideCard';
+import { RideRow } from '../components/RideRow';
 import { NoRidesCard } from './NoRidesCard';
-import { RideCard } from './RideCard';
-import { RideRow } from './RideRow';
 
 const MAX_ROW_COUNT = 2;
 
@@ -60,7 +60,7 @@ function UpcomingRides({ rides }: { rides: RideSummary[] }): ReactNode {
   );
 }
 
-export function HomeRidesSection(): ReactNode {
+export function UpcomingRidesSection(): ReactNode {
   const query = useApiInfiniteQuery('listRides', { scope: 'mine' });
   return (
     <QueryView query={query} skeleton={<CardSkeleton />}>

@@ -4,14 +4,14 @@ import { projectToViewport } from '@ghatline/domain/maps/projection';
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { PixelRatio, Platform, useColorScheme } from 'react-native';
-import { nativeMapHandle } from '../../../../test/nativeMapsMock';
-import { renderScreen } from '../../../../test/renderScreen';
-import { Text } from '../../../components/Text';
-import { ExpandableRouteMap } from './ExpandableRouteMap';
-import { MapMarker } from './MapMarker';
-import { MapView } from './MapView';
-import { RouteMap } from './RouteMap';
-import { RouteThumbnail } from './RouteThumbnail';
+import { nativeMapHandle } from '../../../test/nativeMapsMock';
+import { renderScreen } from '../../../test/renderScreen';
+import { Text } from '../../components/Text';
+import { ExpandableRouteMap } from './components/ExpandableRouteMap';
+import { MapMarker } from './components/MapMarker';
+import { MapView } from './components/MapView';
+import { RouteMap } from './components/RouteMap';
+import { RouteThumbnail } from './components/RouteThumbnail';
 
 const SIZE = { width: 390, height: 280 };
 const waypoints = [

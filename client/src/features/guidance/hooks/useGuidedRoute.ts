@@ -1,7 +1,7 @@
 import type { Ride } from '@ghatline/domain/rides/schemas';
 import { useMemo } from 'react';
-import { useStableValue } from '../../hooks/useStableValue';
-import { buildGuidedRoute, type GuidedRoute } from './core/guidedRoute';
+import { useStableValue } from '../../../hooks/useStableValue';
+import { buildGuidedRoute, type GuidedRoute } from '../core/guidedRoute';
 import { useDownloadedRoute } from './useDownloadedRoute';
 
 /** The last downloaded route. Until there is one, it is the ride's own line, without legs or steps. */

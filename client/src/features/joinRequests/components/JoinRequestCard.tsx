@@ -7,14 +7,14 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { getServerTimeMs } from '../../../api/serverClock';
-import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Checkbox } from '../../../components/forms/Checkbox';
 import { IconText } from '../../../components/IconText';
+import { RiderAvatar } from '../../../components/RiderAvatar';
 import { Text } from '../../../components/Text';
-import { JoinAnswers } from '../components/JoinAnswers';
 import type { JoinRequest } from '../core/joinRequests';
+import { JoinAnswers } from './JoinAnswers';
 
 interface JoinRequestCardProps {
   request: JoinRequest;
@@ -33,11 +33,11 @@ export function JoinRequestCard({
   onApprove,
   onDecline,
 }: JoinRequestCardProps): ReactNode {
-  const { userId, name, photoUrl, city, bikes, phone, requestedAt, answers = [] } = request;
+  const { name, city, bikes, phone, requestedAt, answers = [] } = request;
   return (
     <Card isSelected={isSelected} className="gap-3">
       <View className="flex-row gap-3">
-        <Avatar id={userId} name={name} photoUrl={photoUrl} />
+        <RiderAvatar rider={request} />
         <View className="flex-1 gap-0.5">
           <View className="flex-row flex-wrap items-baseline gap-x-2">
             <Text variant="label" className="shrink">
