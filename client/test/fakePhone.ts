@@ -79,10 +79,10 @@ export function createFakePhone() {
 
     /** Moves north for `seconds`, and runs the location task with each fix while it is started. */
     async deliverFixes({ seconds, metresPerSecond = 20, intervalSeconds = 1 }) {
-      for (let elapsed = 0; elapsed < seconds; elapsed += intervalSeconds) {
+      for (let elapsedSeconds = 0; elapsedSeconds < seconds; elapsedSeconds += intervalSeconds) {
         await jest.advanceTimersByTimeAsync(intervalSeconds * 1000);
         phone.northM += metresPerSecond * intervalSeconds;
-        const driftM = metresPerSecond === 0 ? 10 * Math.sin(elapsed) : 0;
+        const driftM = metresPerSecond === 0 ? 10 * Math.sin(elapsedSeconds) : 0;
         const latitude = 13 + (phone.northM + driftM) / METRES_PER_DEGREE;
         const coords = {
           latitude,

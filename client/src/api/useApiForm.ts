@@ -24,7 +24,7 @@ interface ApiFormOptions<Fields extends FieldValues, Values, Result> extends Mut
 export interface ApiForm<Fields extends FieldValues, Values = Fields> {
   form: UseFormReturn<Fields, unknown, Values>;
   /** Validates and saves. It does nothing while a save is running. */
-  submit: () => void;
+  submitForm: () => void;
   isSaving: boolean;
 }
 
@@ -66,5 +66,5 @@ export function useApiForm<Fields extends FieldValues, Values extends FieldValue
     isSubmittingRef.current = false;
   }
 
-  return { form, submit: () => void submitOnce(), isSaving: action.isPending };
+  return { form, submitForm: () => void submitOnce(), isSaving: action.isPending };
 }

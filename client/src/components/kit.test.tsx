@@ -6,6 +6,7 @@ import { router } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { Modal, Platform } from 'react-native';
+import { pressButton } from '../../test/pressButton';
 import { renderScreen } from '../../test/renderScreen';
 import { useApiQuery } from '../api/useApiQuery';
 import { Button } from './Button';
@@ -18,10 +19,6 @@ import { DiscardGuard } from './sheets/DiscardGuard';
 import { FormSheet } from './sheets/FormSheet';
 import { Sheet } from './sheets/Sheet';
 import { Text } from './Text';
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
 
 test('a loading button is announced as busy and disabled', () => {
   renderScreen(<Button label="Save" isLoading onPress={jest.fn()} />);

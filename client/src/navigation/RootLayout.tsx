@@ -1,7 +1,7 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 import { AppFrame } from '../components/layout/AppFrame';
-import { SosHost } from '../features/sos/SosHost';
+import { SosHost } from '../features/sos/components/SosHost';
 import { SessionServices } from '../session/SessionServices';
 import { useSessionStore } from '../session/sessionStore';
 import { RootStack } from './RootStack';

@@ -11,7 +11,7 @@ export function useStageRedirect(): void {
   const href = useUnstableGlobalHref();
   const previousStageRef = useRef(stage);
 
-  const redirect = useEffectEvent(() => {
+  const redirectToStage = useEffectEvent(() => {
     if (router.canDismiss()) router.dismissAll();
     if (stage === 'signedIn') {
       router.replace(useSessionStore.getState().pendingPath ?? '/');
@@ -25,7 +25,7 @@ export function useStageRedirect(): void {
   });
 
   useEffect(() => {
-    if (stage !== requiredStage) redirect();
+    if (stage !== requiredStage) redirectToStage();
     previousStageRef.current = stage;
   }, [stage, requiredStage]);
 }

@@ -6,10 +6,11 @@ import type { Route } from '@ghatline/domain/maps/routeSchemas';
 import { hasJoinedRide, isRideOpen } from '@ghatline/domain/rides/policy';
 import type { RideSummary } from '@ghatline/domain/rides/schemas';
 import type { QueryKey } from '@tanstack/react-query';
-import { isAccessError, queryClient } from '../api/queryClient';
+import { isAccessError } from '../api/errorPredicates';
+import { queryClient } from '../api/queryClient';
 import { createInfiniteQueryOptions, createQueryOptions } from '../api/queryOptions';
 import { getServerTimeMs } from '../api/serverClock';
-import { prefetchThumbnails } from '../features/maps/components/RouteThumbnail';
+import { prefetchThumbnails } from '../features/maps/thumbnailVariants';
 import type { Ports } from '../ports/Ports';
 
 /** Expenses are still added on the way home from a long tour. */

@@ -5,7 +5,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ComponentProps, ReactNode } from 'react';
 import { checkConnectivity } from '../../api/connectivity';
 import { describeError } from '../../api/describeError';
-import { isAccessError } from '../../api/queryClient';
+import { isAccessError } from '../../api/errorPredicates';
 import { Button } from '../Button';
 import { EmptyState } from './EmptyState';
 import { useIsOnline } from './useIsOnline';

@@ -1,6 +1,6 @@
 import { type Href, useFocusEffect, useRouter } from 'expo-router';
 import { useCallback } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { interceptAndroidBack } from '../../platform/interceptAndroidBack';
 
 /**
  * A screen opened by a deep link has no history, so Back leads to `fallbackHref`. So does
@@ -12,15 +12,6 @@ export function useGoBack(fallbackHref: Href = '/'): () => void {
     () => (router.canGoBack() ? router.back() : router.replace(fallbackHref)),
     [router, fallbackHref],
   );
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return;
-      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        goBack();
-        return true;
-      });
-      return () => listener.remove();
-    }, [goBack]),
-  );
+  useFocusEffect(useCallback(() => interceptAndroidBack(goBack), [goBack]));
   return goBack;
 }

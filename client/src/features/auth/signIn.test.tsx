@@ -1,6 +1,7 @@
 import { ApiError } from '@ghatline/domain/contract/errors';
 import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { NetworkError } from '../../api/NetworkError';
 import { useSessionStore } from '../../session/sessionStore';
@@ -12,7 +13,7 @@ const CODE_REQUEST = { phone: '+919845012345', resendAfterSeconds: 30 };
 function submitPhone(apiClient, text = '98450 12345') {
   renderScreen(<SignInScreen />, { apiClient, routes: { verify: VerifyScreen }, user: null });
   fireEvent.changeText(screen.getByLabelText('Mobile number'), text);
-  fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  pressButton('Send code');
 }
 
 test('a landline is refused beside the field, without a request', async () => {

@@ -1,7 +1,8 @@
 import { ApiError } from '@ghatline/domain/contract/errors';
 import { expect, jest, test } from '@jest/globals';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
+import { findAndPressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { buildDiscoveryRows } from './core/clubLists';
 import { PendingRequestsBanner } from './home/PendingRequestsBanner';
@@ -28,10 +29,6 @@ const requests = ['Aditya', 'Pooja'].map((name) => ({
   requestedAt: null,
 }));
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 function renderRequests(approveMembers) {
   renderScreen(<ClubRequestsScreen />, {
     apiClient: {
@@ -55,8 +52,8 @@ test('a member shares the invitation through the phone’s share sheet, and cann
   expect(await screen.findByText('8,640 km')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Create ride' })).toBeNull();
 
-  await pressButton('Invite riders');
-  await pressButton('Share');
+  await findAndPressButton('Invite riders');
+  await findAndPressButton('Share');
   expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(invite.url) });
   expect(screen.queryByText('Reset invitation')).toBeNull();
 });
@@ -66,8 +63,8 @@ test('an admin is told which request of a selection another admin decided first'
     decidedUserIds: ['Aditya'],
     skipped: [{ userId: 'Pooja', explanation: 'Vikram already declined Pooja.' }],
   }));
-  await pressButton('Select all');
-  await pressButton('Approve 2');
+  await findAndPressButton('Select all');
+  await findAndPressButton('Approve 2');
   expect(
     await screen.findByText('Aditya approved. Vikram already declined Pooja.'),
   ).toBeOnTheScreen();
@@ -76,7 +73,7 @@ test('an admin is told which request of a selection another admin decided first'
 test('an admin is told who decided a single request first', async () => {
   const fields = { userIds: 'Vikram already approved Aditya.' };
   renderRequests(() => Promise.reject(new ApiError('REQUEST_ALREADY_DECIDED', '', { fields })));
-  await pressButton('Approve Aditya');
+  await findAndPressButton('Approve Aditya');
   expect(await screen.findByText(fields.userIds)).toBeOnTheScreen();
 });
 

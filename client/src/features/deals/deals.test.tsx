@@ -1,7 +1,8 @@
 import { addMilliseconds, DAY_MS } from '@ghatline/domain/common/time';
 import { expect, jest, test } from '@jest/globals';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { findAndPressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { DealsScreen } from './screens/DealsScreen';
 
@@ -20,7 +21,7 @@ test('the rider’s city is the default, an expired deal is hidden, and a code i
   };
   renderScreen(<DealsScreen />, { apiClient: { listDeals }, ports: { locationProvider } });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Copy code TIFFIN20' }));
+  await findAndPressButton('Copy code TIFFIN20');
   await screen.findByText('Code copied');
   expect(setStringAsync).toHaveBeenCalledWith('TIFFIN20');
   expect(screen.queryByText('EXPIRED')).toBeNull();

@@ -1,11 +1,12 @@
 import { ApiError } from '@ghatline/domain/contract/errors';
 import { beforeEach, expect, jest, test } from '@jest/globals';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import { Redirect } from 'expo-router';
 import { usePreventScreenCapture } from 'expo-screen-capture';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { AppState } from 'react-native';
+import { findAndPressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { deviceAuthenticator } from '../../adapters/deviceAuthenticator';
 import { deviceAuthenticator as browserAuthenticator } from '../../adapters/deviceAuthenticator.web';
@@ -43,7 +44,7 @@ function renderDocuments(overrides = {}, ports = { deviceAuthenticator }) {
 }
 
 async function pressView() {
-  fireEvent.press(await screen.findByRole('button', { name: /View Driving licence/ }));
+  await findAndPressButton(/View Driving licence/);
 }
 
 function findPagesQuery() {
@@ -109,7 +110,7 @@ test('Reconnect completes the connection with the answer of the auth session', a
       return Promise.resolve({});
     }),
   });
-  fireEvent.press(await screen.findByRole('button', { name: 'Reconnect' }));
+  await findAndPressButton('Reconnect');
   await screen.findByText('No riding documents yet');
   expect(apiClient.startLockerConnection).toHaveBeenCalledWith({ returnTo: 'phone' });
   expect(apiClient.completeLockerConnection.mock.calls).toEqual([[{ state: 's1', code: 'c1' }]]);

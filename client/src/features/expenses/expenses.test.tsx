@@ -3,6 +3,7 @@ import { beforeEach, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Redirect } from 'expo-router';
 import { Share } from 'react-native';
+import { findAndPressButton, pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { NetworkError } from '../../api/NetworkError';
 import { endSession, useSessionStore } from '../../session/sessionStore';
@@ -41,11 +42,11 @@ test('an expense added offline counts at once, and stays with its reason if it i
     apiClient,
     routes: { 'ride/[id]/expenses': ExpensesScreen, 'ride/[id]/expense': ExpenseFormScreen },
   });
-  fireEvent.press(await screen.findByRole('button', { name: 'Add expense' }));
+  await findAndPressButton('Add expense');
   fireEvent.changeText(await screen.findByLabelText('Amount'), '19.99');
   fireEvent.press(screen.getByRole('radio', { name: 'Fuel' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Share summary' }));
+  pressButton('Save');
+  await findAndPressButton('Share summary');
   expect(screen.getByText('Waiting to sync')).toBeOnTheScreen();
   expect(share).toHaveBeenCalledWith({
     message: 'New Year in Coorg: ₹19.99 in 1 expense\n\nFarhan owes Meera ₹9.99',
@@ -63,9 +64,9 @@ test('an expense added offline counts at once, and stays with its reason if it i
 test('signing out with an unsynced expense asks first, then discards it', async () => {
   renderScreen(<SignOutRow />, { ports: { tokenRevoker: { revokeToken: jest.fn() } } });
   act(() => enqueueWrite(ledger, waitingWrite));
-  fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+  pressButton('Sign out');
   expect(await screen.findByText(/1 expense not synced/)).toBeOnTheScreen();
-  fireEvent.press(screen.getByRole('button', { name: 'Sign out anyway' }));
+  pressButton('Sign out anyway');
   await waitFor(() => expect(findQueue('coorg')).toBeUndefined());
 });
 

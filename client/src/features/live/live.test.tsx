@@ -5,6 +5,7 @@ import { speak } from 'expo-speech';
 import { Linking } from 'react-native';
 import { createFakeRealtimeChannel } from '../../../test/fakeRealtimeChannel';
 import { nativeMapHandle } from '../../../test/nativeMapsMock';
+import { findAndPressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { createFix, createRoute, toCoordinate } from '../../../test/testRoutes';
 import { NetworkError } from '../../api/NetworkError';
@@ -145,7 +146,7 @@ test('an approximate position and a lost GPS signal are pointed out until a good
 test('a denied permission leads to the phone’s settings, and nothing is tracked', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   await renderLiveRide('denied');
-  fireEvent.press(await screen.findByRole('button', { name: 'Open Settings' }));
+  await findAndPressButton('Open Settings');
   expect(openSettings).toHaveBeenCalled();
   expect(useTrackerStore.getState().trackedRide).toBeNull();
 });

@@ -5,6 +5,7 @@ import { beforeEach, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { PixelRatio, Platform, useColorScheme } from 'react-native';
 import { nativeMapHandle } from '../../../test/nativeMapsMock';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { Text } from '../../components/Text';
 import { ExpandableRouteMap } from './components/ExpandableRouteMap';
@@ -146,11 +147,11 @@ test('a still map opens an interactive one full screen', () => {
   layOutMaps();
   expect(getMapProps().scrollEnabled).toBe(false);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Open the map full screen' }));
+  pressButton('Open the map full screen');
   layOutMaps();
   expect(getMapProps().scrollEnabled).toBe(true);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Close map' }));
+  pressButton('Close map');
   expect(screen.getAllByTestId('map')).toHaveLength(1);
 });
 

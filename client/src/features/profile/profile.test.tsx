@@ -1,6 +1,7 @@
 import { calculateRiderStats } from '@ghatline/domain/tracking/stats';
 import { expect, jest, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { GarageScreen } from './screens/GarageScreen';
 import { ProfileScreen } from './screens/ProfileScreen';
@@ -47,8 +48,8 @@ test('editing a bike normalises its registration number and removes its photo', 
   renderScreen(<GarageScreen />, { apiClient: { listBikes, updateBike, deleteBikePhoto } });
   fireEvent.press(await screen.findByText('Ronin'));
   fireEvent.changeText(await screen.findByLabelText(/Registration number/), 'ka01ab1234');
-  fireEvent.press(screen.getByRole('button', { name: 'Remove photo' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Save bike' }));
+  pressButton('Remove photo');
+  pressButton('Save bike');
 
   expect(await screen.findByText('Bike saved')).toBeOnTheScreen();
   expect(updateBike).toHaveBeenCalledWith(expect.objectContaining({ regNumber: 'KA 01 AB 1234' }));

@@ -1,6 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { NetworkError } from '../../api/NetworkError';
 import { CreateRideScreen } from './screens/CreateRideScreen';
@@ -13,10 +14,6 @@ const waypoints = [
   { lat: 12.97, lng: 77.59, label: 'Bengaluru' },
   { lat: 12.3, lng: 76.64, label: 'Mysuru' },
 ];
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
 
 test('a draft survives leaving the form and a failed save, and the retry repeats its id', async () => {
   const createRide = jest

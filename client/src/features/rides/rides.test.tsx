@@ -1,7 +1,8 @@
 import { addMilliseconds, HOUR_MS } from '@ghatline/domain/common/time';
 import { expect, jest, test } from '@jest/globals';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
+import { findAndPressButton, pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { StartRideButton } from './components/StartRideButton';
 import { RouteStops } from './detail/RouteStops';
@@ -43,8 +44,8 @@ test('Start becomes available by itself when its window opens', async () => {
 test('with location denied, Start leads to the phone’s settings', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   const startRide = renderStartButton(createRide(1), 'denied');
-  fireEvent.press(screen.getByRole('button', { name: 'Start ride' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Open Settings' }));
+  pressButton('Start ride');
+  await findAndPressButton('Open Settings');
   expect(openSettings).toHaveBeenCalled();
   expect(startRide).not.toHaveBeenCalled();
 });
@@ -52,7 +53,7 @@ test('with location denied, Start leads to the phone’s settings', async () => 
 test('a stop opens in the platform’s maps app', () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   renderScreen(<RouteStops ride={createRide(1)} />);
-  fireEvent.press(screen.getByRole('button', { name: /^Open Cubbon Park/ }));
+  pressButton(/^Open Cubbon Park/);
   expect(openUrl).toHaveBeenCalledWith(
     Platform.OS === 'android'
       ? 'geo:12.9763,77.5929?q=12.9763,77.5929(Cubbon%20Park%20east%20gate)'

@@ -10,12 +10,12 @@ import { renderScreen } from '../../../test/renderScreen';
 import { smsComposer } from '../../adapters/smsComposer';
 import { NetworkError } from '../../api/NetworkError';
 import { startLocationService } from '../tracking/location/locationService';
+import { SosHost } from './components/SosHost';
 import { useCountdownStore } from './countdown/countdownStore';
 import { IncomingAlertScreen } from './screens/IncomingAlertScreen';
 import { SosScreen } from './screens/SosScreen';
 import { createSosConsumer } from './sending/sosConsumer';
 import { useSosStore } from './sending/sosStore';
-import { SosHost } from './SosHost';
 
 jest.mock('expo-sms', () => ({ sendSMSAsync: jest.fn(async () => ({ result: 'unknown' })) }));
 jest.mock('../../platform/generateUuid', () => ({ generateUuid: () => 'alert' }));

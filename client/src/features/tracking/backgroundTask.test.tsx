@@ -1,5 +1,6 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { createFakePhone } from '../../../test/fakePhone';
+import { createFakeTrackingServer } from '../../../test/fakeTrackingServer';
 
 const RIDE = { id: 'ride', state: 'active', participants: [], viewer: { userId: 'rider' } };
 const HOUR_SECONDS = 3600;
@@ -13,45 +14,6 @@ const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 
 const getTimestamp = () => new Date().toISOString();
 const endRide = () => Object.assign(server.status, { state: 'completed', endedAt: getTimestamp() });
-
-function createFakeServer() {
-  const status = {
-    state: 'active',
-    startedAt: getTimestamp(),
-    endedAt: null,
-    sharing: false,
-    hasFinished: false,
-    distanceKm: 0,
-  };
-  const state = { status, isReachable: true, pings: [], pushes: [] };
-  const handlers = {
-    getTrackingStatus: () => ({ ...status }),
-    startRide: ({ startedAt }) => Object.assign(status, { state: 'active', startedAt }),
-    beginTracking: () => Object.assign(status, { sharing: true, hasFinished: false }),
-    finishTracking: () => Object.assign(status, { sharing: false, hasFinished: true }),
-    setSharing: ({ sharing }) => Object.assign(status, { sharing }),
-    reportDistance: ({ distanceKm }) => Object.assign(status, { distanceKm }),
-    updateProfile({ locationSharing }) {
-      status.sharing &&= locationSharing;
-      return { id: 'rider', locationSharing };
-    },
-    sendPing(ping) {
-      const { ApiError } = jest.requireActual('@ghatline/domain/contract/errors');
-      state.pings.push(ping);
-      if (status.state !== 'active') throw new ApiError('INVALID_RIDE_STATE', '');
-      return { pushes: state.pushes };
-    },
-  };
-  const entries = Object.entries(handlers).map(([name, handleRequest]) => [
-    name,
-    jest.fn(async (input) => {
-      const { NetworkError } = jest.requireActual('../../api/NetworkError');
-      if (!state.isReachable) throw new NetworkError(name);
-      return handleRequest(input);
-    }),
-  ]);
-  return Object.assign(state, { apiClient: Object.fromEntries(entries) });
-}
 
 async function startRide(ride = RIDE) {
   loadControls().startTracking(app.ports, ride);
@@ -72,7 +34,7 @@ function listIntervalSeconds(pings) {
 beforeEach(async () => {
   jest.useFakeTimers();
   phone = createFakePhone();
-  server = createFakeServer();
+  server = createFakeTrackingServer();
   app = phone.launchApp(server.apiClient, 'active');
   await flushPromises();
 });

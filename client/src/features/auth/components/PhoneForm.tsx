@@ -13,7 +13,7 @@ import { useRequestFailure } from '../hooks/useRequestFailure';
 
 export function PhoneForm(): ReactNode {
   const failure = useRequestFailure();
-  const { form, submit, isSaving } = useApiForm({
+  const { form, submitForm, isSaving } = useApiForm({
     schema: endpoints.requestSignInCode.input,
     defaultValues: { phone: '' },
     save: (values, apiClient) => apiClient.requestSignInCode(values),
@@ -42,14 +42,14 @@ export function PhoneForm(): ReactNode {
         value={field.value}
         error={fieldState.error?.message}
         onChangeText={changePhone}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
         inputMode="tel"
         autoComplete="tel"
       />
       {failure.text && <Banner tone="red" icon={CircleAlert} message={failure.text} />}
       <Button
         label={failure.isRetryable ? 'Retry' : 'Send code'}
-        onPress={submit}
+        onPress={submitForm}
         isLoading={isSaving}
         isDisabled={failure.waitSeconds > 0}
       />

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@ghatline/domain/common/time';
 import { ApiError } from '@ghatline/domain/contract/errors';
 import { useState } from 'react';
 import { describeError } from '../../../api/describeError';
-import { isTransientError } from '../../../api/queryClient';
+import { isTransientError } from '../../../api/errorPredicates';
 import { useSecondsUntil } from './useSecondsUntil';
 
 interface RequestFailure {

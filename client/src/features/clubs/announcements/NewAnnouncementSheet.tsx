@@ -15,7 +15,7 @@ const announcementFormSchema = z.object({ text: announcementTextSchema, pinned: 
 
 export function NewAnnouncementSheet({ club, onClose }: ClubSheetProps): ReactNode {
   const [id] = useState(generateUuid);
-  const { form, submit, isSaving } = useApiForm({
+  const { form, submitForm, isSaving } = useApiForm({
     schema: announcementFormSchema,
     defaultValues: { text: '', pinned: false },
     save: (values, apiClient) => apiClient.createAnnouncement({ clubId: club.id, id, ...values }),
@@ -29,7 +29,7 @@ export function NewAnnouncementSheet({ club, onClose }: ClubSheetProps): ReactNo
       hasChanges={form.formState.isDirty}
       title="New announcement"
       subtitle={`To ${formatCount(club.memberCount, 'member')}`}
-      footer={<Button label="Post" isLoading={isSaving} onPress={submit} />}
+      footer={<Button label="Post" isLoading={isSaving} onPress={submitForm} />}
     >
       <FormTextField control={form.control} name="text" label="Message" multiline autoFocus />
       <FormSwitchRow

@@ -27,7 +27,7 @@ export function JoinClubSheet({ club, onClose }: ClubSheetProps): ReactNode {
   const hasQuestions = club.joinQuestions.length > 0;
   const questions = hasQuestions ? club.joinQuestions : [`${DEFAULT_JOIN_QUESTION} (optional)`];
   const needsApproval = getStatusAfterJoin(club.privacy, club.membership) === 'pending';
-  const { form, submit, isSaving } = useApiForm({
+  const { form, submitForm, isSaving } = useApiForm({
     schema: hasQuestions ? requiredAnswersSchema : joinInputSchema,
     defaultValues: { answers: questions.map(() => ''), sharePhone: false },
     save: (values, apiClient) => apiClient.joinClub({ clubId: club.id, ...values }),
@@ -46,7 +46,7 @@ export function JoinClubSheet({ club, onClose }: ClubSheetProps): ReactNode {
         <Button
           label={needsApproval ? 'Send request' : 'Join'}
           isLoading={isSaving}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

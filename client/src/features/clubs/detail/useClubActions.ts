@@ -17,7 +17,6 @@ import type { SheetAction } from '../../../components/sheets/ActionSheet';
 import { shareFile } from '../../../platform/shareFile';
 import type { ClubSheetName } from './sheetTypes';
 
-/** The entries of a member's options sheet. */
 export function useClubActions(
   club: Club,
   onOpenSheet: (name: ClubSheetName) => void,

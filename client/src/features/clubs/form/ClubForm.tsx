@@ -58,7 +58,7 @@ export function ClubForm({ club }: { club?: Club }): ReactNode {
   const [clubId] = useState(() => club?.id ?? generateUuid());
   const fallbackHref = club ? `/club/${clubId}` : '/clubs';
   const goBack = useGoBack(fallbackHref);
-  const { form, submit, isSaving } = useApiForm({
+  const { form, submitForm, isSaving } = useApiForm({
     schema: clubFormSchema,
     defaultValues: getDefaultValues(useCurrentUser(), savedClub),
     save: (values, apiClient) => saveClub(apiClient, clubId, values, savedClub),
@@ -73,7 +73,7 @@ export function ClubForm({ club }: { club?: Club }): ReactNode {
       navigation="close"
       fallbackHref={fallbackHref}
       footer={
-        <Button label={club ? 'Save' : 'Create club'} isLoading={isSaving} onPress={submit} />
+        <Button label={club ? 'Save' : 'Create club'} isLoading={isSaving} onPress={submitForm} />
       }
     >
       <EmblemField clubId={clubId} control={control} />

@@ -12,7 +12,6 @@ interface DocumentFaceProps {
   children: ReactNode;
 }
 
-/** The coloured card of a type of document, with its title, icon and ridge lines. */
 export function DocumentFace({ type, children }: DocumentFaceProps): ReactNode {
   const { title, icon, color } = DOCUMENT_TYPES[type];
   const ridgeColor = useThemeColor('ink');

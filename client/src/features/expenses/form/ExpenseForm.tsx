@@ -59,7 +59,7 @@ export function ExpenseForm({ ledger: currentLedger, editedId }: ExpenseFormProp
     ),
   );
   const fallbackHref = `/ride/${ledger.rideId}/expenses`;
-  const { form, submit, isSaving } = useApiForm({
+  const { form, submitForm, isSaving } = useApiForm({
     schema: expenseFormSchema,
     defaultValues,
     save: (fields, apiClient) =>
@@ -78,7 +78,7 @@ export function ExpenseForm({ ledger: currentLedger, editedId }: ExpenseFormProp
       footer={
         <>
           <SplitStatus control={control} />
-          <Button label="Save" isLoading={isSaving} onPress={submit} />
+          <Button label="Save" isLoading={isSaving} onPress={submitForm} />
         </>
       }
     >

@@ -29,7 +29,7 @@ export function PaymentSheet({
 }: PaymentSheetProps): ReactNode {
   const [id] = useState(generateUuid);
   const ownDebt = settlements.find((debt) => !debt.paid && isTransferParty(debt, viewer.userId));
-  const { form, submit, isSaving } = useApiForm({
+  const { form, submitForm, isSaving } = useApiForm({
     schema: paymentFormSchema,
     defaultValues: {
       fromUserId: ownDebt?.fromUserId ?? viewer.userId,
@@ -49,7 +49,7 @@ export function PaymentSheet({
       hasChanges={form.formState.isDirty}
       title="Record a payment"
       subtitle="A part payment, or an advance"
-      footer={<Button label="Save payment" isLoading={isSaving} onPress={submit} />}
+      footer={<Button label="Save payment" isLoading={isSaving} onPress={submitForm} />}
     >
       <FormSelectField control={form.control} name="fromUserId" label="From" options={options} />
       <FormSelectField control={form.control} name="toUserId" label="To" options={options} />

@@ -1,6 +1,6 @@
 import type { Ledger } from '@ghatline/domain/expenses/schemas';
 import { useMemo } from 'react';
-import { isAccessError } from '../../../api/queryClient';
+import { isAccessError } from '../../../api/errorPredicates';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { type ProjectedLedger, projectLedger, type WriteQueue } from '../core/projectLedger';
 import { findQueue, useWriteQueueStore } from './writeQueueStore';

@@ -21,7 +21,7 @@ interface JoinByCodeSheetProps {
 }
 
 export function JoinByCodeSheet({ isOpen, onClose }: JoinByCodeSheetProps): ReactNode {
-  const { form, submit, isSaving } = useApiForm({
+  const { form, submitForm, isSaving } = useApiForm({
     schema: codeFormSchema,
     defaultValues: { code: '' },
     save: (values, apiClient) => apiClient.previewInvite(values),
@@ -41,7 +41,7 @@ export function JoinByCodeSheet({ isOpen, onClose }: JoinByCodeSheetProps): Reac
       onClose={onClose}
       title="Join by code"
       subtitle="For a club or a ride"
-      footer={<Button label="Continue" isLoading={isSaving} onPress={submit} />}
+      footer={<Button label="Continue" isLoading={isSaving} onPress={submitForm} />}
     >
       <FormTextField
         control={form.control}
@@ -53,7 +53,7 @@ export function JoinByCodeSheet({ isOpen, onClose }: JoinByCodeSheetProps): Reac
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
     </Sheet>
   );

@@ -2,7 +2,7 @@ import { canViewRide, findJoinRefusal } from '@ghatline/domain/rides/policy';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import TicketX from 'lucide-react-native/icons/ticket-x';
 import { type ReactNode, useState } from 'react';
-import { isAccessError } from '../../../api/queryClient';
+import { isAccessError } from '../../../api/errorPredicates';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { Button } from '../../../components/Button';
 import { CardSkeleton } from '../../../components/feedback/CardSkeleton';

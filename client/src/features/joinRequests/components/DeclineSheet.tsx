@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { isTransientError } from '../../../api/queryClient';
+import { isTransientError } from '../../../api/errorPredicates';
 import { useApiForm } from '../../../api/useApiForm';
 import { showRequestError } from '../../../api/useApiMutation';
 import { Button } from '../../../components/Button';
@@ -33,7 +33,7 @@ export function DeclineSheet({
 }: DeclineSheetProps): ReactNode {
   // Kept from the first render, since another admin's decision removes the request from the list.
   const [requesters] = useState(initialRequesters);
-  const { form, submit, isSaving } = useApiForm({
+  const { form, submitForm, isSaving } = useApiForm({
     schema: declineFormSchema,
     defaultValues: { reason: '' },
     save: declineRequests,
@@ -56,7 +56,7 @@ export function DeclineSheet({
           label={ban ? 'Decline and ban' : 'Decline'}
           variant="danger"
           isLoading={isSaving}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

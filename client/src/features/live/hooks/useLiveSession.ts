@@ -8,11 +8,11 @@ import { useRideTracker } from '../../tracking/tracker/useRideTracker';
 
 /** Opening Live ride begins tracking and guidance. Both go on after the screen has closed. */
 export function useLiveSession(ride: Ride, route: GuidedRoute): void {
-  const { status, start } = useRideTracker(ride);
+  const { status, startTracking } = useRideTracker(ride);
   const isFocused = useIsFocused();
   const canTrack = useLocationPermission().permission === 'granted' && isFocused;
   const startIfIdle = useEffectEvent(() => {
-    if (status === 'idle') start();
+    if (status === 'idle') startTracking();
   });
 
   useEffect(() => {

@@ -8,12 +8,12 @@ import { useTrackerStore } from '../../tracking/tracker/trackerStore';
 import { useRideTracker } from '../../tracking/tracker/useRideTracker';
 
 export function FinishRideSheet({ ride, onClose }: RideSheetProps): ReactNode {
-  const { finish } = useRideTracker(ride);
+  const { finishTracking } = useRideTracker(ride);
 
   function finishRide(): void {
     const { trackedRide } = useTrackerStore.getState();
     const distanceKm = trackedRide?.rideId === ride.id ? trackedRide.odometer.distanceKm : 0;
-    finish();
+    finishTracking();
     onClose();
     showToast(distanceKm > 0 ? `You rode ${formatKilometres(distanceKm)}` : 'You’ve finished');
     router.dismissTo(`/ride/${ride.id}`);

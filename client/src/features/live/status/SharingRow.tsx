@@ -15,7 +15,7 @@ import { StatusRow } from './StatusRow';
 const STOPPED_TEXTS = { finished: 'You’ve finished', parked: 'Parked for 3 hours' };
 
 export function SharingRow({ ride }: { ride: Ride }): ReactNode {
-  const { status, isSharing, setSharing, start } = useRideTracker(ride);
+  const { status, isSharing, setSharing, startTracking } = useRideTracker(ride);
   const isAllowedByProfile = useLocationSharing();
   const [isConfirming, setIsConfirming] = useState(false);
   const ports = usePorts();
@@ -29,7 +29,7 @@ export function SharingRow({ ride }: { ride: Ride }): ReactNode {
   if (status === 'finished' || status === 'parked') {
     return (
       <StatusRow icon={CircleCheck} text={STOPPED_TEXTS[status]}>
-        <Button label="Resume" variant="text" size="large" onPress={start} />
+        <Button label="Resume" variant="text" size="large" onPress={startTracking} />
       </StatusRow>
     );
   }

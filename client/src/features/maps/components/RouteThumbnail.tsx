@@ -1,5 +1,4 @@
 import { THUMBNAIL_DIMENSIONS, type ThumbnailSize } from '@ghatline/domain/maps/baseMapEndpoints';
-import type { MapTheme } from '@ghatline/domain/maps/mapColors';
 import { Image } from 'expo-image';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
@@ -8,24 +7,12 @@ import { useServerUrl } from '../../../api/useServerUrl';
 import { Icon } from '../../../components/Icon';
 import { joinClassNames } from '../../../theme/classNames';
 import { useMapTheme } from '../hooks/useMapTheme';
+import { getVariantUrl } from '../thumbnailVariants';
 
 interface RouteThumbnailProps {
   /** A ride's `thumbnailUrl`. */
   url: string;
   size: ThumbnailSize;
-}
-
-function getVariantUrl(url: string, theme: MapTheme, size: string): string {
-  return `${url}?theme=${theme}&size=${size}`;
-}
-
-/** Caches both themes, since a phone that follows the sun changes theme out of coverage too. */
-export function prefetchThumbnails(url: string): Promise<boolean> {
-  const urls = Object.keys(THUMBNAIL_DIMENSIONS).flatMap((size) => [
-    getVariantUrl(url, 'dark', size),
-    getVariantUrl(url, 'light', size),
-  ]);
-  return Image.prefetch(urls, 'disk');
 }
 
 /** The server's picture of a route, over an icon that shows while the picture is missing. */

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { IconButton } from '../../../components/IconButton';
 
-/** The bell, with the number of unread notifications. */
 export function InboxButton(): ReactNode {
   const unreadCount = useApiQuery('listNotifications', { limit: 1 }).data?.unreadCount ?? 0;
   return (

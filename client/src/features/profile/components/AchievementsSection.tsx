@@ -14,7 +14,6 @@ function describeProgress({ earnedAt, value, target }: AchievementProgress): str
   return earnedAt ? formatMonth(earnedAt) : `${formatNumber(value)} of ${formatNumber(target)}`;
 }
 
-/** The badges, which open a sheet that says how each is earned. */
 export function AchievementsSection({
   achievements,
 }: {

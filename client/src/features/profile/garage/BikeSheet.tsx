@@ -21,7 +21,7 @@ interface BikeSheetProps {
 /** Open while it is mounted, so that each opening starts with a fresh form. */
 export function BikeSheet({ bike, onSaved, onClose }: BikeSheetProps): ReactNode {
   const [bikeId] = useState(() => bike?.id ?? generateUuid());
-  const { form, submit, isSaving } = useApiForm({
+  const { form, submitForm, isSaving } = useApiForm({
     schema: bikeFormSchema,
     defaultValues: toBikeFormFields(bike),
     save: (values, apiClient) => saveBike(apiClient, { bikeId, isNew: !bike }, values),
@@ -39,7 +39,7 @@ export function BikeSheet({ bike, onSaved, onClose }: BikeSheetProps): ReactNode
       title={bike ? 'Edit bike' : 'Add a bike'}
       hasChanges={formState.isDirty}
       onClose={onClose}
-      footer={<Button label="Save bike" isLoading={isSaving} onPress={submit} />}
+      footer={<Button label="Save bike" isLoading={isSaving} onPress={submitForm} />}
     >
       <BikePhotoField bikeId={bikeId} value={photoField.value} onChange={photoField.onChange} />
       <FormTextField
@@ -75,7 +75,7 @@ export function BikeSheet({ bike, onSaved, onClose }: BikeSheetProps): ReactNode
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       {bike && <DeleteBikeRow bike={bike} onDeleted={onClose} />}
     </FormSheet>

@@ -9,7 +9,7 @@ import { useProfileForm } from '../hooks/useProfileForm';
 
 export function EditProfileScreen(): ReactNode {
   const goBack = useGoBack('/profile');
-  const { form, submit, isSaving } = useProfileForm(() => {
+  const { form, submitForm, isSaving } = useProfileForm(() => {
     showToast('Profile saved');
     goBack();
   });
@@ -18,7 +18,7 @@ export function EditProfileScreen(): ReactNode {
       title="Edit profile"
       navigation="close"
       fallbackHref="/profile"
-      footer={<Button label="Save" onPress={submit} isLoading={isSaving} />}
+      footer={<Button label="Save" onPress={submitForm} isLoading={isSaving} />}
     >
       <ProfileFields form={form} />
       <DiscardGuard hasChanges={form.formState.isDirty && !isSaving} />

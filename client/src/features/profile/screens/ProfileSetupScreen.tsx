@@ -11,7 +11,7 @@ import { ProfileFields } from '../components/ProfileFields';
 import { useProfileForm } from '../hooks/useProfileForm';
 
 export function ProfileSetupScreen(): ReactNode {
-  const { form, submit, isSaving } = useProfileForm();
+  const { form, submitForm, isSaving } = useProfileForm();
   const { field: sharing } = useController({ control: form.control, name: 'locationSharing' });
   const signOut = useSignOut();
   return (
@@ -22,7 +22,7 @@ export function ProfileSetupScreen(): ReactNode {
           <Button label="Sign out" variant="text" size="medium" onPress={signOut} />
         </View>
       }
-      footer={<Button label="Continue" onPress={submit} isLoading={isSaving} />}
+      footer={<Button label="Continue" onPress={submitForm} isLoading={isSaving} />}
     >
       <View className="gap-5">
         <View className="gap-1">

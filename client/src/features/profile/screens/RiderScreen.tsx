@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { isAccessError } from '../../../api/queryClient';
+import { isAccessError } from '../../../api/errorPredicates';
 import { useApiInfiniteQuery } from '../../../api/useApiInfiniteQuery';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { EmptyState } from '../../../components/feedback/EmptyState';

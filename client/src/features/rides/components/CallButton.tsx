@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { IconButton } from '../../../components/IconButton';
 import { callNumber } from '../../../platform/callNumber';
 
-/** Renders nothing unless the participant shows their number to the viewer. */
 export function CallButton({
   participant: { name, phone },
 }: {

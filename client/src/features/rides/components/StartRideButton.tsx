@@ -6,7 +6,7 @@ import type { Ride } from '@ghatline/domain/rides/schemas';
 import { router } from 'expo-router';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { type ReactNode, useState } from 'react';
-import { isTransientError } from '../../../api/queryClient';
+import { isTransientError } from '../../../api/errorPredicates';
 import { showRequestError, useApiMutation } from '../../../api/useApiMutation';
 import { Button } from '../../../components/Button';
 import { DividedList } from '../../../components/DividedList';

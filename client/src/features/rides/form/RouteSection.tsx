@@ -95,7 +95,7 @@ export function RouteSection({
               ? 'Couldn’t update the route. The map shows the last one.'
               : 'Couldn’t find the route.'
           }
-          action={{ label: 'Retry', onPress: preview.retry }}
+          action={{ label: 'Retry', onPress: preview.retryRequest }}
         />
       )}
       {overlay && (

@@ -16,7 +16,7 @@ export interface RoutePreview {
   status: 'current' | 'loading' | 'refused' | 'failed';
   /** Why the server refused the waypoints. */
   errors: RideFieldErrors | undefined;
-  retry: () => void;
+  retryRequest: () => void;
 }
 
 /** A ride keeps its stored route until a position or the imported line changes. */
@@ -50,5 +50,5 @@ export function useRoutePreview(plan: RoutePlan, savedRide: Ride | undefined): R
     return error ? 'failed' : 'current';
   }
 
-  return { route, status: getStatus(), errors, retry: () => void refetch() };
+  return { route, status: getStatus(), errors, retryRequest: () => void refetch() };
 }

@@ -15,7 +15,7 @@ const SCOPE_OPTIONS = [
 ] as const;
 
 export function CancelRideSheet({ ride, onClose }: RideSheetProps): ReactNode {
-  const { form, submit, isSaving } = useApiForm({
+  const { form, submitForm, isSaving } = useApiForm({
     schema: rideEndpoints.cancelRide.input,
     defaultValues: { rideId: ride.id, reason: '', scope: 'this' },
     save: (input, apiClient) => apiClient.cancelRide(input),
@@ -28,7 +28,9 @@ export function CancelRideSheet({ ride, onClose }: RideSheetProps): ReactNode {
       title={`Cancel ${ride.title}?`}
       hasChanges={Boolean(form.formState.dirtyFields.reason)}
       onClose={onClose}
-      footer={<Button label="Cancel ride" variant="danger" isLoading={isSaving} onPress={submit} />}
+      footer={
+        <Button label="Cancel ride" variant="danger" isLoading={isSaving} onPress={submitForm} />
+      }
     >
       <Text color="muted">Everyone who signed up is told. This can’t be undone.</Text>
       {ride.seriesId !== null && (

@@ -22,7 +22,7 @@ export function RequestSheet({
   clubId: string;
   onClose: () => void;
 }): ReactNode {
-  const { form, submit, isSaving } = useRequestForm(clubId, onClose);
+  const { form, submitForm, isSaving } = useRequestForm(clubId, onClose);
   const issue = useController({ control: form.control, name: 'issue' });
   const place = useController({ control: form.control, name: 'place' });
   const [isPickingPlace, setIsPickingPlace] = useState(false);
@@ -31,7 +31,7 @@ export function RequestSheet({
       isOpen
       title="What happened?"
       onClose={onClose}
-      footer={<Button label="Send request" isLoading={isSaving} onPress={submit} />}
+      footer={<Button label="Send request" isLoading={isSaving} onPress={submitForm} />}
     >
       <RadioGroup
         label="Issue"

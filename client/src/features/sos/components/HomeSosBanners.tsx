@@ -10,7 +10,6 @@ import { Banner } from '../../../components/Banner';
 import { useCurrentUser } from '../../../session/sessionStore';
 import { useSosStore } from '../sending/sosStore';
 
-/** Other riders' active alerts, and a reminder for a rider who has no emergency contact. */
 export function HomeSosBanners(): ReactNode {
   const user = useCurrentUser();
   const alerts = useApiQuery('listSosAlerts', {}).data?.items ?? [];

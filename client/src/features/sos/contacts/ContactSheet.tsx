@@ -43,7 +43,7 @@ function DeleteContactButton({ contact, onClose }: Required<ContactSheetProps>):
 
 /** Open while it is mounted, so that each opening starts from the saved contact. */
 export function ContactSheet({ contact, onClose }: ContactSheetProps): ReactNode {
-  const { form, submit, isSaving } = useApiForm({
+  const { form, submitForm, isSaving } = useApiForm({
     schema: emergencyContactInputSchema,
     defaultValues: { name: contact?.name ?? '', phone: contact ? formatPhone(contact.phone) : '' },
     save: (values, apiClient) =>
@@ -59,7 +59,7 @@ export function ContactSheet({ contact, onClose }: ContactSheetProps): ReactNode
       title={contact ? 'Edit contact' : 'Add a contact'}
       hasChanges={form.formState.isDirty}
       onClose={onClose}
-      footer={<Button label="Save contact" isLoading={isSaving} onPress={submit} />}
+      footer={<Button label="Save contact" isLoading={isSaving} onPress={submitForm} />}
     >
       <FormTextField
         control={form.control}
@@ -74,7 +74,7 @@ export function ContactSheet({ contact, onClose }: ContactSheetProps): ReactNode
         label="Mobile number"
         hint="They don’t need the app."
         inputMode="tel"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       {contact && <DeleteContactButton contact={contact} onClose={onClose} />}
     </FormSheet>

@@ -1,9 +1,10 @@
 import { formatCount } from '@ghatline/domain/common/format';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { BackHandler, Platform, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
+import { interceptAndroidBack } from '../../../platform/interceptAndroidBack';
 import { AudienceSection } from '../components/AudienceSection';
 import { EmergencyCallButton } from '../components/EmergencyCallButton';
 import { cancelCountdown, type Countdown, COUNTDOWN_MS } from './countdownStore';
@@ -34,12 +35,7 @@ export function CountdownOverlay({ countdown }: { countdown: Countdown }): React
 
   useEffect(() => {
     if (!isHeld) overlayRef.current?.focus();
-    if (Platform.OS !== 'android') return;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      cancelCountdown();
-      return true;
-    });
-    return () => listener.remove();
+    return interceptAndroidBack(cancelCountdown);
   }, [isHeld]);
 
   return (

@@ -1,4 +1,4 @@
-import { isTransientError } from '../../../api/queryClient';
+import { isTransientError } from '../../../api/errorPredicates';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { useIsInForeground } from './useIsInForeground';
 

@@ -4,7 +4,6 @@ import { Banner } from '../../../components/Banner';
 import { LocationDeniedSheet } from '../../location/components/LocationDeniedSheet';
 import { useLocationPermission } from '../../location/hooks/useLocationPermission';
 
-/** Renders nothing while the app may use the location. */
 export function LocationAccessBanner(): ReactNode {
   const { permission, requestPermission } = useLocationPermission();
   const [isSheetOpen, setIsSheetOpen] = useState(false);

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@ghatline/domain/common/time';
 import type { Fix, Ping } from '@ghatline/domain/tracking/pings';
 import { AppState } from 'react-native';
-import { isTransientError } from '../../../api/queryClient';
+import { isTransientError } from '../../../api/errorPredicates';
 import { getServerTimeMs } from '../../../api/serverClock';
 import type { Ports } from '../../../ports/Ports';
 import { listKnownPushIds, raisePush } from '../../notifications/push/raisePush';

@@ -1,6 +1,7 @@
 import { WEEK_MS } from '@ghatline/domain/common/time';
 import type { TrackingStatus } from '@ghatline/domain/tracking/status';
-import { isAccessError, isTransientError, queryClient } from '../../../api/queryClient';
+import { isAccessError, isTransientError } from '../../../api/errorPredicates';
+import { queryClient } from '../../../api/queryClient';
 import { getServerTimeMs } from '../../../api/serverClock';
 import type { Ports } from '../../../ports/Ports';
 import { setCurrentUser } from '../../../session/sessionStore';

@@ -8,8 +8,8 @@ interface RideTracker {
   /** Opening Live ride starts an `idle` tracker. After `finished` or `parked`, only a tap does. */
   status: 'idle' | 'tracking' | 'finished' | 'parked';
   isSharing: boolean;
-  start: () => void;
-  finish: () => void;
+  startTracking: () => void;
+  finishTracking: () => void;
   /** The server refuses `true` while the rider's `locationSharing` setting is off. */
   setSharing: (sharing: boolean) => void;
 }
@@ -29,8 +29,8 @@ export function useRideTracker(ride: Ride): RideTracker {
   return {
     status,
     isSharing,
-    start: () => startTracking(ports, ride),
-    finish: () => finishTracking(ports, ride.id),
+    startTracking: () => startTracking(ports, ride),
+    finishTracking: () => finishTracking(ports, ride.id),
     setSharing: (sharing) => setSharing(ports, ride.id, sharing),
   };
 }

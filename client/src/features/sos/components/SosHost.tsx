@@ -1,13 +1,13 @@
 import { type ReactNode, useEffect } from 'react';
-import { useServerMessage } from '../../api/realtime';
-import { usePorts } from '../../ports/Ports';
-import { useCurrentUser } from '../../session/sessionStore';
-import { CountdownOverlay } from './countdown/CountdownOverlay';
-import { useCountdownStore } from './countdown/countdownStore';
-import { useSosAudience } from './hooks/useSosAudience';
-import { useIncomingAlerts } from './receiving/useIncomingAlerts';
-import { applyServerAlert } from './sending/sosStore';
-import { synchronizeSos } from './sending/synchronizeSos';
+import { useServerMessage } from '../../../api/realtime';
+import { usePorts } from '../../../ports/Ports';
+import { useCurrentUser } from '../../../session/sessionStore';
+import { CountdownOverlay } from '../countdown/CountdownOverlay';
+import { useCountdownStore } from '../countdown/countdownStore';
+import { useSosAudience } from '../hooks/useSosAudience';
+import { useIncomingAlerts } from '../receiving/useIncomingAlerts';
+import { applyServerAlert } from '../sending/sosStore';
+import { synchronizeSos } from '../sending/synchronizeSos';
 
 function useOwnAlertSynchronization(): void {
   const { apiClient } = usePorts();

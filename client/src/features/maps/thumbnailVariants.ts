@@ -1,0 +1,16 @@
+import { THUMBNAIL_DIMENSIONS } from '@ghatline/domain/maps/baseMapEndpoints';
+import type { MapTheme } from '@ghatline/domain/maps/mapColors';
+import { Image } from 'expo-image';
+
+export function getVariantUrl(url: string, theme: MapTheme, size: string): string {
+  return `${url}?theme=${theme}&size=${size}`;
+}
+
+/** Caches both themes, since a phone that follows the sun changes theme out of coverage too. */
+export function prefetchThumbnails(url: string): Promise<boolean> {
+  const urls = Object.keys(THUMBNAIL_DIMENSIONS).flatMap((size) => [
+    getVariantUrl(url, 'dark', size),
+    getVariantUrl(url, 'light', size),
+  ]);
+  return Image.prefetch(urls, 'disk');
+}
