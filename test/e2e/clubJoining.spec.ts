@@ -157,6 +157,7 @@ test('an invitation link survives sign-in and profile setup', async ({ server, o
   await page.goto((await admin.api.getClubInvite({ clubId })).url);
   await expectAccessible(page);
   await page.getByRole('link', { name: 'Open invitation' }).click();
+  await expect(getVisibleText(page, 'Sign in to open your invitation')).toBeVisible();
   await signIn(page, server, generateTestPhone());
   await completeProfileSetup(page, 'Asha Kamath');
 

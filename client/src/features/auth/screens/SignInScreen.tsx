@@ -36,7 +36,8 @@ function SignInHero(): ReactNode {
 
 export function SignInScreen(): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
-  const hasInvitation = useSessionStore((state) => state.pendingPath?.startsWith('/invite/'));
+  // In a browser, `pendingPath` starts with the app's base path.
+  const hasInvitation = useSessionStore((state) => state.pendingPath?.includes('/invite/'));
 
   // Keeps the form in view when the keyboard or a message leaves no room for the picture.
   function scrollToForm(): void {

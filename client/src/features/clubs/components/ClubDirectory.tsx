@@ -62,6 +62,7 @@ function DirectoryHeader({ isListLoaded }: { isListLoaded: boolean }): ReactNode
 /** The rider's own clubs and nearby clubs, or the clubs that match `searchText`. */
 export function ClubDirectory({ searchText }: { searchText: string }): ReactNode {
   const query = useClubDiscovery(searchText);
+  const hasOwnClubs = Boolean(useOwnClubs().data?.items.length);
   const isSearching = searchText !== '';
   return (
     <PagedList<ClubSummary, DirectoryRow>
@@ -79,11 +80,13 @@ export function ClubDirectory({ searchText }: { searchText: string }): ReactNode
             message="Try another name or city, or create the club yourself."
           />
         ) : (
-          <EmptyState
-            icon={Users}
-            title="No clubs to join yet"
-            message="Create a club, and invite the people you ride with."
-          />
+          !hasOwnClubs && (
+            <EmptyState
+              icon={Users}
+              title="No clubs to join yet"
+              message="Create a club, and invite the people you ride with."
+            />
+          )
         )
       }
     />

@@ -2,7 +2,7 @@ import { hasClubPermission } from '@ghatline/domain/clubs/policy';
 import type { Club } from '@ghatline/domain/clubs/schemas';
 import { formatCount } from '@ghatline/domain/common/format';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import Share2 from 'lucide-react-native/icons/share-2';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,7 +29,7 @@ function HeaderActions({
   return (
     <>
       <IconButton
-        icon={Share2}
+        icon={UserPlus}
         label="Invite riders"
         {...appearance}
         onPress={() => onOpenSheet('invite')}

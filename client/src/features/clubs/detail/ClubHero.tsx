@@ -15,7 +15,7 @@ const MAX_TITLE_LENGTH = 30;
 
 export function ClubHero({ club }: { club: Club }): ReactNode {
   const { top } = useSafeAreaInsets();
-  const { id, name, city, membership } = club;
+  const { id, name, city, membership, memberCount, completedRideCount: rideCount } = club;
   return (
     <View>
       <View style={{ height: top + COVER_HEIGHT }}>
@@ -39,8 +39,8 @@ export function ClubHero({ club }: { club: Club }): ReactNode {
       <View className="px-4">
         <StatRow
           stats={[
-            { label: 'Members', value: formatNumber(club.memberCount) },
-            { label: 'Rides', value: formatNumber(club.completedRideCount) },
+            { label: memberCount === 1 ? 'Member' : 'Members', value: formatNumber(memberCount) },
+            { label: rideCount === 1 ? 'Ride' : 'Rides', value: formatNumber(rideCount) },
             { label: 'Ridden', value: formatKilometres(club.totalKm) },
           ]}
         />

@@ -73,7 +73,11 @@ export function ClubOverview({
             <EmptyState
               icon={Route}
               title="No upcoming rides"
-              message="The admins and leads plan the club’s rides."
+              message={
+                hasClubPermission(club.membership, 'leadRides')
+                  ? 'Create one, and the members are told.'
+                  : 'The admins and leads plan the club’s rides.'
+              }
             />
           ) : (
             <Text variant="small" color="muted">

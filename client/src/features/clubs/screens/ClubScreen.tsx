@@ -2,7 +2,7 @@ import { hasClubPermission } from '@ghatline/domain/clubs/policy';
 import type { Club } from '@ghatline/domain/clubs/schemas';
 import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ErrorState } from '../../../components/feedback/ErrorState';
@@ -31,6 +31,10 @@ function ClubDetail({ club }: { club: Club }): ReactNode {
   const [openSheet, setOpenSheet] = useState<ClubSheetName | null>(
     params.sheet === 'invite' ? 'invite' : null,
   );
+  // Left in the URL, the parameter would open the sheet again after each reload.
+  useEffect(() => {
+    if (params.sheet) router.setParams({ sheet: undefined });
+  }, [params.sheet]);
   const isMember = hasClubPermission(club.membership, 'viewRoster');
   const tab = TABS.find(({ value }) => isMember && value === params.tab)?.value ?? 'rides';
   const tabs = (

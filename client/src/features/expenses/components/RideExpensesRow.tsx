@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import type { ReactNode } from 'react';
 import { ListRow } from '../../../components/ListRow';
 import { describeBalance } from '../core/ledgerTexts';
@@ -15,6 +16,7 @@ export function RideExpensesRow({ rideId, totalMinor }: RideExpensesRowProps): R
   const { data: ledger } = useLedger(rideId);
   return (
     <ListRow
+      icon={ReceiptIndianRupee}
       title="Expenses"
       subtitle={
         ledger?.balances.length

@@ -69,7 +69,7 @@ export function MonthlyDistanceCard({ months }: { months: MonthlyDistance[] }): 
         </View>
       ) : (
         <Text variant="small" color="muted">
-          Complete a ride, and your last six months show up here.
+          Open Live ride when you set off, and your distance shows up here.
         </Text>
       )}
     </Card>

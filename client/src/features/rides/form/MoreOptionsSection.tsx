@@ -19,6 +19,8 @@ import type { DraftSectionProps } from './useRideDraft';
 interface MoreOptionsSectionProps extends DraftSectionProps {
   canChangeTimes: boolean;
   canRepeat: boolean;
+  /** Called once the fields have rendered, since they open below the visible area. */
+  onExpand: () => void;
 }
 
 /** Names the options that are set, so that a copied ride hides none under the fold. */
@@ -40,19 +42,21 @@ function describeOptions(draft: RideDraft, canRepeat: boolean): string {
 export function MoreOptionsSection({
   canChangeTimes,
   canRepeat,
+  onExpand,
   ...sectionProps
 }: MoreOptionsSectionProps): ReactNode {
   const { draft, errors, onChange } = sectionProps;
   const [isExpanded, setIsExpanded] = useState(false);
   if (!isExpanded && (errors.meetAt ?? errors.capacity ?? errors.notes)) setIsExpanded(true);
 
+  function toggleExpanded(): void {
+    setIsExpanded(!isExpanded);
+    if (!isExpanded) requestAnimationFrame(onExpand);
+  }
+
   return (
     <View className="gap-3">
-      <Touchable
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-        className="-my-1"
-      >
+      <Touchable aria-expanded={isExpanded} onPress={toggleExpanded} className="-my-1">
         <ListRow
           title="More options"
           subtitle={describeOptions(draft, canRepeat)}

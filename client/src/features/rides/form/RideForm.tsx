@@ -103,7 +103,6 @@ export function RideForm({
           variant="text"
           isLoading={gpxImport.isImporting}
           onPress={gpxImport.pickFile}
-          className="max-w-[45%]"
         />
       }
       subheader={
@@ -155,7 +154,12 @@ export function RideForm({
         {...sectionProps}
         canChangeClub={isPlanned && (!savedRide || isRideCreator(savedRide))}
       />
-      <MoreOptionsSection {...sectionProps} canChangeTimes={isPlanned} canRepeat={!savedRide} />
+      <MoreOptionsSection
+        {...sectionProps}
+        canChangeTimes={isPlanned}
+        canRepeat={!savedRide}
+        onExpand={() => scrollRef.current?.scrollTo({ y: topFieldsHeightRef.current })}
+      />
       <ActionSheet
         isOpen={isAskingScope}
         title="Save changes to"

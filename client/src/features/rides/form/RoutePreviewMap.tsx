@@ -16,7 +16,7 @@ import type { RoutePlan } from '../core/routePlan';
 import type { RoutePreview } from './useRoutePreview';
 
 const REGION_ZOOM = 7;
-const LABEL_PADDING = { top: 24 };
+const LABEL_PADDING = { top: 40 };
 const LABEL_CLASS_NAME =
   'absolute right-2 top-2 min-h-8 max-w-[94%] flex-row items-center gap-2 rounded-xl border border-border bg-surface px-3';
 

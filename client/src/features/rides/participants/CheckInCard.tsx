@@ -38,7 +38,7 @@ export function CheckInCard({ ride, isExpanded, onToggle }: CheckInCardProps): R
         )}
         {checkedIn.length > 0 && checkedIn.length < ride.joinedCount && (
           <Button
-            label={isExpanded ? 'Show fewer' : `See all ${checkedIn.length}`}
+            label={isExpanded ? 'Hide' : 'See who’s here'}
             variant="text"
             onPress={onToggle}
           />

@@ -54,7 +54,7 @@ export function ParticipantRow({
         role === 'rider' ? (
           userId === ride.creatorId && <Pill label="Organiser" />
         ) : (
-          <Pill label={ROLE_NAMES[role]} tone={role === 'lead' ? 'green' : 'blue'} />
+          <Pill label={ROLE_NAMES[role]} tone="blue" />
         )
       }
       subtitle={describeBike(participant)}

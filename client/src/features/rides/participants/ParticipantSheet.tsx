@@ -18,6 +18,12 @@ import { callNumber } from '../../../platform/callNumber';
 import { listParticipantActions, type ParticipantAction } from '../core/participantActions';
 import { describeBike } from '../core/rideLabels';
 
+const ROLE_PHRASES: Record<RideRole, string> = {
+  lead: 'the lead',
+  sweep: 'the sweep',
+  rider: 'a rider',
+};
+
 interface ParticipantSheetProps {
   ride: Ride;
   /** The sheet is open while this is set. */
@@ -29,7 +35,13 @@ export function ParticipantSheet({ ride, participant, onClose }: ParticipantShee
   const rideId = ride.id;
   const [removalTarget, setRemovalTarget] = useState<Participant>();
   const setCheckIn = useApiMutation('setCheckIn');
-  const setRole = useApiMutation('setParticipantRole', { successText: 'Role changed' });
+  const setRole = useApiMutation('setParticipantRole', {
+    successText(_result, { userId, role }) {
+      if (userId === ride.viewer.userId) return `You’re now ${ROLE_PHRASES[role]}`;
+      const target = ride.participants.find((entry) => entry.userId === userId);
+      return target && `${getFirstName(target.name)} is now ${ROLE_PHRASES[role]}`;
+    },
+  });
   const remove = useApiMutation('removeParticipant', {
     successText: 'Removed from the ride',
     onSuccess: () => setRemovalTarget(undefined),

@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import Ticket from 'lucide-react-native/icons/ticket';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/layout/Screen';
@@ -28,13 +27,7 @@ export function RidesScreen(): ReactNode {
       title="Rides"
       body="fixed"
       actions={
-        <Button
-          label="Join by code"
-          icon={Ticket}
-          className="max-w-[55%]"
-          variant="text"
-          onPress={() => setIsEnteringCode(true)}
-        />
+        <Button label="Join by code" variant="text" onPress={() => setIsEnteringCode(true)} />
       }
       subheader={<SegmentedTabs tabs={TABS} value={scope} onChange={setScope} />}
       footer={<Button label="Create ride" icon={Plus} onPress={() => router.push('/ride/new')} />}

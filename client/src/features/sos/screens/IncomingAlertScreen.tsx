@@ -6,11 +6,13 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { useApiQuery } from '../../../api/useApiQuery';
+import { Button } from '../../../components/Button';
 import { CardSkeleton } from '../../../components/feedback/CardSkeleton';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { IconTile } from '../../../components/IconTile';
 import { Screen } from '../../../components/layout/Screen';
+import { useGoBack } from '../../../components/layout/useGoBack';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { useCurrentUser } from '../../../session/sessionStore';
 import { LiveAlertView } from '../receiving/LiveAlertView';
@@ -23,6 +25,7 @@ const POLL_INTERVAL_MS = 20_000;
 export function IncomingAlertScreen(): ReactNode {
   const { id: alertId } = useLocalSearchParams<{ id: string }>();
   const user = useCurrentUser();
+  const goBack = useGoBack();
   const nowMs = useServerTime();
   const alertQuery = useApiQuery(
     'getSosAlert',
@@ -39,7 +42,11 @@ export function IncomingAlertScreen(): ReactNode {
     return alert.userId === user.id ? <Redirect href="/sos" /> : <LiveAlertView alert={alert} />;
   }
   return (
-    <Screen title="SOS" navigation="close">
+    <Screen
+      title="SOS"
+      navigation="close"
+      footer={alert && <Button label="Done" variant="outline" onPress={goBack} />}
+    >
       <QueryView query={alertQuery} skeleton={<CardSkeleton />}>
         {(endedAlert) => (
           <View className="grow justify-center px-4 pb-16">
