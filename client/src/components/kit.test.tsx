@@ -12,7 +12,7 @@ import { useApiQuery } from '../api/useApiQuery';
 import { Button } from './Button';
 import { QueryView } from './feedback/QueryView';
 import { showToast } from './feedback/toastStore';
-import { DateTimeField } from './forms/DateTimeField';
+import { DateTimePicker } from './forms/DateTimePicker';
 import { Screen } from './layout/Screen';
 import { ActionSheet } from './sheets/ActionSheet';
 import { DiscardGuard } from './sheets/DiscardGuard';
@@ -131,7 +131,7 @@ test('picking a date keeps the time of day in India', () => {
   const onChange = jest.fn();
   const pickedDate = new Date('2027-01-17T00:00+05:30');
   renderScreen(
-    <DateTimeField
+    <DateTimePicker
       mode="date"
       label="Day"
       value={new Date('2027-01-10T05:00+05:30')}

@@ -26,8 +26,6 @@ interface PagedListProps<Item, Row> extends Pick<FlashListProps<Row>, 'onScroll'
   toRows?: (items: Item[]) => Row[];
   renderItem: (row: NoInfer<Row>, index: number) => ReactNode;
   getKey: (row: NoInfer<Row>) => string;
-  /** Rows are recycled only into rows of the same type. */
-  getRowType?: (row: NoInfer<Row>) => string;
   header?: ReactNode;
   footer?: ReactNode;
   empty: ReactNode;
@@ -40,7 +38,6 @@ export function PagedList<Item, Row = Item>({
   toRows,
   renderItem,
   getKey,
-  getRowType,
   header,
   footer,
   empty,
@@ -57,7 +54,6 @@ export function PagedList<Item, Row = Item>({
     <VirtualList
       data={rows}
       keyExtractor={getKey}
-      getItemType={getRowType}
       renderItem={({ item, index }) => (
         <View className="px-4">
           {index > 0 && SEPARATORS[separator]}

@@ -13,18 +13,9 @@ interface StepperProps {
   min: number;
   max: number;
   onChange: (value: number) => void;
-  formatValue?: (value: number) => string;
 }
 
-export function Stepper({
-  label,
-  subtitle,
-  value,
-  min,
-  max,
-  onChange,
-  formatValue = String,
-}: StepperProps): ReactNode {
+export function Stepper({ label, subtitle, value, min, max, onChange }: StepperProps): ReactNode {
   return (
     <ListRow
       title={label}
@@ -39,7 +30,7 @@ export function Stepper({
             onPress={() => onChange(value - 1)}
           />
           <Text aria-live="polite" variant="label" isTabular className="min-w-10 text-center">
-            {formatValue(value)}
+            {value}
           </Text>
           <IconButton
             icon={Plus}

@@ -6,7 +6,6 @@ interface SwitchProps {
   label: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
 export function Switch({ value, ...checkableProps }: SwitchProps): ReactNode {

@@ -10,7 +10,7 @@ import { Text } from '../../../components/Text';
 import { JoinRequestsBanner } from '../../joinRequests/components/JoinRequestsBanner';
 import { RideRow } from '../../rides/components/RideRow';
 import { RoadsideCard } from '../../roadside/components/RoadsideCard';
-import { AnnouncementsCard } from '../announcements/AnnouncementsCard';
+import { AnnouncementPreview } from '../announcements/AnnouncementPreview';
 import { ClubAbout } from './ClubAbout';
 import { type ClubHeaderProps, CompactClubHeader, FloatingClubHeader } from './ClubHeaders';
 import { ClubHero } from './ClubHero';
@@ -55,7 +55,7 @@ export function ClubOverview({
                     requestCount={club.pendingCount}
                     href={`/club/${club.id}/requests`}
                   />
-                  <AnnouncementsCard club={club} />
+                  <AnnouncementPreview club={club} />
                   <RoadsideCard club={club} />
                 </>
               ) : (

@@ -8,7 +8,7 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { PagedList } from '../../../components/feedback/PagedList';
 import { Screen } from '../../../components/layout/Screen';
-import { AnnouncementItem } from '../announcements/AnnouncementItem';
+import { AnnouncementCard } from '../announcements/AnnouncementCard';
 import { AnnouncementOptionsSheet } from '../announcements/AnnouncementOptionsSheet';
 import { NewAnnouncementSheet } from '../announcements/NewAnnouncementSheet';
 import { useRouteClub } from '../hooks/useRouteClub';
@@ -46,7 +46,7 @@ export function AnnouncementsScreen(): ReactNode {
         getKey={({ id }) => id}
         separator="gap"
         renderItem={(announcement) => (
-          <AnnouncementItem
+          <AnnouncementCard
             announcement={announcement}
             onOpenOptions={canPost ? () => setOpenAnnouncement(announcement) : undefined}
           />

@@ -11,7 +11,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { useGoBack } from '../../../components/layout/useGoBack';
 import { DiscardGuard } from '../../../components/sheets/DiscardGuard';
 import { generateUuid } from '../../../platform/generateUuid';
-import { QUICK_DESCRIPTIONS } from '../components/categories';
+import { QUICK_DESCRIPTIONS } from '../components/expenseCategories';
 import { createRiderOption } from '../components/riderOption';
 import { expenseFormSchema, getDefaultValues } from '../core/expenseForm';
 import { describeRejection } from '../core/ledgerTexts';

@@ -6,7 +6,7 @@ import { listExpenseRows } from '../core/expenseRows';
 import type { ProjectedLedger } from '../core/projectLedger';
 import { ExpenseRow } from './ExpenseRow';
 import { ExpenseSheet } from './ExpenseSheet';
-import { TotalsCard } from './TotalsCard';
+import { LedgerTotalsCard } from './LedgerTotalsCard';
 
 interface ExpenseListProps {
   ledger: ProjectedLedger;
@@ -25,7 +25,7 @@ export function ExpenseList({ ledger, onRefresh }: ExpenseListProps): ReactNode 
         renderItem={(row) => (
           <ExpenseRow ledger={ledger} row={row} onPress={() => setOpenKey(row.key)} />
         )}
-        header={<TotalsCard ledger={ledger} />}
+        header={<LedgerTotalsCard ledger={ledger} />}
         empty={
           <EmptyState
             icon={ReceiptIndianRupee}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
-import { getExpenseIcon } from '../components/categories';
+import { getExpenseIcon } from '../components/expenseCategories';
 import { Money } from '../components/Money';
 import { WaitingPill } from '../components/WaitingPill';
 import type { ExpenseListRow } from '../core/expenseRows';

@@ -15,7 +15,7 @@ import { ListRow } from '../../../components/ListRow';
 import { RiderAvatar } from '../../../components/RiderAvatar';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { Sheet } from '../../../components/sheets/Sheet';
-import { getExpenseIcon } from '../components/categories';
+import { getExpenseIcon } from '../components/expenseCategories';
 import { Money } from '../components/Money';
 import type { ExpenseListRow } from '../core/expenseRows';
 import { describeEntry, describeLastWrite, describeRejection, getRider } from '../core/ledgerTexts';

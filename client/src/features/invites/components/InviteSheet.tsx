@@ -8,7 +8,6 @@ import { View } from 'react-native';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { Button } from '../../../components/Button';
-import { DividedList } from '../../../components/DividedList';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { IconText } from '../../../components/IconText';
 import { ListRow } from '../../../components/ListRow';
@@ -27,8 +26,6 @@ interface InviteSheetProps {
   note: string;
   canRotate: boolean;
   buildMessage: (invite: Invite) => string;
-  /** Further rows. */
-  children?: ReactNode;
 }
 
 export function InviteSheet({
@@ -39,7 +36,6 @@ export function InviteSheet({
   note,
   canRotate,
   buildMessage,
-  children,
 }: InviteSheetProps): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   const endpointName = target.kind === 'club' ? 'getClubInvite' : 'getRideInvite';
@@ -83,16 +79,9 @@ export function InviteSheet({
       <IconText icon={Lock} variant="caption" className="justify-center">
         {note}
       </IconText>
-      <DividedList>
-        {children}
-        {canRotate && invite && (
-          <ListRow
-            title="Reset invitation"
-            icon={RefreshCw}
-            onPress={() => setIsConfirming(true)}
-          />
-        )}
-      </DividedList>
+      {canRotate && invite && (
+        <ListRow title="Reset invitation" icon={RefreshCw} onPress={() => setIsConfirming(true)} />
+      )}
       <ConfirmSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}

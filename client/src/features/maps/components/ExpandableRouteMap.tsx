@@ -8,10 +8,7 @@ import { RouteMap, type RouteMapProps } from './RouteMap';
 
 const COVERED_CORNERS = { bottomRight: { width: 38, height: 38 } };
 
-interface ExpandableRouteMapProps extends Omit<
-  RouteMapProps,
-  'isInteractive' | 'onPress' | 'coveredCorners'
-> {
+interface ExpandableRouteMapProps extends Omit<RouteMapProps, 'isInteractive' | 'coveredCorners'> {
   title: string;
 }
 

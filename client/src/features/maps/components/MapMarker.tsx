@@ -12,7 +12,6 @@ const VIEW_TRACKING_DURATION_MS = 500;
 export function MapMarker({
   coordinate,
   zIndex,
-  onPress,
   accessibilityLabel,
   children,
 }: MapMarkerProps): ReactNode {
@@ -33,7 +32,6 @@ export function MapMarker({
       tracksViewChanges={tracksViewChanges}
       stopPropagation
       accessibilityLabel={accessibilityLabel}
-      onPress={() => onPress?.()}
     >
       {/* Android sizes the bitmap by the marker's first native child, so it must not be flattened. */}
       <View collapsable={false} aria-hidden={!accessibilityLabel}>

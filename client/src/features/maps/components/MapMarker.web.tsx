@@ -1,7 +1,6 @@
 import { type ReactNode, useEffect, useId, useMemo } from 'react';
 import { createPortal } from 'react-dom';
 import { View } from 'react-native';
-import { Touchable } from '../../../components/Touchable';
 import { useStableValue } from '../../../hooks/useStableValue';
 import { type MapLibreModule, useMapContext } from '../browser/mapContext';
 import { buildReservationOverlay } from '../browser/overlays';
@@ -10,6 +9,7 @@ import type { MapMarkerProps } from './mapProps';
 
 function createMarker({ Marker }: MapLibreModule): InstanceType<typeof Marker> {
   const element = document.createElement('div');
+  element.style.pointerEvents = 'none';
   // Without these, MapLibre makes the element a button named "Map marker".
   element.setAttribute('role', 'group');
   element.setAttribute('aria-label', '');
@@ -19,20 +19,17 @@ function createMarker({ Marker }: MapLibreModule): InstanceType<typeof Marker> {
 export function MapMarker({
   coordinate: { lat, lng },
   zIndex = 0,
-  onPress,
   accessibilityLabel,
   reservedBoxes,
   children,
 }: MapMarkerProps): ReactNode {
   const { library, map } = useMapContext();
   const marker = useMemo(() => createMarker(library), [library]);
-  const isPressable = onPress !== undefined;
 
   useEffect(() => {
     const { style } = marker.setLngLat({ lat, lng }).getElement();
     style.zIndex = String(zIndex);
-    style.pointerEvents = isPressable ? 'auto' : 'none';
-  }, [marker, lat, lng, zIndex, isPressable]);
+  }, [marker, lat, lng, zIndex]);
 
   useEffect(() => {
     marker.addTo(map);
@@ -47,15 +44,9 @@ export function MapMarker({
   );
 
   return createPortal(
-    isPressable ? (
-      <Touchable accessibilityLabel={accessibilityLabel} onPress={onPress}>
-        {children}
-      </Touchable>
-    ) : (
-      <View role="img" aria-label={accessibilityLabel} aria-hidden={!accessibilityLabel}>
-        {children}
-      </View>
-    ),
+    <View role="img" aria-label={accessibilityLabel} aria-hidden={!accessibilityLabel}>
+      {children}
+    </View>,
     marker.getElement(),
   );
 }

@@ -14,7 +14,7 @@ import { WaypointMarker } from './WaypointMarker';
 
 export interface RouteMapProps extends Pick<
   MapViewProps,
-  'padding' | 'coveredCorners' | 'isInteractive' | 'onPress' | 'className'
+  'padding' | 'coveredCorners' | 'isInteractive' | 'className'
 > {
   /** A null entry is a point that the rider has not chosen yet. */
   waypoints: readonly (MapWaypoint | null)[];
@@ -29,7 +29,7 @@ function describeRouteMap({ waypoints, isInteractive }: RouteMapProps): string {
 
 /** A map that is fitted to a route and its labelled waypoints. */
 export function RouteMap(props: RouteMapProps): ReactNode {
-  const { route, padding, isInteractive, onPress, className } = props;
+  const { route, padding, isInteractive, className } = props;
   const [size, handleLayout] = useMeasuredSize();
   const [zoom, setZoom] = useState<number>();
   const waypoints = useStableValue(props.waypoints);
@@ -60,7 +60,6 @@ export function RouteMap(props: RouteMapProps): ReactNode {
           padding={padding}
           coveredCorners={coveredCorners}
           isInteractive={isInteractive}
-          onPress={onPress}
           onViewChange={isInteractive ? (view) => setZoom(view.zoom) : undefined}
           className="flex-1"
         >

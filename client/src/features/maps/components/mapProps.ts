@@ -32,7 +32,6 @@ export interface MapSurfaceProps extends MapEventProps {
 export interface MapMarkerProps {
   coordinate: Coordinate;
   zIndex?: number;
-  onPress?: () => void;
   /** Without it, the marker is hidden from screen readers. */
   accessibilityLabel?: string;
   /** Areas, relative to `coordinate`, that the browser map keeps free of town and road names. */

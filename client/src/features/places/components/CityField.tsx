@@ -5,18 +5,17 @@ import { FieldButton } from '../../../components/forms/FieldButton';
 import { CityPicker } from './CityPicker';
 
 interface CityFieldProps {
-  label?: string;
   value: string | undefined;
   onChange: (city: Place) => void;
   error?: string;
 }
 
-export function CityField({ label = 'City', value, onChange, error }: CityFieldProps): ReactNode {
+export function CityField({ value, onChange, error }: CityFieldProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <FieldButton
-        label={label}
+        label="City"
         value={value}
         placeholder="Choose a city"
         trailingIcon={Search}

@@ -8,7 +8,7 @@ import { useCurrentUser } from '../../../session/sessionStore';
 import { AchievementTile } from '../components/AchievementTile';
 import { BikeTiles } from '../components/BikeTiles';
 import { RiderIdentity } from '../components/RiderIdentity';
-import { TotalsCard } from '../components/TotalsCard';
+import { RiderTotalsCard } from '../components/RiderTotalsCard';
 
 export function RiderOverview({ rider }: { rider: RiderProfile }): ReactNode {
   const { sharedClubNames, bikes, achievementCodes } = rider;
@@ -19,7 +19,7 @@ export function RiderOverview({ rider }: { rider: RiderProfile }): ReactNode {
       {!isCurrentUser && sharedClubNames.length > 0 && (
         <IconText icon={Users}>With you in {sharedClubNames.join(', ')}</IconText>
       )}
-      <TotalsCard stats={rider.stats} />
+      <RiderTotalsCard stats={rider.stats} />
       {bikes.length > 0 && (
         <>
           <SectionHeader title="Bikes" />

@@ -12,7 +12,7 @@ import { OwnBikesSection } from '../components/OwnBikesSection';
 import { ProfileHeader } from '../components/ProfileHeader';
 import { ProfileMenu } from '../components/ProfileMenu';
 import { ProfileSkeleton } from '../components/ProfileSkeleton';
-import { TotalsCard } from '../components/TotalsCard';
+import { RiderTotalsCard } from '../components/RiderTotalsCard';
 
 export function ProfileScreen(): ReactNode {
   const { phone } = useCurrentUser();
@@ -23,7 +23,7 @@ export function ProfileScreen(): ReactNode {
       <QueryView query={statsQuery} skeleton={<ProfileSkeleton />}>
         {(stats) => (
           <>
-            <TotalsCard stats={stats} />
+            <RiderTotalsCard stats={stats} />
             <MonthlyDistanceCard months={stats.monthlyDistances} />
             <OwnBikesSection />
             <AchievementsSection achievements={stats.achievementProgress} />

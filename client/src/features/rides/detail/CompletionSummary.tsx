@@ -40,7 +40,7 @@ function AwardCard({ icon, caption, title, message }: AwardCardProps): ReactNode
   );
 }
 
-function TotalsCard({ completion }: { completion: RideCompletion }): ReactNode {
+function RideTotalsCard({ completion }: { completion: RideCompletion }): ReactNode {
   const { actualKm, durationMinutes, riderCount, ownDistanceKm } = completion;
   const distance = actualKm > 0 ? formatKilometres(actualKm) : UNKNOWN_VALUE;
   const time = durationMinutes === null ? UNKNOWN_VALUE : formatDuration(durationMinutes);
@@ -69,7 +69,7 @@ export function CompletionSummary({ ride }: { ride: Ride }): ReactNode {
     <QueryView query={query} skeleton={<Skeleton className="h-16 rounded-2xl" />}>
       {(completion) => (
         <>
-          <TotalsCard completion={completion} />
+          <RideTotalsCard completion={completion} />
           {completion.achievements.map(({ code }) => (
             <AwardCard
               key={code}

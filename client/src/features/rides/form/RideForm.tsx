@@ -19,13 +19,13 @@ import {
   type RideFieldErrors,
   validateRideDraft,
 } from '../core/rideDraft';
-import { AudienceSection } from './AudienceSection';
 import { MoreOptionsSection } from './MoreOptionsSection';
 import { RouteSection } from './RouteSection';
 import { StartTimeSection } from './StartTimeSection';
 import { useGpxImport } from './useGpxImport';
 import { useRideDraft } from './useRideDraft';
 import { useSaveRide } from './useSaveRide';
+import { VisibilitySection } from './VisibilitySection';
 
 const TOP_FIELD_PATTERN = /^(title|waypoints|routePolyline)/;
 
@@ -150,7 +150,7 @@ export function RideForm({
         <RouteSection {...sectionProps} savedRide={savedRide} />
       </View>
       {isPlanned && <StartTimeSection {...sectionProps} />}
-      <AudienceSection
+      <VisibilitySection
         {...sectionProps}
         canChangeClub={isPlanned && (!savedRide || isRideCreator(savedRide))}
       />

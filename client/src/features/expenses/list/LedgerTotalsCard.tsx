@@ -11,7 +11,7 @@ import type { ProjectedLedger } from '../core/projectLedger';
 
 const MAX_AVATAR_COUNT = 5;
 
-export function TotalsCard({ ledger }: { ledger: ProjectedLedger }): ReactNode {
+export function LedgerTotalsCard({ ledger }: { ledger: ProjectedLedger }): ReactNode {
   const { paidMinor, shareMinor, amountMinor } = ledger.ownBalance;
   const riders = ledger.riders.filter(isLedgerMember);
   return (

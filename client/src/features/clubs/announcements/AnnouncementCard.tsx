@@ -16,7 +16,7 @@ interface AnnouncementItemProps {
   onOpenOptions?: () => void;
 }
 
-export function AnnouncementItem({
+export function AnnouncementCard({
   announcement,
   onOpenOptions,
 }: AnnouncementItemProps): ReactNode {

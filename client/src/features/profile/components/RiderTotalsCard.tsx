@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Card } from '../../../components/Card';
 import { StatRow } from '../../../components/StatRow';
 
-export function TotalsCard({ stats }: Pick<RiderProfile, 'stats'>): ReactNode {
+export function RiderTotalsCard({ stats }: Pick<RiderProfile, 'stats'>): ReactNode {
   return (
     <Card padding="none" className="py-3">
       <StatRow

@@ -12,7 +12,7 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 
 /** Leads to the announcements, and shows the pinned one. */
-export function AnnouncementsCard({ club }: { club: Club }): ReactNode {
+export function AnnouncementPreview({ club }: { club: Club }): ReactNode {
   const announcement = club.pinnedAnnouncement;
   return (
     <Card

@@ -23,7 +23,7 @@ const VISIBILITY_OPTIONS = [
   { value: 'public', label: 'Public', description: 'Any rider can find it', icon: Globe },
 ] as const;
 
-export function AudienceSection({
+export function VisibilitySection({
   draft,
   errors,
   onChange,
