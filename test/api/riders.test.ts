@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import sql from 'sql-template-tag';
 import { setUpApiTest } from '../support/apiTest';
 import { addTestMember, createClubWithCallers, createTestClub } from '../support/clubs';
 import { createTestPhoto } from '../support/images';
@@ -144,25 +145,27 @@ test('a search finds riders whose city is not in the place index, last and witho
   );
 });
 
-test('a search with over 100 matches pages through all of them, nearest first', async () => {
-  const viewer = await server.createTestUser();
-  const profiles = [
-    ['Mysuru', 5],
-    ['Delhi', 30],
-    ['Atlantis', 70],
-  ].flatMap(([city, length]) =>
-    Array.from({ length }, (_item, index) => ({ name: `Pilgrim ${index + 10}`, city })),
-  );
-  await Promise.all(
-    profiles.map((profile) => server.createTestUser({ ...profile, visibility: 'public' })),
-  );
+for (const [word, cityCount] of [
+  ['Pilgrim', 3],
+  ['Voyager', 10],
+]) {
+  test(`a search pages through 300 matches in ${cityCount} cities, nearest first`, async () => {
+    const viewer = await server.createTestUser();
+    // Each city is further north than the previous one, and the last has no centre.
+    const expectedNames = await server.db.queryValues(sql`
+      INSERT INTO users (phone, name, city_lat, city_lng, visibility, created_at)
+      SELECT name, name, 14 + city_index, 77 + 0 * city_index, 'public', now()
+      FROM generate_series(0, 299) AS i, concat(${word}::text, ' ', 100 + i) AS name,
+        nullif(i * ${cityCount} / 300, ${cityCount - 1}) AS city_index
+      RETURNING name`);
 
-  const riders = [];
-  let cursor;
-  for (const limit of [2, 50, 50, 50]) {
-    const page = await viewer.api.listNearbyRiders({ q: 'PILGRIM', limit, cursor });
-    riders.push(...page.items.map(({ name, city }) => ({ name, city })));
-    cursor = page.nextCursor;
-  }
-  assert.deepEqual(riders, profiles);
-});
+    const names = [];
+    let cursor;
+    do {
+      const page = await viewer.api.listNearbyRiders({ q: word.toUpperCase(), limit: 45, cursor });
+      names.push(...page.items.map(({ name }) => name));
+      cursor = page.nextCursor;
+    } while (cursor);
+    assert.deepEqual(names, expectedNames);
+  });
+}

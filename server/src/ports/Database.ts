@@ -76,6 +76,8 @@ export interface Transaction extends Repositories {
   enqueueJob<Payload>(job: JobReference<Payload>, payload: Payload, options?: JobOptions): void;
   /** Publishes the event if, and only if, the transaction commits. Duplicates are merged. */
   publishEvent(event: ServerEvent): void;
+  /** Lets a single-statement write share the next round trip. Its failure fails the transaction. */
+  awaitAtCommit(write: Promise<void>): void;
 }
 
 /** Its own repositories run each statement outside a transaction, which suits reads. */

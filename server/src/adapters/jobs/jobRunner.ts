@@ -10,6 +10,7 @@ import {
 import type pg from 'pg';
 import type { Dependencies } from '../../core/common/Dependencies';
 import { type Job, URGENT_RETRY_INTERVAL_MS, type UrgentQueue } from '../../core/common/Job';
+import type { Logger } from '../../ports/Logger';
 import { acquireWorkerLock, retryFailedJobs, unlockOrphanedJobs } from '../postgres/jobRecovery';
 import { createPool } from '../postgres/pool';
 import { createQueryRunner } from '../postgres/queryRunner';
@@ -21,7 +22,7 @@ const CONCURRENCY_BY_QUEUE: Record<UrgentQueue | 'default', number> = {
   contactSms: 25,
   riderSms: 10,
 };
-/** Each queue listens for new jobs on one connection, and the rest fetch and complete them. */
+/** Each queue holds its worker lock on one connection, and the rest fetch and complete jobs. */
 const POOL_SIZE = Object.keys(CONCURRENCY_BY_QUEUE).length + 4;
 const POLL_INTERVAL_MS = 1000;
 
@@ -37,22 +38,34 @@ function createTask(job: Job<never>, dependencies: Dependencies): Task {
   };
 }
 
+/**
+ * Any NOTIFY wakes every listening connection of the database, whatever its channels. So a runner
+ * with `listenerEvents` stops listening, and the runner that emits those events wakes it.
+ */
+function createRunnerEvents(logger: Logger, listenerEvents?: WorkerEvents): WorkerEvents {
+  const events: WorkerEvents = new EventEmitter();
+  events.once('pool:listen:connecting', ({ workerPool }) => {
+    listenerEvents?.on('pool:listen:notification', () => workerPool.nudge(1));
+  });
+  events.on('pool:listen:success', ({ client, workerPool }) => {
+    // Deferred, because the runner sends its LISTEN on this client right after the event.
+    setImmediate(() => {
+      acquireWorkerLock(createQueryRunner(client), workerPool.id)
+        .then(() => listenerEvents && client.query('UNLISTEN *'))
+        .catch((error: unknown) => logger.warn({ error }, 'worker lock was not acquired'));
+    });
+  });
+  return events;
+}
+
 function startRunner(
   jobs: Job<never>[],
   concurrency: number,
   pgPool: pg.Pool,
   dependencies: Dependencies,
+  events: WorkerEvents,
 ): Promise<Runner> {
   const { logger } = dependencies;
-  const events: WorkerEvents = new EventEmitter();
-  events.on('pool:listen:success', ({ client, workerPool }) => {
-    // Deferred, because the runner sends its LISTEN on this client right after the event.
-    setImmediate(() => {
-      acquireWorkerLock(createQueryRunner(client), workerPool.id).catch((error: unknown) =>
-        logger.warn({ error }, 'worker lock was not acquired'),
-      );
-    });
-  });
   return runWorkers({
     pgPool,
     events,
@@ -83,10 +96,15 @@ export async function startJobWorkers(
   const logRejection = (error: unknown): void =>
     dependencies.logger.error({ error }, 'unhandled rejection');
   process.on('unhandledRejection', logRejection);
+  const listenerEvents = createRunnerEvents(dependencies.logger);
   const runners = await Promise.all(
     Object.entries(CONCURRENCY_BY_QUEUE).map(([queue, concurrency]) => {
       const queueJobs = jobs.filter(({ urgentQueue = 'default' }) => urgentQueue === queue);
-      return startRunner(queueJobs, concurrency, pool, dependencies);
+      const events =
+        queue === 'default'
+          ? listenerEvents
+          : createRunnerEvents(dependencies.logger, listenerEvents);
+      return startRunner(queueJobs, concurrency, pool, dependencies, events);
     }),
   );
 

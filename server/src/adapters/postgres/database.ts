@@ -28,6 +28,7 @@ export function createDatabase(
     const client = await pool.connect().catch(rethrowDatabaseError);
     const connection = connectionsByClient.get(client) ?? createTransactionConnection(client);
     connectionsByClient.set(client, connection);
+    const pendingWrites: Promise<void>[] = [];
     const jobRequests: JobRequest[] = [];
     const eventsByStatement = new Map<string, ServerEvent>();
     const transaction: Transaction = {
@@ -35,6 +36,10 @@ export function createDatabase(
       now: timeSource.getCurrentTime(),
       enqueueJob({ name, maxAttempts }, payload, options) {
         jobRequests.push({ name, maxAttempts, payload, ...options });
+      },
+      awaitAtCommit(write) {
+        pendingWrites.push(write);
+        write.catch(() => undefined);
       },
       publishEvent(event) {
         eventsByStatement.set(eventBus.buildNotifyStatement(event), event);
@@ -45,9 +50,13 @@ export function createDatabase(
     try {
       const beginResult = connection.beginTransaction();
       const workResult = Promise.resolve(transaction).then(work);
-      await awaitInOrder(beginResult, workResult);
+      // A pending write that failed is the cause of any later error.
+      await awaitInOrder(beginResult, workResult).catch(() =>
+        awaitInOrder(beginResult, ...pendingWrites, workResult),
+      );
       result = await workResult;
-      await connection.commitTransaction(jobRequests, [...eventsByStatement.keys()]);
+      const commitResult = connection.commitTransaction(jobRequests, [...eventsByStatement.keys()]);
+      await awaitInOrder(...pendingWrites, commitResult);
     } catch (error) {
       // On a stalled connection, ROLLBACK would wait for a second timeout. Closing it rolls back.
       isConnectionBroken = error instanceof ApiError && error.code === 'SERVICE_UNAVAILABLE';

@@ -17,3 +17,9 @@ export function buildLowercaseWordMatch(value: Sql, text: string): Sql {
   return sql`${value} LIKE ALL(ARRAY(
     SELECT lower(pattern) FROM unnest(${buildWordPatterns(text)}::text[]) AS pattern))`;
 }
+
+/** Like `buildLowercaseWordMatch`, through a trigram index on `value`. */
+export function buildIndexedLowercaseMatch(value: Sql, text: string): Sql {
+  const [firstPattern] = buildWordPatterns(text);
+  return sql`(${value} LIKE (SELECT lower(${firstPattern})) AND ${buildLowercaseWordMatch(value, text)})`;
+}

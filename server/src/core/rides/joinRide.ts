@@ -27,7 +27,9 @@ export async function addParticipant(
   if (ride.viewer.status && ride.viewer.status !== 'left') return { status: ride.viewer.status };
 
   const status = getJoinStatus(ride);
-  await participants.upsertParticipant(rideId, { userId, status, role: 'rider' }, now);
+  transaction.awaitAtCommit(
+    participants.upsertParticipant(rideId, { userId, status, role: 'rider' }, now),
+  );
   publishParticipantChanges(transaction, rideId, [userId]);
   if (status === 'joined') return { status };
 

@@ -7,12 +7,14 @@ import type {
   NearbyRiderRecord,
   RiderProfileRepository,
 } from '../../../ports/repositories/RiderProfileRepository';
-import { buildLowercaseWordMatch, buildWordMatch } from '../likePattern';
+import { buildIndexedLowercaseMatch, buildLowercaseWordMatch } from '../likePattern';
 import { queryPage } from '../paging';
 import type { QueryRunner } from '../queryRunner';
 
 /** A search with this many matches is read by city, instead of sorting them all. */
-const MAX_SORTED_MATCH_COUNT = 100;
+const MAX_SORTED_MATCH_COUNT = 250;
+/** Matches from this few cities, as for a city's name, are not looked for in every nearer city. */
+const MAX_CLUSTERED_CITY_COUNT = 3;
 
 type RankedRider = NearbyRiderRecord & { chordLength: number };
 
@@ -42,19 +44,20 @@ function buildChordLength({ lat, lng }: Coordinate): Sql {
 }
 
 function buildTextFilter(searchTexts: string[], buildMatch = buildLowercaseWordMatch): Sql {
-  return join(
-    searchTexts.map((text) => buildMatch(sql`search_text`, text)),
-    ' OR ',
-    '(',
-    ')',
-  );
+  const matches = searchTexts.map((text) => buildMatch(sql`search_text`, text));
+  return sql`(${join(matches, ' OR ')})`;
 }
 
 /** Reads `candidates` city by city, nearest first, so that a large city costs only one page. */
-function selectByCity(candidates: Sql, chordLength: Sql, rowCount: number): Sql {
+function selectByCity(
+  candidates: Sql,
+  chordLength: Sql,
+  rowCount: number,
+  centres = PUBLIC_CITY_CENTRES,
+): Sql {
   return sql`
     SELECT residents.* FROM (
-      SELECT *, ${chordLength} AS chord_length FROM (${PUBLIC_CITY_CENTRES}) AS centres
+      SELECT *, ${chordLength} AS chord_length FROM (${centres}) AS centres
       ORDER BY chord_length
     ) AS centre, LATERAL (
       ${candidates} AND city_lat = centre.city_lat AND city_lng = centre.city_lng
@@ -71,15 +74,19 @@ function selectMatches(
   rowCount: number,
 ): Sql {
   const scannedMatches = sql`${candidates} AND ${buildTextFilter(searchTexts)}`;
+  const indexedMatches = sql`${candidates} AND ${buildTextFilter(searchTexts, buildIndexedLowercaseMatch)}`;
   const isCommon = sql`(SELECT count(*) FROM sample) = ${MAX_SORTED_MATCH_COUNT}`;
+  const isClustered = sql`(SELECT count(DISTINCT city_lat) FROM sample) <= ${MAX_CLUSTERED_CITY_COUNT}`;
+  const centres = sql`
+    SELECT DISTINCT city_lat, city_lng FROM (${indexedMatches}) AS matches WHERE ${isClustered}
+    UNION ALL
+    SELECT * FROM (${PUBLIC_CITY_CENTRES}) AS all_centres WHERE NOT ${isClustered}`;
   return sql`
-    WITH sample AS (
-      ${candidates} AND ${buildTextFilter(searchTexts, buildWordMatch)}
-      LIMIT ${MAX_SORTED_MATCH_COUNT})
+    WITH sample AS (${indexedMatches} LIMIT ${MAX_SORTED_MATCH_COUNT})
     SELECT * FROM sample WHERE NOT ${isCommon}
     UNION ALL
     SELECT * FROM (
-      (${selectByCity(scannedMatches, chordLength, rowCount)})
+      (${selectByCity(scannedMatches, chordLength, rowCount, centres)})
       UNION ALL
       (${scannedMatches} AND city_lat IS NULL ORDER BY city_lat, city_lng, name, id LIMIT ${rowCount})
     ) AS nearest WHERE ${isCommon}`;
