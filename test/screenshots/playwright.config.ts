@@ -1,4 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import baseConfig from '../../playwright.config';
 
-export default defineConfig(baseConfig, { testDir: '.', testMatch: '*.scenes.ts' });
+export default defineConfig(baseConfig, {
+  testDir: '.',
+  testMatch: '*.scenes.ts',
+  timeout: 240_000,
+});

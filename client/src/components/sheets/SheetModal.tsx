@@ -10,6 +10,18 @@ function releasePresentation(sheetId: string): void {
   if (usePresentedSheetId.getState() === sheetId) usePresentedSheetId.setState(null);
 }
 
+/** The visible sheets, frontmost last. */
+const useSheetStack = create<string[]>(() => []);
+
+function useIsCovered(sheetId: string, isVisible: boolean): boolean {
+  useEffect(() => {
+    if (!isVisible) return;
+    useSheetStack.setState((ids) => [...ids, sheetId], true);
+    return () => useSheetStack.setState((ids) => ids.filter((id) => id !== sheetId), true);
+  }, [sheetId, isVisible]);
+  return useSheetStack((ids) => ids.slice(0, -1).includes(sheetId));
+}
+
 interface SheetModalProps {
   isOpen: boolean;
   title: string;
@@ -28,6 +40,7 @@ export function SheetModal({
 }: SheetModalProps): ReactNode {
   const sheetId = useId();
   const isVisible = usePresentedSheetId((id) => isOpen && (id === null || id === sheetId));
+  const isCovered = useIsCovered(sheetId, isVisible);
   const [isShown, setIsShown] = useState(false);
   if (isShown && !isVisible) setIsShown(false);
   useEffect(() => () => releasePresentation(sheetId), [sheetId]);
@@ -39,6 +52,7 @@ export function SheetModal({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={isCovered}
       onRequestClose={() => onClose()}
       onShow={() => {
         setIsShown(true);
