@@ -2,13 +2,16 @@ import { ApiError } from '@ghatline/domain/contract/errors';
 import { parseInput } from '@ghatline/domain/contract/parseInput';
 import { documentEndpoints } from '@ghatline/domain/documents/endpoints';
 import type { Dependencies } from '@ghatline/server/core/common/Dependencies';
-import { renderPage } from '@ghatline/server/core/common/htmlPage';
+import { renderMessagePage } from '@ghatline/server/core/common/htmlPage';
 import { Router } from 'express';
 import { createUseCaseClient } from './demo/demoContext';
 import { FAKE_AUTHORIZATION_PATH } from './fakes/lockerClient';
 
 const AUTHORIZATION_CODE = 'sample-code';
-const PAGE_TEMPLATE = '<h1>{{title}}</h1><p>Close this page to go back to Ghatline.</p>';
+const CONNECTED_VIEW = {
+  title: 'Sample locker connected',
+  message: 'Close this page to go back to Ghatline.',
+};
 
 /**
  * The fake locker's authorization endpoint, which always consents. A browser returns to the app as
@@ -31,8 +34,6 @@ export function createLockerRouter(getDependencies: () => Dependencies): Router 
     }
     const api = createUseCaseClient(dependencies, authorization.userId);
     await api.completeLockerConnection({ state, code: AUTHORIZATION_CODE });
-    response.send(
-      renderPage({ main: PAGE_TEMPLATE }, { title: 'Sample locker connected' }).content,
-    );
+    response.send(renderMessagePage(CONNECTED_VIEW).content);
   });
 }

@@ -2,6 +2,7 @@
 // Usage: node --import tsx dev/data/convertGeonames.ts PLACES.json CITIES500.tsv
 import { readFileSync, writeFileSync } from 'node:fs';
 import { calculateDistanceKm, type Coordinate } from '@ghatline/domain/common/geo';
+import { removeDiacritics } from '@ghatline/domain/common/text';
 import * as corrections from './geonamesCorrections';
 
 const OUTPUT_URL = new URL('../../server/data/places/geonames.json', import.meta.url);
@@ -24,10 +25,7 @@ interface SourceCity extends Coordinate {
 }
 
 function readWithoutDiacritics(filePath: string): string {
-  return readFileSync(filePath, 'utf8')
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .normalize('NFC');
+  return removeDiacritics(readFileSync(filePath, 'utf8'));
 }
 
 function parseCity(line: string): SourceCity {

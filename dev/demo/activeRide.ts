@@ -3,7 +3,7 @@ import type { Ride } from '@ghatline/domain/rides/schemas';
 import type { Dependencies } from '@ghatline/server/core/common/Dependencies';
 import { getDemoClub } from './clubCatalog';
 import { type DemoRider, getDemoRider } from './demoContext';
-import { HISTORY_PLACES } from './rideHistoryCatalog';
+import { createDemoWaypoints } from './places';
 
 const TITLE = 'Sakleshpur estate ride';
 const LEAD = 'Meera Hegde';
@@ -23,7 +23,7 @@ async function startDemoRide(
     title: TITLE,
     visibility: 'public',
     startAt: addMilliseconds(now, MINUTE_MS).toISOString(),
-    waypoints: PLACES.map((label) => ({ label, ...HISTORY_PLACES[label] })),
+    waypoints: createDemoWaypoints(PLACES),
   });
   for (const name of [...getDemoClub('Kaapi & Corners').members.slice(0, MEMBER_COUNT), SWEEP]) {
     const { id: userId, api } = getDemoRider({ riders }, name);

@@ -7,7 +7,8 @@ import {
 } from '@ghatline/domain/common/time';
 import { getDemoClub } from './clubCatalog';
 import { type DemoContext, type DemoRider, getDemoRider } from './demoContext';
-import { HISTORY_PLACES, PAST_DEMO_RIDES, type PastDemoRide } from './rideHistoryCatalog';
+import { createDemoWaypoints } from './places';
+import { PAST_DEMO_RIDES, type PastDemoRide } from './rideHistoryCatalog';
 
 const START_HOUR = 6;
 const BREAK_MINUTES = 55;
@@ -46,7 +47,7 @@ async function createPastRide(
     clubId: club.id,
     visibility: 'club',
     startAt: startAt.toISOString(),
-    waypoints: ride.places.map((label) => ({ label, ...HISTORY_PLACES[label] })),
+    waypoints: createDemoWaypoints(ride.places),
   });
   for (const { api } of riders.slice(1)) await api.joinRide({ rideId });
 

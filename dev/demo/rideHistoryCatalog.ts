@@ -1,15 +1,4 @@
-import { DEMO_PLACES } from './rideCatalog';
-
-export const HISTORY_PLACES = {
-  ...DEMO_PLACES,
-  Madikeri: { lat: 12.4244, lng: 75.7382 },
-  Mandya: { lat: 12.5223, lng: 76.897 },
-  Hassan: { lat: 13.0072, lng: 76.0962 },
-  Tumakuru: { lat: 13.3409, lng: 77.101 },
-  Chitradurga: { lat: 14.2251, lng: 76.398 },
-  Sakleshpur: { lat: 12.9442, lng: 75.7854 },
-  Lonavala: { lat: 18.7546, lng: 73.4062 },
-};
+import type { DemoPlaceName } from './places';
 
 export interface PastDemoRide {
   title: string;
@@ -17,7 +6,7 @@ export interface PastDemoRide {
   /** The lead first. Further riders come from the club, up to `riderCount`. */
   riders: [string, ...string[]];
   riderCount: number;
-  places: (keyof typeof HISTORY_PLACES)[];
+  places: DemoPlaceName[];
   /** Sundays before the last one. Without it, the ride was on the last 2 January. */
   weeksAgo?: number;
 }

@@ -10,7 +10,8 @@ import { getExpiryCutoff } from '@ghatline/domain/rides/schedule';
 import sql from 'sql-template-tag';
 import { getDemoClub } from './clubCatalog';
 import { type DemoContext, getDemoRider } from './demoContext';
-import { DEMO_PLACES, DEMO_RIDES, type DemoRide } from './rideCatalog';
+import { createDemoWaypoints } from './places';
+import { DEMO_RIDES, type DemoRide } from './rideCatalog';
 
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 
@@ -72,7 +73,7 @@ async function createDemoRide(context: DemoContext, ride: DemoRide): Promise<voi
     clubId: getDemoClub(ride.club).id,
     startAt: startAt.toISOString(),
     meetAt: addMilliseconds(startAt, -30 * MINUTE_MS).toISOString(),
-    waypoints: ride.places.map((label) => ({ label, ...DEMO_PLACES[label] })),
+    waypoints: createDemoWaypoints(ride.places),
   });
   await addDemoParticipants(context, ride, rideId);
   if (ride.cancelReason) await api.cancelRide({ rideId, reason: ride.cancelReason });

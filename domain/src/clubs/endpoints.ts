@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { latitudeSchema, longitudeSchema } from '../common/geo';
 import { createPageSchema, pageInputSchema } from '../common/paging';
-import { createTextSchema, idSchema } from '../common/schemas';
+import { idSchema, searchTextSchema } from '../common/schemas';
 import { bytesSchema, emptySchema, type EndpointMap, fileOutputSchema } from '../contract/endpoint';
 import { MAX_PHOTO_BYTES } from '../profile/schemas';
 import { auditEntrySchema } from './auditLog';
@@ -24,9 +24,6 @@ import {
   clubSummarySchema,
 } from './schemas';
 
-export const MAX_SEARCH_LENGTH = 80;
-
-const searchTextSchema = createTextSchema(MAX_SEARCH_LENGTH).optional();
 const clubPathSchema = z.object({ clubId: idSchema });
 const memberPathSchema = clubPathSchema.extend({ userId: idSchema });
 const announcementPathSchema = clubPathSchema.extend({ announcementId: idSchema });

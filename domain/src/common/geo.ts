@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 const EARTH_RADIUS_KM = 6371.0088;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 /** Along a meridian. */
 export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 
@@ -36,4 +36,9 @@ export function calculateBearing(from: Coordinate, to: Coordinate): number {
     Math.cos(fromLatitude) * Math.sin(toLatitude) -
     Math.sin(fromLatitude) * Math.cos(toLatitude) * Math.cos(longitudeDelta);
   return (Math.atan2(eastward, northward) / RADIANS_PER_DEGREE + 360) % 360;
+}
+
+/** The length of a degree of longitude at `lat`, relative to a degree of latitude. */
+export function calculateLongitudeScale(lat: number): number {
+  return Math.cos(lat * RADIANS_PER_DEGREE);
 }

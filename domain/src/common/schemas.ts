@@ -38,3 +38,7 @@ export function createRequiredTextSchema(maxLength: number, requiredText: string
     requiredText,
   );
 }
+
+export const MAX_SEARCH_LENGTH = 80;
+
+export const searchTextSchema = createTextSchema(MAX_SEARCH_LENGTH).optional();

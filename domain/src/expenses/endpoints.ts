@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createPageSchema, pageInputSchema } from '../common/paging';
 import { idSchema, timestampSchema } from '../common/schemas';
 import type { EndpointMap } from '../contract/endpoint';
+import { ridePathSchema } from '../rides/inputSchemas';
 import { amountMinorSchema } from './money';
 import {
   expenseFieldsSchema,
@@ -12,8 +13,7 @@ import {
   settlementSchema,
 } from './schemas';
 
-const rideIdSchema = z.object({ rideId: idSchema });
-const expenseWriteSchema = rideIdSchema.extend({
+const expenseWriteSchema = ridePathSchema.extend({
   expenseId: idSchema,
   /** When the rider made the change. The default, and the latest that counts, is now. */
   updatedAt: timestampSchema.optional(),
@@ -24,14 +24,14 @@ export const expenseEndpoints = {
     method: 'GET',
     path: '/rides/:rideId/expenses',
     summary: 'List a ride’s expenses with their shares, newest first.',
-    input: rideIdSchema.extend(pageInputSchema.shape),
+    input: ridePathSchema.extend(pageInputSchema.shape),
     output: createPageSchema(expenseSchema),
   },
   getLedger: {
     method: 'GET',
     path: '/rides/:rideId/ledger',
     summary: 'Get all of a ride’s expenses and settlements in compact form.',
-    input: rideIdSchema,
+    input: ridePathSchema,
     output: ledgerSchema,
   },
   saveExpense: {
@@ -56,14 +56,14 @@ export const expenseEndpoints = {
     method: 'GET',
     path: '/rides/:rideId/settlements',
     summary: 'List debts and payments, and each balance after payments. A creditor’s is positive.',
-    input: rideIdSchema,
+    input: ridePathSchema,
     output: z.object({ items: z.array(settlementSchema), balances: z.array(riderAmountSchema) }),
   },
   updateSettlement: {
     method: 'PATCH',
     path: '/rides/:rideId/settlements/:settlementId',
     summary: 'Mark a debt paid, or undo a payment.',
-    input: rideIdSchema.extend({
+    input: ridePathSchema.extend({
       settlementId: idSchema,
       paid: z.boolean(),
       expectedAmountMinor: z.int().nonnegative().optional(),
@@ -74,7 +74,7 @@ export const expenseEndpoints = {
     method: 'POST',
     path: '/rides/:rideId/settlements',
     summary: 'Record a payment already made, such as a part payment or an advance.',
-    input: rideIdSchema.extend({
+    input: ridePathSchema.extend({
       id: idSchema.optional(),
       fromUserId: idSchema,
       toUserId: idSchema,

@@ -1,11 +1,10 @@
-import type { Coordinate } from '../common/geo';
+import { type Coordinate, RADIANS_PER_DEGREE } from '../common/geo';
 import { type Bounds, calculateBounds } from './bounds';
 
 /** Zoom levels follow MapLibre: the Web Mercator world is this many pixels wide at zoom 0. */
 export const TILE_SIZE_PIXELS = 512;
 
 const MAX_LATITUDE = 85.051129;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 /** A single point has no extent to fit, so it is shown with the towns around it. */
 const SINGLE_POINT_ZOOM = 9;
 const MAX_FIT_ZOOM = 15;

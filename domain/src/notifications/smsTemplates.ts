@@ -1,3 +1,5 @@
+import { removeDiacritics, truncateText } from '../common/text';
+
 /** Each template is registered with the carriers' DLT platform exactly as it stands here. */
 export const smsTemplates = {
   signInCode: '{code} is your Ghatline code. It works for 10 minutes. Do not share it.',
@@ -32,15 +34,12 @@ const MAX_VARIABLE_LENGTH = 30;
 
 /** One character outside GSM-7 cuts a segment from 160 characters to 70. */
 function formatVariable(value: string): string {
-  const plainText = value
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .normalize('NFC')
+  const plainText = removeDiacritics(value)
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"')
     .replace(/[–—·]/g, '-')
     .replace(/\s+/g, ' ');
-  return Array.from(plainText).slice(0, MAX_VARIABLE_LENGTH).join('').trim();
+  return truncateText(plainText, MAX_VARIABLE_LENGTH).trim();
 }
 
 /** Fills a template. `{publicUrl}` is registered as fixed text, so it is never shortened. */

@@ -1,8 +1,7 @@
 import { z } from 'zod';
-import { MAX_SEARCH_LENGTH } from '../clubs/endpoints';
 import { coordinateSchema } from '../common/geo';
 import { createPageSchema, pageInputSchema } from '../common/paging';
-import { createTextSchema, idSchema } from '../common/schemas';
+import { idSchema, searchTextSchema } from '../common/schemas';
 import { bytesSchema, emptySchema, type EndpointMap, fileOutputSchema } from '../contract/endpoint';
 import { rideSummarySchema } from '../rides/schemas';
 import { bikeInputSchema, bikeSchema } from './bikes';
@@ -91,7 +90,7 @@ export const profileEndpoints = {
     summary: 'List visible riders, nearest city first. The default origin is the caller’s city.',
     input: pageInputSchema.extend({
       ...coordinateSchema.partial().shape,
-      q: createTextSchema(MAX_SEARCH_LENGTH).optional(),
+      q: searchTextSchema,
     }),
     output: createPageSchema(nearbyRiderSchema),
   },

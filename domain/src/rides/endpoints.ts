@@ -10,6 +10,7 @@ import {
   newRideSchema,
   reasonSchema,
   rideFieldsSchema,
+  ridePathSchema,
   seriesScopeSchema,
 } from './inputSchemas';
 import {
@@ -21,8 +22,7 @@ import {
   rideSummarySchema,
 } from './schemas';
 
-const rideIdSchema = z.object({ rideId: idSchema });
-const participantIdSchema = rideIdSchema.extend({ userId: idSchema });
+const participantPathSchema = ridePathSchema.extend({ userId: idSchema });
 const userIdsSchema = z.array(idSchema).max(MAX_RIDE_CAPACITY);
 const statusOutputSchema = z.object({ status: participantStatusSchema });
 
@@ -49,42 +49,42 @@ export const rideEndpoints = {
     method: 'GET',
     path: '/rides/:rideId',
     summary: 'Get a ride with its participants.',
-    input: rideIdSchema,
+    input: ridePathSchema,
     output: rideSchema,
   },
   updateRide: {
     method: 'PATCH',
     path: '/rides/:rideId',
     summary: 'Change the given fields of a ride.',
-    input: rideIdSchema.extend({ ...rideFieldsSchema.partial().shape, scope: seriesScopeSchema }),
+    input: ridePathSchema.extend({ ...rideFieldsSchema.partial().shape, scope: seriesScopeSchema }),
     output: rideSchema,
   },
   getRideRoute: {
     method: 'GET',
     path: '/rides/:rideId/route',
     summary: 'Get the route with its legs and turn steps.',
-    input: rideIdSchema,
+    input: ridePathSchema,
     output: routeSchema,
   },
   exportRideGpx: {
     method: 'GET',
     path: '/rides/:rideId/route.gpx',
     summary: 'Download the route as GPX.',
-    input: rideIdSchema,
+    input: ridePathSchema,
     output: fileOutputSchema,
   },
   exportRideCalendar: {
     method: 'GET',
     path: '/rides/:rideId/calendar.ics',
     summary: 'Download the ride as a calendar entry.',
-    input: rideIdSchema,
+    input: ridePathSchema,
     output: fileOutputSchema,
   },
   startRide: {
     method: 'POST',
     path: '/rides/:rideId/start',
     summary: 'Start a planned ride, from 2 hours before its time.',
-    input: rideIdSchema.extend({
+    input: ridePathSchema.extend({
       /** When the lead tapped Start, for a request that had to wait for a signal. */
       startedAt: timestampSchema.optional(),
     }),
@@ -94,49 +94,49 @@ export const rideEndpoints = {
     method: 'POST',
     path: '/rides/:rideId/end',
     summary: 'Complete an active ride. It does not count for `absentUserIds`.',
-    input: rideIdSchema.extend({ absentUserIds: userIdsSchema.default([]) }),
+    input: ridePathSchema.extend({ absentUserIds: userIdsSchema.default([]) }),
     output: rideSchema,
   },
   cancelRide: {
     method: 'POST',
     path: '/rides/:rideId/cancel',
     summary: 'Cancel a planned ride.',
-    input: rideIdSchema.extend({ reason: reasonSchema, scope: seriesScopeSchema }),
+    input: ridePathSchema.extend({ reason: reasonSchema, scope: seriesScopeSchema }),
     output: rideSchema,
   },
   handOverRide: {
     method: 'POST',
     path: '/rides/:rideId/hand-over',
     summary: 'Make a joined participant the creator.',
-    input: participantIdSchema,
+    input: participantPathSchema,
     output: rideSchema,
   },
   takeOverRide: {
     method: 'POST',
     path: '/rides/:rideId/take-over',
     summary: 'Become the creator of a ride of the club that the caller administers.',
-    input: rideIdSchema,
+    input: ridePathSchema,
     output: rideSchema,
   },
   joinRide: {
     method: 'POST',
     path: '/rides/:rideId/join',
     summary: 'Join a ride, its waitlist or its approval queue.',
-    input: rideIdSchema,
+    input: ridePathSchema,
     output: statusOutputSchema,
   },
   leaveRide: {
     method: 'POST',
     path: '/rides/:rideId/leave',
     summary: 'Leave a ride or its waitlist, or withdraw a request.',
-    input: rideIdSchema,
+    input: ridePathSchema,
     output: statusOutputSchema,
   },
   updateParticipation: {
     method: 'PATCH',
     path: '/rides/:rideId/participation',
     summary: 'Set the caller’s bike, pillion and phone visibility for a ride.',
-    input: rideIdSchema.extend({
+    input: ridePathSchema.extend({
       bikeId: idSchema.nullish(),
       hasPillion: z.boolean().optional(),
       phoneVisibility: phoneVisibilitySchema.optional(),
@@ -147,42 +147,42 @@ export const rideEndpoints = {
     method: 'GET',
     path: '/rides/:rideId/requests',
     summary: 'List the pending requests, oldest first.',
-    input: rideIdSchema.extend(pageInputSchema.shape),
+    input: ridePathSchema.extend(pageInputSchema.shape),
     output: createPageSchema(rideRequestSchema),
   },
   approveParticipants: {
     method: 'POST',
     path: '/rides/:rideId/approve',
     summary: 'Approve requests. Those that exceed the capacity join the waitlist.',
-    input: rideIdSchema.extend(decisionInputSchema.shape),
+    input: ridePathSchema.extend(decisionInputSchema.shape),
     output: decisionResultSchema,
   },
   declineParticipants: {
     method: 'POST',
     path: '/rides/:rideId/decline',
     summary: 'Decline requests.',
-    input: rideIdSchema.extend(decisionInputSchema.shape),
+    input: ridePathSchema.extend(decisionInputSchema.shape),
     output: decisionResultSchema,
   },
   setParticipantRole: {
     method: 'PATCH',
     path: '/rides/:rideId/participants/:userId',
     summary: 'Assign a ride role. Its previous holder becomes a rider.',
-    input: participantIdSchema.extend({ role: rideRoleSchema }),
+    input: participantPathSchema.extend({ role: rideRoleSchema }),
     output: rideSchema,
   },
   removeParticipant: {
     method: 'DELETE',
     path: '/rides/:rideId/participants/:userId',
     summary: 'Remove a participant, who then needs approval to join again.',
-    input: participantIdSchema,
+    input: participantPathSchema,
     output: statusOutputSchema,
   },
   setCheckIn: {
     method: 'PUT',
     path: '/rides/:rideId/participants/:userId/check-in',
     summary: 'Check a participant in at the meeting point, or undo it.',
-    input: participantIdSchema.extend({ isCheckedIn: z.boolean().default(true) }),
+    input: participantPathSchema.extend({ isCheckedIn: z.boolean().default(true) }),
     output: rideSchema,
   },
 } satisfies EndpointMap;

@@ -1,4 +1,5 @@
 import { formatCount, formatDayAndTime, formatTime } from '../common/format';
+import { truncateText } from '../common/text';
 import { formatRouteDistance } from '../maps/routeFormat';
 import { MAX_RIDE_CAPACITY } from './inputSchemas';
 import { countFreeSlots } from './policy';
@@ -42,5 +43,5 @@ export function formatAvailability(ride: Pick<RideHeader, 'capacity' | 'joinedCo
 export function getRideFileName({ title }: Pick<RideHeader, 'title'>, extension: string): string {
   const words = title.toLowerCase().match(/[\p{L}\p{M}\p{N}]+/gu) ?? ['ride'];
   // File systems allow 255 bytes, and a character takes up to 4.
-  return `${Array.from(words.join('-')).slice(0, 60).join('')}.${extension}`;
+  return `${truncateText(words.join('-'), 60)}.${extension}`;
 }

@@ -22,6 +22,8 @@ function createCountSchema(maxCount: number): z.ZodInt {
   return z.int(message).min(1, message).max(maxCount, message);
 }
 
+export const ridePathSchema = z.object({ rideId: idSchema });
+
 /** The fields that the form edits. None has a default, so that an edit can omit any of them. */
 export const rideFieldsSchema = z.object({
   title: createRequiredTextSchema(MAX_RIDE_TITLE_LENGTH, 'Give the ride a title'),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { idSchema } from '../common/schemas';
 import { emptySchema, type EndpointMap } from '../contract/endpoint';
 import { pushFilterSchema, pushSchema } from '../notifications/pushes';
+import { ridePathSchema } from '../rides/inputSchemas';
 import { rideCompletionSchema } from './completion';
 import { pingSchema } from './pings';
 import { riderStatsSchema } from './stats';
@@ -9,35 +9,33 @@ import { trackingStatusSchema } from './status';
 
 const MAX_DISTANCE_KM = 100_000;
 
-const rideReferenceSchema = z.object({ rideId: idSchema });
-
 export const trackingEndpoints = {
   getTrackingStatus: {
     method: 'GET',
     path: '/rides/:rideId/tracking',
     summary: 'Get the state of a joined ride, and the caller’s sharing and distance in it.',
-    input: rideReferenceSchema,
+    input: ridePathSchema,
     output: trackingStatusSchema,
   },
   beginTracking: {
     method: 'POST',
     path: '/rides/:rideId/tracking',
     summary: 'Begin or resume riding. Sharing begins too, unless the rider has turned it off.',
-    input: rideReferenceSchema,
+    input: ridePathSchema,
     output: trackingStatusSchema,
   },
   finishTracking: {
     method: 'DELETE',
     path: '/rides/:rideId/tracking',
     summary: 'Finish the caller’s own ride. Sharing stops, and the ride still counts for them.',
-    input: rideReferenceSchema,
+    input: ridePathSchema,
     output: trackingStatusSchema,
   },
   setSharing: {
     method: 'PUT',
     path: '/rides/:rideId/sharing',
     summary: 'Turn location sharing on or off. Turning it off erases the last ping.',
-    input: rideReferenceSchema.extend({ sharing: z.boolean() }),
+    input: ridePathSchema.extend({ sharing: z.boolean() }),
     output: trackingStatusSchema,
   },
   sendPing: {
@@ -51,14 +49,14 @@ export const trackingEndpoints = {
     method: 'PUT',
     path: '/rides/:rideId/distance',
     summary: 'Report the phone’s own total, also after the end. The larger figure stands.',
-    input: rideReferenceSchema.extend({ distanceKm: z.number().min(0).max(MAX_DISTANCE_KM) }),
+    input: ridePathSchema.extend({ distanceKm: z.number().min(0).max(MAX_DISTANCE_KM) }),
     output: trackingStatusSchema,
   },
   getRideCompletion: {
     method: 'GET',
     path: '/rides/:rideId/completion',
     summary: 'Get the figures of a completed ride, and what it earned the caller and the club.',
-    input: rideReferenceSchema,
+    input: ridePathSchema,
     output: rideCompletionSchema,
   },
   getStats: {

@@ -1,4 +1,8 @@
-import { type Coordinate, KM_PER_DEGREE } from '@ghatline/domain/common/geo';
+import {
+  calculateLongitudeScale,
+  type Coordinate,
+  KM_PER_DEGREE,
+} from '@ghatline/domain/common/geo';
 import { calculateBounds } from '@ghatline/domain/maps/bounds';
 import Flatbush from 'flatbush';
 
@@ -18,7 +22,7 @@ export function createSpatialIndex<Item>(
 
   return ({ lat, lng }, radiusKm = 0) => {
     const latRadius = radiusKm / KM_PER_DEGREE;
-    const lngRadius = latRadius / Math.cos((lat * Math.PI) / 180);
+    const lngRadius = latRadius / calculateLongitudeScale(lat);
     return index
       .search(lng - lngRadius, lat - latRadius, lng + lngRadius, lat + latRadius)
       .map((itemIndex) => items[itemIndex] as Item);

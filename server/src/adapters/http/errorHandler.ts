@@ -1,4 +1,5 @@
 import { ApiError } from '@ghatline/domain/contract/errors';
+import { createInputError } from '@ghatline/domain/contract/parseInput';
 import type { ErrorRequestHandler } from 'express';
 import { z } from 'zod';
 import type { Logger } from '../../ports/Logger';
@@ -19,9 +20,7 @@ function toApiError(error: unknown): ApiError {
     return new ApiError('PAYLOAD_TOO_LARGE', `body exceeds ${clientError.limit} bytes`);
   }
   if (error instanceof URIError) {
-    return new ApiError('INVALID_INPUT', 'invalid value for path', {
-      fields: { path: 'Must be valid percent-encoding' },
-    });
+    return createInputError({ path: 'Must be valid percent-encoding' });
   }
   return new ApiError('INVALID_INPUT', 'body is not valid JSON', {
     fields: { body: 'Must be a JSON object in UTF-8' },

@@ -1,5 +1,6 @@
 import { createRequiredTextSchema } from '@ghatline/domain/common/schemas';
 import type { PlaceKind } from '@ghatline/domain/maps/placeSchemas';
+import { TOWN_KINDS } from '../../core/maps/places/placeSize';
 import type { PlaceRecord } from '../../ports/repositories/PlaceRepository';
 import type { OsmTags } from '../osm/OsmCollector';
 
@@ -62,7 +63,7 @@ export function parsePlaceTags(tags: OsmTags): Omit<PlaceRecord, 'lat' | 'lng'> 
   const [name, ...alternateNames] = new Set([...ownNames, ...(CATEGORY_NAMES[kind] ?? [])]);
   if (!name || (ownNames.length === 0 && kind !== 'fuel')) return null;
 
-  const hasPopulation = ['city', 'town'].includes(kind) && /^\d{1,8}$/.test(tags.population ?? '');
+  const hasPopulation = TOWN_KINDS.includes(kind) && /^\d{1,8}$/.test(tags.population ?? '');
   return {
     name,
     alternateNames,

@@ -1,6 +1,6 @@
 import type { Page, PageInput } from '@ghatline/domain/common/paging';
 import { idSchema, timestampSchema } from '@ghatline/domain/common/schemas';
-import { ApiError } from '@ghatline/domain/contract/errors';
+import { createInputError } from '@ghatline/domain/contract/parseInput';
 import sql, { type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import type { QueryRunner } from './queryRunner';
@@ -19,9 +19,7 @@ function decodeCursor<Key>(cursor: string, keySchema: z.ZodType<Key>): Key {
   try {
     return keySchema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw new ApiError('INVALID_INPUT', 'invalid value for cursor', {
-      fields: { cursor: 'Must be the nextCursor of the previous page' },
-    });
+    throw createInputError({ cursor: 'Must be the nextCursor of the previous page' });
   }
 }
 

@@ -1,7 +1,7 @@
-import { createHmac } from 'node:crypto';
 import { ApiError } from '@ghatline/domain/contract/errors';
 import type pg from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { calculateKeyedHash } from '../../core/common/keyedHash';
 import type { RateLimit, RateLimiter } from '../../ports/RateLimiter';
 import { rethrowDatabaseError } from './queryRunner';
 
@@ -26,7 +26,7 @@ export function createRateLimiter(pool: pg.Pool, secretKey: string): RateLimiter
 
   /** A subject can be a phone number or an IP address, which the table must not hold. */
   function hashSubject(subject: string): string {
-    return createHmac('sha256', secretKey).update(`rate-limit:${subject}`).digest('base64url');
+    return calculateKeyedHash(secretKey, 'rate-limit', subject);
   }
 
   return {

@@ -1,5 +1,6 @@
-import { createHmac, hash, randomBytes, randomInt } from 'node:crypto';
+import { hash, randomBytes, randomInt } from 'node:crypto';
 import { SIGN_IN_CODE_LENGTH } from '@ghatline/domain/auth/signInCode';
+import { calculateKeyedHash } from '../common/keyedHash';
 
 export function generateRandomSignInCode(): string {
   return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
@@ -7,7 +8,7 @@ export function generateRandomSignInCode(): string {
 
 /** Keyed, because a plain hash of six digits is reversed by trying all of them. */
 export function hashSignInCode(secretKey: string, phone: string, code: string): string {
-  return createHmac('sha256', secretKey).update(`sign-in:${phone}:${code}`).digest('base64url');
+  return calculateKeyedHash(secretKey, 'sign-in', phone, code);
 }
 
 export function generateSessionToken(): string {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { canDeleteAnnouncement } from '@ghatline/domain/clubs/policy';
 import type { Announcement } from '@ghatline/domain/clubs/schemas';
+import { truncateText } from '@ghatline/domain/common/text';
 import { ApiError } from '@ghatline/domain/contract/errors';
 import type { UseCase } from '../common/UseCase';
 import { authorizeClubRead, type ClubContext, recordAudit, runWithClubLock } from './clubContext';
@@ -10,9 +11,9 @@ const MAX_PREVIEW_LENGTH = 160;
 const permission = 'postAnnouncements';
 
 function buildPreview(text: string): string {
-  const characters = Array.from(text.replace(/\s+/g, ' '));
-  const preview = characters.slice(0, MAX_PREVIEW_LENGTH).join('');
-  return characters.length > MAX_PREVIEW_LENGTH ? `${preview}…` : preview;
+  const line = text.replace(/\s+/g, ' ');
+  const preview = truncateText(line, MAX_PREVIEW_LENGTH);
+  return preview === line ? line : `${preview}…`;
 }
 
 async function getAnnouncement(

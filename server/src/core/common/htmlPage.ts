@@ -59,6 +59,13 @@ const LAYOUT_TEMPLATE = `<!doctype html>
 </body>
 </html>`;
 
+const MESSAGE_TEMPLATE = `
+<div class="card"><div class="stack">
+  <h1>{{title}}</h1>
+  <p>{{message}}</p>
+</div></div>
+{{#appLink}}<a class="button primary" href="{{.}}">Open Ghatline</a>{{/appLink}}`;
+
 const HTML_ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
 
 /** Mustache also escapes the slashes of a URL, which some link crawlers do not decode. */
@@ -78,4 +85,11 @@ export function renderPage<View extends { title: string }>(
     contentType: 'text/html; charset=utf-8',
     content: Mustache.render(LAYOUT_TEMPLATE, view, templates, { escape: escapeHtml }),
   };
+}
+
+export function renderMessagePage(
+  view: { title: string; message: string; appLink?: string },
+  status = 200,
+): FileOutput {
+  return { ...renderPage({ main: MESSAGE_TEMPLATE }, view), status };
 }

@@ -3,7 +3,6 @@ import type { Dependencies } from '../common/Dependencies';
 import type { UseCase } from '../common/UseCase';
 import { resolveCity } from '../maps/places/resolveCity';
 import { splitWords } from '../maps/places/searchKeys';
-import { getCurrentUser } from '../profile/currentUser';
 
 /** A map dataset is immutable, so an entry never becomes stale. */
 const cityKeyCache = new LRUCache<string, string>({ max: 20_000 });
@@ -21,9 +20,9 @@ async function getCityKey({ database, mapData }: Dependencies, name: string): Pr
 }
 
 export const listDeals: UseCase<'listDeals'> = async (dependencies, input, caller) => {
-  const { deals } = dependencies.database;
+  const { deals, users } = dependencies.database;
   const now = dependencies.timeSource.getCurrentTime();
-  const cityName = input.city || (await getCurrentUser(dependencies, {}, caller)).city;
+  const cityName = input.city || (await users.getUser(caller.userId)).city;
   const cityKey = await getCityKey(dependencies, cityName);
 
   const cities: string[] = [];

@@ -3,8 +3,8 @@ import { addMilliseconds, MINUTE_MS } from '@ghatline/domain/common/time';
 import { ApiError } from '@ghatline/domain/contract/errors';
 import { documentEndpoints } from '@ghatline/domain/documents/endpoints';
 import type { Dependencies } from '../common/Dependencies';
+import { calculateKeyedHash } from '../common/keyedHash';
 import type { UseCase } from '../common/UseCase';
-import { calculateKeyedHash } from './encryption';
 import { encryptTokens, requireLockerClient } from './lockerAccess';
 import { revokeLockerTokensJob } from './revokeLocker';
 

@@ -2,8 +2,9 @@ import { ApiError } from '@ghatline/domain/contract/errors';
 import { documentTypeSchema } from '@ghatline/domain/documents/schemas';
 import type { LockerDocument, LockerFile } from '../../ports/LockerClient';
 import type { Dependencies } from '../common/Dependencies';
+import { calculateKeyedHash } from '../common/keyedHash';
 import type { Caller, UseCase } from '../common/UseCase';
-import { calculateKeyedHash, decryptText, encryptText } from './encryption';
+import { decryptText, encryptText } from './encryption';
 import { acquireAccessToken, requireLockerClient } from './lockerAccess';
 
 const NUMBER_SUFFIX_LENGTH = 4;

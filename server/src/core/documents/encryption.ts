@@ -1,4 +1,4 @@
-import { createCipheriv, createDecipheriv, createHmac, hkdfSync, randomBytes } from 'node:crypto';
+import { createCipheriv, createDecipheriv, hkdfSync, randomBytes } from 'node:crypto';
 import { ApiError } from '@ghatline/domain/contract/errors';
 
 const ALGORITHM = 'aes-256-gcm';
@@ -27,9 +27,4 @@ export function decryptText(secretKey: string, encryptedText: string): string {
   } catch (cause) {
     throw new ApiError('LOCKER_RECONNECT', 'connection was encrypted with another key', { cause });
   }
-}
-
-/** 43 URL-safe characters that only the holder of `secretKey` can compute. */
-export function calculateKeyedHash(secretKey: string, ...parts: string[]): string {
-  return createHmac('sha256', secretKey).update(parts.join(':')).digest('base64url');
 }

@@ -7,9 +7,9 @@ import type { InvitePreview } from '@ghatline/domain/invites/schemas';
 import { formatRouteDistance } from '@ghatline/domain/maps/routeFormat';
 import { formatAvailability, formatRidePlan } from '@ghatline/domain/rides/format';
 import { isRideOpen } from '@ghatline/domain/rides/policy';
-import { renderPage } from '../common/htmlPage';
+import { renderMessagePage, renderPage } from '../common/htmlPage';
 import type { UseCase } from '../common/UseCase';
-import { FAILURE_TEMPLATES, INVITE_TEMPLATES } from './invitePageTemplates';
+import { INVITE_TEMPLATES } from './invitePageTemplates';
 import { buildInvite } from './issueInvite';
 import { resolveInvite } from './resolveInvite';
 
@@ -81,7 +81,7 @@ export const getInvitePage: UseCase<'getInvitePage'> = async (dependencies, { co
   } catch (error) {
     const view = error instanceof ApiError && FAILURE_VIEWS[error.code];
     if (!view) throw error;
-    return { ...renderPage(FAILURE_TEMPLATES, { ...view, appUrl }), status: error.status };
+    return renderMessagePage({ ...view, appLink: `${appUrl}/` }, error.status);
   }
 };
 

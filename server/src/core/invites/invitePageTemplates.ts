@@ -43,14 +43,3 @@ export const INVITE_TEMPLATES = {
 <p class="muted centered">Or enter this code in Ghatline</p>
 <p class="code centered">{{formattedCode}}</p>`,
 };
-
-export const FAILURE_TEMPLATES = {
-  main: `
-<div class="card">
-  <div class="stack">
-    <h1>{{title}}</h1>
-    <p>{{message}}</p>
-  </div>
-</div>
-<a class="button primary" href="{{appUrl}}/">Open Ghatline</a>`,
-};

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@ghatline/domain/contract/errors';
+import { assertNoFieldErrors } from '@ghatline/domain/contract/parseInput';
 import { findRideFieldErrors, MAX_RIDE_CAPACITY } from '@ghatline/domain/rides/inputSchemas';
 import { isRideCreator } from '@ghatline/domain/rides/policy';
 import { listWeeklyTimes } from '@ghatline/domain/rides/schedule';
@@ -8,7 +9,7 @@ import type { Repositories } from '../../ports/Database';
 import type { UseCase } from '../common/UseCase';
 import { buildRoute } from '../maps/buildRoute';
 import { scheduleReminders } from './reminders';
-import { assertNoFieldErrors, labelWaypoints, lockSchedulingClub } from './rideFields';
+import { labelWaypoints, lockSchedulingClub } from './rideFields';
 import { announceClubRide } from './rideNotices';
 import { getRideDetail } from './rideQueries';
 

@@ -1,11 +1,11 @@
 import { ApiError } from '@ghatline/domain/contract/errors';
+import { createInputError } from '@ghatline/domain/contract/parseInput';
 import { canCheckInOthers, hasJoinedRide, isSignedUp } from '@ghatline/domain/rides/policy';
 import { getStartWindowOpening, isStartWindowOpen } from '@ghatline/domain/rides/schedule';
 import type { UseCase } from '../common/UseCase';
 import { stopSharing } from '../tracking/consent';
 import { assertAllowed, assertRideState, lockVisibleRide } from './rideAccess';
 import { publishParticipantChanges } from './rideEvents';
-import { assertNoFieldErrors } from './rideFields';
 import { getRideDetail } from './rideQueries';
 import { getJoinedParticipant } from './rideRoles';
 
@@ -23,7 +23,7 @@ export const updateParticipation: UseCase<'updateParticipation'> = (
     if (changes.bikeId) {
       const bikes = await transaction.bikes.listBikes(userId);
       if (!bikes.some(({ id }) => id === changes.bikeId)) {
-        assertNoFieldErrors({ bikeId: 'Choose a bike from your garage' });
+        throw createInputError({ bikeId: 'Choose a bike from your garage' });
       }
     }
     await transaction.participants.updateParticipants(rideId, [userId], changes);

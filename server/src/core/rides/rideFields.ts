@@ -5,13 +5,6 @@ import type { Transaction } from '../../ports/Database';
 import type { Dependencies } from '../common/Dependencies';
 import { describeCoordinates } from '../maps/places/reverseGeocode';
 
-export function assertNoFieldErrors(fields: Record<string, string>): void {
-  const fieldNames = Object.keys(fields);
-  if (fieldNames.length > 0) {
-    throw new ApiError('INVALID_INPUT', `invalid value for ${fieldNames.join(', ')}`, { fields });
-  }
-}
-
 /** Keeps the rider's right to schedule the club's rides from ending before the commit. */
 export async function lockSchedulingClub(
   { clubs, memberships }: Transaction,

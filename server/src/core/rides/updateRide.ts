@@ -2,6 +2,7 @@ import { formatCount } from '@ghatline/domain/common/format';
 import { addMilliseconds, getElapsedMs } from '@ghatline/domain/common/time';
 import type { Input } from '@ghatline/domain/contract/endpoints';
 import { ApiError } from '@ghatline/domain/contract/errors';
+import { assertNoFieldErrors, createInputError } from '@ghatline/domain/contract/parseInput';
 import { haveSamePositions } from '@ghatline/domain/rides/changes';
 import { findRideFieldErrors, MAX_RIDE_CAPACITY } from '@ghatline/domain/rides/inputSchemas';
 import { canManageRide, isRideCreator } from '@ghatline/domain/rides/policy';
@@ -19,7 +20,7 @@ import {
   lockManagedRide,
   lockRidesInScope,
 } from './rideAccess';
-import { assertNoFieldErrors, labelWaypoints, lockSchedulingClub } from './rideFields';
+import { labelWaypoints, lockSchedulingClub } from './rideFields';
 import { announceClubRide, notifyRideChanges, type RideEdit } from './rideNotices';
 import { getRideDetail } from './rideQueries';
 import { admitPendingRiders } from './rideRequests';
@@ -70,7 +71,7 @@ async function assertClubChange(transaction: Transaction, ride: RideRecord): Pro
   const participants = await transaction.participants.listParticipants(ride.id);
   const bannedRider = participants.find(({ isBanned }) => isBanned);
   if (bannedRider) {
-    assertNoFieldErrors({
+    throw createInputError({
       clubId: `${bannedRider.name} is banned from this club. Remove them from the ride first.`,
     });
   }

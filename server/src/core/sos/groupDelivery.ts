@@ -34,11 +34,14 @@ async function addAlertInboxEntries(transaction: Transaction, alert: GroupAlert)
   // `sos_ended` is shown as good news, which a deleted account is not.
   const endKind = alert.isSenderDeleted ? 'sos_closed' : 'sos_ended';
   const kind = alert.state === 'active' ? 'sos_alert' : endKind;
+  const key = `${kind}:${alert.id}`;
   await addInboxEntries(transaction, alert.groupUserIds, {
     ...buildMessage(alert),
     kind,
     subjectIds: [alert.userId],
-    idempotencyKey: `${kind}:${alert.id}`,
+    idempotencyKey: key,
+    // Overlapping runs of the job cannot see each other's batch, and merge by this.
+    groupKey: key,
   });
 }
 

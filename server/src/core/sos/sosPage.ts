@@ -10,9 +10,9 @@ import { EMERGENCY_NUMBER, isAlertLive } from '@ghatline/domain/sos/policy';
 import { getFreshness } from '@ghatline/domain/tracking/freshness';
 import type { SosAlertRecord } from '../../ports/repositories/SosRepository';
 import type { Dependencies } from '../common/Dependencies';
-import { renderPage } from '../common/htmlPage';
+import { renderMessagePage, renderPage } from '../common/htmlPage';
 import type { UseCase } from '../common/UseCase';
-import { CLOSED_PAGE_TEMPLATES, LIVE_PAGE_TEMPLATES } from './sosPageTemplates';
+import { LIVE_PAGE_TEMPLATES } from './sosPageTemplates';
 
 const UNKNOWN_LINK_VIEW = {
   title: 'This link doesn’t work',
@@ -55,9 +55,9 @@ function renderLivePage(
 
 export const getSosPage: UseCase<'getSosPage'> = async (dependencies, { t: linkToken }) => {
   const alert = await dependencies.database.sos.findAlertByToken(linkToken);
-  if (!alert) return { ...renderPage(CLOSED_PAGE_TEMPLATES, UNKNOWN_LINK_VIEW), status: 404 };
+  if (!alert) return renderMessagePage(UNKNOWN_LINK_VIEW, 404);
 
   const now = dependencies.timeSource.getCurrentTime();
   if (isAlertLive(alert, now)) return renderLivePage(dependencies, alert, now);
-  return renderPage(CLOSED_PAGE_TEMPLATES, describeAlertEnd(alert));
+  return renderMessagePage(describeAlertEnd(alert));
 };

@@ -47,11 +47,3 @@ export const LIVE_PAGE_TEMPLATES = {
 </section>
 <p class="muted centered">Ghatline is not an emergency service.</p>`,
 };
-
-export const CLOSED_PAGE_TEMPLATES = {
-  main: `
-<div class="card"><div class="stack">
-  <h1>{{title}}</h1>
-  <p>{{message}}</p>
-</div></div>`,
-};

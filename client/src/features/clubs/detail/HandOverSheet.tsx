@@ -1,7 +1,7 @@
-import { MAX_SEARCH_LENGTH } from '@ghatline/domain/clubs/endpoints';
 import type { ClubMember } from '@ghatline/domain/clubs/membership';
 import { CLUB_ROLE_TEXTS } from '@ghatline/domain/clubs/roles';
 import { getFirstName } from '@ghatline/domain/common/format';
+import { MAX_SEARCH_LENGTH } from '@ghatline/domain/common/schemas';
 import { errorDefinitions } from '@ghatline/domain/contract/errors';
 import { keepPreviousData } from '@tanstack/react-query';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';

@@ -1,7 +1,7 @@
-import { MAX_SEARCH_LENGTH } from '@ghatline/domain/clubs/endpoints';
 import type { ClubRole } from '@ghatline/domain/clubs/membership';
 import type { Club } from '@ghatline/domain/clubs/schemas';
 import { MAX_PAGE_SIZE } from '@ghatline/domain/common/paging';
+import { MAX_SEARCH_LENGTH } from '@ghatline/domain/common/schemas';
 import { keepPreviousData } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';

@@ -1,4 +1,4 @@
-import { MAX_SEARCH_LENGTH } from '@ghatline/domain/clubs/endpoints';
+import { MAX_SEARCH_LENGTH } from '@ghatline/domain/common/schemas';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';

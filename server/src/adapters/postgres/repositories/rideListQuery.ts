@@ -1,4 +1,4 @@
-import { KM_PER_DEGREE } from '@ghatline/domain/common/geo';
+import { calculateLongitudeScale, KM_PER_DEGREE } from '@ghatline/domain/common/geo';
 import type { Page, PageInput } from '@ghatline/domain/common/paging';
 import type { RideSummary } from '@ghatline/domain/rides/schemas';
 import sql, { empty, join, type Sql } from 'sql-template-tag';
@@ -23,7 +23,7 @@ const PREVIEW_RIDERS_COLUMN = sql`
 function buildAreaCondition({ area }: RideFilter): Sql {
   if (!area) return empty;
   const { lat, lng } = area.center;
-  const longitudeScale = Math.cos((lat * Math.PI) / 180);
+  const longitudeScale = calculateLongitudeScale(lat);
   return sql`AND (start_lat - ${lat}) ^ 2 + ((start_lng - ${lng}) * ${longitudeScale}) ^ 2
     <= ${(area.radiusKm / KM_PER_DEGREE) ** 2}`;
 }

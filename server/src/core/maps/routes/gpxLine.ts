@@ -8,6 +8,7 @@ import {
   thinLine,
 } from '@ghatline/domain/maps/polyline';
 import { MAX_WAYPOINT_COUNT } from '@ghatline/domain/maps/routeSchemas';
+import { isPlaceholderCoordinate } from '@ghatline/domain/tracking/pings';
 import type { GpxRoute } from '../../../ports/FileProcessor';
 import type { GpxDocument, GpxLine, GpxPoint } from '../../../ports/GpxParser';
 import { locateOnLine } from './lineLegs';
@@ -26,8 +27,10 @@ function selectGpxLines({ tracks, routes, waypoints }: GpxDocument): GpxLine[] {
   const candidates: GpxLine[][] = [tracks, routes, [{ points: waypoints }]];
   for (const candidate of candidates) {
     const lines = candidate
-      // A receiver without a fix logs 0, 0.
-      .map((line) => ({ ...line, points: line.points.filter(({ lat, lng }) => lat || lng) }))
+      .map((line) => ({
+        ...line,
+        points: line.points.filter((point) => !isPlaceholderCoordinate(point)),
+      }))
       .filter(({ points }) => points.length > 1);
     // Some exporters write one track twice.
     const distinctLines = new Map(lines.map((line) => [encodePolyline(line.points), line]));

@@ -4,6 +4,7 @@ import type { Maneuver, Waypoint } from '@ghatline/domain/maps/routeSchemas';
 import type { Geography } from '../../../ports/Geography';
 import type { PlaceRecord } from '../../../ports/repositories/PlaceRepository';
 import type { RoadPath } from '../../../ports/RoutingEngine';
+import { TOWN_KINDS } from '../places/placeSize';
 import { createStep, getDestinationName, type StepDraft } from './instructions';
 
 /** How far a bundled highway can lie from the real one. Features this close cannot be told apart. */
@@ -42,7 +43,7 @@ function listPassedTowns(
   for (const position of thinLine(positions, TOWN_SEARCH_SPACING_KM)) {
     for (const town of geography.findPlacesWithin(position, LINE_TOLERANCE_KM)) {
       const gapKm = calculateDistanceKm(position, town);
-      const isTown = town.kind === 'city' || town.kind === 'town';
+      const isTown = TOWN_KINDS.includes(town.kind);
       if (isTown && gapKm < (closestApproaches.get(town)?.gapKm ?? Infinity)) {
         closestApproaches.set(town, { ...position, town, gapKm });
       }
