@@ -1,6 +1,7 @@
 import { describeConnectionError } from '@ghatline/server/adapters/postgres/connectionError';
 import { createClientConfig } from '@ghatline/server/adapters/postgres/pool';
-import { databaseUrlSchema, parseEnvironment } from '@ghatline/server/composition/settings';
+import { parseEnvironment } from '@ghatline/server/composition/environment';
+import { databaseUrlSchema } from '@ghatline/server/composition/settings';
 import { StartupError } from '@ghatline/server/core/common/StartupError';
 import pg from 'pg';
 import { z } from 'zod';

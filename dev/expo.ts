@@ -1,7 +1,8 @@
 import { type ChildProcess, spawn, type StdioOptions } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
-import { type Environment, PROJECT_DIRECTORY } from '@ghatline/server/composition/settings';
+import type { Environment } from '@ghatline/server/composition/environment';
+import { PROJECT_DIRECTORY } from '@ghatline/server/composition/settings';
 
 const DEV_CLIENT_DIRECTORY = join(PROJECT_DIRECTORY, 'dev/client');
 

@@ -1,9 +1,6 @@
 import { networkInterfaces } from 'node:os';
-import {
-  parseEnvironment,
-  parseSettings,
-  type Settings,
-} from '@ghatline/server/composition/settings';
+import { parseEnvironment } from '@ghatline/server/composition/environment';
+import { parseSettings, type Settings } from '@ghatline/server/composition/settings';
 import { z } from 'zod';
 import { getDatabaseUrl } from './database';
 

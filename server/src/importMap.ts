@@ -1,11 +1,12 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
+import { describeCoverage } from './adapters/mapData/describeCoverage';
 import { readBundledPlaces } from './adapters/places/bundledPlaces';
+import { parseEnvironment } from './composition/environment';
 import { importMap } from './composition/importMap';
 import { runProgram } from './composition/program';
-import { mapDataDirectorySchema, parseEnvironment } from './composition/settings';
+import { mapDataDirectorySchema } from './composition/settings';
 import { StartupError } from './core/common/StartupError';
-import { describeCoverage } from './core/maps/routes/coverage';
 
 await runProgram(async () => {
   const [fileArgument, ...extraArguments] = process.argv.slice(2);

@@ -5,9 +5,10 @@ import { systemTimeSource } from './adapters/system/timeSource';
 import { createSocketPushSender } from './adapters/websocket/pushSender';
 import { createServer } from './composition/createServer';
 import { parseDigiLockerSettings } from './composition/digiLockerSettings';
+import { parseSettingGroups } from './composition/environment';
 import { parseKannelSettings } from './composition/kannelSettings';
 import { handleShutdownSignals, runProgram } from './composition/program';
-import { parseSettingGroups, parseSettings } from './composition/settings';
+import { parseSettings } from './composition/settings';
 import { generateRandomSignInCode } from './core/auth/secrets';
 
 await runProgram(async () => {

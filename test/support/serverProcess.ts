@@ -1,7 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import type { RequestInput } from '@ghatline/domain/contract/endpoints';
-import { type Environment, PROJECT_DIRECTORY } from '@ghatline/server/composition/settings';
+import type { Environment } from '@ghatline/server/composition/environment';
+import { PROJECT_DIRECTORY } from '@ghatline/server/composition/settings';
 import type { SmsGateway } from './smsGateway';
 import { createTestApiClient, createTestEnvironment, generateTestPhone } from './testInstance';
 import { waitUntil } from './waitUntil';

@@ -8,7 +8,8 @@ import {
   type RunningServer,
   type ServerOptions,
 } from '@ghatline/server/composition/createServer';
-import { type Environment, parseSettings } from '@ghatline/server/composition/settings';
+import type { Environment } from '@ghatline/server/composition/environment';
+import { parseSettings } from '@ghatline/server/composition/settings';
 import { generateRandomSignInCode } from '@ghatline/server/core/auth/secrets';
 import { startSession } from '@ghatline/server/core/auth/sessions';
 import getPort from 'get-port';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { DigiLockerSettings } from '../adapters/digilocker/lockerClient';
-import { type Environment, httpUrlSchema, parseEnvironment } from './settings';
+import { type Environment, parseEnvironment } from './environment';
+import { httpUrlSchema } from './settings';
 
 const digiLockerSettingsSchema = z
   .object({

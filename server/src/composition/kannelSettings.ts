@@ -1,7 +1,8 @@
 import { smsTemplates } from '@ghatline/domain/notifications/smsTemplates';
 import { z } from 'zod';
 import type { KannelSettings } from '../adapters/kannel/smsSender';
-import { createListSchema, type Environment, httpUrlSchema, parseEnvironment } from './settings';
+import { type Environment, parseEnvironment } from './environment';
+import { createListSchema, httpUrlSchema } from './settings';
 
 const templateIdsSchema = createListSchema(
   z.string().regex(/^\w+=\d+$/, 'must list pairs such as signInCode=1107160000000000001'),

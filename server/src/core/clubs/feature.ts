@@ -6,10 +6,12 @@ import {
   listAnnouncements,
   updateAnnouncement,
 } from './announcements';
-import { createClub, deleteClub, deleteClubEmblem, setClubEmblem, updateClub } from './clubEditing';
+import { deleteClubEmblem, setClubEmblem, updateClub } from './clubEditing';
 import { clubEventHandlers } from './clubEvents';
 import { getClub, listAuditEntries, listClubs } from './clubQueries';
+import { createClub } from './createClub';
 import { approveMembers, declineMembers } from './decisions';
+import { deleteClub } from './deleteClub';
 import { joinClub, leaveClub, updateOwnMembership } from './joining';
 import { listClubMilestones } from './milestones';
 import { changeMemberRole, removeMember, unbanMember } from './moderation';

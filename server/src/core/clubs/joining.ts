@@ -11,7 +11,7 @@ import {
 } from './clubContext';
 import { notifyAdminsOfRequest } from './clubNotifications';
 import {
-  assignRole,
+  assignClubRole,
   endMembership,
   OUTSIDER_VALUES,
   propagateStatusChange,
@@ -78,7 +78,7 @@ export async function leaveLockedClub(
   }
   if (successorId) {
     assertClubPermission(actorMembership, 'manageMembers');
-    await assignRole(context, successorId, 'admin');
+    await assignClubRole(context, successorId, 'admin');
   }
   return endMembership(context, { ...actorMembership, userId: actorId }, 'left');
 }

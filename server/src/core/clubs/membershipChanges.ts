@@ -3,7 +3,7 @@ import { CLUB_ROLE_TEXTS } from '@ghatline/domain/clubs/roles';
 import { ApiError } from '@ghatline/domain/contract/errors';
 import type { ClubRecord } from '../../ports/repositories/ClubRepository';
 import type { MembershipChanges } from '../../ports/repositories/MembershipRepository';
-import { releaseClubMemberRides } from '../rides/clubEffects';
+import { releaseClubMemberRides } from '../rides/releaseRides';
 import { type ClubContext, recordAudit } from './clubContext';
 import { notifyAboutClub } from './clubNotifications';
 import { recordMilestones } from './milestones';
@@ -63,7 +63,7 @@ async function assertNotLastAdmin(
   );
 }
 
-export async function assignRole(
+export async function assignClubRole(
   context: ClubContext,
   userId: string,
   role: ClubRole,

@@ -3,7 +3,7 @@ import type { UseCase } from '../common/UseCase';
 import { type ClubContext, recordAudit, runWithClubLock } from './clubContext';
 import { notifyAboutClub } from './clubNotifications';
 import {
-  assignRole,
+  assignClubRole,
   endMembership,
   getTargetMembership,
   propagateStatusChange,
@@ -17,7 +17,7 @@ export const changeMemberRole: UseCase<'changeMemberRole'> = (
   { userId: actorId },
 ) =>
   runWithClubLock(database, { clubId, actorId, permission }, (context) =>
-    assignRole(context, userId, role),
+    assignClubRole(context, userId, role),
   );
 
 async function removeOrBanRider(

@@ -3,7 +3,7 @@ import { addMilliseconds, HOUR_MS } from '@ghatline/domain/common/time';
 import type { Transaction } from '../../ports/Database';
 import { revokeSessions } from '../auth/sessions';
 import { lockClubContext } from '../clubs/clubContext';
-import { deleteLockedClub } from '../clubs/clubEditing';
+import { deleteLockedClub } from '../clubs/deleteClub';
 import { leaveLockedClub } from '../clubs/joining';
 import type { Job } from '../common/Job';
 import type { UseCase } from '../common/UseCase';

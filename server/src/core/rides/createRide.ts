@@ -8,8 +8,9 @@ import type { Ride } from '@ghatline/domain/rides/schemas';
 import type { Repositories } from '../../ports/Database';
 import type { UseCase } from '../common/UseCase';
 import { buildRoute } from '../maps/buildRoute';
+import { labelWaypoints } from '../maps/places/labels';
 import { scheduleReminders } from './reminders';
-import { labelWaypoints, lockSchedulingClub } from './rideFields';
+import { lockSchedulingClub } from './rideAccess';
 import { announceClubRide } from './rideNotices';
 import { getRideDetail } from './rideQueries';
 
@@ -34,11 +35,8 @@ export const createRide: UseCase<'createRide'> = async (dependencies, input, { u
   assertNoFieldErrors(findRideFieldErrors(fields, timeSource.getCurrentTime()));
   const draft = {
     ...fields,
-    route: await buildRoute(dependencies, {
-      waypoints: fields.waypoints,
-      routePolyline: routePolyline ?? undefined,
-    }),
-    waypoints: await labelWaypoints(dependencies, fields.waypoints),
+    route: await buildRoute(dependencies, { waypoints: fields.waypoints, routePolyline }),
+    waypoints: await labelWaypoints(database.places, fields.waypoints),
     creatorId: userId,
     clubId: fields.clubId ?? null,
     meetAt: fields.meetAt ?? null,

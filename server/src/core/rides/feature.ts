@@ -9,9 +9,10 @@ import { broadcastParticipantChange, broadcastRideChange } from './rideEvents';
 import { exportRideCalendar, exportRideGpx } from './rideFiles';
 import { getRide, getRideRoute, listRides } from './rideQueries';
 import { approveParticipants, declineParticipants, listRideRequests } from './rideRequests';
-import { handOverRide, setParticipantRole, takeOverRide } from './rideRoles';
+import { setParticipantRole } from './rideRoles';
 import { cancelRide, endRide, startRide } from './rideStates';
 import { sendRideSmsJob, sendUnreadNoticeSmsJob } from './smsFallback';
+import { handOverRide, takeOverRide } from './transferRide';
 import { updateRide } from './updateRide';
 
 export const rideFeature: Feature<typeof rideEndpoints> = {

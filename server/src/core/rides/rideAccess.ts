@@ -1,3 +1,4 @@
+import { hasClubPermission } from '@ghatline/domain/clubs/policy';
 import { ApiError } from '@ghatline/domain/contract/errors';
 import type { SeriesScope } from '@ghatline/domain/rides/inputSchemas';
 import { canManageRide, canViewRide, type RideAccess } from '@ghatline/domain/rides/policy';
@@ -94,4 +95,22 @@ export async function lockRidesInScope(
     (other) => other.state === 'planned' && other.startAt > ride.startAt && isAllowed(other),
   );
   return [ride, ...laterRides];
+}
+
+/** Keeps the rider's right to schedule the club's rides from ending before the commit. */
+export async function lockSchedulingClub(
+  { clubs, memberships }: Transaction,
+  clubId: string,
+  userId: string,
+): Promise<void> {
+  if (!(await clubs.lockClubShared(clubId))) {
+    throw new ApiError('NOT_FOUND', `club ${clubId} does not exist`, {
+      fields: { clubId: 'This club no longer exists' },
+    });
+  }
+  if (!hasClubPermission(await memberships.findMembership(clubId, userId), 'leadRides')) {
+    throw new ApiError('FORBIDDEN', `caller is not a lead or an admin of club ${clubId}`, {
+      fields: { clubId: 'Only the club’s leads and admins can schedule its rides' },
+    });
+  }
 }

@@ -12,6 +12,7 @@ import type { RideChanges, RideRecord } from '../../ports/repositories/RideRepos
 import type { Dependencies } from '../common/Dependencies';
 import type { UseCase } from '../common/UseCase';
 import { buildRoute } from '../maps/buildRoute';
+import { labelWaypoints } from '../maps/places/labels';
 import { scheduleReminders } from './reminders';
 import {
   assertAllowed,
@@ -19,8 +20,8 @@ import {
   getVisibleRide,
   lockManagedRide,
   lockRidesInScope,
+  lockSchedulingClub,
 } from './rideAccess';
-import { labelWaypoints, lockSchedulingClub } from './rideFields';
 import { announceClubRide, notifyRideChanges, type RideEdit } from './rideNotices';
 import { getRideDetail } from './rideQueries';
 import { admitPendingRiders } from './rideRequests';
@@ -40,8 +41,8 @@ async function buildRouteChanges(
   const isRenaming = routePolyline === undefined && haveSamePositions(ride.waypoints, waypoints);
   const route = isRenaming
     ? await dependencies.database.rides.getRoute(rideId)
-    : await buildRoute(dependencies, { waypoints, routePolyline: routePolyline ?? undefined });
-  return { route, waypoints: await labelWaypoints(dependencies, waypoints) };
+    : await buildRoute(dependencies, { waypoints, routePolyline });
+  return { route, waypoints: await labelWaypoints(dependencies.database.places, waypoints) };
 }
 
 /** Times are given for `firstRide`. Each later ride of the series keeps its distance from it. */

@@ -7,7 +7,7 @@ import type { RateLimit } from '../../ports/RateLimiter';
 import type { ClubRecord } from '../../ports/repositories/ClubRepository';
 import { requireClub } from '../clubs/clubContext';
 import type { UseCase } from '../common/UseCase';
-import { labelCoordinate } from '../maps/places/labelCoordinate';
+import { labelCoordinate } from '../maps/places/labels';
 
 const REQUEST_LIMIT: RateLimit = {
   name: 'roadside_requests_per_user',

@@ -1,5 +1,6 @@
 import type { sosEndpoints } from '@ghatline/domain/sos/endpoints';
 import type { Feature } from '../common/Feature';
+import { getSosAlert, listSosAlerts } from './alertQueries';
 import { getSosAudience } from './audience';
 import {
   addEmergencyContact,
@@ -15,7 +16,7 @@ import {
   sendSosPushJob,
 } from './groupDelivery';
 import { updateSosLocation } from './position';
-import { confirmSosAlert, getSosAlert, listSosAlerts, respondToSosAlert } from './receiving';
+import { confirmSosAlert, respondToSosAlert } from './receiving';
 import { sendSosAlert } from './sendSosAlert';
 import { queueUnconfirmedRidersJob, sendContactSmsJob, sendRiderSmsJob } from './smsDelivery';
 import { getSosPage } from './sosPage';

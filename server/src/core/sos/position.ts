@@ -3,7 +3,7 @@ import { isPlaceholderCoordinate } from '@ghatline/domain/tracking/pings';
 import type { Transaction } from '../../ports/Database';
 import type { SosPosition } from '../../ports/repositories/SosRepository';
 import type { UseCase } from '../common/UseCase';
-import { labelCoordinate } from '../maps/places/labelCoordinate';
+import { labelCoordinate } from '../maps/places/labels';
 import { assertAlertLive, getVisibleAlert, loadAlertView } from './alertAccess';
 
 /** Returns null for a report without a usable fix. */

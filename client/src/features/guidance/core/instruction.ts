@@ -1,4 +1,5 @@
 import { calculateBearing } from '@ghatline/domain/common/geo';
+import { formatCompassDirection } from '@ghatline/domain/maps/compass';
 import { formatStep, formatStepDistance } from '@ghatline/domain/maps/routeFormat';
 import type { GuidedRoute, GuidedStep } from './guidedRoute';
 import { calculateDistanceAhead, isOffRoute, type Progress } from './progress';
@@ -6,16 +7,6 @@ import type { MovingPosition } from './routeMatching';
 
 /** A rider who overshoots a turn is matched to its corner, and has not taken it. */
 const STEP_PASSED_KM = 0.01;
-const COMPASS_POINTS = [
-  'north',
-  'north-east',
-  'east',
-  'south-east',
-  'south',
-  'south-west',
-  'west',
-  'north-west',
-];
 const RELATIVE_DIRECTIONS = ['ahead', 'to your right', 'behind you', 'to your left'];
 
 export type Instruction =
@@ -58,7 +49,7 @@ export function describeInstruction(instruction: Instruction): {
     const { distanceKm, bearing, heading } = instruction;
     const direction =
       heading === null
-        ? `to the ${selectByAngle(COMPASS_POINTS, bearing)}`
+        ? `to the ${formatCompassDirection(bearing)}`
         : selectByAngle(RELATIVE_DIRECTIONS, bearing - heading);
     const detail = `The route is ${formatStepDistance(distanceKm, 'street')} ${direction}`;
     return { headline: 'Off route', detail, sentence: `Off route. ${detail}` };

@@ -12,6 +12,7 @@ import { buildAssignments, buildInsertion, includeIf } from '../fragments';
 import { buildLowercaseWordMatch } from '../likePattern';
 import { queryPage } from '../paging';
 import type { QueryRunner } from '../queryRunner';
+import { selectBikeNames } from './bikeFragments';
 
 const rosterKeySchema = z.tuple([clubRoleSchema, timestampSchema, idSchema]);
 
@@ -43,8 +44,7 @@ function selectMembers(clubId: string, filter: MemberFilter, lastKey?: unknown[]
   return sql`
     SELECT user_id, name, photo_url, city, visibility, phone, share_phone, role, status, answers,
       requested_at, joined_at, memberships.completed_ride_count, last_ride_at,
-      to_json(ARRAY(SELECT make || ' ' || model FROM bikes
-        WHERE bikes.user_id = users.id ORDER BY bikes.created_at)) AS bikes
+      to_json(ARRAY(${selectBikeNames(sql`users.id`)})) AS bikes
     FROM memberships JOIN users ON users.id = user_id
     ${q ? buildNameJoin(conditions, q) : sql`WHERE ${conditions}`}
     ORDER BY role, listed_at, user_id`;

@@ -10,6 +10,7 @@ import { createBatchLoader } from '../batchLoader';
 import { buildAssignments } from '../fragments';
 import { queryPage } from '../paging';
 import type { QueryRunner } from '../queryRunner';
+import { selectBikeNames } from './bikeFragments';
 import { buildViewerObject } from './rideFragments';
 
 export function createParticipantRepository(db: QueryRunner): ParticipantRepository {
@@ -74,9 +75,8 @@ export function createParticipantRepository(db: QueryRunner): ParticipantReposit
         keySchema: z.int(),
         getKey: (request: RideRequest & { queueOrder: number }) => request.queueOrder,
         buildStatement: (lastQueueOrder = 0) => sql`
-          SELECT user_id, name, photo_url, city, requested_at, queue_order, ARRAY(
-            SELECT make || ' ' || model FROM bikes WHERE user_id = users.id ORDER BY created_at
-          ) AS bikes
+          SELECT user_id, name, photo_url, city, requested_at, queue_order,
+            ARRAY(${selectBikeNames(sql`users.id`)}) AS bikes
           FROM ride_participants JOIN users ON users.id = user_id
           WHERE ride_id = ${rideId} AND status = 'pending' AND queue_order > ${lastQueueOrder}
           ORDER BY queue_order`,

@@ -4,6 +4,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { RideChanges, RideRepository } from '../../../ports/repositories/RideRepository';
 import { buildAssignments, buildInsertion } from '../fragments';
 import type { QueryRunner } from '../queryRunner';
+import { BIKE_NAME } from './bikeFragments';
 import { buildRideHeaderColumns, buildViewerJoins } from './rideFragments';
 import { queryRidePage } from './rideListQuery';
 
@@ -14,7 +15,7 @@ const PARTICIPANTS_COLUMN = sql`(
   SELECT coalesce(json_agg(participant), '[]') FROM (
     SELECT users.id AS "userId", name, users.photo_url AS "photoUrl", phone, role, status, sharing,
       participant_number AS "participantNumber", distance_km AS "distanceKm", bike_id AS "bikeId",
-      make || ' ' || model AS "bikeName", has_pillion AS "hasPillion", is_absent AS "isAbsent",
+      ${BIKE_NAME} AS "bikeName", has_pillion AS "hasPillion", is_absent AS "isAbsent",
       is_checked_in AS "isCheckedIn", phone_visibility AS "phoneVisibility",
       has_pinged AS "hasPinged", has_finished AS "hasFinished"
     FROM ride_participants

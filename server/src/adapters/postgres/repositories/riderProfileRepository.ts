@@ -10,6 +10,7 @@ import type {
 import { buildIndexedLowercaseMatch, buildLowercaseWordMatch } from '../likePattern';
 import { queryPage } from '../paging';
 import type { QueryRunner } from '../queryRunner';
+import { selectBikeNames } from './bikeFragments';
 
 /** A search with this many matches is read by city, instead of sorting them all. */
 const MAX_SORTED_MATCH_COUNT = 250;
@@ -122,10 +123,8 @@ export function createRiderProfileRepository(db: QueryRunner): RiderProfileRepos
             ? selectMatches(publicRiders, searchTexts, chordLength, rowCount)
             : selectByCity(publicRiders, chordLength, rowCount);
           return sql`
-            SELECT nearest.*, city, photo_url, (
-              SELECT make || ' ' || model FROM bikes WHERE user_id = nearest.id
-              ORDER BY created_at LIMIT 1
-            ) AS bike_name
+            SELECT nearest.*, city, photo_url,
+              (${selectBikeNames(sql`nearest.id`)} LIMIT 1) AS bike_name
             FROM (
               SELECT id, name, city_lat AS lat, city_lng AS lng, ${chordLength} AS chord_length
               FROM (

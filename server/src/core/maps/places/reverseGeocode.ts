@@ -3,6 +3,7 @@ import {
   calculateDistanceKm,
   type Coordinate,
 } from '@ghatline/domain/common/geo';
+import { formatCompassDirection } from '@ghatline/domain/maps/compass';
 import { formatCoordinate } from '@ghatline/domain/maps/coordinateText';
 import { type Place, placeKindSchema } from '@ghatline/domain/maps/placeSchemas';
 import type { IndexedPlace, PlaceRepository } from '../../../ports/repositories/PlaceRepository';
@@ -11,26 +12,11 @@ import { joinNames } from './placeOutput';
 import { BUSINESS_KINDS, findContainingPlace } from './placeSize';
 
 const MAX_REFERENCE_DISTANCE_KM = 200;
-const COMPASS_DIRECTIONS = [
-  'north',
-  'north-east',
-  'east',
-  'south-east',
-  'south',
-  'south-west',
-  'west',
-  'north-west',
-];
 
 /** A business is too small to locate a point by, and a region too large. */
 const REFERENCE_KINDS = placeKindSchema.options.filter(
   (kind) => kind !== 'region' && !BUSINESS_KINDS.includes(kind),
 );
-
-function formatCompassDirection(bearing: number): string | undefined {
-  const { length } = COMPASS_DIRECTIONS;
-  return COMPASS_DIRECTIONS[Math.round((bearing / 360) * length) % length];
-}
 
 /** Prefers a well-known place to an obscure one that is a little nearer. */
 function findReferencePlace(point: Coordinate, places: IndexedPlace[]): IndexedPlace | undefined {

@@ -3,7 +3,6 @@ import { ApiError } from '@ghatline/domain/contract/errors';
 import { type Bounds, expandBounds, isInBounds } from '@ghatline/domain/maps/bounds';
 import { mapErrors } from '@ghatline/domain/maps/errors';
 import type { Geography } from '../../../ports/Geography';
-import type { PlaceRecord } from '../../../ports/repositories/PlaceRepository';
 
 /** About 55 km. A point this near the road data is joined to it by a dashed line. */
 const BOUNDS_MARGIN_DEGREES = 0.5;
@@ -12,7 +11,6 @@ const MAX_PLACE_DISTANCE_KM = 200;
 /** The coastline is coarse, and lacks small islands altogether. */
 const COAST_TOLERANCE_KM = 10;
 const SOUTH_ASIA_BOUNDS = { west: 60, south: 0, east: 105, north: 40 };
-const MAX_LISTED_TOWN_COUNT = 5;
 
 type CoverageErrorCode = 'POINT_AT_SEA' | 'POINT_NOT_COVERED';
 
@@ -65,17 +63,4 @@ export function assertLineCovered(geography: Geography, line: Coordinate[]): voi
   throw new ApiError('ROUTE_NOT_COVERED', 'the line is outside the area that the map covers', {
     fields: { routePolyline: mapErrors.ROUTE_NOT_COVERED.displayText },
   });
-}
-
-/** "latitude 12.62 to 13.28, longitude 77.31 to 77.91 (Bengaluru, Hosur)" */
-export function describeCoverage(bounds: Bounds, places: PlaceRecord[]): string {
-  const { west, south, east, north } = bounds;
-  const latitudes = `latitude ${south.toFixed(2)} to ${north.toFixed(2)}`;
-  const longitudes = `longitude ${west.toFixed(2)} to ${east.toFixed(2)}`;
-  const townNames = places
-    .filter((place) => isInBounds(place, bounds))
-    .sort((first, second) => second.population - first.population)
-    .slice(0, MAX_LISTED_TOWN_COUNT)
-    .map(({ name }) => name);
-  return `${latitudes}, ${longitudes} (${townNames.join(', ') || 'no known Indian town'})`;
 }
