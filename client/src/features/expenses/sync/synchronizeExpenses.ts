@@ -2,6 +2,7 @@ import type { ApiClient } from '@ghatline/domain/contract/apiClient';
 import { ApiError } from '@ghatline/domain/contract/errors';
 import type { Expense } from '@ghatline/domain/expenses/schemas';
 import { createShareDecoder } from '@ghatline/domain/expenses/shares';
+import { createSynchronizer } from '../../../api/createSynchronizer';
 import { describeError } from '../../../api/describeError';
 import { isAccessError } from '../../../api/errorPredicates';
 import { queryClient } from '../../../api/queryClient';
@@ -12,9 +13,6 @@ import { findQueue, resolveWrite, useWriteQueueStore } from './writeQueueStore';
 
 /** After any other failure, the write is sent again later. */
 const REJECTION_STATUSES = [400, 403, 404, 409, 413];
-
-let currentRun: Promise<void> = Promise.resolve();
-let nextRun: Promise<void> | undefined;
 
 function requestWrite(
   apiClient: ApiClient,
@@ -73,15 +71,11 @@ async function synchronizeRide(apiClient: ApiClient, rideId: string): Promise<vo
   }
 }
 
-/** Sends every queued write, after the run in progress. It never rejects. */
-export function synchronizeExpenses(apiClient: ApiClient): Promise<void> {
-  nextRun ??= currentRun.then(async () => {
-    nextRun = undefined;
-    const queues = useWriteQueueStore
-      .getState()
-      .queues.filter(({ writes }) => writes.some(({ status }) => status !== 'rejected'));
-    await Promise.allSettled(queues.map(({ header }) => synchronizeRide(apiClient, header.rideId)));
-  });
-  currentRun = nextRun;
-  return nextRun;
+async function sendQueuedWrites(apiClient: ApiClient): Promise<void> {
+  const queues = useWriteQueueStore
+    .getState()
+    .queues.filter(({ writes }) => writes.some(({ status }) => status !== 'rejected'));
+  await Promise.allSettled(queues.map(({ header }) => synchronizeRide(apiClient, header.rideId)));
 }
+
+export const synchronizeExpenses = createSynchronizer(sendQueuedWrites);

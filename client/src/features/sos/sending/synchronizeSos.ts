@@ -3,14 +3,12 @@ import type { ApiClient } from '@ghatline/domain/contract/apiClient';
 import { ApiError } from '@ghatline/domain/contract/errors';
 import { SOS_LIFETIME_MS } from '@ghatline/domain/sos/policy';
 import type { SosEndState } from '@ghatline/domain/sos/schemas';
+import { createSynchronizer } from '../../../api/createSynchronizer';
 import { queryClient } from '../../../api/queryClient';
 import { getServerTimeMs } from '../../../api/serverClock';
 import { applyServerAlert, type OwnAlert, updateOwnAlert, useSosStore } from './sosStore';
 
 const RETRY_DELAY_MS = 3000;
-
-let currentRun: Promise<void> | null = null;
-let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
 /** Every other failure is retried, the cooldown included. */
 function isAlertGone(error: unknown): boolean {
@@ -67,13 +65,5 @@ async function sendPendingRequests(apiClient: ApiClient): Promise<void> {
   }
 }
 
-/** Sends what the server lacks, one request at a time. It never rejects, and retries by itself. */
-export function synchronizeSos(apiClient: ApiClient): Promise<void> {
-  clearTimeout(retryTimer);
-  currentRun ??= sendPendingRequests(apiClient)
-    .catch(() => {
-      retryTimer = setTimeout(() => void synchronizeSos(apiClient), RETRY_DELAY_MS);
-    })
-    .finally(() => (currentRun = null));
-  return currentRun;
-}
+/** Sends what the server lacks, one request at a time. */
+export const synchronizeSos = createSynchronizer(sendPendingRequests, RETRY_DELAY_MS);

@@ -1,5 +1,6 @@
 import { WEEK_MS } from '@ghatline/domain/common/time';
 import type { TrackingStatus } from '@ghatline/domain/tracking/status';
+import { createSynchronizer } from '../../../api/createSynchronizer';
 import { isAccessError, isTransientError } from '../../../api/errorPredicates';
 import { queryClient } from '../../../api/queryClient';
 import { getServerTimeMs } from '../../../api/serverClock';
@@ -19,10 +20,6 @@ const RETRY_DELAY_MS = 15_000;
 /** A smaller difference from the server's total is reported only when tracking stops. */
 const MIN_REPORTED_DIFFERENCE_KM = 1;
 const MAX_REPORT_DEFERRAL_MS = WEEK_MS;
-
-let retryTimer: ReturnType<typeof setTimeout> | undefined;
-let runningSynchronization: Promise<void> | null = null;
-let isRepeatNeeded = false;
 
 async function sendRequest(
   { apiClient }: Ports,
@@ -97,25 +94,10 @@ function requeueDeferredReport(): void {
 
 async function runSynchronization(ports: Ports): Promise<void> {
   requeueDeferredReport();
-  while (isRepeatNeeded) {
-    isRepeatNeeded = false;
-    clearTimeout(retryTimer);
-    try {
-      await sendPendingRequests(ports);
-      await refreshTrackedRide(ports);
-      await sendPendingRequests(ports);
-    } catch {
-      retryTimer = setTimeout(() => void synchronizeTracker(ports), RETRY_DELAY_MS);
-    }
-  }
-  runningSynchronization = null;
+  await sendPendingRequests(ports);
+  await refreshTrackedRide(ports);
+  await sendPendingRequests(ports);
 }
 
-/**
- * Sends the pending requests, then makes the tracker follow the server. It never rejects. A call
- * during a run makes that run repeat once, so requests are always sent in order.
- */
-export function synchronizeTracker(ports: Ports): Promise<void> {
-  isRepeatNeeded = true;
-  return (runningSynchronization ??= runSynchronization(ports));
-}
+/** Sends the pending requests in order, then makes the tracker follow the server. */
+export const synchronizeTracker = createSynchronizer(runSynchronization, RETRY_DELAY_MS);
