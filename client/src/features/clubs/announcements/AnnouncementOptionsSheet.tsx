@@ -11,7 +11,7 @@ import { DestructiveRow } from '../../../components/sheets/DestructiveRow';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { Spinner } from '../../../components/Spinner';
 import { useCurrentUser } from '../../../session/sessionStore';
-import type { ClubSheetProps } from '../detail/sheetTypes';
+import type { ClubSheetProps } from '../sheets/clubSheetProps';
 
 export function AnnouncementOptionsSheet({
   club,

@@ -9,7 +9,7 @@ import { FormSwitchRow } from '../../../components/forms/FormSwitchRow';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { FormSheet } from '../../../components/sheets/FormSheet';
 import { generateUuid } from '../../../platform/generateUuid';
-import type { ClubSheetProps } from '../detail/sheetTypes';
+import type { ClubSheetProps } from '../sheets/clubSheetProps';
 
 const announcementFormSchema = z.object({ text: announcementTextSchema, pinned: z.boolean() });
 

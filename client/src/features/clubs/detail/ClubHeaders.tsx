@@ -10,7 +10,7 @@ import { ClubCover } from '../../../components/art/ClubCover';
 import { IconButton } from '../../../components/IconButton';
 import { FloatingHeader } from '../../../components/layout/FloatingHeader';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
-import type { ClubSheetName } from './sheetTypes';
+import type { ClubSheetName } from '../sheets/clubSheetProps';
 
 export interface ClubHeaderProps {
   club: Club;

@@ -17,7 +17,7 @@ import { RiderAvatar } from '../../../components/RiderAvatar';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { useCurrentUser } from '../../../session/sessionStore';
 import { describeMemberHistory } from '../core/clubTexts';
-import type { ClubSheetProps } from '../detail/sheetTypes';
+import type { ClubSheetProps } from '../sheets/clubSheetProps';
 import { MemberFacts } from './MemberFacts';
 import { RemoveMemberRow } from './RemoveMemberRow';
 

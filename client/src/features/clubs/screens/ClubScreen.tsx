@@ -12,13 +12,13 @@ import { SegmentedTabs } from '../../../components/SegmentedTabs';
 import { ClubAbout } from '../detail/ClubAbout';
 import { CompactClubHeader } from '../detail/ClubHeaders';
 import { ClubOverview } from '../detail/ClubOverview';
-import { ClubSheets } from '../detail/ClubSheets';
 import { ClubSkeleton } from '../detail/ClubSkeleton';
 import { JoinClubFooter } from '../detail/JoinClubFooter';
 import { Milestones } from '../detail/Milestones';
-import type { ClubSheetName } from '../detail/sheetTypes';
 import { useRouteClub } from '../hooks/useRouteClub';
 import { Roster } from '../members/Roster';
+import type { ClubSheetName } from '../sheets/clubSheetProps';
+import { ClubSheets } from '../sheets/ClubSheets';
 
 const TABS = [
   { value: 'rides', label: 'Rides' },

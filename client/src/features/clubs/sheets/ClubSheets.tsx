@@ -6,11 +6,11 @@ import { useApiQuery } from '../../../api/useApiQuery';
 import { ActionSheet } from '../../../components/sheets/ActionSheet';
 import { InviteSheet } from '../../invites/components/InviteSheet';
 import { buildClubInviteMessage } from '../core/clubTexts';
+import type { ClubSheetName } from './clubSheetProps';
 import { DeleteClubSheet } from './DeleteClubSheet';
-import { HandOverSheet } from './HandOverSheet';
+import { HandOverClubSheet } from './HandOverClubSheet';
 import { JoinClubSheet } from './JoinClubSheet';
 import { LeaveClubSheet } from './LeaveClubSheet';
-import type { ClubSheetName } from './sheetTypes';
 import { useClubActions } from './useClubActions';
 
 interface ClubSheetsProps {
@@ -56,7 +56,7 @@ export function ClubSheets({ club, openSheet, onOpenSheet }: ClubSheetsProps): R
       />
       {openSheet === 'leave' &&
         (isOnlyAdmin ? (
-          <HandOverSheet club={club} onClose={onClose} onOpenSheet={onOpenSheet} />
+          <HandOverClubSheet club={club} onClose={onClose} onOpenSheet={onOpenSheet} />
         ) : (
           <LeaveClubSheet club={club} onClose={onClose} />
         ))}

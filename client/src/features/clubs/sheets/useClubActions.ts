@@ -15,7 +15,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { showRequestError, useApiMutation } from '../../../api/useApiMutation';
 import type { SheetAction } from '../../../components/sheets/ActionSheet';
 import { shareFile } from '../../../platform/shareFile';
-import type { ClubSheetName } from './sheetTypes';
+import type { ClubSheetName } from './clubSheetProps';
 
 export function useClubActions(
   club: Club,

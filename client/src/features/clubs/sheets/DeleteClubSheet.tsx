@@ -7,7 +7,7 @@ import { matchesConfirmation } from '../../../components/forms/typedConfirmation
 import { useGoBack } from '../../../components/layout/useGoBack';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { Text } from '../../../components/Text';
-import type { ClubSheetProps } from './sheetTypes';
+import type { ClubSheetProps } from './clubSheetProps';
 
 export function DeleteClubSheet({ club, onClose }: ClubSheetProps): ReactNode {
   const [typedName, setTypedName] = useState('');

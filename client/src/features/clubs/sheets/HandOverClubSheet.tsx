@@ -18,10 +18,10 @@ import { Sheet } from '../../../components/sheets/Sheet';
 import { Text } from '../../../components/Text';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { describeMemberHistory } from '../core/clubTexts';
-import type { ClubSheetName, ClubSheetProps } from './sheetTypes';
+import type { ClubSheetName, ClubSheetProps } from './clubSheetProps';
 
 /** Shown instead of leaving to a club's only admin, who can name a successor and leave at once. */
-export function HandOverSheet({
+export function HandOverClubSheet({
   club,
   onClose,
   onOpenSheet,

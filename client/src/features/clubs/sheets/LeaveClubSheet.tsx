@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
-import type { ClubSheetProps } from './sheetTypes';
+import type { ClubSheetProps } from './clubSheetProps';
 
 export function LeaveClubSheet({ club, onClose }: ClubSheetProps): ReactNode {
   const leaving = useApiMutation('leaveClub', {

@@ -17,7 +17,7 @@ import { IconText } from '../../../components/IconText';
 import { FormSheet } from '../../../components/sheets/FormSheet';
 import { Text } from '../../../components/Text';
 import { describeJoinResult } from '../core/clubTexts';
-import type { ClubSheetProps } from './sheetTypes';
+import type { ClubSheetProps } from './clubSheetProps';
 
 const requiredAnswersSchema = joinInputSchema.extend({
   answers: z.array(createRequiredTextSchema(MAX_ANSWER_LENGTH, 'Answer this question')).optional(),
