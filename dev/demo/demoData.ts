@@ -1,6 +1,8 @@
 import { runExclusively } from '@ghatline/server/adapters/postgres/migrations';
 import { createQueryRunner } from '@ghatline/server/adapters/postgres/queryRunner';
 import type { Dependencies } from '@ghatline/server/core/common/Dependencies';
+import { sendPushJob } from '@ghatline/server/core/notifications/notifyUsers';
+import { queueFallbackSmsJob, sendRideSmsJob } from '@ghatline/server/core/rides/smsFallback';
 import sql from 'sql-template-tag';
 import type { AdjustableTimeSource } from '../fakes/timeSource';
 import { createDemoClubs } from './clubs';
@@ -53,8 +55,8 @@ export function loadDemoData(
     await client.query(
       `SELECT FROM graphile_worker.complete_jobs(
       ARRAY(SELECT id FROM graphile_worker.jobs WHERE id > $1
-        AND task_identifier IN ('sendPush', 'sendRideSms', 'sendUnreadNoticeSms')))`,
-      [lastJobId],
+        AND task_identifier = ANY($2)))`,
+      [lastJobId, [sendPushJob.name, sendRideSmsJob.name, queueFallbackSmsJob.name]],
     );
   });
 }

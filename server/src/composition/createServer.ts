@@ -23,7 +23,7 @@ import { createPingRelay } from '../core/tracking/relay/pingRelay';
 import type { Database } from '../ports/Database';
 import type { PushSender } from '../ports/PushSender';
 import { createFileProcessor } from './fileProcessor';
-import { openMap } from './mapData';
+import { openMap } from './openMap';
 import type { Settings } from './settings';
 
 /** What an entry point decides. The production, dev and test entry points differ only in these. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import { StartupError } from '../core/common/StartupError';
 
 export type Environment = Record<string, string | undefined>;

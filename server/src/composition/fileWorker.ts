@@ -4,7 +4,7 @@ import { loadGeography } from '../adapters/geography/geography';
 import { parseGpx } from '../adapters/gpx/gpxParser';
 import { renderDocument } from '../adapters/pdfium/documentRenderer';
 import { openRpcChannel } from '../adapters/workers/rpcChannel';
-import { buildLineRoute } from '../core/maps/buildRoute';
+import { buildLineRoute } from '../core/maps/routes/buildRoute';
 import { selectGpxRoute } from '../core/maps/routes/gpxLine';
 import type { GpxRoute } from '../ports/FileProcessor';
 import type { Geography } from '../ports/Geography';

@@ -7,7 +7,7 @@ import type { BaseMap } from '../../ports/BaseMap';
 import type { MapDataset } from '../../ports/MapData';
 import { createWorkerThread } from '../workers/workerThread';
 import type { Renderer } from './rendererWorker';
-import type { PlaceSource } from './tiles/placeLayer';
+import type { PlaceLookup } from './tiles/placeLayer';
 
 const WORKER_URL = new URL('./rendererWorker.ts', import.meta.url);
 
@@ -44,10 +44,10 @@ function rasterizeSvg(svg: string): Promise<Uint8Array> {
   );
 }
 
-export function openBaseMap(dataset: MapDataset, placeSource: PlaceSource): BaseMap {
+export function openBaseMap(dataset: MapDataset, placeLookup: PlaceLookup): BaseMap {
   const { runCall, close } = createWorkerThread<Renderer>(WORKER_URL, {
     workerData: dataset,
-    mainFunctions: placeSource,
+    mainFunctions: placeLookup,
   });
   const attribution = dataset.isImported ? IMPORTED_ATTRIBUTION : BUNDLED_ATTRIBUTION;
   const getCachedTile = createContentCache();

@@ -3,7 +3,7 @@ import type { ThumbnailRequest, TileAddress } from '../../ports/BaseMap';
 import type { MapDataset } from '../../ports/MapData';
 import { openRpcChannel } from '../workers/rpcChannel';
 import { drawThumbnail } from './thumbnails/thumbnail';
-import type { PlaceSource } from './tiles/placeLayer';
+import type { PlaceLookup } from './tiles/placeLayer';
 import { openTileSource, type TileSource } from './tiles/tileSource';
 import { encodeTile } from './tiles/vectorTile';
 
@@ -19,9 +19,9 @@ const renderer: Renderer = {
   drawThumbnail: (request, attribution) => drawThumbnail(request, readTile, attribution),
 };
 
-const placeSource: PlaceSource = {
+const placeLookup: PlaceLookup = {
   listPlacesInBounds: (filter) => mainThread.listPlacesInBounds(filter),
 };
 // The port queues calls until it has a listener, so none arrives before the tile source is open.
-const readTile: TileSource = await openTileSource(workerData as MapDataset, placeSource);
-const mainThread = openRpcChannel<PlaceSource>(parentPort as MessagePort, renderer);
+const readTile: TileSource = await openTileSource(workerData as MapDataset, placeLookup);
+const mainThread = openRpcChannel<PlaceLookup>(parentPort as MessagePort, renderer);

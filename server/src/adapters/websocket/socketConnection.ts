@@ -44,10 +44,10 @@ async function handleMessage(
     else if (message?.type === 'heartbeat') socket.sendMessage({ type: 'heartbeat' });
     else throw new ApiError('INVALID_INPUT', 'message is not a valid ping or heartbeat');
   } catch (error) {
-    const refusal =
+    const apiError =
       error instanceof ApiError ? error : new ApiError('INTERNAL_ERROR', 'internal error');
-    if (refusal.status >= 500) logger.error({ error }, 'socket message failed');
-    socket.sendMessage({ type: 'error', code: refusal.code, message: refusal.message });
+    if (apiError.status >= 500) logger.error({ error }, 'socket message failed');
+    socket.sendMessage({ type: 'error', code: apiError.code, message: apiError.message });
   }
 }
 

@@ -13,10 +13,10 @@ export function startSocketServer(httpServer: Server, context: SocketContext): (
     path: SOCKET_PATH,
     maxPayload: MAX_SOCKET_MESSAGE_BYTES,
   });
-  const silentIntervalCounts = new WeakMap<WebSocket, number>();
+  const idleIntervalCounts = new WeakMap<WebSocket, number>();
 
   server.on('connection', (socket) => {
-    const recordActivity = (): void => void silentIntervalCounts.set(socket, 0);
+    const recordActivity = (): void => void idleIntervalCounts.set(socket, 0);
     socket.on('pong', recordActivity).on('message', recordActivity);
     handleConnection(socket, context);
   });
@@ -24,10 +24,10 @@ export function startSocketServer(httpServer: Server, context: SocketContext): (
   // Only silent sockets are probed, so riders who send pings cost no heartbeat traffic.
   const heartbeatTimer = setInterval(() => {
     for (const socket of server.clients) {
-      const silentIntervalCount = silentIntervalCounts.get(socket) ?? 0;
-      silentIntervalCounts.set(socket, silentIntervalCount + 1);
-      if (silentIntervalCount === 1) socket.ping();
-      else if (silentIntervalCount > 1) socket.terminate();
+      const idleIntervalCount = idleIntervalCounts.get(socket) ?? 0;
+      idleIntervalCounts.set(socket, idleIntervalCount + 1);
+      if (idleIntervalCount === 1) socket.ping();
+      else if (idleIntervalCount > 1) socket.terminate();
     }
   }, HEARTBEAT_INTERVAL_MS);
 

@@ -5,20 +5,20 @@ import { type BirpcReturn, createBirpc } from 'birpc';
 /** birpc puts a thrown error in `e`. Structured cloning keeps only its message, stack and cause. */
 interface RpcMessage {
   e?: Error;
-  refusal?: Pick<ApiError, 'code' | 'fields'>;
+  apiError?: Pick<ApiError, 'code' | 'fields'>;
 }
 
 function serializeMessage(message: RpcMessage): RpcMessage {
   if (!(message.e instanceof ApiError)) return message;
   const { code, fields } = message.e;
-  return { ...message, refusal: { code, fields } };
+  return { ...message, apiError: { code, fields } };
 }
 
 function deserializeMessage(message: RpcMessage): RpcMessage {
-  const { e: error, refusal } = message;
-  if (!error || !refusal) return message;
-  const details = { fields: refusal.fields, cause: error.cause };
-  return { ...message, e: new ApiError(refusal.code, error.message, details) };
+  const { e: error, apiError } = message;
+  if (!error || !apiError) return message;
+  const details = { fields: apiError.fields, cause: error.cause };
+  return { ...message, e: new ApiError(apiError.code, error.message, details) };
 }
 
 /** Serves `functions` to the thread at the other end of `port`, and returns that thread's own. */

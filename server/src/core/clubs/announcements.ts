@@ -4,7 +4,7 @@ import type { Announcement } from '@ghatline/domain/clubs/schemas';
 import { truncateText } from '@ghatline/domain/common/text';
 import { ApiError } from '@ghatline/domain/contract/errors';
 import type { UseCase } from '../common/UseCase';
-import { authorizeClubRead, type ClubContext, recordAudit, runWithClubLock } from './clubContext';
+import { authorizeClubRead, type ClubContext, recordAudit, runWithClubLock } from './clubAccess';
 import { notifyAboutClub } from './clubNotifications';
 
 const MAX_PREVIEW_LENGTH = 160;

@@ -2,7 +2,7 @@ import { formatCount } from '@ghatline/domain/common/format';
 import type { Transaction } from '../../ports/Database';
 import type { NotificationDraft } from '../../ports/repositories/NotificationRepository';
 import { notifyUsers } from '../notifications/notifyUsers';
-import type { ClubContext } from './clubContext';
+import type { ClubContext } from './clubAccess';
 
 /** By default it opens the club's screen. `subjectIds` are those besides the club. */
 type ClubNotification = Pick<NotificationDraft, 'kind' | 'title' | 'body'> &
@@ -22,7 +22,7 @@ export async function notifyAboutClub(
 }
 
 function getRequestGroupKey(clubId: string): string {
-  return `club_requests:${clubId}`;
+  return `clubRequests:${clubId}`;
 }
 
 /** Tells the admins about the actor's request. Unread requests to one club share an inbox entry. */

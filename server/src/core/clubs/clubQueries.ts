@@ -11,15 +11,15 @@ import type {
 } from '../../ports/repositories/ClubRepository';
 import type { UseCase } from '../common/UseCase';
 import { resolveCity } from '../maps/places/resolveCity';
-import { CENTRE_OF_INDIA, findSearchOrigin } from '../profile/searchOrigin';
-import { authorizeClubRead, requireClub } from './clubContext';
+import { DEFAULT_SEARCH_ORIGIN, findSearchOrigin } from '../profile/searchOrigin';
+import { authorizeClubRead, requireClub } from './clubAccess';
 
 function getVisiblePendingCount(pendingCount: number, membership: Membership | null): number {
   return hasClubPermission(membership, 'manageMembers') ? pendingCount : 0;
 }
 
 /** The club as the holder of `membership` may see it. */
-export async function presentClub(
+export async function buildClubView(
   { announcements }: Repositories,
   club: ClubRecord,
   membership: OwnMembership | null,
@@ -43,7 +43,7 @@ export async function loadClub(
   const membership = viewerId
     ? await repositories.memberships.findMembership(clubId, viewerId)
     : null;
-  return presentClub(repositories, club, membership);
+  return buildClubView(repositories, club, membership);
 }
 
 export const getClub: UseCase<'getClub'> = ({ database }, { clubId }, { userId }) =>
@@ -70,7 +70,7 @@ export const listClubs: UseCase<'listClubs'> = async (
 ) => {
   const { clubs } = database;
   const origin = scope === 'mine' ? null : await findSearchOrigin(database, userId, { lat, lng });
-  const query = { ...page, userId, origin: origin ?? CENTRE_OF_INDIA };
+  const query = { ...page, userId, origin: origin ?? DEFAULT_SEARCH_ORIGIN };
   const { items, nextCursor } =
     scope === 'mine'
       ? await clubs.listOwnClubs(query, q)

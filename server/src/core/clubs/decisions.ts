@@ -3,9 +3,9 @@ import { getFirstName } from '@ghatline/domain/common/format';
 import { ApiError } from '@ghatline/domain/contract/errors';
 import type { DecisionRecord } from '../../ports/repositories/MembershipRepository';
 import type { UseCase } from '../common/UseCase';
-import { type ClubContext, recordAudit, runWithClubLock } from './clubContext';
+import { type ClubContext, recordAudit, runWithClubLock } from './clubAccess';
 import { markRequestEntriesRead, notifyAboutClub } from './clubNotifications';
-import { OUTSIDER_VALUES, propagateStatusChange } from './membershipChanges';
+import { NON_MEMBER_VALUES, propagateStatusChange } from './membershipChanges';
 
 type DecisionHandler = (context: ClubContext, userIds: string[], reason?: string) => Promise<void>;
 
@@ -28,7 +28,7 @@ const approveRequests: DecisionHandler = async (context, userIds) => {
 const declineRequests: DecisionHandler = async (context, userIds, reason) => {
   const { transaction, club, actorId } = context;
   await transaction.memberships.updateMemberships(club.id, userIds, {
-    ...OUTSIDER_VALUES,
+    ...NON_MEMBER_VALUES,
     status: 'declined',
     declineReason: reason || null,
     decidedBy: actorId,

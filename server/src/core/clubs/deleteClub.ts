@@ -1,7 +1,7 @@
 import type { UseCase } from '../common/UseCase';
 import { notifyUsers } from '../notifications/notifyUsers';
 import { cancelClubRides } from '../rides/releaseRides';
-import { type ClubContext, runWithClubLock } from './clubContext';
+import { type ClubContext, runWithClubLock } from './clubAccess';
 
 export async function deleteLockedClub({ transaction, club, actorId }: ClubContext): Promise<void> {
   const clubId = club.id;

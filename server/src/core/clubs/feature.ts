@@ -6,7 +6,6 @@ import {
   listAnnouncements,
   updateAnnouncement,
 } from './announcements';
-import { deleteClubEmblem, setClubEmblem, updateClub } from './clubEditing';
 import { clubEventHandlers } from './clubEvents';
 import { getClub, listAuditEntries, listClubs } from './clubQueries';
 import { createClub } from './createClub';
@@ -16,6 +15,7 @@ import { joinClub, leaveClub, updateOwnMembership } from './joining';
 import { listClubMilestones } from './milestones';
 import { changeMemberRole, removeMember, unbanMember } from './moderation';
 import { exportClubMembers, getClubMember, listClubMembers } from './roster';
+import { deleteClubEmblem, setClubEmblem, updateClub } from './updateClub';
 
 export const clubFeature: Feature<typeof clubEndpoints> = {
   useCases: {

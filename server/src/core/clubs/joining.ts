@@ -8,12 +8,12 @@ import {
   lockClubContext,
   recordAudit,
   runWithClubLock,
-} from './clubContext';
+} from './clubAccess';
 import { notifyAdminsOfRequest } from './clubNotifications';
 import {
   assignClubRole,
   endMembership,
-  OUTSIDER_VALUES,
+  NON_MEMBER_VALUES,
   propagateStatusChange,
 } from './membershipChanges';
 
@@ -59,7 +59,7 @@ async function withdrawRequest(context: ClubContext): Promise<Membership> {
   const { transaction, club, actorId, actorMembership } = context;
   const status = actorMembership?.wasRemoved ? 'removed' : 'left';
   await transaction.memberships.updateMemberships(club.id, [actorId], {
-    ...OUTSIDER_VALUES,
+    ...NON_MEMBER_VALUES,
     status,
   });
   await propagateStatusChange(context, [actorId]);

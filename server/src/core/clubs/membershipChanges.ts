@@ -4,12 +4,12 @@ import { ApiError } from '@ghatline/domain/contract/errors';
 import type { ClubRecord } from '../../ports/repositories/ClubRepository';
 import type { MembershipChanges } from '../../ports/repositories/MembershipRepository';
 import { releaseClubMemberRides } from '../rides/releaseRides';
-import { type ClubContext, recordAudit } from './clubContext';
+import { type ClubContext, recordAudit } from './clubAccess';
 import { notifyAboutClub } from './clubNotifications';
 import { recordMilestones } from './milestones';
 
 /** What a rider gave to the club for a request or a membership ends with it. */
-export const OUTSIDER_VALUES = {
+export const NON_MEMBER_VALUES = {
   role: 'member',
   answers: [],
   sharePhone: false,
@@ -101,7 +101,7 @@ export async function endMembership(
   const { userId } = target;
   await assertNotLastAdmin(context, target);
   await transaction.memberships.updateMemberships(club.id, [userId], {
-    ...OUTSIDER_VALUES,
+    ...NON_MEMBER_VALUES,
     status: reason,
     wasRemoved: reason !== 'left',
   });

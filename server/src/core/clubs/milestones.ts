@@ -6,7 +6,7 @@ import {
 import type { Transaction } from '../../ports/Database';
 import type { ClubRecord } from '../../ports/repositories/ClubRepository';
 import type { UseCase } from '../common/UseCase';
-import { requireClub } from './clubContext';
+import { requireClub } from './clubAccess';
 import { notifyAboutClub } from './clubNotifications';
 
 interface CompletedClubRide {
@@ -31,7 +31,7 @@ export async function recordMilestones(transaction: Transaction, club: ClubRecor
     title: `${club.name} reached a milestone`,
     body: [...highestByKind.values()].map(formatMilestone).join(' and '),
     path: `/club/${club.id}?tab=about`,
-    groupKey: `club_milestone:${club.id}`,
+    groupKey: `clubMilestone:${club.id}`,
   });
 }
 

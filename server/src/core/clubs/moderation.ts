@@ -1,6 +1,6 @@
 import type { Membership } from '@ghatline/domain/clubs/membership';
 import type { UseCase } from '../common/UseCase';
-import { type ClubContext, recordAudit, runWithClubLock } from './clubContext';
+import { type ClubContext, recordAudit, runWithClubLock } from './clubAccess';
 import { notifyAboutClub } from './clubNotifications';
 import {
   assignClubRole,

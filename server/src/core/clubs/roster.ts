@@ -3,7 +3,7 @@ import { hasClubPermission } from '@ghatline/domain/clubs/policy';
 import { ApiError } from '@ghatline/domain/contract/errors';
 import type { MemberRecord } from '../../ports/repositories/MembershipRepository';
 import type { UseCase } from '../common/UseCase';
-import { authorizeClubRead } from './clubContext';
+import { authorizeClubRead } from './clubAccess';
 import { formatRosterCsv } from './rosterCsv';
 
 function redactMember(record: MemberRecord, isAdminViewer: boolean): ClubMember {

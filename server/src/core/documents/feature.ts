@@ -5,7 +5,7 @@ import {
   getLockerConnection,
   startLockerConnection,
 } from './connectLocker';
-import { getDocumentFile, getDocumentPages, listDocuments } from './documents';
+import { getDocumentFile, getDocumentPages, listDocuments } from './documentQueries';
 import { handleLockerCallback } from './lockerCallback';
 import { disconnectLocker, revokeLockerTokensJob } from './revokeLocker';
 

@@ -3,7 +3,7 @@ import { isLedgerMember, isParticipatingLead } from '@ghatline/domain/expenses/p
 import type { Ledger, LedgerRider } from '@ghatline/domain/expenses/schemas';
 import type { Repositories, Transaction } from '../../ports/Database';
 import { awaitInOrder } from '../common/awaitInOrder';
-import { assertVisible } from '../rides/rideAccess';
+import { assertRideVisible } from '../rides/rideAccess';
 
 /** `riders` includes those who are not members of the ledger. */
 export type LedgerContext = Omit<Ledger, 'entries' | 'settlements'>;
@@ -23,7 +23,7 @@ export async function getLedgerContext(
     expenses.listRiders(rideId),
   );
   if (!ride || !hasMember(riders, userId)) {
-    assertVisible(ride, rideId);
+    assertRideVisible(ride, rideId);
     throw new ApiError('FORBIDDEN', `caller is not a participant of ride ${rideId}`);
   }
   const viewer = { userId, isLead: isParticipatingLead(ride) };

@@ -10,7 +10,7 @@ import type { SettlementRecord } from '../../ports/repositories/SettlementReposi
 import type { UseCase } from '../common/UseCase';
 import { assertLedgerMembers, type LedgerContext, lockLedgerContext } from './ledgerAccess';
 import { reconcileLedger } from './reconcileLedger';
-import { notifySettlementChange } from './settlementNotices';
+import { notifySettlementChange } from './settlementNotifications';
 
 function assertCanSettle({ viewer, rideId }: LedgerContext, transfer: Transfer): void {
   if (canSettleTransfer(viewer, transfer)) return;

@@ -3,9 +3,9 @@ import { generateInviteCode } from '@ghatline/domain/invites/inviteCode';
 import type { Invite, InviteTarget } from '@ghatline/domain/invites/schemas';
 import { canManageRide, canShareRideInvite } from '@ghatline/domain/rides/policy';
 import type { Transaction } from '../../ports/Database';
-import { recordAudit, runWithClubLock } from '../clubs/clubContext';
+import { recordAudit, runWithClubLock } from '../clubs/clubAccess';
 import type { UseCase } from '../common/UseCase';
-import { assertAllowed, lockVisibleRide } from '../rides/rideAccess';
+import { assertRidePermission, lockVisibleRide } from '../rides/rideAccess';
 
 export function buildInvite(publicUrl: string, code: string): Invite {
   return { code, url: `${publicUrl}/i/${code}` };
@@ -48,7 +48,7 @@ export const getRideInvite: UseCase<'getRideInvite'> = async (
 ) => {
   const code = await database.runInTransaction(async (transaction) => {
     const ride = await lockVisibleRide(transaction, rideId, userId);
-    assertAllowed(ride, rotate ? canManageRide : canShareRideInvite);
+    assertRidePermission(ride, rotate ? canManageRide : canShareRideInvite);
     if (rotate) transaction.publishEvent({ type: 'ride_changed', rideId });
     return getOrCreateCode(transaction, { kind: 'ride', id: rideId }, rotate);
   });

@@ -11,7 +11,7 @@ import { getIpRateLimit } from '../common/ipRateLimit';
 import type { AnonymousCaller, UseCase } from '../common/UseCase';
 import { addParticipant } from '../rides/joinRide';
 
-const USER_GUESS_LIMIT: RateLimit = {
+const USER_ATTEMPT_LIMIT: RateLimit = {
   name: 'wrong_invite_codes_per_user',
   maxCount: 15,
   windowSeconds: 900,
@@ -48,7 +48,7 @@ export async function resolveInvite(
     [getIpRateLimit(dependencies, 'wrong_invite_codes'), ipAddress],
   ];
   // The user's limit comes first, so that one rider cannot exhaust a carrier's shared address.
-  if (userId) limits.unshift([USER_GUESS_LIMIT, userId]);
+  if (userId) limits.unshift([USER_ATTEMPT_LIMIT, userId]);
 
   for (const [limit, subject] of limits) await rateLimiter.consumeAttempt(limit, subject);
   const code = parseInviteCode(text);

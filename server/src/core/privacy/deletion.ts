@@ -2,7 +2,7 @@ import { clubRoleSchema } from '@ghatline/domain/clubs/membership';
 import { addMilliseconds, HOUR_MS } from '@ghatline/domain/common/time';
 import type { Transaction } from '../../ports/Database';
 import { revokeSessions } from '../auth/sessions';
-import { lockClubContext } from '../clubs/clubContext';
+import { lockClubContext } from '../clubs/clubAccess';
 import { deleteLockedClub } from '../clubs/deleteClub';
 import { leaveLockedClub } from '../clubs/joining';
 import type { Job } from '../common/Job';

@@ -15,8 +15,8 @@ async function locateCity(
 ): Promise<Pick<User, 'cityLat' | 'cityLng'>> {
   const { city: currentCity, cityLat, cityLng } = await users.lockUser(userId);
   if (city === currentCity && cityLat !== null) return { cityLat, cityLng };
-  const centre = await resolveCity(places, city);
-  return { cityLat: centre?.lat ?? null, cityLng: centre?.lng ?? null };
+  const center = await resolveCity(places, city);
+  return { cityLat: center?.lat ?? null, cityLng: center?.lng ?? null };
 }
 
 export const updateProfile: UseCase<'updateProfile'> = ({ database }, input, { userId }) =>
@@ -28,9 +28,9 @@ export const updateProfile: UseCase<'updateProfile'> = ({ database }, input, { u
     }
     if (!changes.city) return transaction.users.updateUser(userId, changes);
 
-    const centre =
+    const center =
       cityLat === undefined || cityLng === undefined
         ? await locateCity(transaction, userId, changes.city)
         : { cityLat, cityLng };
-    return transaction.users.updateUser(userId, { ...changes, ...centre });
+    return transaction.users.updateUser(userId, { ...changes, ...center });
   });

@@ -8,7 +8,7 @@ import type { UseCase } from '../common/UseCase';
 import { resolveCity } from '../maps/places/resolveCity';
 import { loadRidePage } from '../rides/rideQueries';
 import { loadRiderStats } from '../tracking/stats';
-import { CENTRE_OF_INDIA, findSearchOrigin } from './searchOrigin';
+import { DEFAULT_SEARCH_ORIGIN, findSearchOrigin } from './searchOrigin';
 
 async function getVisibleProfile(
   { riderProfiles }: Repositories,
@@ -56,7 +56,7 @@ export const listNearbyRiders: UseCase<'listNearbyRiders'> = async (
   const city = input.q ? await resolveCity(database.places, input.q) : null;
   const searchTexts = [input.q, city?.label].flatMap((text) => text || []);
   const { items, nextCursor } = await database.riderProfiles.listNearbyRiders(
-    { viewerId: userId, origin: origin ?? CENTRE_OF_INDIA, searchTexts },
+    { viewerId: userId, origin: origin ?? DEFAULT_SEARCH_ORIGIN, searchTexts },
     input,
   );
   return {

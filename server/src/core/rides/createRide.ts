@@ -7,11 +7,11 @@ import { listWeeklyTimes } from '@ghatline/domain/rides/schedule';
 import type { Ride } from '@ghatline/domain/rides/schemas';
 import type { Repositories } from '../../ports/Database';
 import type { UseCase } from '../common/UseCase';
-import { buildRoute } from '../maps/buildRoute';
 import { labelWaypoints } from '../maps/places/labels';
+import { buildRoute } from '../maps/routes/buildRoute';
 import { scheduleReminders } from './reminders';
 import { lockSchedulingClub } from './rideAccess';
-import { announceClubRide } from './rideNotices';
+import { notifyClubOfRide } from './rideNotifications';
 import { getRideDetail } from './rideQueries';
 
 /** The result of an earlier request with the same id, if there was one. */
@@ -60,7 +60,7 @@ export const createRide: UseCase<'createRide'> = async (dependencies, input, { u
     }
 
     const ride = await getRideDetail(transaction, firstRideId, userId);
-    await announceClubRide(transaction, ride, repeatCount);
+    await notifyClubOfRide(transaction, ride, repeatCount);
     transaction.publishEvent({ type: 'ride_changed', rideId: ride.id });
     return ride;
   });

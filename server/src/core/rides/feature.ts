@@ -11,7 +11,7 @@ import { getRide, getRideRoute, listRides } from './rideQueries';
 import { approveParticipants, declineParticipants, listRideRequests } from './rideRequests';
 import { setParticipantRole } from './rideRoles';
 import { cancelRide, endRide, startRide } from './rideStates';
-import { sendRideSmsJob, sendUnreadNoticeSmsJob } from './smsFallback';
+import { sendRideSmsJob, queueFallbackSmsJob } from './smsFallback';
 import { handOverRide, takeOverRide } from './transferRide';
 import { updateRide } from './updateRide';
 
@@ -39,7 +39,7 @@ export const rideFeature: Feature<typeof rideEndpoints> = {
     removeParticipant,
     setCheckIn,
   },
-  jobs: [sendRideReminderJob, sendUnreadNoticeSmsJob, sendRideSmsJob],
+  jobs: [sendRideReminderJob, queueFallbackSmsJob, sendRideSmsJob],
   eventHandlers: {
     ride_changed: broadcastRideChange,
     ride_state_changed: broadcastRideChange,

@@ -4,7 +4,7 @@ import { findJoinRefusal, getJoinStatus } from '@ghatline/domain/rides/policy';
 import type { ParticipantStatus } from '@ghatline/domain/rides/schemas';
 import type { Transaction } from '../../ports/Database';
 import type { UseCase } from '../common/UseCase';
-import { notifyJoinRequest } from './participantNotices';
+import { notifyJoinRequest } from './participantNotifications';
 import { lockVisibleRide } from './rideAccess';
 import { publishParticipantChanges } from './rideEvents';
 
@@ -22,8 +22,8 @@ export async function addParticipant(
   const { participants, users, now } = transaction;
   await users.lockUser(userId);
   const ride = await lockVisibleRide(transaction, rideId, userId, hasCode);
-  const refusal = findJoinRefusal(ride, hasCode);
-  if (refusal) throw new ApiError(refusal, `caller cannot join ${ride.state} ride ${rideId}`);
+  const errorCode = findJoinRefusal(ride, hasCode);
+  if (errorCode) throw new ApiError(errorCode, `caller cannot join ${ride.state} ride ${rideId}`);
   if (ride.viewer.status && ride.viewer.status !== 'left') return { status: ride.viewer.status };
 
   const status = getJoinStatus(ride);

@@ -4,8 +4,8 @@ import type { RideHeader } from '@ghatline/domain/rides/schemas';
 import type { Transaction } from '../../ports/Database';
 import type { UseCase } from '../common/UseCase';
 import { stopSharing } from '../tracking/consent';
-import { notifyRemoval } from './participantNotices';
-import { assertRideState, assertVisible, lockManagedRide } from './rideAccess';
+import { notifyRemoval } from './participantNotifications';
+import { assertRideState, assertRideVisible, lockManagedRide } from './rideAccess';
 import { publishParticipantChanges } from './rideEvents';
 import { ensureLead } from './rideRoles';
 import { promoteFromWaitlist } from './waitlist';
@@ -42,7 +42,7 @@ export const leaveRide: UseCase<'leaveRide'> = ({ database }, { rideId }, { user
     const ride = await transaction.rides.findRide(rideId, userId);
     // Checked first, because leaving hides a private ride and a retry must still succeed.
     if (ride?.viewer.status === 'left') return { status: 'left' };
-    assertVisible(ride, rideId);
+    assertRideVisible(ride, rideId);
     assertRideState(ride, 'planned', 'active');
     assertNotCreator(ride, userId);
     if (isSignedUp(ride)) await releaseParticipant(transaction, ride, userId, { isRemoval: false });

@@ -5,7 +5,7 @@ import type { NotificationDraft } from '../../ports/repositories/NotificationRep
 import { notifyUsers } from '../notifications/notifyUsers';
 import { type RideSmsKey, scheduleSmsFallback } from './smsFallback';
 
-export interface RideNotice extends Pick<
+export interface RideNotification extends Pick<
   NotificationDraft,
   'kind' | 'title' | 'body' | 'groupKey' | 'idempotencyKey'
 > {
@@ -13,7 +13,7 @@ export interface RideNotice extends Pick<
   path?: string;
   /** The riders whom the text names. */
   quotedUserIds?: string[];
-  /** The SMS that follows if the notice stays unread. */
+  /** The SMS that follows if the notification stays unread. */
   smsKey?: RideSmsKey;
 }
 
@@ -22,7 +22,7 @@ export async function notifyAboutRide(
   transaction: Transaction,
   ride: RideHeader,
   userIds: string[],
-  { path = `/ride/${ride.id}`, quotedUserIds = [], smsKey, ...text }: RideNotice,
+  { path = `/ride/${ride.id}`, quotedUserIds = [], smsKey, ...text }: RideNotification,
 ): Promise<void> {
   if (isRideExpired(ride, transaction.now)) return;
   const subjectIds = [ride.id, ...(ride.clubId ? [ride.clubId] : []), ...quotedUserIds];

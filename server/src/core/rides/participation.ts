@@ -4,7 +4,7 @@ import { canCheckInOthers, hasJoinedRide, isSignedUp } from '@ghatline/domain/ri
 import { getStartWindowOpening, isStartWindowOpen } from '@ghatline/domain/rides/schedule';
 import type { UseCase } from '../common/UseCase';
 import { stopSharing } from '../tracking/consent';
-import { assertAllowed, assertRideState, lockVisibleRide } from './rideAccess';
+import { assertRidePermission, assertRideState, lockVisibleRide } from './rideAccess';
 import { publishParticipantChanges } from './rideEvents';
 import { getRideDetail } from './rideQueries';
 import { getJoinedParticipant } from './rideRoles';
@@ -18,7 +18,7 @@ export const updateParticipation: UseCase<'updateParticipation'> = (
     // The rider's lock keeps the chosen bike from being deleted meanwhile.
     await transaction.users.lockUser(userId);
     const ride = await lockVisibleRide(transaction, rideId, userId);
-    assertAllowed(ride, isSignedUp);
+    assertRidePermission(ride, isSignedUp);
     assertRideState(ride, 'planned', 'active');
     if (changes.bikeId) {
       const bikes = await transaction.bikes.listBikes(userId);
@@ -38,7 +38,7 @@ export const setCheckIn: UseCase<'setCheckIn'> = (
 ) =>
   database.runInTransaction(async (transaction) => {
     const ride = await lockVisibleRide(transaction, rideId, caller.userId);
-    assertAllowed(ride, userId === caller.userId ? hasJoinedRide : canCheckInOthers);
+    assertRidePermission(ride, userId === caller.userId ? hasJoinedRide : canCheckInOthers);
     assertRideState(ride, 'planned', 'active');
     if (!isStartWindowOpen(ride, transaction.now)) {
       const opensAt = getStartWindowOpening(ride).toISOString();

@@ -4,7 +4,7 @@ import { isRideExpired } from '@ghatline/domain/rides/schedule';
 import type { RideHeader } from '@ghatline/domain/rides/schemas';
 import type { Transaction } from '../../ports/Database';
 import { releaseParticipant } from './leaveRide';
-import { notifyNewCreator } from './participantNotices';
+import { notifyNewCreator } from './participantNotifications';
 import { revokeRole } from './rideRoles';
 import { cancelRides, completeRide } from './rideStates';
 import { transferRide } from './transferRide';
@@ -26,7 +26,10 @@ async function findSuccessorId(
  * Puts someone else in charge of a locked ride, if its viewer is the creator. With nobody left to
  * take it, the ride is closed and null is returned.
  */
-async function passOnRide(transaction: Transaction, ride: RideHeader): Promise<RideHeader | null> {
+async function reassignRide(
+  transaction: Transaction,
+  ride: RideHeader,
+): Promise<RideHeader | null> {
   if (!isRideCreator(ride)) return ride;
   const successorId = await findSuccessorId(transaction, ride);
   if (!successorId) {
@@ -44,7 +47,7 @@ export async function releaseUserRides(transaction: Transaction, userId: string)
   const { rides } = transaction;
   const openRides = await rides.findRides(await rides.lockOpenRides({ userId }), userId);
   for (const openRide of openRides.filter(isSignedUp)) {
-    const ride = await passOnRide(transaction, openRide);
+    const ride = await reassignRide(transaction, openRide);
     if (ride) await releaseParticipant(transaction, ride, userId, { isRemoval: false });
   }
 }
@@ -67,7 +70,7 @@ export async function releaseClubMemberRides(
   // Every ride is locked, not only the rider's, so that a concurrent join is seen or refused.
   const clubRides = await rides.findRides(await rides.lockOpenRides({ clubId }), userId);
   for (const clubRide of clubRides.filter(isSignedUp)) {
-    const ride = await passOnRide(transaction, clubRide);
+    const ride = await reassignRide(transaction, clubRide);
     if (!ride) continue;
     const isRemoval = reason !== 'left';
     if (ride.visibility === 'public' && !isRemoval) await revokeRole(transaction, ride, userId);

@@ -9,7 +9,7 @@ import { awaitInOrder } from '../common/awaitInOrder';
 
 type RidePermission = (ride: RideAccess) => boolean;
 
-export function assertVisible<Ride extends RideAccess>(
+export function assertRideVisible<Ride extends RideAccess>(
   ride: Ride | null,
   rideId: string,
   hasCode = false,
@@ -19,7 +19,7 @@ export function assertVisible<Ride extends RideAccess>(
   }
 }
 
-export function assertAllowed(ride: RideHeader, isAllowed: RidePermission): void {
+export function assertRidePermission(ride: RideHeader, isAllowed: RidePermission): void {
   if (!isAllowed(ride)) {
     throw new ApiError('FORBIDDEN', `caller fails ${isAllowed.name} for ride ${ride.id}`);
   }
@@ -41,7 +41,7 @@ export async function getVisibleRide(
   hasCode = false,
 ): Promise<RideRecord> {
   const ride = await rides.findRide(rideId, userId);
-  assertVisible(ride, rideId, hasCode);
+  assertRideVisible(ride, rideId, hasCode);
   return ride;
 }
 
@@ -77,7 +77,7 @@ export async function lockManagedRide(
   userId: string,
 ): Promise<RideRecord> {
   const ride = await lockVisibleRide(transaction, rideId, userId);
-  assertAllowed(ride, canManageRide);
+  assertRidePermission(ride, canManageRide);
   assertRideState(ride, 'planned', 'active');
   return ride;
 }

@@ -12,7 +12,7 @@ import type { Repositories } from '../../ports/Database';
 import type { RideFilter } from '../../ports/repositories/RideRepository';
 import type { UseCase } from '../common/UseCase';
 import { findSearchOrigin } from '../profile/searchOrigin';
-import { assertVisible, getVisibleRide } from './rideAccess';
+import { assertRideVisible, getVisibleRide } from './rideAccess';
 
 const NEARBY_RADIUS_KM = 150;
 
@@ -27,7 +27,7 @@ export async function getRideDetail(
   isAuthorized = false,
 ): Promise<Ride> {
   const ride = await rides.findRideDetail(rideId, userId);
-  if (!ride || !isAuthorized) assertVisible(ride, rideId);
+  if (!ride || !isAuthorized) assertRideVisible(ride, rideId);
   const ownEntry = ride.participants.find((participant) => participant.userId === userId);
   const waitlist = ride.participants.filter(({ status }) => status === 'waitlisted');
   const canViewExpenses = isLedgerMember({

@@ -5,8 +5,8 @@ import { canManageRide, countFreeSlots } from '@ghatline/domain/rides/policy';
 import type { RideHeader } from '@ghatline/domain/rides/schemas';
 import type { Transaction } from '../../ports/Database';
 import type { UseCase } from '../common/UseCase';
-import { notifyApproval, notifyDecline } from './participantNotices';
-import { assertAllowed, getVisibleRide, lockManagedRide } from './rideAccess';
+import { notifyApproval, notifyDecline } from './participantNotifications';
+import { assertRidePermission, getVisibleRide, lockManagedRide } from './rideAccess';
 import { publishParticipantChanges } from './rideEvents';
 
 /** `decidedUserIds` is in request order, so that the earliest request gets the last slot. */
@@ -53,7 +53,7 @@ export const listRideRequests: UseCase<'listRideRequests'> = async (
   { rideId, ...page },
   { userId },
 ) => {
-  assertAllowed(await getVisibleRide(database, rideId, userId), canManageRide);
+  assertRidePermission(await getVisibleRide(database, rideId, userId), canManageRide);
   return database.participants.listRequests(rideId, page);
 };
 

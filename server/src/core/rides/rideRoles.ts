@@ -3,7 +3,7 @@ import type { RideHeader, RideRole } from '@ghatline/domain/rides/schemas';
 import type { Transaction } from '../../ports/Database';
 import type { ParticipantRecord } from '../../ports/repositories/ParticipantRepository';
 import type { UseCase } from '../common/UseCase';
-import { notifyRoleChange } from './participantNotices';
+import { notifyRoleChange } from './participantNotifications';
 import { lockManagedRide } from './rideAccess';
 import { publishParticipantChanges } from './rideEvents';
 import { getRideDetail } from './rideQueries';

@@ -8,24 +8,24 @@ import type { Transaction } from '../../ports/Database';
 import type { UseCase } from '../common/UseCase';
 import { creditRide } from '../tracking/rideCredit';
 import {
-  assertAllowed,
+  assertRidePermission,
   assertRideState,
-  assertVisible,
+  assertRideVisible,
   lockRideAndClub,
   lockRidesInScope,
   lockVisibleRide,
 } from './rideAccess';
-import { notifyCancellations, notifyRideStart } from './rideNotices';
+import { notifyCancellations, notifyRideStart } from './rideNotifications';
 import { getRideDetail } from './rideQueries';
 
 /** After a longer wait for a signal, the ride may be over, so its start is recorded silently. */
-const MAX_START_NOTICE_DELAY_MS = HOUR_MS;
+const MAX_START_NOTIFICATION_DELAY_MS = HOUR_MS;
 
 export const startRide: UseCase<'startRide'> = ({ database }, { rideId, startedAt }, { userId }) =>
   database.runInTransaction(async (transaction) => {
     const { rides, participants, now } = transaction;
     const ride = await lockVisibleRide(transaction, rideId, userId);
-    assertAllowed(ride, canManageRide);
+    assertRidePermission(ride, canManageRide);
     if (ride.state !== 'active') {
       assertRideState(ride, 'planned');
       const startTime = startedAt && new Date(startedAt) < now ? new Date(startedAt) : now;
@@ -42,7 +42,7 @@ export const startRide: UseCase<'startRide'> = ({ database }, { rideId, startedA
         await transaction.tracking.beginSharing(rideId, userId);
       }
       transaction.publishEvent({ type: 'ride_state_changed', rideId, state: 'active' });
-      if (getElapsedMs(startTime, now) <= MAX_START_NOTICE_DELAY_MS) {
+      if (getElapsedMs(startTime, now) <= MAX_START_NOTIFICATION_DELAY_MS) {
         await notifyRideStart(transaction, ride);
       }
     }
@@ -76,8 +76,8 @@ export const endRide: UseCase<'endRide'> = async (
   await pingRelay.flushRide(rideId);
   return database.runInTransaction(async (transaction) => {
     const ride = await lockRideAndClub(transaction, rideId, userId);
-    assertVisible(ride, rideId);
-    assertAllowed(ride, canManageRide);
+    assertRideVisible(ride, rideId);
+    assertRidePermission(ride, canManageRide);
     if (ride.state !== 'completed') {
       assertRideState(ride, 'active');
       await completeRide(transaction, ride, absentUserIds);
@@ -109,7 +109,7 @@ export const cancelRide: UseCase<'cancelRide'> = (
 ) =>
   database.runInTransaction(async (transaction) => {
     const ride = await lockVisibleRide(transaction, rideId, userId);
-    assertAllowed(ride, isRideCreator);
+    assertRidePermission(ride, isRideCreator);
     assertRideState(ride, 'planned', 'cancelled');
     const rides = await lockRidesInScope(transaction, ride, scope, isRideCreator);
     const plannedRides = rides.filter(({ state }) => state === 'planned');

@@ -47,8 +47,8 @@ export const sendRideSmsJob: Job<{ rideId: string; userId: string; smsKey: RideS
   },
 };
 
-export const sendUnreadNoticeSmsJob: Job<SmsFallback> = {
-  name: 'sendUnreadNoticeSms',
+export const queueFallbackSmsJob: Job<SmsFallback> = {
+  name: 'queueFallbackSms',
   run: ({ database }, { rideId, batchId, smsKey }) =>
     database.runInTransaction(async (transaction) => {
       const { rides, participants, notifications } = transaction;
@@ -67,7 +67,7 @@ export const sendUnreadNoticeSmsJob: Job<SmsFallback> = {
 };
 
 export function scheduleSmsFallback(transaction: Transaction, fallback: SmsFallback): void {
-  transaction.enqueueJob(sendUnreadNoticeSmsJob, fallback, {
+  transaction.enqueueJob(queueFallbackSmsJob, fallback, {
     runAt: addMilliseconds(transaction.now, UNREAD_TIMEOUT_MS),
     // An SMS states the ride's current time and meeting point, so a burst of edits needs one.
     key: fallback.smsKey === 'rideChanged' ? `rideChangedSms:${fallback.rideId}` : undefined,

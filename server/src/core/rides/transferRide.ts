@@ -3,8 +3,8 @@ import { canTakeOverRide, countFreeSlots, isRideCreator } from '@ghatline/domain
 import type { RideHeader } from '@ghatline/domain/rides/schemas';
 import type { Transaction } from '../../ports/Database';
 import type { UseCase } from '../common/UseCase';
-import { notifyNewCreator, notifyTakeover } from './participantNotices';
-import { assertAllowed, assertRideState, lockVisibleRide } from './rideAccess';
+import { notifyNewCreator, notifyTakeover } from './participantNotifications';
+import { assertRidePermission, assertRideState, lockVisibleRide } from './rideAccess';
 import { publishParticipantChanges } from './rideEvents';
 import { getRideDetail } from './rideQueries';
 import { assignRideRole, ensureLead, getJoinedParticipant } from './rideRoles';
@@ -47,7 +47,7 @@ export const handOverRide: UseCase<'handOverRide'> = ({ database }, { rideId, us
   database.runInTransaction(async (transaction) => {
     const ride = await lockVisibleRide(transaction, rideId, caller.userId);
     if (ride.creatorId !== userId) {
-      assertAllowed(ride, isRideCreator);
+      assertRidePermission(ride, isRideCreator);
       assertRideState(ride, 'planned', 'active');
       const successor = await getJoinedParticipant(transaction, rideId, userId);
       if (ride.clubId && !successor.clubRole) {
@@ -61,7 +61,7 @@ export const handOverRide: UseCase<'handOverRide'> = ({ database }, { rideId, us
 export const takeOverRide: UseCase<'takeOverRide'> = ({ database }, { rideId }, { userId }) =>
   database.runInTransaction(async (transaction) => {
     const ride = await lockVisibleRide(transaction, rideId, userId);
-    assertAllowed(ride, canTakeOverRide);
+    assertRidePermission(ride, canTakeOverRide);
     assertRideState(ride, 'planned', 'active');
     if (!isRideCreator(ride)) {
       await transferRide(transaction, ride, userId);

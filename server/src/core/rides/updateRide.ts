@@ -11,18 +11,18 @@ import type { Transaction } from '../../ports/Database';
 import type { RideChanges, RideRecord } from '../../ports/repositories/RideRepository';
 import type { Dependencies } from '../common/Dependencies';
 import type { UseCase } from '../common/UseCase';
-import { buildRoute } from '../maps/buildRoute';
 import { labelWaypoints } from '../maps/places/labels';
+import { buildRoute } from '../maps/routes/buildRoute';
 import { scheduleReminders } from './reminders';
 import {
-  assertAllowed,
+  assertRidePermission,
   assertRideState,
   getVisibleRide,
   lockManagedRide,
   lockRidesInScope,
   lockSchedulingClub,
 } from './rideAccess';
-import { announceClubRide, notifyRideChanges, type RideEdit } from './rideNotices';
+import { notifyClubOfRide, notifyRideChanges, type RideEdit } from './rideNotifications';
 import { getRideDetail } from './rideQueries';
 import { admitPendingRiders } from './rideRequests';
 import { promoteFromWaitlist } from './waitlist';
@@ -35,7 +35,7 @@ async function buildRouteChanges(
 ): Promise<Pick<RideChanges, 'waypoints' | 'route'>> {
   if (!newWaypoints && routePolyline === undefined) return {};
   const ride = await getVisibleRide(dependencies.database, rideId, userId);
-  assertAllowed(ride, canManageRide);
+  assertRidePermission(ride, canManageRide);
 
   const waypoints = newWaypoints ?? ride.waypoints;
   const isRenaming = routePolyline === undefined && haveSamePositions(ride.waypoints, waypoints);
@@ -67,7 +67,7 @@ function assertCapacity({ joinedCount }: RideRecord, capacity: number): void {
 }
 
 async function assertClubChange(transaction: Transaction, ride: RideRecord): Promise<void> {
-  assertAllowed(ride, isRideCreator);
+  assertRidePermission(ride, isRideCreator);
   assertRideState(ride, 'planned');
   const participants = await transaction.participants.listParticipants(ride.id);
   const bannedRider = participants.find(({ isBanned }) => isBanned);
@@ -128,7 +128,7 @@ export const updateRide: UseCase<'updateRide'> = async (dependencies, input, { u
 
     const ride = await getRideDetail(transaction, rideId, userId, true);
     const isNewToClub = firstRide.visibility === 'private' || firstRide.clubId !== ride.clubId;
-    if (isNewToClub) await announceClubRide(transaction, ride, edits.length);
+    if (isNewToClub) await notifyClubOfRide(transaction, ride, edits.length);
     return ride;
   });
 };

@@ -1,7 +1,7 @@
 import { listUserIds } from '@ghatline/domain/rides/participants';
 import type { RideHeader } from '@ghatline/domain/rides/schemas';
 import type { Transaction } from '../../ports/Database';
-import { notifyPromotion } from './participantNotices';
+import { notifyPromotion } from './participantNotifications';
 import { publishParticipantChanges } from './rideEvents';
 import { ensureLead } from './rideRoles';
 

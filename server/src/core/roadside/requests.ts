@@ -5,7 +5,7 @@ import { NATIONAL_HIGHWAY_HELPLINE } from '@ghatline/domain/roadside/schemas';
 import type { Repositories } from '../../ports/Database';
 import type { RateLimit } from '../../ports/RateLimiter';
 import type { ClubRecord } from '../../ports/repositories/ClubRepository';
-import { requireClub } from '../clubs/clubContext';
+import { requireClub } from '../clubs/clubAccess';
 import type { UseCase } from '../common/UseCase';
 import { labelCoordinate } from '../maps/places/labels';
 

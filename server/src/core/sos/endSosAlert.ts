@@ -3,7 +3,7 @@ import type { Transaction } from '../../ports/Database';
 import type { UseCase } from '../common/UseCase';
 import { getVisibleAlert, loadAlertView } from './alertAccess';
 import { notifyGroup } from './groupDelivery';
-import { enqueueEndNotices } from './smsDelivery';
+import { enqueueEndMessages } from './smsDelivery';
 
 /** Ends the alerts of `userId` that were live at `createdAt`, and tells their recipients. */
 export async function endAlerts(
@@ -12,7 +12,7 @@ export async function endAlerts(
   state: SosEndState,
 ): Promise<void> {
   for (const alertId of await transaction.sos.endAlerts(filter, state, transaction.now)) {
-    await enqueueEndNotices(transaction, alertId);
+    await enqueueEndMessages(transaction, alertId);
     await notifyGroup(transaction, await getVisibleAlert(transaction, alertId, filter.userId));
   }
 }

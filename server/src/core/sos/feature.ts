@@ -1,6 +1,7 @@
 import type { sosEndpoints } from '@ghatline/domain/sos/endpoints';
 import type { Feature } from '../common/Feature';
 import { getSosAlert, listSosAlerts } from './alertQueries';
+import { confirmSosAlert, respondToSosAlert } from './alertResponses';
 import { getSosAudience } from './audience';
 import {
   addEmergencyContact,
@@ -16,7 +17,6 @@ import {
   sendSosPushJob,
 } from './groupDelivery';
 import { updateSosLocation } from './position';
-import { confirmSosAlert, respondToSosAlert } from './receiving';
 import { sendSosAlert } from './sendSosAlert';
 import { queueUnconfirmedRidersJob, sendContactSmsJob, sendRiderSmsJob } from './smsDelivery';
 import { getSosPage } from './sosPage';

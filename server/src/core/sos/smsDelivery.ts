@@ -14,7 +14,7 @@ import { PermanentSmsError, type SmsMessage } from '../../ports/SmsSender';
 import type { Dependencies } from '../common/Dependencies';
 import { type Job, URGENT_RETRY_INTERVAL_MS } from '../common/Job';
 
-type SmsJob = Job<{ recipientId: string; isEndNotice: boolean }>;
+type SmsJob = Job<{ recipientId: string; isEndMessage: boolean }>;
 
 /** A skipped SMS counts too: an attempt that timed out may have been delivered. */
 const ALERTED_STATUSES: SmsStatus[] = ['sent', 'skipped'];
@@ -51,7 +51,7 @@ async function attemptSms(
   }
 }
 
-/** Under the alert's lock, so that either this or the alert's end enqueues the end notice. */
+/** Under the alert's lock, so that either this or the alert's end enqueues the end message. */
 function recordSmsStatus(
   { database }: Dependencies,
   recipient: SmsRecipient,
@@ -61,14 +61,14 @@ function recordSmsStatus(
     const alert = await transaction.sos.lockAlert(recipient.alertId);
     await transaction.sos.setSmsStatus(recipient.id, status);
     if (alert && alert.state !== 'active' && ALERTED_STATUSES.includes(status)) {
-      enqueueSmsJobs(transaction, [recipient], { isEndNotice: true });
+      enqueueSmsJobs(transaction, [recipient], { isEndMessage: true });
     }
   });
 }
 
 const deliverSms: SmsJob['run'] = async (
   dependencies,
-  { recipientId, isEndNotice },
+  { recipientId, isEndMessage },
   { isLast },
 ) => {
   const { database, timeSource } = dependencies;
@@ -76,7 +76,7 @@ const deliverSms: SmsJob['run'] = async (
   const alert = recipient && (await database.sos.findAlert(recipient.alertId));
   if (!recipient || !alert) return;
 
-  if (isEndNotice) {
+  if (isEndMessage) {
     await attemptSms(dependencies, recipient, renderEndSms(alert));
     return;
   }
@@ -109,11 +109,11 @@ export const sendRiderSmsJob: SmsJob = {
 function enqueueSmsJobs(
   transaction: Transaction,
   recipients: RecipientKey[],
-  { isEndNotice }: { isEndNotice: boolean },
+  { isEndMessage }: { isEndMessage: boolean },
 ): void {
   for (const { id, kind } of recipients) {
     const job = kind === 'contact' ? sendContactSmsJob : sendRiderSmsJob;
-    transaction.enqueueJob(job, { recipientId: id, isEndNotice });
+    transaction.enqueueJob(job, { recipientId: id, isEndMessage });
   }
 }
 
@@ -125,7 +125,7 @@ export const queueUnconfirmedRidersJob: Job<{ alertId: string }> = {
       const alert = await transaction.sos.lockAlert(alertId);
       if (!alert || !isAlertLive(alert, transaction.now)) return;
       const riders = await transaction.sos.queueUnconfirmedRiders(alertId);
-      enqueueSmsJobs(transaction, riders, { isEndNotice: false });
+      enqueueSmsJobs(transaction, riders, { isEndMessage: false });
     }),
 };
 
@@ -136,14 +136,14 @@ export async function startSmsDelivery(
   riderIds: string[],
 ): Promise<void> {
   const contacts = await transaction.sos.insertRecipients(alert.id, alert.userId, riderIds);
-  enqueueSmsJobs(transaction, contacts, { isEndNotice: false });
+  enqueueSmsJobs(transaction, contacts, { isEndMessage: false });
   if (riderIds.length === 0) return;
   const runAt = addMilliseconds(transaction.now, CONFIRMATION_TIMEOUT_MS);
   transaction.enqueueJob(queueUnconfirmedRidersJob, { alertId: alert.id }, { runAt });
 }
 
-/** A recipient whose SMS is still in progress gets the notice from `recordSmsStatus`. */
-export async function enqueueEndNotices(transaction: Transaction, alertId: string): Promise<void> {
+/** A recipient whose SMS is still in progress gets the message from `recordSmsStatus`. */
+export async function enqueueEndMessages(transaction: Transaction, alertId: string): Promise<void> {
   const recipients = await transaction.sos.listRecipientKeys(alertId, ALERTED_STATUSES);
-  enqueueSmsJobs(transaction, recipients, { isEndNotice: true });
+  enqueueSmsJobs(transaction, recipients, { isEndMessage: true });
 }

@@ -4,9 +4,9 @@ import { hasJoinedRide } from '@ghatline/domain/rides/policy';
 import { isPlausibleDistance } from '@ghatline/domain/tracking/distance';
 import type { UseCase } from '../common/UseCase';
 import {
-  assertAllowed,
+  assertRidePermission,
   assertRideState,
-  assertVisible,
+  assertRideVisible,
   lockRideAndClub,
 } from '../rides/rideAccess';
 import { reviseRideCredit } from './rideCredit';
@@ -19,8 +19,8 @@ export const reportDistance: UseCase<'reportDistance'> = (
   database.runInTransaction(async (transaction) => {
     const { tracking, now } = transaction;
     const ride = await lockRideAndClub(transaction, rideId, userId);
-    assertVisible(ride, rideId);
-    assertAllowed(ride, hasJoinedRide);
+    assertRideVisible(ride, rideId);
+    assertRidePermission(ride, hasJoinedRide);
     assertRideState(ride, 'active', 'completed');
 
     const { startedAt, endedAt } = await tracking.getTimeline(rideId, now);

@@ -44,13 +44,13 @@ async function updateActualKm(
 export async function creditRide(transaction: Transaction, ride: RideHeader): Promise<void> {
   const { id: rideId, clubId } = ride;
   const { actualKm, userIds } = await updateActualKm(transaction, ride);
-  const figures = [formatCount(userIds.length, 'rider')];
-  if (actualKm > 0) figures.unshift(formatKilometres(actualKm));
+  const summaryParts = [formatCount(userIds.length, 'rider')];
+  if (actualKm > 0) summaryParts.unshift(formatKilometres(actualKm));
   const recipientIds = userIds.filter((userId) => userId !== ride.viewer.userId);
   await notifyUsers(transaction, recipientIds, {
     kind: 'ride_completed',
     title: `${ride.title} is complete`,
-    body: `${figures.join(', ')}. See the summary and settle up.`,
+    body: `${summaryParts.join(', ')}. See the summary and settle up.`,
     path: `/ride/${rideId}`,
     subjectIds: clubId ? [rideId, clubId] : [rideId],
   });

@@ -1,7 +1,7 @@
 import { ApiError } from '@ghatline/domain/contract/errors';
 import { hasJoinedRide } from '@ghatline/domain/rides/policy';
 import type { UseCase } from '../common/UseCase';
-import { assertAllowed, getVisibleRide } from '../rides/rideAccess';
+import { assertRidePermission, getVisibleRide } from '../rides/rideAccess';
 
 export const sendPing: UseCase<'sendPing'> = async (
   { database, pingRelay, pushRelay },
@@ -13,7 +13,7 @@ export const sendPing: UseCase<'sendPing'> = async (
   } catch (error) {
     // The relay knows only who has joined, and a caller who can see the ride is due a 403.
     if (error instanceof ApiError && error.code === 'NOT_FOUND') {
-      assertAllowed(await getVisibleRide(database, input.rideId, userId), hasJoinedRide);
+      assertRidePermission(await getVisibleRide(database, input.rideId, userId), hasJoinedRide);
     }
     throw error;
   }

@@ -4,7 +4,7 @@ import type { TrackingStatus } from '@ghatline/domain/tracking/status';
 import type { Database, Transaction } from '../../ports/Database';
 import type { UseCase } from '../common/UseCase';
 import {
-  assertAllowed,
+  assertRidePermission,
   assertRideState,
   getVisibleRide,
   lockVisibleRide,
@@ -21,7 +21,7 @@ function changeTrackingStatus(
 ): Promise<TrackingStatus> {
   return database.runInTransaction(async (transaction) => {
     const ride = await lockVisibleRide(transaction, rideId, userId);
-    assertAllowed(ride, hasJoinedRide);
+    assertRidePermission(ride, hasJoinedRide);
     assertRideState(ride, 'planned', 'active');
     const previous = await transaction.tracking.getStatus(rideId, userId);
     await applyChange(transaction);
@@ -38,7 +38,7 @@ export const getTrackingStatus: UseCase<'getTrackingStatus'> = async (
   { rideId },
   { userId },
 ) => {
-  assertAllowed(await getVisibleRide(database, rideId, userId), hasJoinedRide);
+  assertRidePermission(await getVisibleRide(database, rideId, userId), hasJoinedRide);
   return database.tracking.getStatus(rideId, userId);
 };
 

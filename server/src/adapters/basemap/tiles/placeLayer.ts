@@ -34,7 +34,7 @@ const MIN_ZOOM_BY_KIND: [PlaceKind, number][] = [
   ['landmark', 12],
 ];
 
-export type PlaceSource = Pick<PlaceRepository, 'listPlacesInBounds'>;
+export type PlaceLookup = Pick<PlaceRepository, 'listPlacesInBounds'>;
 
 function getTileViewport({ z, x, y }: TileAddress): Viewport {
   const centerPixel = { x: (x + 0.5) * TILE_SIZE_PIXELS, y: (y + 0.5) * TILE_SIZE_PIXELS };
@@ -47,11 +47,11 @@ function getTileViewport({ z, x, y }: TileAddress): Viewport {
  * label at a zoom at which a town beside Delhi is only a dot.
  */
 export async function buildPlaceLayer(
-  placeSource: PlaceSource,
+  placeLookup: PlaceLookup,
   address: TileAddress,
 ): Promise<TileFeature[]> {
   const viewport = getTileViewport(address);
-  const places = await placeSource.listPlacesInBounds({
+  const places = await placeLookup.listPlacesInBounds({
     bounds: getViewportBounds(viewport),
     kinds: MIN_ZOOM_BY_KIND.filter(([, minZoom]) => minZoom <= address.z).map(([kind]) => kind),
     limit: MAX_PLACES_PER_TILE,

@@ -1,7 +1,7 @@
 import type { TileAddress } from '../../../ports/BaseMap';
 import type { MapDataset } from '../../../ports/MapData';
 import { readBundledLayers } from './bundledLayers';
-import { buildPlaceLayer, type PlaceSource } from './placeLayer';
+import { buildPlaceLayer, type PlaceLookup } from './placeLayer';
 import { MIN_STREET_TILE_ZOOM } from './streetCollector';
 import { openStreetReader } from './streetStore';
 import type { TileFeature, TileLayers } from './vectorTile';
@@ -11,7 +11,7 @@ export type TileSource = (address: TileAddress) => Promise<TileLayers>;
 /** Combines the bundled layers, a dataset's imported streets and the place index. */
 export async function openTileSource(
   dataset: MapDataset,
-  placeSource: PlaceSource,
+  placeLookup: PlaceLookup,
 ): Promise<TileSource> {
   const bundled = await readBundledLayers(dataset.isImported ? dataset.bounds : null);
   const readStreets = dataset.isImported ? await openStreetReader(dataset.directory) : null;
@@ -28,6 +28,6 @@ export async function openTileSource(
     rivers: bundled.rivers(address),
     lakes: bundled.lakes(address),
     roads: await readRoads(address),
-    places: await buildPlaceLayer(placeSource, address),
+    places: await buildPlaceLayer(placeLookup, address),
   });
 }

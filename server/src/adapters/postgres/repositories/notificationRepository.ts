@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { Notification } from '@ghatline/domain/notifications/schemas';
 import sql, { empty, join } from 'sql-template-tag';
 import type { NotificationRepository } from '../../../ports/repositories/NotificationRepository';
+import { deriveUuid } from '../deriveUuid';
 import { includeIf } from '../fragments';
-import { deriveUuid } from '../idempotentId';
 import { queryPage, timeAndIdKeySchema } from '../paging';
 import type { QueryRunner } from '../queryRunner';
 

@@ -1,7 +1,7 @@
 import { MAX_RECENT_PUSH_COUNT, type Push } from '@ghatline/domain/notifications/pushes';
 import sql from 'sql-template-tag';
 import type { PushRepository } from '../../../ports/repositories/PushRepository';
-import { deriveUuid } from '../idempotentId';
+import { deriveUuid } from '../deriveUuid';
 import type { QueryRunner } from '../queryRunner';
 
 const PUSH_COLUMNS = sql`id, title, body, priority, path, sent_at`;

@@ -11,7 +11,7 @@ const MATCH_SCORES = { exact: 6, phonetic: 4, prefix: 3.5, typo: 3, similar: 1.5
 const NAME_TYPE_PENALTIES = { primary: 0, alternate: 0.6, partial: 2 };
 const MAX_UNTYPED_PENALTY = 2;
 const EDIT_PENALTY = 0.5;
-const MAX_NEARNESS_SCORE = 3;
+const MAX_PROXIMITY_SCORE = 3;
 /** Shorter keys are shared by too many unrelated names to count as one pronunciation. */
 const MIN_PHONETIC_KEY_LENGTH = 3;
 const LETTERS_PER_TYPO = 4;
@@ -66,15 +66,15 @@ function classifyMatch(query: SearchKeys, key: SearchKeys): [MatchType, editCoun
 
 /** An alternate name counts for less the less of it is typed: "b" is not yet Bombay. */
 function calculateNamePenalty(query: SearchKeys, { nameType, spellingKey }: PlaceKey): number {
-  const untypedShare = Math.max(0, 1 - query.spellingKey.length / spellingKey.length);
-  const untypedPenalty = nameType === 'alternate' ? untypedShare * MAX_UNTYPED_PENALTY : 0;
+  const untypedRatio = Math.max(0, 1 - query.spellingKey.length / spellingKey.length);
+  const untypedPenalty = nameType === 'alternate' ? untypedRatio * MAX_UNTYPED_PENALTY : 0;
   return NAME_TYPE_PENALTIES[nameType] + untypedPenalty;
 }
 
 /** Falls by 1 for each tenfold distance, from its maximum at the origin to 0 at 1,000 km. */
-export function scoreNearness(place: Coordinate, origin: Coordinate | undefined): number {
+export function scoreProximity(place: Coordinate, origin: Coordinate | undefined): number {
   if (!origin) return 0;
-  return Math.max(0, MAX_NEARNESS_SCORE - Math.log10(1 + calculateDistanceKm(origin, place)));
+  return Math.max(0, MAX_PROXIMITY_SCORE - Math.log10(1 + calculateDistanceKm(origin, place)));
 }
 
 /** Best first, each place once. */
@@ -85,7 +85,7 @@ export function sortMatches(matches: PlaceMatch[]): PlaceMatch[] {
     .filter(({ place }) => !listedIds.has(place.id) && listedIds.add(place.id));
 }
 
-/** Orders places by match, size and nearness, and drops the ones that do not match. */
+/** Orders places by match, size and proximity, and drops the ones that do not match. */
 export function rankCandidates(
   query: SearchKeys,
   candidates: PlaceCandidate[],
@@ -100,7 +100,7 @@ export function rankCandidates(
     return {
       place,
       matchType,
-      score: matchScore + place.importance + scoreNearness(place, origin),
+      score: matchScore + place.importance + scoreProximity(place, origin),
     };
   });
   return sortMatches(matches);

@@ -9,7 +9,7 @@ import type { IndexedPlace, PlaceRepository } from '../../../ports/repositories/
 import type { UseCase } from '../../common/UseCase';
 import { toPlaceOutput } from './placeOutput';
 import { IMPORTANCE } from './placeSize';
-import { scoreNearness } from './rankCandidates';
+import { scoreProximity } from './rankCandidates';
 
 const SUGGESTION_COUNT = 8;
 const CANDIDATE_COUNT = 60;
@@ -21,7 +21,7 @@ async function listLargeCities(
   places: PlaceRepository,
   origin?: Coordinate,
 ): Promise<IndexedPlace[]> {
-  const getScore = (city: IndexedPlace): number => city.importance + scoreNearness(city, origin);
+  const getScore = (city: IndexedPlace): number => city.importance + scoreProximity(city, origin);
   const cities = await places.listPlacesInBounds({
     bounds: INDIA_BOUNDS,
     kinds: ['city'],

@@ -4,7 +4,7 @@ import type { Route, RouteLeg } from '@ghatline/domain/maps/routeSchemas';
 import type { StepDraft } from './instructions';
 
 /** Above this share of dashed distance, even a street-level route's length is an estimate. */
-const MAX_EXACT_OFF_ROAD_SHARE = 0.05;
+const MAX_EXACT_OFF_ROAD_RATIO = 0.05;
 
 /** A leg whose indexes refer to its own `points`. It starts where the previous leg ends. */
 export interface LegDraft extends Pick<
@@ -63,7 +63,7 @@ export function assembleRoute(source: Route['source'], drafts: LegDraft[]): Rout
     source,
     isApproximate:
       legs.some((leg) => leg.roadDataLevel === 'approximate') ||
-      sumValues(offRoadLengthsKm) > plannedKm * MAX_EXACT_OFF_ROAD_SHARE,
+      sumValues(offRoadLengthsKm) > plannedKm * MAX_EXACT_OFF_ROAD_RATIO,
     legs,
   };
 }

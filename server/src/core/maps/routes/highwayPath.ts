@@ -4,7 +4,7 @@ import type { Geography } from '../../../ports/Geography';
 import type { RoadPath, RoutingEngine } from '../../../ports/RoutingEngine';
 
 /** A path this many times the straight distance suggests that the data lacks a real road. */
-const SUSPECT_DETOUR_RATIO = 1.5;
+const MAX_PLAUSIBLE_DETOUR_RATIO = 1.5;
 /** How many kilometres of highway one kilometre off the road data is worth. */
 const OFF_ROAD_COST_FACTOR = 2;
 /** Where to join and leave the highways, as fractions of the straight line between the ends. */
@@ -18,7 +18,7 @@ const ACCESS_FRACTIONS = [
 const BARRIER_SAMPLE_KM = 2;
 
 /** Whether minor roads are likely along a straight line: it crosses no sea and no mountains. */
-function isOpenCountry(geography: Geography, from: Coordinate, to: Coordinate): boolean {
+function isTraversable(geography: Geography, from: Coordinate, to: Coordinate): boolean {
   const sampleCount = Math.floor(calculateDistanceKm(from, to) / BARRIER_SAMPLE_KM);
   for (let index = 1; index < sampleCount; index++) {
     const point = interpolateCoordinate(from, to, index / sampleCount);
@@ -59,7 +59,7 @@ export async function findHighwayPath(
   let bestPath = await routingEngine.findPath(from, to);
   if (!bestPath) return null;
   const lengthKm = calculateLengthKm([from, ...bestPath.points, to]);
-  if (lengthKm <= straightKm * SUSPECT_DETOUR_RATIO) return bestPath;
+  if (lengthKm <= straightKm * MAX_PLAUSIBLE_DETOUR_RATIO) return bestPath;
 
   for (const [entryFraction, exitFraction] of ACCESS_FRACTIONS) {
     const path = await routingEngine.findPath(
@@ -68,8 +68,8 @@ export async function findHighwayPath(
     );
     if (!path || calculateCost(path) >= calculateCost(bestPath)) continue;
     const connectors = listConnectors(path, from, to);
-    if (connectors.every((connector) => isOpenCountry(geography, ...connector))) bestPath = path;
+    if (connectors.every((connector) => isTraversable(geography, ...connector))) bestPath = path;
   }
   const isWorseThanStraight = calculateCost(bestPath) > straightKm * OFF_ROAD_COST_FACTOR;
-  return isWorseThanStraight && isOpenCountry(geography, from, to) ? null : bestPath;
+  return isWorseThanStraight && isTraversable(geography, from, to) ? null : bestPath;
 }

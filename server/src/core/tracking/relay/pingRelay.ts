@@ -35,7 +35,7 @@ function isSharing(entry: RosterEntry | undefined): entry is RosterEntry & { sha
   return entry?.rideState === 'active' && entry.sharing;
 }
 
-function createRefusal(rideId: string, entry: RosterEntry | undefined): ApiError {
+function createPingError(rideId: string, entry: RosterEntry | undefined): ApiError {
   if (!entry) return new ApiError('NOT_FOUND', `caller has joined no ride with id ${rideId}`);
   return entry.rideState === 'active'
     ? new ApiError('SHARING_OFF', `caller has sharing off in ride ${rideId}`)
@@ -150,7 +150,7 @@ export function createPingRelay(
     async acceptPing(userId, { rideId, lat, lng, speedKmh, heading, accuracyM, ts }) {
       limitersByUserId.memo(userId)();
       const entry = (await getRoster(rideId)).get(userId);
-      if (!isSharing(entry)) throw createRefusal(rideId, entry);
+      if (!isSharing(entry)) throw createPingError(rideId, entry);
 
       const receivedAtMs = timeSource.getCurrentTime().getTime();
       const timestampMs = Date.parse(ts);

@@ -1,12 +1,12 @@
 import { formatCount, formatDayAndTime } from '@ghatline/domain/common/format';
 import { formatRidePlan } from '@ghatline/domain/rides/format';
+import { isRideImminent } from '@ghatline/domain/rides/schedule';
 import type { RideHeader, RideRole } from '@ghatline/domain/rides/schemas';
 import type { Transaction } from '../../ports/Database';
 import type { ParticipantRecord } from '../../ports/repositories/ParticipantRepository';
-import { isRideImminent } from '@ghatline/domain/rides/schedule';
 import { notifyAboutRide } from './notifyAboutRide';
 
-const ROLE_NOTICE_BODIES: Record<RideRole, string> = {
+const ROLE_DESCRIPTIONS: Record<RideRole, string> = {
   lead: 'You’re the lead. You ride first, and start and end the ride.',
   sweep: 'You’re the sweep. You ride last, and can check riders in.',
   rider: 'You’re riding with the group.',
@@ -104,7 +104,7 @@ export function notifyRoleChange(
   return notifyAboutRide(transaction, ride, [userId], {
     kind: 'ride_role_changed',
     title: `Your role on ${ride.title}`,
-    body: ROLE_NOTICE_BODIES[role],
+    body: ROLE_DESCRIPTIONS[role],
     groupKey: `rideRole:${ride.id}`,
   });
 }

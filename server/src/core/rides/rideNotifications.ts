@@ -6,7 +6,7 @@ import { isRideExpired, isRideImminent } from '@ghatline/domain/rides/schedule';
 import type { RideHeader } from '@ghatline/domain/rides/schemas';
 import type { Transaction } from '../../ports/Database';
 import type { RideRecord } from '../../ports/repositories/RideRepository';
-import { notifyAboutRide, type RideNotice } from './notifyAboutRide';
+import { notifyAboutRide, type RideNotification } from './notifyAboutRide';
 
 // In this file, a ride's viewer is the rider who made the change, and is not told about it.
 
@@ -22,10 +22,10 @@ function excludeViewer(ride: RideHeader, userIds: string[]): string[] {
 /** Tells each ride's participants. A rider on several rides of one series is told once. */
 async function notifyOncePerSeries(
   transaction: Transaction,
-  notices: { ride: RideHeader; notice: RideNotice }[],
+  notifications: { ride: RideHeader; notification: RideNotification }[],
 ): Promise<void> {
   const notifiedKeys = new Set<string>();
-  for (const [index, { ride, notice }] of notices.entries()) {
+  for (const [index, { ride, notification }] of notifications.entries()) {
     if (isRideExpired(ride, transaction.now)) continue;
     const getKey = (userId: string): string => `${ride.seriesId ?? ride.id}:${userId}`;
     const userIds = (await transaction.participants.listParticipants(ride.id))
@@ -35,13 +35,18 @@ async function notifyOncePerSeries(
 
     const hasLaterRides =
       ride.seriesId &&
-      notices.slice(index + 1).some((next) => next.ride.seriesId === ride.seriesId);
-    const body = hasLaterRides ? `${notice.body}\nThis applies to later weeks too.` : notice.body;
-    await notifyAboutRide(transaction, ride, excludeViewer(ride, userIds), { ...notice, body });
+      notifications.slice(index + 1).some((next) => next.ride.seriesId === ride.seriesId);
+    const body = hasLaterRides
+      ? `${notification.body}\nThis applies to later weeks too.`
+      : notification.body;
+    await notifyAboutRide(transaction, ride, excludeViewer(ride, userIds), {
+      ...notification,
+      body,
+    });
   }
 }
 
-export async function announceClubRide(
+export async function notifyClubOfRide(
   transaction: Transaction,
   ride: RideHeader,
   rideCount: number,
@@ -60,19 +65,19 @@ export async function announceClubRide(
 }
 
 export function notifyRideChanges(transaction: Transaction, edits: RideEdit[]): Promise<void> {
-  const notices = edits.flatMap(({ before, after }) => {
+  const notifications = edits.flatMap(({ before, after }) => {
     const sentences = describeRideChanges(before, after);
     if (sentences.length === 0) return [];
     const isImminent = [before, after].some((ride) => isRideImminent(ride, transaction.now));
-    const notice: RideNotice = {
+    const notification: RideNotification = {
       kind: 'ride_changed',
       title: `Ride changed: ${after.title}`,
       body: sentences.join(' '),
       smsKey: isImminent && hasMeetingChanged(before, after) ? 'rideChanged' : undefined,
     };
-    return [{ ride: after, notice }];
+    return [{ ride: after, notification }];
   });
-  return notifyOncePerSeries(transaction, notices);
+  return notifyOncePerSeries(transaction, notifications);
 }
 
 export function notifyCancellations(
@@ -80,16 +85,16 @@ export function notifyCancellations(
   rides: RideHeader[],
   reason: string,
 ): Promise<void> {
-  const notices = rides.map((ride) => {
-    const notice: RideNotice = {
+  const notifications = rides.map((ride) => {
+    const notification: RideNotification = {
       kind: 'ride_cancelled',
       title: `Cancelled: ${ride.title}`,
       body: `The ride on ${formatDayAndTime(ride.startAt)} is off. ${reason}`.trim(),
       smsKey: isRideImminent(ride, transaction.now) ? 'rideCancelled' : undefined,
     };
-    return { ride, notice };
+    return { ride, notification };
   });
-  return notifyOncePerSeries(transaction, notices);
+  return notifyOncePerSeries(transaction, notifications);
 }
 
 export async function notifyRideStart(transaction: Transaction, ride: RideHeader): Promise<void> {

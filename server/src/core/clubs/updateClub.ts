@@ -4,8 +4,8 @@ import type { Database } from '../../ports/Database';
 import type { ClubChanges } from '../../ports/repositories/ClubRepository';
 import type { UseCase } from '../common/UseCase';
 import { AVATAR_SIDE_PIXELS } from '../profile/photos';
-import { authorizeClubRead, type ClubContext, recordAudit, runWithClubLock } from './clubContext';
-import { presentClub } from './clubQueries';
+import { authorizeClubRead, type ClubContext, recordAudit, runWithClubLock } from './clubAccess';
+import { buildClubView } from './clubQueries';
 
 async function applyClubChanges(context: ClubContext, changes: ClubChanges): Promise<Club> {
   const { transaction, club, actorMembership } = context;
@@ -17,7 +17,7 @@ async function applyClubChanges(context: ClubContext, changes: ClubChanges): Pro
     await recordAudit(context, { action: 'club_edited', details: { changedFields } });
     transaction.publishEvent({ type: 'club_changed', clubId: club.id });
   }
-  return presentClub(transaction, updatedClub, actorMembership);
+  return buildClubView(transaction, updatedClub, actorMembership);
 }
 
 export const updateClub: UseCase<'updateClub'> = (

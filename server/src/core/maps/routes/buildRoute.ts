@@ -6,12 +6,12 @@ import {
   listAdjacentPairs,
 } from '@ghatline/domain/maps/polyline';
 import { MAX_ROUTE_KM, type Route, type Waypoint } from '@ghatline/domain/maps/routeSchemas';
-import type { Geography } from '../../ports/Geography';
-import type { Dependencies } from '../common/Dependencies';
-import { assembleRoute, type LegDraft } from './routes/assembleRoute';
-import { assertLineCovered, assertWaypointsCovered } from './routes/coverage';
-import { createLineLegs } from './routes/lineLegs';
-import { createRoadLeg } from './routes/roadLeg';
+import type { Geography } from '../../../ports/Geography';
+import type { Dependencies } from '../../common/Dependencies';
+import { assembleRoute, type LegDraft } from './assembleRoute';
+import { assertLineCovered, assertWaypointsCovered } from './coverage';
+import { createLineLegs } from './lineLegs';
+import { createRoadLeg } from './roadLeg';
 
 const MIN_ROUTE_KM = 0.01;
 
