@@ -18,7 +18,7 @@ const defaultUser = {
  * Renders `element` as the route `/` of a real router, under Jest's fake timers.
  *
  * - `apiClient`: one function for each endpoint that the screen calls.
- * - `ports`: any other ports that it uses.
+ * - `ports`: the other ports that it uses.
  * - `routes`: further routes, as `{ 'ride/[id]': Component }`.
  * - `user`: the signed-in rider, or null.
  */

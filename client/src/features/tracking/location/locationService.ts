@@ -33,7 +33,7 @@ export function waitForLocationTransition(): Promise<void> {
   return lastTransition;
 }
 
-/** Runs location updates for as long as any consumer needs them, from `restoration` on. */
+/** Runs location updates while a consumer needs them, from `restoration` on. */
 export function startLocationService(
   ports: Ports,
   consumers: LocationConsumer[],
