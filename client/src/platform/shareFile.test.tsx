@@ -4,7 +4,6 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { openFile } from './shareFile';
 
-jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: {},
