@@ -42,7 +42,9 @@ test('a new rider founds a club, approves a member and schedules a ride that the
     await expect(getButton(adminPage, 'Participants, 1 going')).toBeVisible();
   });
 
-  await test.step('see the route and join the ride', async () => {
+  await test.step('find the ride on Home, see its route and join it', async () => {
+    await getButton(memberPage, /^Back$/).click();
+    await expect(getVisibleText(memberPage, 'From your clubs')).toBeVisible();
     await getButton(memberPage, /Mysuru/).click();
     await waitForMap(memberPage);
     await expectAccessible(memberPage);

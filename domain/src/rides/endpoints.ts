@@ -37,9 +37,10 @@ export const rideEndpoints = {
   listRides: {
     method: 'GET',
     path: '/rides',
-    summary: 'List rides. The default scope is `discover` with `clubId`, and `mine` without.',
+    summary:
+      'List rides. The default scope is `discover` with `clubId`, and `mine` without. `clubs` has the upcoming rides of the caller’s clubs that the caller has not signed up for.',
     input: pageInputSchema.extend({
-      scope: z.enum(['mine', 'discover', 'history']).optional(),
+      scope: z.enum(['mine', 'discover', 'clubs', 'history']).optional(),
       clubId: idSchema.optional(),
       ...coordinateSchema.partial().shape,
     }),

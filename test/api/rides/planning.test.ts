@@ -205,6 +205,19 @@ test('discover pages through the rides of my clubs and the public rides nearby',
   );
 });
 
+test('scope `clubs` lists the club rides that a member has not signed up for', async () => {
+  const [admin, member, outsider] = await createTestRiders(server, 3);
+  const { id: clubId } = await createTestClub(admin);
+  await addTestMember(admin, clubId, member);
+  await createTestRide(admin, { title: 'Not joined', clubId, visibility: 'club' });
+  await createTestRide(admin, { title: 'Private', clubId, visibility: 'private' });
+  await createTestRide(admin, { title: 'No club' });
+  const { id: rideId } = await createTestRide(admin, { title: 'Joined', clubId });
+  await member.api.joinRide({ rideId });
+  assert.deepEqual(await listTitles(member, { scope: 'clubs' }), ['Not joined']);
+  assert.deepEqual(await listTitles(outsider, { scope: 'clubs' }), []);
+});
+
 test('independent parsers read the GPX and ICS files back', async () => {
   const creator = await server.createTestUser();
   const ride = await createTestRide(creator, {

@@ -42,7 +42,7 @@ export type RideChanges = Partial<
 >;
 
 export interface RideFilter {
-  scope: 'mine' | 'discover' | 'history';
+  scope: 'mine' | 'discover' | 'clubs' | 'history';
   viewerId: string;
   /** Planned rides that start after this time are upcoming, and the others are history. */
   expiryCutoff: Date;

@@ -37,7 +37,7 @@ function UpcomingRides({ rides }: { rides: RideSummary[] }): ReactNode {
   const joinedRides = rides.filter(hasJoinedRide);
   const firstRide =
     joinedRides.find(({ state }) => state === 'active') ?? joinedRides[0] ?? rides[0];
-  if (!firstRide) return <NoUpcomingRides />;
+  if (!firstRide) return null;
 
   const laterRides = rides.filter((ride) => ride !== firstRide).slice(0, MAX_ROW_COUNT);
   return (
@@ -60,11 +60,44 @@ function UpcomingRides({ rides }: { rides: RideSummary[] }): ReactNode {
   );
 }
 
+function ClubRides({ rides, isCompact }: { rides: RideSummary[]; isCompact: boolean }): ReactNode {
+  if (rides.length === 0) return null;
+  return (
+    <>
+      <SectionHeader
+        title="From your clubs"
+        action={{ label: 'Discover', onPress: () => router.navigate('/rides?scope=discover') }}
+      />
+      {isCompact ? (
+        <ListCard>
+          {rides.map((ride) => (
+            <RideRow key={ride.id} ride={ride} />
+          ))}
+        </ListCard>
+      ) : (
+        rides.map((ride) => <RideCard key={ride.id} ride={ride} />)
+      )}
+    </>
+  );
+}
+
 export function UpcomingRidesSection(): ReactNode {
   const query = useApiInfiniteQuery('listRides', { scope: 'mine' });
+  const clubRidesQuery = useApiQuery('listRides', { scope: 'clubs', limit: MAX_ROW_COUNT });
+  const clubRides = clubRidesQuery.data?.items ?? [];
   return (
     <QueryView query={query} skeleton={<CardSkeleton />}>
-      {({ items }) => <UpcomingRides rides={items} />}
+      {({ items }) => {
+        if (items.length === 0 && clubRides.length === 0) {
+          return clubRidesQuery.isLoading ? <CardSkeleton /> : <NoUpcomingRides />;
+        }
+        return (
+          <>
+            <UpcomingRides rides={items} />
+            <ClubRides rides={clubRides} isCompact={items.length > 0} />
+          </>
+        );
+      }}
     </QueryView>
   );
 }

@@ -41,6 +41,7 @@ function listScopeConditions(filter: RideFilter): Sql[] {
 
   if (scope === 'mine') return [sql`${isSignedUp} AND ${isCurrent}`];
   if (scope === 'history') return [sql`${isSignedUp} AND NOT ${isCurrent}`];
+  if (scope === 'clubs') return [sql`${hasClubAccess} AND ${isUpcoming} AND NOT ${isSignedUp}`];
   if (participantId) {
     return [
       sql`visibility = 'public' AND ${isUpcoming} AND id = ANY(ARRAY(
