@@ -20,6 +20,8 @@ export function buildLowercaseWordMatch(value: Sql, text: string): Sql {
 
 /** Like `buildLowercaseWordMatch`, through a trigram index on `value`. */
 export function buildIndexedLowercaseMatch(value: Sql, text: string): Sql {
-  const [firstPattern] = buildWordPatterns(text);
-  return sql`(${value} LIKE (SELECT lower(${firstPattern})) AND ${buildLowercaseWordMatch(value, text)})`;
+  const patterns = buildWordPatterns(text);
+  return sql`(${value} LIKE (SELECT lower(${patterns[0]}))
+    AND ${value} LIKE (SELECT lower(${patterns.at(-1)}))
+    AND ${buildLowercaseWordMatch(value, text)})`;
 }
