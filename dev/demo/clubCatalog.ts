@@ -9,7 +9,7 @@ export interface DemoClub extends RequestInput<'createClub'> {
   members: string[];
 }
 
-function splitNames(names: string): string[] {
+export function splitNames(names: string): string[] {
   return names.split(/,\s+/);
 }
 

@@ -1,5 +1,6 @@
 import { addMilliseconds, DAY_MS } from '@ghatline/domain/common/time';
 import type { Dependencies } from '@ghatline/server/core/common/Dependencies';
+import { splitNames } from './clubCatalog';
 import { createUseCaseClient, type DemoContext, type DemoRider } from './demoContext';
 import { DEMO_LOGINS } from './logins';
 
@@ -32,7 +33,7 @@ const ACCOUNT_AGE_MS = 700 * DAY_MS;
 export async function loadDemoRiders(dependencies: Dependencies): Promise<DemoRider[]> {
   const createdAt = addMilliseconds(dependencies.timeSource.getCurrentTime(), -ACCOUNT_AGE_MS);
   const profiles = Object.entries(RIDER_NAMES_BY_CITY).flatMap(([city, names]) =>
-    names.split(/,\s+/).map((name) => ({ name, city })),
+    splitNames(names).map((name) => ({ name, city })),
   );
   return Promise.all(
     profiles.map(async (profile, index) => {

@@ -38,7 +38,6 @@ export const createRide: UseCase<'createRide'> = async (dependencies, input, { u
     route: await buildRoute(dependencies, { waypoints: fields.waypoints, routePolyline }),
     waypoints: await labelWaypoints(database.places, fields.waypoints),
     creatorId: userId,
-    clubId: fields.clubId ?? null,
     meetAt: fields.meetAt ?? null,
     capacity: fields.capacity ?? MAX_RIDE_CAPACITY,
     seriesId: repeatCount > 1 ? randomUUID() : null,

@@ -1,6 +1,7 @@
 import type { Coordinate } from '@ghatline/domain/common/geo';
 import type { Page, PageInput } from '@ghatline/domain/common/paging';
 import type { Route, Waypoint } from '@ghatline/domain/maps/routeSchemas';
+import type { RideFields } from '@ghatline/domain/rides/inputSchemas';
 import type {
   Participant,
   PhoneVisibility,
@@ -20,20 +21,11 @@ interface RideDetailRecord extends Omit<Ride, 'participants' | 'viewer' | 'waitl
   participants: (Participant & { bikeId: string | null; phoneVisibility: PhoneVisibility })[];
 }
 
-export interface RideDraft extends Pick<
-  RideRecord,
-  | 'title'
-  | 'clubId'
-  | 'creatorId'
-  | 'seriesId'
-  | 'visibility'
-  | 'startAt'
-  | 'meetAt'
-  | 'capacity'
-  | 'waypoints'
-> {
-  requiresApproval?: boolean;
-  notes?: string;
+/** Each field except `route` is stored in the column of the same name. */
+export interface RideDraft extends Omit<RideFields, 'routePolyline'> {
+  creatorId: string;
+  seriesId: string | null;
+  capacity: number;
   route: Route;
 }
 
