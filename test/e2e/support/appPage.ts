@@ -26,7 +26,8 @@ export async function createAppPage(
   const context = await browser.newContext({
     baseURL: serverUrl,
     // Otherwise the server compresses 4 MB of scripts again for each context.
-    extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
+    // Map tiles are always gzipped, and Chromium rejects an encoding that it did not list.
+    extraHTTPHeaders: { 'Accept-Encoding': 'identity, gzip;q=0.5' },
     reducedMotion: 'reduce',
     storageState: { cookies: [], origins: [{ origin: serverUrl, localStorage }] },
     ...options,
