@@ -6,7 +6,7 @@ import {
   MIGRATIONS_DIRECTORY,
   runExclusively,
 } from '@ghatline/server/adapters/postgres/migrations';
-import { loadEnvironmentFile } from '@ghatline/server/composition/program';
+import { handleShutdownSignals, loadEnvironmentFile } from '@ghatline/server/composition/program';
 import {
   createDatabase,
   dropDatabase,
@@ -56,14 +56,21 @@ export async function runWithTemplateDatabase<Result>(
   options?: TestInstanceOptions,
 ) {
   const templateName = generateDatabaseName('ghatline_test');
+  async function dropDatabases() {
+    for (const name of await listDatabaseNames()) {
+      if (name.startsWith(templateName)) await dropDatabase(name);
+    }
+  }
+  handleShutdownSignals(() => {
+    process.exitCode = 1;
+    return dropDatabases();
+  });
   try {
     await createTemplate(templateName, options);
     process.env.TEST_TEMPLATE_DATABASE = templateName;
     return await runTests();
   } finally {
-    for (const name of await listDatabaseNames()) {
-      if (name.startsWith(templateName)) await dropDatabase(name);
-    }
+    await dropDatabases();
   }
 }
 

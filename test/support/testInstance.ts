@@ -50,6 +50,8 @@ export async function createTestEnvironment(databaseUrl: string) {
   const port = await getPort({ host: '127.0.0.1' });
   return {
     DATABASE_URL: databaseUrl,
+    // With the job queues, the event bus and `db`, a test server opens at most 15 connections.
+    DATABASE_POOL_SIZE: '4',
     PORT: String(port),
     PUBLIC_URL: `http://127.0.0.1:${port}`,
     SECRET_KEY: 'test-secret-key-of-at-least-32-characters',

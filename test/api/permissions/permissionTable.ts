@@ -26,7 +26,9 @@ export function definePermissionTable<State extends Scenario>(table: PermissionT
 }
 
 export async function loadPermissionTables(): Promise<PermissionTable<Scenario>[]> {
-  const fileNames = readdirSync(import.meta.dirname).filter((name) => name.endsWith('.table.ts'));
-  const tableModules = await Promise.all(fileNames.map((name) => import(`./${name}`)));
+  const featureNames = readdirSync(import.meta.dirname).flatMap(
+    (fileName) => fileName.match(/^\w+(?=\.table\.ts$)/) ?? [],
+  );
+  const tableModules = await Promise.all(featureNames.map((name) => import(`./${name}.table.ts`)));
   return tableModules.flatMap((tableModule) => Object.values(tableModule));
 }
