@@ -5,15 +5,19 @@ import {
   persistQueryClientRestore,
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
-import { version } from '../../package.json';
 import { queryClient } from '../api/queryClient';
 import { serializeQueryCache } from '../api/serializeQueryCache';
 import { useSessionStore } from './sessionStore';
 
+/**
+ * Increment this when the app can no longer read responses that an earlier release cached. Doing so
+ * discards the offline data on every phone, so it is independent of the app's version.
+ */
+const CACHE_FORMAT_VERSION = 1;
+
 const persistenceOptions = {
   queryClient,
-  // Another version of the app may have cached responses of another shape.
-  buster: version,
+  buster: String(CACHE_FORMAT_VERSION),
   persister: createAsyncStoragePersister({
     storage: AsyncStorage,
     key: 'ghatline.queries',
