@@ -130,7 +130,6 @@ export async function prefetchOfflineData(context: PrefetchContext): Promise<voi
     if (balanceMinor !== 0) await prefetchLedger(context, rideId).catch(ignoreAccessError);
   }
 
-  for (const { thumbnailUrl } of upcomingRides.slice(0, THUMBNAIL_RIDE_COUNT)) {
-    void prefetchThumbnails(serverUrl + thumbnailUrl);
-  }
+  const nextRides = upcomingRides.slice(0, THUMBNAIL_RIDE_COUNT);
+  void prefetchThumbnails(nextRides.map(({ thumbnailUrl }) => serverUrl + thumbnailUrl));
 }

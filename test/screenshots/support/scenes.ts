@@ -59,11 +59,23 @@ function isInterceptedUrl({ endpointName }: Scene, url: URL) {
   return new RegExp(`^${pathPattern}$`).test(url.pathname);
 }
 
+/** Each scene's server has an empty cache, and would render every thumbnail that is prefetched. */
+async function skipThumbnailPrefetch(page: Page) {
+  await page.route('**/map/thumbnails/**', async (route) => {
+    const imageCount = await page
+      .locator(`img[src$="${route.request().url().split('/').at(-1)}"]`)
+      .count()
+      .catch(() => 0);
+    await (imageCount > 0 ? route.fallback() : route.fulfill({ status: 204 }));
+  });
+}
+
 /** Opens `scene` in `page`, and returns a function that waits until the page is idle. */
 async function openScene(page: Page, routePath: string, scene: Scene, context: SceneContext) {
   const { state, prepare, endpointName } = scene;
   const isIntercepted = (url: URL) => isInterceptedUrl(scene, url);
   const waitForIdle = trackActivity(page, (url) => state === 'loading' && isIntercepted(url));
+  await skipThumbnailPrefetch(page);
   if (state === 'loading') await page.route(isIntercepted, () => undefined);
   if (state === 'error') await page.route(isIntercepted, (route) => route.fulfill({ status: 503 }));
   await goToRoute(page, routePath);

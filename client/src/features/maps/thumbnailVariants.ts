@@ -7,10 +7,13 @@ export function getVariantUrl(url: string, theme: MapTheme, size: string): strin
 }
 
 /** Caches both themes, since a phone that follows the sun changes theme out of coverage too. */
-export function prefetchThumbnails(url: string): Promise<boolean> {
-  const urls = Object.keys(THUMBNAIL_DIMENSIONS).flatMap((size) => [
-    getVariantUrl(url, 'dark', size),
-    getVariantUrl(url, 'light', size),
-  ]);
-  return Image.prefetch(urls, 'disk');
+export async function prefetchThumbnails(urls: string[]): Promise<void> {
+  const variantUrls = urls.flatMap((url) =>
+    Object.keys(THUMBNAIL_DIMENSIONS).flatMap((size) => [
+      getVariantUrl(url, 'dark', size),
+      getVariantUrl(url, 'light', size),
+    ]),
+  );
+  // Parallel downloads would occupy every connection to the server and stall the open screen.
+  for (const variantUrl of variantUrls) await Image.prefetch(variantUrl, 'disk');
 }
