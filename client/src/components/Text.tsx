@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -7,6 +7,7 @@ import {
 import { joinClassNames } from '../theme/classNames';
 import type { ColorToken } from '../theme/colors';
 import { getFontStyle } from '../theme/fontStyle';
+import { MaxFontScaleContext } from './MaxFontScaleContext';
 
 const WEIGHT_CLASSES = {
   regular: 'font-regular',
@@ -52,11 +53,15 @@ export function Text({
   color = 'foreground',
   weight = VARIANTS[variant].weight,
   isTabular = false,
+  maxFontSizeMultiplier,
   className,
   style,
   ...textProps
 }: TextProps): ReactNode {
-  const maxScale = textProps.maxFontSizeMultiplier ?? VARIANTS[variant].maxScale;
+  const maxScale = Math.min(
+    maxFontSizeMultiplier ?? VARIANTS[variant].maxScale,
+    useContext(MaxFontScaleContext),
+  );
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale}

@@ -88,7 +88,7 @@ async function openScene(page: Page, routePath: string, scene: Scene, context: S
     await page.routeWebSocket('**', (socket) => socket.close());
     await page.reload();
     await page
-      .getByText(/offline/i)
+      .getByText(/offline|connection lost/i)
       .first()
       .waitFor();
   }

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useId, useState } from 'react';
 import { Modal, Platform } from 'react-native';
 import { create } from 'zustand';
+import { MaxFontScaleContext } from '../MaxFontScaleContext';
 import { SheetStatusContext } from './SheetStatusContext';
 
 /** The sheet that iOS presents. iOS drops a presentation that starts before this one has ended. */
@@ -63,7 +64,9 @@ export function SheetModal({
         onDismissed?.();
       }}
     >
-      <SheetStatusContext value={isShown ? 'shown' : 'opening'}>{children}</SheetStatusContext>
+      <SheetStatusContext value={isShown ? 'shown' : 'opening'}>
+        <MaxFontScaleContext value={Infinity}>{children}</MaxFontScaleContext>
+      </SheetStatusContext>
     </Modal>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { joinClassNames } from '../../../theme/classNames';
 import { describeInstruction } from '../core/instruction';
 import { useGuidance } from '../guidanceStore';
@@ -22,6 +23,7 @@ interface InstructionPanelProps {
 
 export function InstructionPanel({ rideId, notice }: InstructionPanelProps): ReactNode {
   const { instruction } = useGuidance(rideId);
+  const isCompact = useIsCompactScreen();
   const { headline, detail, sentence } = instruction
     ? describeInstruction(instruction)
     : { ...notice, sentence: `${notice.headline}. ${notice.detail}` };
@@ -33,7 +35,8 @@ export function InstructionPanel({ rideId, notice }: InstructionPanelProps): Rea
       role="heading"
       aria-label={sentence}
       className={joinClassNames(
-        'min-h-[92px] flex-row items-center gap-3 px-4 py-3',
+        'min-h-[92px] flex-row items-center',
+        isCompact ? 'gap-1 py-2 pl-1 pr-2' : 'gap-3 px-4 py-3',
         instruction && instruction.kind !== 'offRoute' ? 'bg-instruction' : 'bg-ink',
       )}
     >
@@ -49,11 +52,10 @@ export function InstructionPanel({ rideId, notice }: InstructionPanelProps): Rea
           {headline}
         </Text>
         <Text
-          variant="subheading"
+          variant={isCompact ? 'body' : 'subheading'}
           weight="medium"
           color="white"
           numberOfLines={3}
-          maxFontSizeMultiplier={1.3}
         >
           {detail}
         </Text>

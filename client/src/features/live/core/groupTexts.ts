@@ -46,7 +46,7 @@ export function describeCluster(members: [GroupMember, ...GroupMember[]]): Rider
   }
   for (const kind of ['offline', 'stale'] as const) {
     const count = countByFreshness(members, kind);
-    if (count > 0) return { kind, text: `${count} ${kind}` };
+    if (count > 0) return { kind, text: count === members.length ? kind : `${count} ${kind}` };
   }
   return { kind: 'live', text: 'now' };
 }

@@ -8,6 +8,8 @@ import type { GroupMember } from './group';
 const FOLLOW_ZOOMS = { street: 15, track: 14.5, coarse: 12.5 };
 /** Close enough to separate the selected rider from one who is 200 m away. */
 const RIDER_ZOOM = 14.5;
+/** Keeps the outermost riders clear of the controls in the map's corners. */
+const GROUP_SIDE_MARGIN = 92;
 
 /** `free` leaves the map where the rider dragged it. */
 export type CameraMode =
@@ -39,5 +41,8 @@ export function selectCamera(
     return { center: { lat, lng }, zoom: RIDER_ZOOM };
   }
   const positions = members.map(({ position }) => position);
-  return { fit: positions.length > 1 ? positions : [...positions, ...waypoints] };
+  return {
+    fit: positions.length > 1 ? positions : [...positions, ...waypoints],
+    sideMargin: GROUP_SIDE_MARGIN,
+  };
 }

@@ -3,12 +3,13 @@ import { canManageRide } from '@ghatline/domain/rides/policy';
 import type { Ride } from '@ghatline/domain/rides/schemas';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Flag from 'lucide-react-native/icons/flag';
+import List from 'lucide-react-native/icons/list';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
-import { joinClassNames } from '../../../theme/classNames';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import type { GuidedRoute } from '../../guidance/core/guidedRoute';
 import { EndRideSheet } from '../../rides/sheets/EndRideSheet';
 import { SosButton } from '../../sos/components/SosButton';
@@ -32,6 +33,7 @@ export function BottomPanel(props: BottomPanelProps): ReactNode {
   const { ride, route, isExpanded, onExpandedChange, onSelectRider } = props;
   const [openSheet, setOpenSheet] = useState<'end' | 'finish' | null>(null);
   const { status } = useRideTracker(ride);
+  const isCompact = useIsCompactScreen();
   const canEnd = ride.state === 'active' && canManageRide(ride);
   const canFinish = status === 'tracking';
   const title = formatCount(ride.joinedCount, 'rider');
@@ -44,10 +46,7 @@ export function BottomPanel(props: BottomPanelProps): ReactNode {
 
   return (
     <View
-      className={joinClassNames(
-        '-mx-px rounded-t-3xl border border-b-0 border-border bg-surface',
-        isExpanded && 'h-[60%]',
-      )}
+      className="-mx-px max-h-[60%] rounded-t-3xl border border-b-0 border-border bg-surface"
       style={{ paddingBottom: useSafeAreaInsets().bottom }}
     >
       <PanelHeader isExpanded={isExpanded} onExpandedChange={onExpandedChange}>
@@ -64,9 +63,9 @@ export function BottomPanel(props: BottomPanelProps): ReactNode {
                 <TripSummary ride={ride} route={route} />
               </View>
               <Button
-                label={title}
+                label={isCompact ? String(ride.joinedCount) : title}
                 accessibilityLabel={`Show ${title}`}
-                icon={ChevronUp}
+                icon={isCompact ? List : ChevronUp}
                 variant="neutral"
                 className="max-w-[48%]"
                 onPress={() => onExpandedChange(true)}

@@ -3,6 +3,7 @@ import type { Ride } from '@ghatline/domain/rides/schemas';
 import { type ReactElement, type ReactNode, startTransition, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { Divider } from '../../../components/Divider';
+import { MaxFontScaleContext } from '../../../components/MaxFontScaleContext';
 import { useGroup } from '../components/GroupProvider';
 import { listGroupRows } from '../core/groupRows';
 import { GroupRowView } from './GroupRowView';
@@ -17,27 +18,28 @@ interface GroupListProps {
 export function GroupList({ ride, footer, onSelectRider }: GroupListProps): ReactNode {
   const [showsAll, setShowsAll] = useState(false);
   return (
-    <FlatList
-      data={listGroupRows(useGroup(), listJoined(ride), showsAll)}
-      keyExtractor={(row) => row.key}
-      renderItem={({ item, index }) => (
-        <View className="px-4">
-          {index > 0 && <Divider />}
-          <GroupRowView
-            row={item}
-            ownUserId={ride.viewer.userId}
-            showsAll={showsAll}
-            onToggleAll={() => startTransition(() => setShowsAll(!showsAll))}
-            onSelectRider={onSelectRider}
-          />
-        </View>
-      )}
-      ListFooterComponent={footer}
-      initialNumToRender={6}
-      maxToRenderPerBatch={3}
-      windowSize={3}
-      style={{ flex: 1 }}
-      tabIndex={0}
-    />
+    <MaxFontScaleContext value={Infinity}>
+      <FlatList
+        data={listGroupRows(useGroup(), listJoined(ride), showsAll)}
+        keyExtractor={(row) => row.key}
+        renderItem={({ item, index }) => (
+          <View className="px-4">
+            {index > 0 && <Divider />}
+            <GroupRowView
+              row={item}
+              ownUserId={ride.viewer.userId}
+              showsAll={showsAll}
+              onToggleAll={() => startTransition(() => setShowsAll(!showsAll))}
+              onSelectRider={onSelectRider}
+            />
+          </View>
+        )}
+        ListFooterComponent={footer}
+        initialNumToRender={6}
+        maxToRenderPerBatch={3}
+        windowSize={3}
+        tabIndex={0}
+      />
+    </MaxFontScaleContext>
   );
 }

@@ -9,17 +9,12 @@ import type { GuidedRoute } from '../../guidance/core/guidedRoute';
 import { calculateDistanceAhead, calculateRemainingMinutes } from '../../guidance/core/progress';
 import { useGuidance } from '../../guidance/guidanceStore';
 
-const DETAIL_PROPS = {
-  variant: 'small',
-  color: 'muted',
-  numberOfLines: 1,
-  maxFontSizeMultiplier: 1.3,
-} as const;
+const DETAIL_PROPS = { variant: 'small', color: 'muted', numberOfLines: 1 } as const;
 
 function Distance({ distanceKm, caption }: { distanceKm: number; caption: string }): ReactNode {
   return (
-    <Text color="muted" maxFontSizeMultiplier={1.3}>
-      <Text variant="title" maxFontSizeMultiplier={1.3} isTabular>
+    <Text color="muted">
+      <Text variant="title" isTabular>
         {formatKilometres(distanceKm)}
       </Text>{' '}
       {caption}

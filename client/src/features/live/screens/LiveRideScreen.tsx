@@ -2,27 +2,40 @@ import { hasJoinedRide, isRideOpen } from '@ghatline/domain/rides/policy';
 import { router, useFocusEffect } from 'expo-router';
 import NavigationOff from 'lucide-react-native/icons/navigation-off';
 import { type ReactNode, useCallback } from 'react';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { Skeleton } from '../../../components/feedback/Skeleton';
+import { SkeletonGroup } from '../../../components/feedback/SkeletonGroup';
 import { Screen } from '../../../components/layout/Screen';
+import { MaxFontScaleContext } from '../../../components/MaxFontScaleContext';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { canOpenLiveRide } from '../../rides/core/mainActions';
 import { useRouteRide } from '../../rides/hooks/useRouteRide';
 import { LiveRide } from '../components/LiveRide';
 
+/** With larger text, the panels would cover the map and its controls. */
+const MAX_FONT_SCALES = { regular: 1.3, compact: 1.15 };
+
 const SKELETON = (
-  <>
+  <SkeletonGroup className="flex-1 gap-3">
     <Skeleton className="h-36 rounded-2xl" />
     <Skeleton className="flex-1 rounded-2xl" />
-    <Skeleton className="h-14 rounded-xl" />
-  </>
+    <Skeleton className="h-7 w-2/5" />
+    <Skeleton className="h-4 w-3/5" />
+    <View className="flex-row gap-3">
+      <Skeleton className="h-14 flex-1 rounded-xl" />
+      <Skeleton className="h-14 w-32 rounded-xl" />
+    </View>
+  </SkeletonGroup>
 );
 
 export function LiveRideScreen(): ReactNode {
   const { rideId, query } = useRouteRide();
   const now = useServerTime();
+  const maxFontScale = MAX_FONT_SCALES[useIsCompactScreen() ? 'compact' : 'regular'];
   const hasEnded = query.data !== undefined && !isRideOpen(query.data);
   const showRideDetail = useCallback(() => router.dismissTo(`/ride/${rideId}`), [rideId]);
   useFocusEffect(
@@ -31,7 +44,13 @@ export function LiveRideScreen(): ReactNode {
     }, [hasEnded, showRideDetail]),
   );
 
-  if (query.data && canOpenLiveRide(query.data, now)) return <LiveRide ride={query.data} />;
+  if (query.data && canOpenLiveRide(query.data, now)) {
+    return (
+      <MaxFontScaleContext value={maxFontScale}>
+        <LiveRide ride={query.data} />
+      </MaxFontScaleContext>
+    );
+  }
   return (
     <Screen title="Live ride" fallbackHref={`/ride/${rideId}`}>
       <QueryView query={query} skeleton={SKELETON}>

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
+import { joinClassNames } from '../../../theme/classNames';
 import type { ColorToken } from '../../../theme/colors';
 
 interface StatusRowProps {
@@ -19,12 +21,18 @@ export function StatusRow({
   text,
   children,
 }: StatusRowProps): ReactNode {
+  const isCompact = useIsCompactScreen();
   return (
-    <View className="min-h-14 flex-row items-center gap-3 pl-4 pr-3">
-      <View className="w-6 items-center min-[360px]:w-[52px]">
+    <View
+      className={joinClassNames(
+        'min-h-14 flex-row items-center pr-3',
+        isCompact ? 'gap-1 pl-1' : 'gap-3 pl-4',
+      )}
+    >
+      <View className="w-[52px] items-center">
         <Icon icon={icon} size={24} color={iconColor} />
       </View>
-      <Text weight="medium" maxFontSizeMultiplier={1.3} className="flex-1">
+      <Text variant={isCompact ? 'small' : 'body'} weight="medium" className="flex-1">
         {text}
       </Text>
       {children}

@@ -8,7 +8,8 @@ import {
 
 /** `heading` is the compass direction at the top of the map. An empty `fit` shows India. */
 export type MapCamera =
-  { center: Coordinate; zoom: number; heading?: number } | { fit: readonly Coordinate[] };
+  | { center: Coordinate; zoom: number; heading?: number }
+  | { fit: readonly Coordinate[]; sideMargin?: number };
 
 /** The view of the area inside a map's padding. */
 export interface CameraTarget extends Viewport {
@@ -27,9 +28,9 @@ export function completePadding(padding: Partial<Padding> = {}): Padding {
 }
 
 /** Room for a marker and its label. A short map gives up less of its height. */
-function getMarkerMargin({ width, height }: Size): Padding {
+function getMarkerMargin({ width, height }: Size, sideMargin = 52): Padding {
   const vertical = Math.min(44, height / 4);
-  const horizontal = Math.min(52, width / 4);
+  const horizontal = Math.min(sideMargin, width * 0.3);
   return { top: vertical, right: horizontal, bottom: vertical, left: horizontal };
 }
 
@@ -39,7 +40,7 @@ export function resolveCamera(camera: MapCamera, size: Size): CameraTarget {
   }
   const viewport =
     camera.fit.length > 0
-      ? fitViewport(camera.fit, size, getMarkerMargin(size))
+      ? fitViewport(camera.fit, size, getMarkerMargin(size, camera.sideMargin))
       : fitViewport(INDIA_CORNERS, size, NO_PADDING);
   return { ...viewport, heading: 0 };
 }

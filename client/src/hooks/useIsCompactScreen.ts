@@ -1,0 +1,8 @@
+import { useWindowDimensions } from 'react-native';
+
+const MIN_REGULAR_SIZE = { width: 360, height: 680 };
+
+export function useIsCompactScreen(): boolean {
+  const { width, height } = useWindowDimensions();
+  return width < MIN_REGULAR_SIZE.width || height < MIN_REGULAR_SIZE.height;
+}
