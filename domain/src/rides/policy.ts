@@ -8,6 +8,10 @@ export type RideAccess = Pick<
   'creatorId' | 'visibility' | 'state' | 'startedAt' | 'viewer'
 >;
 
+/** What decides a request to join. */
+export type RideAdmission = RideAccess &
+  Pick<RideHeader, 'capacity' | 'joinedCount' | 'requiresApproval'>;
+
 /** Whether the ride is planned or active. */
 export function isRideOpen({ state }: Pick<RideHeader, 'state'>): boolean {
   return state === 'planned' || state === 'active';
@@ -86,7 +90,7 @@ export function countFreeSlots(ride: Pick<RideHeader, 'capacity' | 'joinedCount'
 }
 
 /** The status that the viewer would get by joining now. */
-export function getJoinStatus(ride: RideHeader): 'joined' | 'waitlisted' | 'pending' {
+export function getJoinStatus(ride: RideAdmission): 'joined' | 'waitlisted' | 'pending' {
   if (!canManageRide(ride) && (ride.requiresApproval || ride.viewer.needsApproval)) {
     return 'pending';
   }

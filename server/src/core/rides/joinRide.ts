@@ -3,9 +3,10 @@ import { listUserIds, MAX_QUEUE_LENGTH } from '@ghatline/domain/rides/participan
 import { findJoinRefusal, getJoinStatus } from '@ghatline/domain/rides/policy';
 import type { ParticipantStatus } from '@ghatline/domain/rides/schemas';
 import type { Transaction } from '../../ports/Database';
+import { awaitInOrder } from '../common/awaitInOrder';
 import type { UseCase } from '../common/UseCase';
 import { notifyJoinRequest } from './participantNotifications';
-import { lockVisibleRide } from './rideAccess';
+import { assertRideVisible, getVisibleRide } from './rideAccess';
 import { publishParticipantChanges } from './rideEvents';
 
 interface JoinRequest {
@@ -19,9 +20,13 @@ export async function addParticipant(
   transaction: Transaction,
   { rideId, userId, hasCode }: JoinRequest,
 ): Promise<{ status: ParticipantStatus }> {
-  const { participants, users, now } = transaction;
-  await users.lockUser(userId);
-  const ride = await lockVisibleRide(transaction, rideId, userId, hasCode);
+  const { rides, participants, now } = transaction;
+  const [isLocked, ride] = await awaitInOrder(
+    rides.lockUserAndRide(userId, rideId),
+    rides.findRideAdmission(rideId, userId),
+  );
+  assertRideVisible(ride, rideId, hasCode);
+  if (!isLocked) throw new ApiError('UNAUTHENTICATED', `user ${userId} is deleted`);
   const errorCode = findJoinRefusal(ride, hasCode);
   if (errorCode) throw new ApiError(errorCode, `caller cannot join ${ride.state} ride ${rideId}`);
   if (ride.viewer.status && ride.viewer.status !== 'left') return { status: ride.viewer.status };
@@ -37,7 +42,9 @@ export async function addParticipant(
   if (listUserIds(roster, status).length > MAX_QUEUE_LENGTH) {
     throw new ApiError('WAITLIST_FULL', `ride ${rideId} has ${MAX_QUEUE_LENGTH} ${status} riders`);
   }
-  if (status === 'pending') await notifyJoinRequest(transaction, ride, roster);
+  if (status === 'pending') {
+    await notifyJoinRequest(transaction, await getVisibleRide(transaction, rideId, userId), roster);
+  }
   return { status };
 }
 

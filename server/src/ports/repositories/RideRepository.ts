@@ -2,6 +2,7 @@ import type { Coordinate } from '@ghatline/domain/common/geo';
 import type { Page, PageInput } from '@ghatline/domain/common/paging';
 import type { Route, Waypoint } from '@ghatline/domain/maps/routeSchemas';
 import type { RideFields } from '@ghatline/domain/rides/inputSchemas';
+import type { RideAdmission } from '@ghatline/domain/rides/policy';
 import type {
   Participant,
   PhoneVisibility,
@@ -55,11 +56,14 @@ export interface RideRepository {
    * that waited for a lock still sees the joined tables as they were before it waited.
    */
   lockRide(rideId: string): Promise<void>;
+  /** Locks the user and then the ride. Returns false if the user is deleted or the ride is missing. */
+  lockUserAndRide(userId: string, rideId: string): Promise<boolean>;
   /** Locks the planned and active rides of a club, a series or a rider, and returns their ids. */
   lockOpenRides(
     owner: { clubId: string } | { seriesId: string } | { userId: string },
   ): Promise<string[]>;
   findRide(rideId: string, viewerId: string | null): Promise<RideRecord | null>;
+  findRideAdmission(rideId: string, viewerId: string): Promise<RideAdmission | null>;
   /** Ordered by start time. */
   findRides(rideIds: string[], viewerId: string | null): Promise<RideRecord[]>;
   findRideDetail(rideId: string, viewerId: string): Promise<RideDetailRecord | null>;

@@ -5,7 +5,7 @@ import type { RideChanges, RideRepository } from '../../../ports/repositories/Ri
 import { buildAssignments, buildInsertion } from '../fragments';
 import type { QueryRunner } from '../queryRunner';
 import { BIKE_NAME } from './bikeFragments';
-import { buildRideHeaderColumns, buildViewerJoins } from './rideFragments';
+import { buildRideHeaderColumns, buildViewerJoins, buildViewerObject } from './rideFragments';
 import { queryRidePage } from './rideListQuery';
 
 const ROUTE_COLUMNS = sql`planned_km, duration_minutes, route_polyline, route_source AS source,
@@ -72,6 +72,14 @@ export function createRideRepository(db: QueryRunner): RideRepository {
       await db.executeStatement(sql`SELECT FROM rides WHERE id = ${rideId} FOR NO KEY UPDATE`);
     },
 
+    async lockUserAndRide(userId, rideId) {
+      const rowCount = await db.executeStatement(sql`
+        SELECT FROM users, rides
+        WHERE users.id = ${userId} AND deletion_requested_at IS NULL AND rides.id = ${rideId}
+        FOR NO KEY UPDATE`);
+      return rowCount > 0;
+    },
+
     lockOpenRides(owner) {
       return db.queryValues(sql`
         SELECT id FROM rides WHERE ${buildOwnerCondition(owner)} AND state IN ('planned', 'active')
@@ -81,6 +89,14 @@ export function createRideRepository(db: QueryRunner): RideRepository {
     findRide(rideId, viewerId) {
       return db.queryOptionalRow(sql`
         SELECT ${buildRecordColumns(viewerId)} FROM rides ${buildViewerJoins(viewerId)}
+        WHERE rides.id = ${rideId}`);
+    },
+
+    findRideAdmission(rideId, viewerId) {
+      return db.queryOptionalRow(sql`
+        SELECT creator_id, visibility, state, started_at, capacity, joined_count, requires_approval,
+          ${buildViewerObject(sql`${viewerId}::text`)} AS viewer
+        FROM rides ${buildViewerJoins(viewerId)}
         WHERE rides.id = ${rideId}`);
     },
 
