@@ -9,6 +9,7 @@ import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { Screen } from '../../../components/layout/Screen';
 import { ListRow } from '../../../components/ListRow';
+import { MaxFontScaleContext } from '../../../components/MaxFontScaleContext';
 import { MapMarker } from '../../maps/components/MapMarker';
 import { MapView } from '../../maps/components/MapView';
 import { useDescribePoint } from '../hooks/useDescribePoint';
@@ -55,7 +56,7 @@ export function MapPointPicker({
       onNavigate={onBack}
       body="fixed"
       footer={
-        <>
+        <MaxFontScaleContext value={1.3}>
           <View aria-live="polite" className="-my-2 min-h-16 justify-center">
             <ListRow
               leading={<IconTile icon={MapPin} tone={place ? 'green' : 'neutral'} />}
@@ -71,7 +72,7 @@ export function MapPointPicker({
             isLoading={lookup.isPending}
             onPress={() => place && onSelect(place)}
           />
-        </>
+        </MaxFontScaleContext>
       }
     >
       <MapView

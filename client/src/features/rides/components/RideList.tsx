@@ -10,6 +10,7 @@ import { CardSkeleton } from '../../../components/feedback/CardSkeleton';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
 import { PagedList } from '../../../components/feedback/PagedList';
+import { Skeleton } from '../../../components/feedback/Skeleton';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { OwnBalances } from '../../expenses/components/OwnBalances';
@@ -37,6 +38,14 @@ const EMPTY_STATES = {
     message: 'Each ride is kept here once it’s over.',
   },
 };
+
+const CARDS_SKELETON = (
+  <View className="gap-3">
+    <Skeleton className="my-1 h-5 w-28" />
+    <CardSkeleton />
+    <CardSkeleton />
+  </View>
+);
 
 export function RideList({
   scope,
@@ -71,7 +80,7 @@ export function RideList({
       header={
         <View className="pt-3">{isHistory && <OwnBalances scope="left" className="mb-3" />}</View>
       }
-      skeleton={isHistory ? <ListSkeleton /> : <CardSkeleton />}
+      skeleton={isHistory ? <ListSkeleton /> : CARDS_SKELETON}
       empty={
         <EmptyState {...EMPTY_STATES[scope]}>
           <Button variant="outline" size="medium" {...nextAction} />

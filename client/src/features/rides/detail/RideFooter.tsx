@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { Button } from '../../../components/Button';
+import { MaxFontScaleContext } from '../../../components/MaxFontScaleContext';
 import { Text } from '../../../components/Text';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { usePorts } from '../../../ports/Ports';
@@ -98,7 +99,9 @@ export function RideFooter({ ride, onOpenSheet }: RideFooterProps): ReactNode {
     <View className="flex-row items-center gap-3">
       {actions.map((action) => (
         <View key={action} className="flex-1">
-          {renderAction(action)}
+          <MaxFontScaleContext value={actions.length > 1 ? 1.3 : Infinity}>
+            {renderAction(action)}
+          </MaxFontScaleContext>
         </View>
       ))}
     </View>

@@ -6,6 +6,7 @@ import { ChoiceChips } from '../../../components/forms/ChoiceChips';
 import { DateTimePicker } from '../../../components/forms/DateTimePicker';
 import type { DateTimePickerProps } from '../../../components/forms/dateTimeValue';
 import { Icon } from '../../../components/Icon';
+import { MaxFontScaleContext } from '../../../components/MaxFontScaleContext';
 
 const CHIP_COUNT = 3;
 
@@ -34,11 +35,13 @@ export function QuickTimeChoices<Value>({
   return (
     <View className="flex-row items-center gap-2">
       <View className="flex-1">
-        <ChoiceChips
-          {...chipProps}
-          layout="fill"
-          options={values.map((value) => ({ value, label: formatChoice(value) }))}
-        />
+        <MaxFontScaleContext value={1.3}>
+          <ChoiceChips
+            {...chipProps}
+            layout="fill"
+            options={values.map((value) => ({ value, label: formatChoice(value) }))}
+          />
+        </MaxFontScaleContext>
       </View>
       <DateTimePicker {...picker}>
         <View className="h-12 w-12 items-center justify-center rounded-xl border border-border bg-surface">

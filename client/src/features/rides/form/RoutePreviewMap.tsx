@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { IconText } from '../../../components/IconText';
+import { MaxFontScaleContext } from '../../../components/MaxFontScaleContext';
 import { Spinner } from '../../../components/Spinner';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -46,9 +47,11 @@ export function RoutePreviewMap({
         )}
         <Touchable className="absolute inset-0" onPress={onChooseOnMap}>
           <View className={LABEL_CLASS_NAME}>
-            <IconText icon={MapPin} variant="smallLabel" color="foreground" iconColor="primary">
-              Tap the map to choose
-            </IconText>
+            <MaxFontScaleContext value={1.3}>
+              <IconText icon={MapPin} variant="smallLabel" color="foreground" iconColor="primary">
+                Tap the map to choose
+              </IconText>
+            </MaxFontScaleContext>
           </View>
         </Touchable>
       </View>

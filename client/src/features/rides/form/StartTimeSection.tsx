@@ -8,6 +8,11 @@ import { listEarlyStarts, listWeekendStarts, rollToNextDay } from '../core/start
 import { QuickTimeChoices } from './QuickTimeChoices';
 import type { DraftSectionProps } from './useRideDraft';
 
+/** The no-break space makes a narrow chip wrap after the weekday. */
+function formatDayChoice(day: string | null): string {
+  return day === null ? 'Now' : formatDay(day).replace(/(\d) /, '$1\u00a0');
+}
+
 export function StartTimeSection({
   draft: { startAt, clubId },
   errors,
@@ -30,7 +35,7 @@ export function StartTimeSection({
         label="Day"
         choices={clubId ? weekendStarts : [null, ...weekendStarts]}
         value={startAt}
-        formatChoice={(day) => (day === null ? 'Now' : formatDay(day))}
+        formatChoice={formatDayChoice}
         onChange={(day) => onChange({ startAt: day })}
         picker={{
           ...pickerValue,

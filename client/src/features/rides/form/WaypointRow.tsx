@@ -53,12 +53,13 @@ export function WaypointRow({
               weight={waypoint ? 'medium' : 'regular'}
               color={waypoint ? 'foreground' : 'muted'}
               numberOfLines={2}
-              className="flex-1"
+              maxFontSizeMultiplier={1.5}
+              className="min-w-0 flex-1"
             >
               {waypoint?.label ?? placeholder}
             </Text>
             {waypoint && (
-              <Text variant="small" color="muted">
+              <Text variant="small" color="muted" maxFontSizeMultiplier={1.2}>
                 {kindLabel}
               </Text>
             )}

@@ -7,6 +7,7 @@ import { useApiMutation } from '../../../api/useApiMutation';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
+import { MaxFontScaleContext } from '../../../components/MaxFontScaleContext';
 import { Pill } from '../../../components/Pill';
 import { RiderAvatar } from '../../../components/RiderAvatar';
 import { usePorts } from '../../../ports/Ports';
@@ -61,14 +62,16 @@ export function ParticipantRow({
       trailing={renderTrailing()}
       action={
         canCheckIn && (
-          <Button
-            label="Check in"
-            accessibilityLabel={`Check in ${name}`}
-            variant="tonal"
-            size="medium"
-            isLoading={checkIn.isPending}
-            onPress={() => checkIn.mutate({ rideId: ride.id, userId })}
-          />
+          <MaxFontScaleContext value={1.15}>
+            <Button
+              label="Check in"
+              accessibilityLabel={`Check in ${name}`}
+              variant="tonal"
+              size="medium"
+              isLoading={checkIn.isPending}
+              onPress={() => checkIn.mutate({ rideId: ride.id, userId })}
+            />
+          </MaxFontScaleContext>
         )
       }
       onPress={hasActions ? onSelect : () => router.push(`/rider/${userId}`)}
