@@ -6,11 +6,14 @@ const colorTokens = [...new Set(stylesheet.match(/(?<=--color-)[\w-]+(?=:)/g))];
 
 const focusRing = { outline: '2px solid var(--color-foreground)', outlineOffset: '-2px' };
 
-/** Element and attribute selectors, which only a browser applies. */
+/** Element and pseudo-class selectors, which only a browser applies. */
 function addBrowserStyles({ addBase }) {
   addBase({
     html: { colorScheme: 'light dark', backgroundColor: 'var(--color-background)' },
     'input::placeholder, textarea::placeholder': { color: 'var(--color-input-muted)' },
+    input: { textOverflow: 'ellipsis' },
+    // As on a phone, flexible text may get narrower than its longest word.
+    ':where(.shrink, .flex-1)': { minWidth: '0' },
     'body :focus-visible': focusRing,
     // The field around an input shows its focus.
     'body input:focus-visible, body textarea:focus-visible': { outline: 'none' },

@@ -8,6 +8,9 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** With an `action`, the message and the label share one row. */
+const MAX_ACTION_FONT_SCALE = 1.4;
+
 interface BannerProps {
   message: string;
   tone?: Tone;
@@ -21,12 +24,22 @@ export function Banner({ message, tone = 'amber', icon, action }: BannerProps): 
   const content = (
     <View className={`min-h-12 flex-row items-center gap-3 rounded-2xl px-4 py-3 bg-${tone}-fill`}>
       {icon && <Icon icon={icon} color={color} />}
-      <Text variant="smallLabel" color={color} className="min-w-0 flex-1">
+      <Text
+        variant="smallLabel"
+        color={color}
+        maxFontSizeMultiplier={action && MAX_ACTION_FONT_SCALE}
+        className="flex-1"
+      >
         {message}
       </Text>
       {action && (
         <View className="max-w-[45%] flex-row items-center gap-1">
-          <Text variant="smallLabel" color={color} maxFontSizeMultiplier={1.3} className="shrink">
+          <Text
+            variant="smallLabel"
+            color={color}
+            maxFontSizeMultiplier={MAX_ACTION_FONT_SCALE}
+            className="shrink"
+          >
             {action.label}
           </Text>
           <Icon icon={ChevronRight} color={color} />

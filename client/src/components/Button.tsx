@@ -7,15 +7,18 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
-  primary: { frameClass: 'bg-primary px-4', color: 'on-primary' },
-  tonal: { frameClass: 'bg-green-fill px-4', color: 'green-text' },
-  outline: { frameClass: 'border border-input-border px-4', color: 'foreground' },
-  danger: { frameClass: 'bg-danger px-4', color: 'white' },
-  dangerOutline: { frameClass: 'border border-input-border px-4', color: 'danger-text' },
-  inverse: { frameClass: 'bg-foreground px-4', color: 'background' },
-  neutral: { frameClass: 'bg-neutral-fill px-4', color: 'foreground' },
+  primary: { frameClass: 'bg-primary px-3', color: 'on-primary' },
+  tonal: { frameClass: 'bg-green-fill px-3', color: 'green-text' },
+  outline: { frameClass: 'border border-input-border px-3', color: 'foreground' },
+  danger: { frameClass: 'bg-danger px-3', color: 'white' },
+  dangerOutline: { frameClass: 'border border-input-border px-3', color: 'danger-text' },
+  inverse: { frameClass: 'bg-foreground px-3', color: 'background' },
+  neutral: { frameClass: 'bg-neutral-fill px-3', color: 'foreground' },
   text: { frameClass: 'min-w-12', color: 'primary' },
 } as const;
+
+/** Buttons are pinned or share a row, so a label grows less than the content's text. */
+const MAX_FONT_SCALE = 1.5;
 
 interface ButtonProps {
   label: string;
@@ -61,6 +64,7 @@ export function Button({
       <Text
         variant={size === 'large' ? 'label' : 'smallLabel'}
         color={color}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         className="shrink text-center"
       >
         {label}

@@ -47,32 +47,35 @@ export function ListRow({
     <View className="min-h-14 flex-row items-center gap-3 py-2.5">
       {leading}
       {icon && <Icon icon={icon} color={isDestructive ? 'danger-text' : iconColor} />}
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text
-            variant="label"
-            color={isDestructive ? 'danger-text' : 'foreground'}
-            numberOfLines={2}
-            className="shrink"
-          >
-            {title}
-          </Text>
-          {titleAccessory}
+      {/* A wide `trailing` wraps under the text instead of breaking the title's words. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className={leading ? 'min-w-[58%] flex-1' : 'min-w-[35%] flex-1'}>
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text
+              variant="label"
+              color={isDestructive ? 'danger-text' : 'foreground'}
+              numberOfLines={2}
+              className="shrink"
+            >
+              {title}
+            </Text>
+            {titleAccessory}
+          </View>
+          {typeof subtitle === 'string'
+            ? subtitle !== '' && (
+                <Text variant="small" color="muted">
+                  {subtitle}
+                </Text>
+              )
+            : subtitle}
         </View>
-        {typeof subtitle === 'string'
-          ? subtitle !== '' && (
-              <Text variant="small" color="muted">
-                {subtitle}
-              </Text>
-            )
-          : subtitle}
+        {value !== undefined && (
+          <Text variant="small" color="muted" maxFontSizeMultiplier={1.5} className="shrink">
+            {value}
+          </Text>
+        )}
+        {trailing}
       </View>
-      {value !== undefined && (
-        <Text variant="small" color="muted" className="max-w-[55%] text-right">
-          {value}
-        </Text>
-      )}
-      {trailing}
       {hasChevron && <Icon icon={ChevronRight} color="muted" />}
     </View>
   );

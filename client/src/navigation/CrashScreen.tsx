@@ -24,6 +24,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
       <View className="flex-1 justify-center p-4">
         <EmptyState
           icon={Wrench}
+          tone="amber"
           title="Something went wrong"
           message="Your clubs and rides are safe."
         >

@@ -10,6 +10,7 @@ export function NotFoundScreen(): ReactNode {
     <Screen title="Page not found">
       <EmptyState
         icon={Signpost}
+        tone="amber"
         title="This link leads nowhere"
         message="It may be mistyped or out of date."
       >

@@ -30,13 +30,12 @@ function getContent(error: unknown, isOnline: boolean): ComponentProps<typeof Em
 export function ErrorState({ error, onRetry }: ErrorStateProps): ReactNode {
   const isOnline = useIsOnline();
   return (
-    <EmptyState {...getContent(error, isOnline)}>
+    <EmptyState tone="amber" {...getContent(error, isOnline)}>
       <Button
         label="Retry"
         icon={RefreshCw}
         variant="outline"
         size="medium"
-        className="min-w-40 self-center"
         onPress={() => {
           checkConnectivity();
           onRetry();

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { useIsOnline } from './useIsOnline';
 import { WarningBanner } from './WarningBanner';
 
-export function OfflineBanner(): ReactNode {
+export function OfflineBanner({ className }: { className?: string }): ReactNode {
   if (useIsOnline()) return null;
   return (
-    <View className="mb-2">
+    <View className={className}>
       <WarningBanner icon={WifiOff} text="You’re offline" />
     </View>
   );

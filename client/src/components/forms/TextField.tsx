@@ -71,7 +71,9 @@ export function TextField({
         {leading}
         {prefix !== undefined && (
           <View className="border-r border-input-border pl-1 pr-3">
-            <Text variant="label">{prefix}</Text>
+            <Text variant="label" maxFontSizeMultiplier={1.4}>
+              {prefix}
+            </Text>
           </View>
         )}
         <View className="flex-1">

@@ -59,7 +59,7 @@ export function Screen({
         {hasHeader && (
           <View style={{ paddingTop: insets.top }}>
             {header ?? <ScreenHeader {...headerProps} />}
-            <OfflineBanner />
+            <OfflineBanner className="mb-2" />
           </View>
         )}
         {!hasHeader && Boolean(headerProps.title) && (

@@ -52,7 +52,7 @@ export function ScreenHeader({
         />
       )}
       {/* With large text, the actions move to a second row instead of squeezing the title. */}
-      <View className="min-w-[45%] flex-1">
+      <View className="min-w-[35%] flex-1">
         {Boolean(title) && (
           <Text
             role="heading"

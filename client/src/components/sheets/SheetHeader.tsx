@@ -4,6 +4,9 @@ import { View } from 'react-native';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 
+/** The header does not scroll, so its text grows less than the content's. */
+const MAX_FONT_SCALE = 1.4;
+
 export interface SheetHeaderProps {
   title: string;
   subtitle?: string;
@@ -26,16 +29,27 @@ export function SheetHeader({
       <View className="flex-row items-center gap-3">
         {leading}
         <View className="flex-1">
-          <Text role="heading" variant="heading" numberOfLines={3}>
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={3}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {title}
           </Text>
           {Boolean(subtitle) && (
-            <Text variant="small" color="muted">
+            <Text variant="small" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {subtitle}
             </Text>
           )}
         </View>
-        <IconButton icon={X} label="Close" color="muted" onPress={onClose} className="-mr-3" />
+        <IconButton
+          icon={X}
+          label="Close"
+          color="muted"
+          onPress={onClose}
+          className="-mr-3 self-start"
+        />
       </View>
       {subheader}
     </View>

@@ -28,7 +28,10 @@ export function ConnectLockerPrompt({ isExpired = false }: { isExpired?: boolean
     await openAuthSession(authorizationUrl, PHONE_RETURN_URL);
   });
   return (
-    <EmptyState {...(isExpired ? RECONNECT_CONTENT : CONNECT_CONTENT)}>
+    <EmptyState
+      tone={isExpired ? 'amber' : 'green'}
+      {...(isExpired ? RECONNECT_CONTENT : CONNECT_CONTENT)}
+    >
       <Button
         label={isExpired ? 'Reconnect' : 'Connect locker'}
         isLoading={connection.isPending}

@@ -100,7 +100,7 @@ const ShareField = memo(function ShareField({
     <View className={error && 'pb-2'}>
       <ListRow
         {...getRowContent(rider)}
-        trailing={
+        action={
           <TextField
             ref={ref}
             label={`Share of ${rider.name}`}

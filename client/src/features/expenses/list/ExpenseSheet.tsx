@@ -5,10 +5,10 @@ import { createShareDecoder } from '@ghatline/domain/expenses/shares';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { useApiAction } from '../../../api/useApiMutation';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { DividedList } from '../../../components/DividedList';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
@@ -66,19 +66,18 @@ export function ExpenseSheet({
       isOpen
       onClose={onClose}
       title={entry.description}
-      subtitle={`${describeLastWrite(ledger, entry)} · ${formatDayAndTime(entry.updatedAt)}`}
+      subtitle={`${describeLastWrite(ledger, entry)}\n${formatDayAndTime(entry.updatedAt)}`}
       leading={<IconTile icon={getExpenseIcon(entry.description)} size={48} />}
       footer={
         (rejectionText !== undefined || canChangeExpense(ledger.viewer, entry)) && (
-          <View className="flex-row gap-3">
+          <ButtonRow>
             <Button
               label={removal.label}
               variant="dangerOutline"
-              className="flex-1"
               onPress={() => setIsConfirming(true)}
             />
-            <Button label="Edit" icon={Pencil} className="flex-1" onPress={openForm} />
-          </View>
+            <Button label="Edit" icon={Pencil} onPress={openForm} />
+          </ButtonRow>
         )
       }
     >

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ErrorState } from '../../../components/feedback/ErrorState';
-import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
+import { FormSkeleton } from '../../../components/feedback/FormSkeleton';
 import { Screen } from '../../../components/layout/Screen';
 import { ExpenseForm } from '../form/ExpenseForm';
 import { useLedger } from '../sync/useLedger';
@@ -12,7 +12,7 @@ export function ExpenseFormScreen(): ReactNode {
   if (ledger) return <ExpenseForm ledger={ledger} editedId={expenseId} />;
   return (
     <Screen title="Expense" navigation="close">
-      {error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton />}
+      {error ? <ErrorState error={error} onRetry={refetch} /> : <FormSkeleton />}
     </Screen>
   );
 }

@@ -4,10 +4,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { IconText } from '../../../components/IconText';
 import { ListRow } from '../../../components/ListRow';
@@ -55,30 +55,30 @@ export function InviteSheet({
       subtitle={subtitle}
       footer={
         invite && (
-          <View className="flex-row gap-3">
+          <ButtonRow>
             <Button
               label="Copy link"
               icon={Copy}
               variant="outline"
-              className="flex-1"
               onPress={() => void copyText(invite.url, 'Link copied')}
             />
             <Button
               label="Share"
               icon={Share2}
-              className="flex-1"
               onPress={() => void shareText(buildMessage(invite))}
             />
-          </View>
+          </ButtonRow>
         )
       }
     >
       <QueryView query={query} skeleton={<InviteCodeSkeleton />}>
         {(loadedInvite) => <InviteCode invite={loadedInvite} />}
       </QueryView>
-      <IconText icon={Lock} variant="caption" className="justify-center">
-        {note}
-      </IconText>
+      {invite && (
+        <IconText icon={Lock} variant="caption" className="justify-center">
+          {note}
+        </IconText>
+      )}
       {canRotate && invite && (
         <ListRow title="Reset invitation" icon={RefreshCw} onPress={() => setIsConfirming(true)} />
       )}

@@ -17,10 +17,11 @@ function ExpiredInvite(): ReactNode {
   return (
     <EmptyState
       icon={TicketX}
+      tone="amber"
       title="This invitation no longer works"
       message="It may have been reset. Ask whoever sent it for a new one."
     >
-      <Button label="Enter a code" onPress={() => setIsSheetOpen(true)} />
+      <Button label="Enter a code" size="medium" onPress={() => setIsSheetOpen(true)} />
       <JoinByCodeSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </EmptyState>
   );

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { getServerTimeMs } from '../../../api/serverClock';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { Card } from '../../../components/Card';
 import { Checkbox } from '../../../components/forms/Checkbox';
 import { IconText } from '../../../components/IconText';
@@ -59,13 +60,12 @@ export function JoinRequestCard({
       </View>
       <JoinAnswers answers={answers} />
       {!isSelected && (
-        <View className="flex-row gap-3">
+        <ButtonRow>
           <Button
             label="Decline"
             accessibilityLabel={`Decline ${name}`}
             variant="outline"
             size="medium"
-            className="flex-1"
             onPress={onDecline}
           />
           <Button
@@ -74,11 +74,10 @@ export function JoinRequestCard({
             icon={Check}
             variant="tonal"
             size="medium"
-            className="flex-1"
             isLoading={isApproving}
             onPress={onApprove}
           />
-        </View>
+        </ButtonRow>
       )}
     </Card>
   );

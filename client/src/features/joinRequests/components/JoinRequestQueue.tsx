@@ -8,6 +8,7 @@ import { type ReactNode, useState } from 'react';
 import type { PagedQuery } from '../../../api/useApiInfiniteQuery';
 import { useApiAction } from '../../../api/useApiMutation';
 import { Button } from '../../../components/Button';
+import { CardListSkeleton } from '../../../components/feedback/CardListSkeleton';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { PagedList } from '../../../components/feedback/PagedList';
 import { showToast } from '../../../components/feedback/toastStore';
@@ -106,13 +107,14 @@ export function JoinRequestQueue({
         renderItem={renderRequest}
         getKey={({ userId }) => userId}
         separator="gap"
+        skeleton={<CardListSkeleton />}
         empty={
           <EmptyState
             icon={UserCheck}
             title="Nobody is waiting"
             message="New requests appear here as they arrive."
           >
-            <Button label="Done" variant="outline" onPress={goBack} />
+            <Button label="Done" variant="outline" size="medium" onPress={goBack} />
           </EmptyState>
         }
       />

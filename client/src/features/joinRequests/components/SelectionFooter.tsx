@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { Text } from '../../../components/Text';
 
 interface SelectionFooterProps {
@@ -27,21 +28,15 @@ export function SelectionFooter({
         </Text>
         <Button label="Clear" variant="text" onPress={onClear} />
       </View>
-      <View className="flex-row gap-3">
-        <Button
-          label={`Decline ${selectedCount}`}
-          variant="outline"
-          className="flex-1"
-          onPress={onDecline}
-        />
+      <ButtonRow>
+        <Button label={`Decline ${selectedCount}`} variant="outline" onPress={onDecline} />
         <Button
           label={`Approve ${selectedCount}`}
           icon={Check}
-          className="flex-1"
           isLoading={isApproving}
           onPress={onApprove}
         />
-      </View>
+      </ButtonRow>
     </>
   );
 }

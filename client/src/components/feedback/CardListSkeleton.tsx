@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { Card } from '../Card';
+import { RowSkeleton } from './ListSkeleton';
+import { Skeleton } from './Skeleton';
+import { SkeletonGroup } from './SkeletonGroup';
+
+/** Cards that each hold a rider and a paragraph. */
+export function CardListSkeleton({ cardCount = 3 }: { cardCount?: number }): ReactNode {
+  return (
+    <SkeletonGroup className="gap-3">
+      {Array.from({ length: cardCount }, (_, index) => (
+        <Card key={index} padding="rows" className="gap-3 pb-5 pt-1">
+          <RowSkeleton />
+          <Skeleton className="h-3" />
+          <Skeleton className="h-3 w-4/5" />
+        </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}
