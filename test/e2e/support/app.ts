@@ -2,13 +2,16 @@ import type { Locator, Page } from '@playwright/test';
 import { TEST_APP_DIRECTORY } from '../../support/testApp';
 import type { TestInstanceOptions } from '../../support/testInstance';
 import { startTestServer } from '../../support/testServer';
+import { attachSharedBaseMap } from './sharedBaseMap';
 
 export type AppServer = Awaited<ReturnType<typeof startAppServer>>;
 
 /** Starts a test server that also serves the exported dev client. */
-export function startAppServer(options: TestInstanceOptions = {}) {
+export async function startAppServer(options: TestInstanceOptions = {}) {
   const environment = { APP_DIRECTORY: TEST_APP_DIRECTORY, ...options.environment };
-  return startTestServer({ ...options, environment });
+  const server = await startTestServer({ ...options, environment });
+  attachSharedBaseMap(server.dependencies);
+  return server;
 }
 
 /** Loads the app afresh at a route such as `/clubs`, as opening a link does. */
