@@ -14,9 +14,14 @@ async function createRideInvite({ server }) {
 }
 
 function createLandingScene(getInvite) {
+  let invite;
   return {
-    path: '/privacy',
-    prepare: async (context) => context.page.goto((await getInvite(context)).url),
+    // `path` runs before a long-content scene lengthens the stored texts.
+    async path(context) {
+      invite = await getInvite(context);
+      return '/privacy';
+    },
+    prepare: ({ page }) => page.goto(invite.url),
   };
 }
 

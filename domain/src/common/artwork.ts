@@ -31,7 +31,7 @@ const RIDGES = [
 const LOGO_ROAD_PATH = 'M67 22H47a26 26 0 0 0 0 52H62a13 13 0 0 0 0-26H52';
 
 /** Ridge lines in the colour of `id`. The picture is cropped from the top to fill its viewport. */
-export function buildCoverSvg(id: string, gradientId = 'sky'): string {
+export function buildCoverSvg(id: string, { gradientId = 'sky', hasSun = true } = {}): string {
   const color = getIdentityColor(id);
   const ridges = RIDGES.map(
     ({ path, tint, opacity }) =>
@@ -46,7 +46,7 @@ export function buildCoverSvg(id: string, gradientId = 'sky'): string {
     </defs>
     <rect width="780" height="320" fill="${color}"/>
     <rect width="780" height="320" fill="url(#${gradientId})"/>
-    <circle cx="404" cy="150" r="36" fill="${SUN_COLOR}"/>
+    ${hasSun ? `<circle cx="404" cy="150" r="36" fill="${SUN_COLOR}"/>` : ''}
     ${ridges.join('')}
   </svg>`;
 }

@@ -76,7 +76,13 @@ async function openScene(page: Page, routePath: string, scene: Scene, context: S
   const isIntercepted = (url: URL) => isInterceptedUrl(scene, url);
   const waitForIdle = trackActivity(page, (url) => state === 'loading' && isIntercepted(url));
   await skipThumbnailPrefetch(page);
-  if (state === 'loading') await page.route(isIntercepted, () => undefined);
+  if (state === 'loading') {
+    // On a loaded machine the request timeout would end this state before the last picture.
+    await page.addInitScript(() => {
+      AbortSignal.timeout = () => new AbortController().signal;
+    });
+    await page.route(isIntercepted, () => undefined);
+  }
   if (state === 'error') await page.route(isIntercepted, (route) => route.fulfill({ status: 503 }));
   await goToRoute(page, routePath);
   await page.locator('#root [role]').first().waitFor({ state: 'attached' });

@@ -25,7 +25,7 @@ const STYLES = `
   header { display: flex; align-items: center; gap: 12px; padding: 16px 0; font-size: 1.25rem; font-weight: 700; }
   header svg { width: 40px; height: 40px; }
   main, .stack { display: grid; gap: 12px; }
-  h1 { font-size: 1.5rem; line-height: 1.3; letter-spacing: -0.4px; }
+  h1 { font-size: min(1.5rem, 11vw); line-height: 1.3; letter-spacing: -0.4px; }
   .muted { color: var(--muted); font-size: 0.875rem; }
   .centered { text-align: center; }
   .card { overflow: hidden; border: 1px solid var(--border); border-radius: 16px; background: var(--surface); }

@@ -9,6 +9,7 @@ import { Button } from '../../../components/Button';
 import { FieldMessage } from '../../../components/forms/FieldMessage';
 import { IconTile } from '../../../components/IconTile';
 import { Screen } from '../../../components/layout/Screen';
+import { MaxFontScaleContext } from '../../../components/MaxFontScaleContext';
 import { Text } from '../../../components/Text';
 import { useSessionStore } from '../../../session/sessionStore';
 import { useCodeRequestStore } from '../codeRequestStore';
@@ -24,9 +25,12 @@ function CodeHeading({ phone }: { phone: string }): ReactNode {
         Enter your code
       </Text>
       <View className="flex-row items-center gap-2">
-        <Text color="muted" className="flex-1">
-          Sent to <Text weight="medium">{formatPhone(phone)}</Text>
-        </Text>
+        <View className="flex-1 flex-row flex-wrap gap-x-1">
+          <MaxFontScaleContext value={1.4}>
+            <Text color="muted">Sent to</Text>
+            <Text weight="medium">{formatPhone(phone)}</Text>
+          </MaxFontScaleContext>
+        </View>
         <Button
           label="Change"
           accessibilityLabel="Change number"

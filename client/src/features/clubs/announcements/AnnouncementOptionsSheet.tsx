@@ -45,7 +45,7 @@ export function AnnouncementOptionsSheet({
           <DestructiveRow
             row={{ title: 'Delete', icon: Trash }}
             title="Delete this announcement?"
-            message="It also leaves every member’s inbox."
+            message="It’s removed from every member’s inbox too."
             confirmLabel="Delete announcement"
             isLoading={deletion.isPending}
             onConfirm={() => deletion.mutate(input)}

@@ -9,26 +9,36 @@ import { View } from 'react-native';
 import { getServerTimeMs } from '../../../api/serverClock';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 
 /** Leads to the announcements, and shows the pinned one. */
 export function AnnouncementPreview({ club }: { club: Club }): ReactNode {
   const announcement = club.pinnedAnnouncement;
+  const openAnnouncements = (): void => router.push(`/club/${club.id}/announcements`);
+  if (!announcement) {
+    return (
+      <Card padding="rows">
+        <ListRow
+          icon={Megaphone}
+          iconColor="primary"
+          title="Announcements"
+          subtitle="News from the admins and leads"
+          onPress={openAnnouncements}
+        />
+      </Card>
+    );
+  }
+  const { text, authorName, createdAt } = announcement;
   return (
-    <Card
-      padding="rows"
-      className="flex-row items-center gap-3 py-3"
-      onPress={() => router.push(`/club/${club.id}/announcements`)}
-    >
-      <Icon icon={announcement ? Pin : Megaphone} color="primary" />
+    <Card padding="rows" className="flex-row items-center gap-3 py-3" onPress={openAnnouncements}>
+      <Icon icon={Pin} color="primary" />
       <View className="flex-1 gap-0.5">
-        <Text variant={announcement ? 'small' : 'smallLabel'} numberOfLines={4}>
-          {announcement?.text ?? 'Announcements'}
+        <Text variant="small" numberOfLines={4}>
+          {text}
         </Text>
         <Text variant="caption" color="muted">
-          {announcement
-            ? `Announcement by ${getFirstName(announcement.authorName)} · ${formatAge(announcement.createdAt, getServerTimeMs())}`
-            : 'News from the admins and leads'}
+          Pinned by {getFirstName(authorName)} · {formatAge(createdAt, getServerTimeMs())}
         </Text>
       </View>
       <Icon icon={ChevronRight} color="muted" />

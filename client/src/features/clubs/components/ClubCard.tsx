@@ -10,6 +10,9 @@ import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { MembershipPill } from './MembershipPill';
 
+/** The card is half a screen wide. */
+const MAX_FONT_SCALE = 1.5;
+
 export function ClubCard({ club }: { club: ClubSummary }): ReactNode {
   const { id, name, pendingCount } = club;
   return (
@@ -21,10 +24,10 @@ export function ClubCard({ club }: { club: ClubSummary }): ReactNode {
         <Emblem id={id} name={name} photoUrl={club.emblemUrl} />
       </View>
       <View className="grow px-3 pb-3 pt-1">
-        <Text variant="smallLabel" numberOfLines={2}>
+        <Text variant="smallLabel" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {name}
         </Text>
-        <Text variant="small" color="muted" className="grow">
+        <Text variant="small" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE} className="grow">
           {formatCount(club.memberCount, 'member')}
         </Text>
         <View className="mt-2 flex-row flex-wrap gap-1">

@@ -6,7 +6,9 @@ import { View } from 'react-native';
 import { Divider } from '../../../components/Divider';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { ErrorState } from '../../../components/feedback/ErrorState';
+import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
 import { PagedList } from '../../../components/feedback/PagedList';
+import { Skeleton } from '../../../components/feedback/Skeleton';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { joinClassNames } from '../../../theme/classNames';
 import { buildDiscoveryRows, buildSectionRows, type DirectoryRow } from '../core/clubLists';
@@ -71,6 +73,12 @@ export function ClubDirectory({ searchText }: { searchText: string }): ReactNode
       renderItem={renderRow}
       getKey={({ club }) => club.id}
       separator="none"
+      skeleton={
+        <View className="gap-3 pt-2">
+          <Skeleton className="h-4 w-24" />
+          <ListSkeleton leading="tile" isInCard />
+        </View>
+      }
       header={!isSearching && <DirectoryHeader isListLoaded={query.data !== undefined} />}
       empty={
         isSearching ? (

@@ -7,8 +7,8 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card } from '../../../components/Card';
 import { IconText } from '../../../components/IconText';
+import { ListCard } from '../../../components/ListCard';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 
@@ -28,13 +28,13 @@ export function ClubAbout({ club }: { club: Club }): ReactNode {
       {club.rules !== '' && (
         <>
           <SectionHeader title="Club rules" />
-          <Card className="gap-2">
+          <ListCard>
             {club.rules.split(/\n+/).map((rule, index) => (
-              <Text key={index} variant="small">
+              <Text key={index} variant="small" className="py-3">
                 {rule}
               </Text>
             ))}
-          </Card>
+          </ListCard>
         </>
       )}
     </>

@@ -52,7 +52,7 @@ export function CompactClubHeader(props: ClubHeaderProps): ReactNode {
   const { club } = props;
   return (
     <View style={{ paddingTop: useSafeAreaInsets().top }}>
-      <ClubCover clubId={club.id} />
+      <ClubCover clubId={club.id} hasSun={false} />
       <View className="absolute inset-0 bg-ink opacity-60" />
       <ScreenHeader
         title={club.name}

@@ -9,7 +9,7 @@ import { Emblem } from '../../../components/Emblem';
 import { StatRow } from '../../../components/StatRow';
 import { Text } from '../../../components/Text';
 
-const COVER_HEIGHT = 132;
+export const COVER_HEIGHT = 132;
 /** A longer name is set smaller, so that it stays within three lines on most phones. */
 const MAX_TITLE_LENGTH = 30;
 
@@ -29,7 +29,7 @@ export function ClubHero({ club }: { club: Club }): ReactNode {
           <Text role="heading" variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
             {name}
           </Text>
-          <Text variant="small" color="muted">
+          <Text variant="small" color="muted" maxFontSizeMultiplier={1.4}>
             {membership?.status === 'active'
               ? `${city} · You’re ${CLUB_ROLE_TEXTS[membership.role].nounPhrase}`
               : city}

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useApiInfiniteQuery } from '../../../api/useApiInfiniteQuery';
 import { EmptyState } from '../../../components/feedback/EmptyState';
+import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
 import { PagedList } from '../../../components/feedback/PagedList';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
@@ -42,6 +43,7 @@ export function ClubOverview({
         query={ridesQuery}
         getKey={({ id }) => id}
         renderItem={(ride) => <RideRow ride={ride} />}
+        skeleton={<ListSkeleton rowCount={3} leading="thumbnail" />}
         onScroll={({ nativeEvent }) =>
           setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET)
         }
@@ -75,7 +77,7 @@ export function ClubOverview({
               title="No upcoming rides"
               message={
                 hasClubPermission(club.membership, 'leadRides')
-                  ? 'Create one, and the members are told.'
+                  ? 'Plan one, and every member hears about it.'
                   : 'The admins and leads plan the club’s rides.'
               }
             />

@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
-import { CardSkeleton } from '../../../components/feedback/CardSkeleton';
+import { CardListSkeleton } from '../../../components/feedback/CardListSkeleton';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -57,7 +57,7 @@ function MilestoneTile({ milestone }: { milestone: MilestoneProgress }): ReactNo
         <Text variant="smallLabel" maxFontSizeMultiplier={1.3} className="mt-3 text-center">
           {formatMilestone(milestone)}
         </Text>
-        <Text variant="caption" color="muted" className="text-center">
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3} className="text-center">
           {reachedAt
             ? formatMonth(reachedAt)
             : `${formatNumber(Math.floor(value))} of ${formatNumber(threshold)}`}
@@ -81,7 +81,7 @@ export function Milestones({ clubId }: { clubId: string }): ReactNode {
         title="Milestones"
         detail={reachedMilestones.length > 0 ? `${reachedMilestones.length} reached` : undefined}
       />
-      <QueryView query={query} skeleton={<CardSkeleton />}>
+      <QueryView query={query} skeleton={<CardListSkeleton cardCount={1} />}>
         {() => (
           <>
             {nearestMilestone && <NextMilestoneCard milestone={nearestMilestone} />}

@@ -32,8 +32,8 @@ export function EmblemField({ clubId, control }: EmblemFieldProps): ReactNode {
   }
 
   return (
-    <Card className="h-28 flex-row items-end gap-2">
-      <ClubCover clubId={clubId} />
+    <Card padding="compact" className="h-28 flex-row items-end gap-2">
+      <ClubCover clubId={clubId} hasSun={false} />
       <View className="mr-auto rounded-3xl bg-background p-1">
         {field.value || name.trim() ? (
           <Emblem id={clubId} name={name} photoUrl={field.value?.uri} size={EMBLEM_SIZE} />
@@ -55,6 +55,7 @@ export function EmblemField({ clubId, control }: EmblemFieldProps): ReactNode {
         icon={Camera}
         variant="neutral"
         size="medium"
+        className="shrink"
         onPress={() => void chooseEmblem().catch(showRequestError)}
       />
     </Card>

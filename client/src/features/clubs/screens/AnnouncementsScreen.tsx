@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useApiInfiniteQuery } from '../../../api/useApiInfiniteQuery';
 import { Button } from '../../../components/Button';
+import { CardListSkeleton } from '../../../components/feedback/CardListSkeleton';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { PagedList } from '../../../components/feedback/PagedList';
 import { Screen } from '../../../components/layout/Screen';
@@ -45,6 +46,7 @@ export function AnnouncementsScreen(): ReactNode {
         toRows={movePinnedFirst}
         getKey={({ id }) => id}
         separator="gap"
+        skeleton={<CardListSkeleton />}
         renderItem={(announcement) => (
           <AnnouncementCard
             announcement={announcement}

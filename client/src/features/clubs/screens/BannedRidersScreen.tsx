@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useApiInfiniteQuery } from '../../../api/useApiInfiniteQuery';
@@ -47,7 +48,14 @@ export function BannedRidersScreen(): ReactNode {
             icon={ShieldCheck}
             title="Nobody is banned"
             message="You can ban a rider when you remove them from the member list."
-          />
+          >
+            <Button
+              label="See members"
+              variant="outline"
+              size="medium"
+              onPress={() => router.dismissTo(`/club/${clubId}?tab=members`)}
+            />
+          </EmptyState>
         }
       />
     </Screen>

@@ -2,7 +2,9 @@ import { hasClubPermission } from '@ghatline/domain/clubs/policy';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../../components/feedback/EmptyState';
+import { FormSkeleton } from '../../../components/feedback/FormSkeleton';
 import { QueryView } from '../../../components/feedback/QueryView';
+import { Skeleton } from '../../../components/feedback/Skeleton';
 import { Screen } from '../../../components/layout/Screen';
 import { ClubForm } from '../form/ClubForm';
 import { useRouteClub } from '../hooks/useRouteClub';
@@ -13,10 +15,19 @@ export function EditClubScreen(): ReactNode {
     return <ClubForm club={clubQuery.data} />;
   return (
     <Screen title="Edit club" navigation="close" fallbackHref={`/club/${clubId}`}>
-      <QueryView query={clubQuery}>
+      <QueryView
+        query={clubQuery}
+        skeleton={
+          <>
+            <Skeleton className="h-28 rounded-2xl" />
+            <FormSkeleton fieldCount={3} />
+          </>
+        }
+      >
         {() => (
           <EmptyState
             icon={Lock}
+            tone="amber"
             title="Only admins edit a club"
             message="Ask an admin to make the change."
           />

@@ -59,6 +59,7 @@ export function JoinClubSheet({ club, onClose }: ClubSheetProps): ReactNode {
             control={form.control}
             name={`answers.${index}`}
             label={question}
+            placeholder="Your answer"
             multiline
             isLabelHidden
           />

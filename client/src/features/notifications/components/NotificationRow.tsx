@@ -25,7 +25,9 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
     >
       <IconTile {...NOTIFICATION_ICONS[kind]} />
       <View className="flex-1 gap-0.5">
-        <Text weight={isUnread ? 'semibold' : 'regular'}>{title}</Text>
+        <Text weight={isUnread ? 'semibold' : 'regular'} numberOfLines={4}>
+          {title}
+        </Text>
         {body !== '' && (
           <Text variant="small" color="muted" numberOfLines={4}>
             {body}

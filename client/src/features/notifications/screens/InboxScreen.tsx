@@ -50,7 +50,7 @@ export function InboxScreen(): ReactNode {
             onPress={() => openNotification(notification)}
           />
         )}
-        skeleton={<ListSkeleton rowCount={7} />}
+        skeleton={<ListSkeleton rowCount={7} leading="tile" />}
         empty={
           <EmptyState
             icon={Bell}

@@ -63,7 +63,7 @@ export function RideCard({ ride, isNext = false }: RideCardProps): ReactNode {
       </View>
       {isNext && (
         <View className="absolute right-3 top-3 rounded-full border border-border bg-background px-2.5 py-1">
-          <Text variant="caption" weight="semibold">
+          <Text variant="caption" weight="semibold" maxFontSizeMultiplier={1.3}>
             Next ride · {formatCountdown(ride.startAt, now)}
           </Text>
         </View>

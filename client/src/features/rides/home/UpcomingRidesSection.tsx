@@ -5,7 +5,9 @@ import type { ReactNode } from 'react';
 import { useApiInfiniteQuery } from '../../../api/useApiInfiniteQuery';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { CardSkeleton } from '../../../components/feedback/CardSkeleton';
+import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
 import { QueryView } from '../../../components/feedback/QueryView';
+import { Skeleton } from '../../../components/feedback/Skeleton';
 import { ListCard } from '../../../components/ListCard';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useDownloadedRoute } from '../../guidance/hooks/useDownloadedRoute';
@@ -86,7 +88,16 @@ export function UpcomingRidesSection(): ReactNode {
   const clubRidesQuery = useApiQuery('listRides', { scope: 'clubs', limit: MAX_ROW_COUNT });
   const clubRides = clubRidesQuery.data?.items ?? [];
   return (
-    <QueryView query={query} skeleton={<CardSkeleton />}>
+    <QueryView
+      query={query}
+      skeleton={
+        <>
+          <CardSkeleton />
+          <Skeleton className="mt-2 h-4 w-32" />
+          <ListSkeleton rowCount={2} leading="thumbnail" isInCard />
+        </>
+      }
+    >
       {({ items }) => {
         if (items.length === 0 && clubRides.length === 0) {
           return clubRidesQuery.isLoading ? <CardSkeleton /> : <NoUpcomingRides />;

@@ -5,7 +5,6 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { Card } from '../../../components/Card';
-import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 
 export function RoadsideCard({ club }: { club: Club }): ReactNode {
@@ -16,7 +15,8 @@ export function RoadsideCard({ club }: { club: Club }): ReactNode {
   return (
     <Card padding="rows">
       <ListRow
-        leading={<IconTile icon={Wrench} tone="blue" />}
+        icon={Wrench}
+        iconColor="primary"
         title="Roadside assistance"
         subtitle="Included for members"
         onPress={() => router.push(`/club/${club.id}/roadside`)}
