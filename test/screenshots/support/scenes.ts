@@ -9,7 +9,7 @@ import { createAppPage } from '../../e2e/support/appPage';
 import { collectBrowserErrors } from '../../e2e/support/browserErrors';
 import { expect, test } from '../../e2e/support/fixtures';
 import { createTestApiClient } from '../../support/testInstance';
-import { doubleTextSize, saveScreenshots } from './capture';
+import { saveScreenshots } from './capture';
 import { lengthenTexts } from './longContent';
 import { trackActivity } from './pageActivity';
 
