@@ -7,7 +7,9 @@ import { useApiQuery } from '../../../api/useApiQuery';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/feedback/EmptyState';
+import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
 import { QueryView } from '../../../components/feedback/QueryView';
+import { Skeleton } from '../../../components/feedback/Skeleton';
 import { IconTile } from '../../../components/IconTile';
 import { Screen } from '../../../components/layout/Screen';
 import { ListRow } from '../../../components/ListRow';
@@ -63,7 +65,18 @@ export function RoadsideScreen(): ReactNode {
         )
       }
     >
-      <QueryView query={requestsQuery}>
+      {!requestsQuery.data && requestsQuery.isError && (
+        <HelplineCard helpline={NATIONAL_HIGHWAY_HELPLINE} />
+      )}
+      <QueryView
+        query={requestsQuery}
+        skeleton={
+          <>
+            <Skeleton className="h-36 rounded-2xl" />
+            <ListSkeleton rowCount={2} leading="tile" isInCard />
+          </>
+        }
+      >
         {({ helpline, items }) => (
           <>
             <HelplineCard helpline={helpline} />

@@ -1,11 +1,12 @@
 import { formatPhone } from '@ghatline/domain/auth/phone';
 import { type EmergencyContact, emergencyContactInputSchema } from '@ghatline/domain/sos/contacts';
-import { type ReactNode, useState } from 'react';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
 import { useApiForm } from '../../../api/useApiForm';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/forms/FormTextField';
-import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { DestructiveRow } from '../../../components/sheets/DestructiveRow';
 import { FormSheet } from '../../../components/sheets/FormSheet';
 
 interface ContactSheetProps {
@@ -14,30 +15,20 @@ interface ContactSheetProps {
   onClose: () => void;
 }
 
-function DeleteContactButton({ contact, onClose }: Required<ContactSheetProps>): ReactNode {
-  const [isConfirming, setIsConfirming] = useState(false);
+function DeleteContactRow({ contact, onClose }: Required<ContactSheetProps>): ReactNode {
   const deletion = useApiMutation('deleteEmergencyContact', {
     successText: 'Contact deleted',
     onSuccess: onClose,
   });
   return (
-    <>
-      <Button
-        label="Delete contact"
-        variant="dangerOutline"
-        size="medium"
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        isOpen={isConfirming}
-        title={`Delete ${contact.name}?`}
-        message="They will no longer get an SMS when you send an SOS."
-        confirmLabel="Delete"
-        isLoading={deletion.isPending}
-        onConfirm={() => deletion.mutate({ contactId: contact.id })}
-        onClose={() => setIsConfirming(false)}
-      />
-    </>
+    <DestructiveRow
+      row={{ title: 'Delete contact', icon: Trash }}
+      title={`Delete ${contact.name}?`}
+      message="They will no longer get an SMS when you send an SOS."
+      confirmLabel="Delete"
+      isLoading={deletion.isPending}
+      onConfirm={() => deletion.mutate({ contactId: contact.id })}
+    />
   );
 }
 
@@ -76,7 +67,7 @@ export function ContactSheet({ contact, onClose }: ContactSheetProps): ReactNode
         inputMode="tel"
         onSubmitEditing={submitForm}
       />
-      {contact && <DeleteContactButton contact={contact} onClose={onClose} />}
+      {contact && <DeleteContactRow contact={contact} onClose={onClose} />}
     </FormSheet>
   );
 }

@@ -48,12 +48,12 @@ export function CountdownOverlay({ countdown }: { countdown: Countdown }): React
       className="absolute inset-0 z-50 bg-background web:select-none"
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom, outlineWidth: 0 }}
     >
-      <ScrollView tabIndex={0} contentContainerClassName="gap-3 px-4 pt-4">
+      <ScrollView tabIndex={0} contentContainerClassName="gap-3 p-4">
         <View className="items-center gap-1">
           <Text role="heading" variant="display">
             Sending SOS
           </Text>
-          <Text color="muted" className="text-center">
+          <Text color="muted" maxFontSizeMultiplier={1.3} className="text-center">
             {isHeld
               ? `Keep holding for ${formatCount(remainingSeconds, 'more second')}`
               : `Sending in ${formatCount(remainingSeconds, 'second')}`}
@@ -64,7 +64,7 @@ export function CountdownOverlay({ countdown }: { countdown: Countdown }): React
         </View>
         <AudienceSection />
       </ScrollView>
-      <View className="gap-3 px-4 py-3">
+      <View className="gap-3 border-t border-border px-4 py-3">
         <EmergencyCallButton />
         <Button label="Cancel" variant="inverse" onPress={cancelCountdown} />
       </View>

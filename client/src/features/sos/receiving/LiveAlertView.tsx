@@ -41,7 +41,8 @@ export function LiveAlertView({ alert }: { alert: SosAlert }): ReactNode {
       header={null}
       subheader={
         <AlertHeader
-          title={`${name}\nneeds help`}
+          riderName={name}
+          title="needs help"
           subtitle={
             fix && ownPosition
               ? formatDistanceAway(ownPosition, fix)
@@ -57,7 +58,6 @@ export function LiveAlertView({ alert }: { alert: SosAlert }): ReactNode {
                 label="Navigate"
                 icon={Navigation}
                 variant="outline"
-                className="flex-1"
                 onPress={() => void openInMaps({ ...fix, label: name })}
               />
             )}
@@ -89,6 +89,7 @@ export function LiveAlertView({ alert }: { alert: SosAlert }): ReactNode {
         <Card>
           <EmptyState
             icon={MapPinOff}
+            tone="amber"
             title="Location unknown"
             message="It will appear here as soon as their phone finds it."
           />

@@ -8,6 +8,7 @@ import { type ReactNode, useState } from 'react';
 import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/feedback/EmptyState';
+import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { IconText } from '../../../components/IconText';
 import { Screen } from '../../../components/layout/Screen';
@@ -40,7 +41,7 @@ export function EmergencyContactsScreen(): ReactNode {
         />
       }
     >
-      <QueryView query={audienceQuery}>
+      <QueryView query={audienceQuery} skeleton={<ListSkeleton rowCount={2} isInCard />}>
         {({ contacts }) =>
           contacts.length === 0 ? (
             <EmptyState icon={HeartHandshake} title="No contacts yet" message={PURPOSE_TEXT} />

@@ -10,7 +10,6 @@ import { Button } from '../../../components/Button';
 import { CardSkeleton } from '../../../components/feedback/CardSkeleton';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryView } from '../../../components/feedback/QueryView';
-import { IconTile } from '../../../components/IconTile';
 import { Screen } from '../../../components/layout/Screen';
 import { useGoBack } from '../../../components/layout/useGoBack';
 import { useServerTime } from '../../../hooks/useServerTime';
@@ -51,12 +50,9 @@ export function IncomingAlertScreen(): ReactNode {
         {(endedAlert) => (
           <View className="grow justify-center px-4 pb-16">
             {endedAlert.state === 'active' || endedAlert.isSenderDeleted ? (
-              <EmptyState icon={Clock} {...describeAlertEnd(endedAlert)} />
+              <EmptyState icon={Clock} tone="neutral" {...describeAlertEnd(endedAlert)} />
             ) : (
-              <EmptyState
-                illustration={<IconTile icon={ShieldCheck} tone="green" size={64} isRound />}
-                {...describeAlertEnd(endedAlert)}
-              />
+              <EmptyState icon={ShieldCheck} {...describeAlertEnd(endedAlert)} />
             )}
           </View>
         )}

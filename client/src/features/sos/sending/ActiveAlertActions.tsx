@@ -33,12 +33,7 @@ export function ActiveAlertActions({ raisedAt }: Pick<OwnAlert, 'raisedAt'>): Re
   return (
     <View className="gap-3" style={{ pointerEvents: acceptsTouches ? 'auto' : 'none' }}>
       <EmergencyCallButton>
-        <Button
-          label="False alarm"
-          variant="outline"
-          className="flex-1"
-          onPress={() => endAndClose('cancelled')}
-        />
+        <Button label="False alarm" variant="outline" onPress={() => endAndClose('cancelled')} />
       </EmergencyCallButton>
       <Button label="I’m safe" icon={ShieldCheck} onPress={() => endAndClose('resolved')} />
     </View>

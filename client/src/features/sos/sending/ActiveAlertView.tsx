@@ -5,6 +5,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { type ReactNode, useEffect } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { Card } from '../../../components/Card';
+import { CardSkeleton } from '../../../components/feedback/CardSkeleton';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { useIsOnline } from '../../../components/feedback/useIsOnline';
 import { Screen } from '../../../components/layout/Screen';
@@ -76,7 +77,9 @@ export function ActiveAlertView({ id: alertId, raisedAt, isDelivered, fix }: Own
     >
       <LocationAccessBanner />
       {isDelivered && (
-        <QueryView query={alertQuery}>{(alert) => <DeliveredAlert alert={alert} />}</QueryView>
+        <QueryView query={alertQuery} skeleton={<CardSkeleton />}>
+          {(alert) => <DeliveredAlert alert={alert} />}
+        </QueryView>
       )}
       {(!isDelivered || !isOnline) && <ComposerSection fix={fix} />}
     </Screen>

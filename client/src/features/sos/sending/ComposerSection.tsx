@@ -41,15 +41,15 @@ export function ComposerSection({ fix }: Pick<OwnAlert, 'fix'>): ReactNode {
     <>
       <SectionHeader title="Send it by SMS" detail="Needs no internet" />
       <Card className="gap-3">
-        <Text variant="small" selectable>
-          {buildComposerText(user.name, fix, nowMs)}
-        </Text>
         <Button
           label={contacts.length > 1 ? 'Text all contacts' : 'Open SMS'}
           icon={MessageSquareText}
           variant="danger"
           onPress={() => composeSosMessage(ports)}
         />
+        <Text variant="small" selectable>
+          {buildComposerText(user.name, fix, nowMs)}
+        </Text>
       </Card>
       {people.length > 0 && (
         <ListCard>

@@ -5,8 +5,9 @@ import Phone from 'lucide-react-native/icons/phone';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
 import type { GestureResponderEvent } from 'react-native';
+import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
-import { QueryView } from '../../../components/feedback/QueryView';
+import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
 import { showErrorToast } from '../../../components/feedback/toastStore';
 import { Icon } from '../../../components/Icon';
 import { IconText } from '../../../components/IconText';
@@ -26,9 +27,27 @@ import { LocationAccessBanner } from './LocationAccessBanner';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
+/** Avoids the standard error state, which under the SOS button reads as if SOS had failed. */
+function AudiencePreview(): ReactNode {
+  const { data, error, refetch } = useSosAudience();
+  if (data) {
+    return (
+      <AudienceSection
+        action={{ label: 'Contacts', onPress: () => router.push('/emergency-contacts') }}
+      />
+    );
+  }
+  if (!error) return <ListSkeleton rowCount={3} isInCard />;
+  return (
+    <Banner
+      message="Couldn’t load your contacts. You can still send an SOS."
+      action={{ label: 'Retry', onPress: () => void refetch() }}
+    />
+  );
+}
+
 export function HoldToSendView(): ReactNode {
   const ports = usePorts();
-  const audienceQuery = useSosAudience();
 
   async function handlePress(event: GestureResponderEvent): Promise<void> {
     if (await isAssistiveActivation(event)) startCountdown(ports);
@@ -37,7 +56,7 @@ export function HoldToSendView(): ReactNode {
 
   return (
     <Screen title="SOS" navigation="close" footer={<EmergencyCallButton />}>
-      <Text color="muted" className="text-center">
+      <Text color="muted" maxFontSizeMultiplier={1.3} className="text-center">
         Hold the button for 5 seconds
       </Text>
       <HoldTouchable
@@ -64,13 +83,7 @@ export function HoldToSendView(): ReactNode {
         Shares your location, even if sharing is off
       </IconText>
       <LocationAccessBanner />
-      <QueryView query={audienceQuery}>
-        {() => (
-          <AudienceSection
-            action={{ label: 'Contacts', onPress: () => router.push('/emergency-contacts') }}
-          />
-        )}
-      </QueryView>
+      <AudiencePreview />
       <Card padding="rows">
         <ListRow
           icon={Phone}
