@@ -4,6 +4,9 @@ import { View } from 'react-native';
 import { Text, type TextVariant } from '../../../components/Text';
 import type { ColorToken } from '../../../theme/colors';
 
+/** An amount cannot wrap, and ₹11,00,000.49 must fit a card on a 320-point screen. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.2 };
+
 interface MoneyProps {
   amountMinor: number;
   /** A caption above the amount. */
@@ -27,7 +30,12 @@ export function Money({
           {label}
         </Text>
       )}
-      <Text variant={variant} color={color} isTabular>
+      <Text
+        variant={variant}
+        color={color}
+        isTabular
+        maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      >
         {formatMoney(amountMinor)}
       </Text>
     </View>

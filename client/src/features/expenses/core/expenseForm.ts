@@ -53,7 +53,8 @@ export function checkSplit(
   const riderCount = fields.participantIds.length;
   const countText = formatCount(riderCount, 'rider');
   if (riderCount === 0) return { summary: countText, error: 'Choose who took part' };
-  return { summary: `${countText} · ${formatMoney(Math.floor(amountMinor / riderCount))} each` };
+  const shareText = formatMoney(Math.floor(amountMinor / riderCount));
+  return { summary: `${countText} · ${shareText}${riderCount > 1 ? ' each' : ''}` };
 }
 
 export const expenseFormSchema = fieldsSchema.transform((values, context): ExpenseFields => {

@@ -88,6 +88,7 @@ export function ExpenseForm({ ledger: currentLedger, editedId }: ExpenseFormProp
         name="amountMinor"
         label="Amount"
         prefix="₹"
+        placeholder="0"
         inputMode="decimal"
         autoComplete="off"
         autoFocus={!editedId}

@@ -20,8 +20,19 @@ export function SplitStatus({ control }: { control: ExpenseFormControl }): React
   const { summary, error } = checkSplit({ split, participantIds, shareTexts }, amountMinor);
   return (
     <View className="flex-row flex-wrap items-center justify-center gap-x-3">
-      {isSubmitted && <FieldMessage error={error} />}
-      <Text aria-live="polite" variant="smallLabel" color={error ? 'warning' : 'muted'} isTabular>
+      {isSubmitted && Boolean(error) && (
+        <View className="max-w-full">
+          <FieldMessage error={error} />
+        </View>
+      )}
+      <Text
+        aria-live="polite"
+        variant="smallLabel"
+        color={error ? 'warning' : 'muted'}
+        isTabular
+        maxFontSizeMultiplier={1.4}
+        className="text-center"
+      >
         {summary}
       </Text>
     </View>

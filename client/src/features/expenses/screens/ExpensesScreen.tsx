@@ -7,12 +7,11 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../../components/Button';
 import { ErrorState } from '../../../components/feedback/ErrorState';
-import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
-import { Skeleton } from '../../../components/feedback/Skeleton';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/layout/Screen';
 import { SegmentedTabs } from '../../../components/SegmentedTabs';
 import { shareText } from '../../../platform/shareText';
+import { LedgerSkeleton } from '../components/LedgerSkeleton';
 import { buildLedgerMessage } from '../core/ledgerTexts';
 import { ExpenseList } from '../list/ExpenseList';
 import { PaymentSheet } from '../settle/PaymentSheet';
@@ -29,17 +28,21 @@ export function ExpensesScreen(): ReactNode {
   const [isSettling, setIsSettling] = useState(initialTab === 'settle');
   const [isRecordingPayment, setIsRecordingPayment] = useState(false);
   const { data: ledger, error, refetch } = useLedger(rideId);
+  const tabs = (
+    <SegmentedTabs
+      tabs={TABS}
+      value={isSettling ? 'settle' : 'expenses'}
+      onChange={(tab) => setIsSettling(tab === 'settle')}
+    />
+  );
 
   if (!ledger) {
     return (
-      <Screen title="Expenses">
+      <Screen title="Expenses" subheader={tabs}>
         {error ? (
           <ErrorState error={error} onRetry={refetch} />
         ) : (
-          <>
-            <Skeleton className="mt-16 h-36 rounded-2xl" />
-            <ListSkeleton />
-          </>
+          <LedgerSkeleton isSettling={isSettling} />
         )}
       </Screen>
     );
@@ -59,13 +62,7 @@ export function ExpensesScreen(): ReactNode {
           />
         )
       }
-      subheader={
-        <SegmentedTabs
-          tabs={TABS}
-          value={isSettling ? 'settle' : 'expenses'}
-          onChange={(tab) => setIsSettling(tab === 'settle')}
-        />
-      }
+      subheader={tabs}
       body={isSettling ? 'scroll' : 'fixed'}
       onRefresh={refetch}
       footer={

@@ -44,7 +44,7 @@ export function BalanceBar({
 
   return (
     <View className="min-h-8 flex-1 justify-center self-stretch">
-      {renderBar(originalMinor, 'bg-neutral-fill')}
+      {renderBar(originalMinor, 'bg-input-border')}
       {renderBar(amountMinor, amountMinor > 0 ? 'bg-primary' : 'bg-danger-text')}
       <View
         className="absolute inset-y-0 w-px bg-input-border"

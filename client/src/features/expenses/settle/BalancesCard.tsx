@@ -16,11 +16,13 @@ import { BalanceBar } from './BalanceBar';
 const COLLAPSED_ROW_COUNT = 6;
 /** The width of a tabular digit. Every amount gets the same width, so that the bars line up. */
 const CHARACTER_WIDTH = 9.2;
+/** Larger names and amounts would leave no width for the bars. */
+const MAX_FONT_SCALE = 1.3;
 
 const LEGEND = [
   { label: 'Owes', colorClass: 'bg-danger-text' },
   { label: 'Gets back', colorClass: 'bg-primary' },
-  { label: 'Already paid', colorClass: 'bg-neutral-fill' },
+  { label: 'Already paid', colorClass: 'bg-input-border' },
 ];
 
 function formatSignedAmount({ amountMinor }: Balance): string {
@@ -53,6 +55,7 @@ export function BalancesCard({ ledger }: { ledger: ProjectedLedger }): ReactNode
   const amounts = balances.flatMap((balance) => [balance.amountMinor, getOriginalMinor(balance)]);
   const scale = { minMinor: Math.min(0, ...amounts), maxMinor: Math.max(0, ...amounts) };
   const characterCount = Math.max(...balances.map((balance) => formatSignedAmount(balance).length));
+  const amountWidth = characterCount * CHARACTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
 
   return (
     <Card className="gap-3">
@@ -68,7 +71,7 @@ export function BalancesCard({ ledger }: { ledger: ProjectedLedger }): ReactNode
           {LEGEND.map(({ label, colorClass }) => (
             <View key={label} className="flex-row items-center gap-1.5">
               <View className={`h-2.5 w-2.5 rounded-sm ${colorClass}`} />
-              <Text variant="caption" color="muted">
+              <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
                 {label}
               </Text>
             </View>
@@ -82,7 +85,13 @@ export function BalancesCard({ ledger }: { ledger: ProjectedLedger }): ReactNode
               role="listitem"
               className="flex-row items-center gap-2"
             >
-              <Text variant="small" weight="medium" numberOfLines={1} className="w-1/4">
+              <Text
+                variant="small"
+                weight="medium"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                className="w-1/4"
+              >
                 {getShortName(ledger, balance.userId)}
               </Text>
               <BalanceBar
@@ -94,8 +103,9 @@ export function BalancesCard({ ledger }: { ledger: ProjectedLedger }): ReactNode
                 variant="smallLabel"
                 color={balance.amountMinor === 0 ? 'muted' : getBalanceColor(balance.amountMinor)}
                 isTabular
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 className="text-right"
-                style={{ minWidth: characterCount * CHARACTER_WIDTH * fontScale }}
+                style={{ minWidth: amountWidth }}
               >
                 {formatSignedAmount(balance)}
               </Text>

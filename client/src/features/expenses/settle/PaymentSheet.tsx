@@ -58,6 +58,7 @@ export function PaymentSheet({
         name="amountMinor"
         label="Amount"
         prefix="₹"
+        placeholder="0"
         inputMode="decimal"
         autoComplete="off"
         hint="It moves both balances. The ride total stays the same."

@@ -72,7 +72,7 @@ function SettlementButton({
         isOpen={isConfirmingUndo}
         onClose={() => setIsConfirmingUndo(false)}
         title="Undo this payment?"
-        message={`${summary}. Undoing puts it back on both balances, and the other side is told.`}
+        message={`${summary}. It will be owed again, and we’ll let them know.`}
         confirmLabel="Undo payment"
         isDestructive={false}
         onConfirm={undoPayment}
