@@ -25,9 +25,20 @@ defineScene('documents-expired', {
 defineScene('documents-options', createLockerScene('Locker options'));
 defineScene('documents-disconnect', createLockerScene('Locker options', 'Disconnect locker'));
 
-defineScreen(
-  'documents-viewer',
-  { ...createLockerScene('licence', 'Authenticate'), endpointName: 'getDocumentPages' },
-  ['loading', 'error'],
-);
+const viewerScene = createLockerScene('licence', 'Authenticate');
+defineScene('documents-viewer', {
+  ...viewerScene,
+  async prepare({ page }) {
+    await viewerScene.prepare({ page });
+    // The first document starts the server's file worker, which can exceed the idle timeout.
+    await page.getByText('Never saved').waitFor({ timeout: 60_000 });
+  },
+});
+for (const state of ['loading', 'error']) {
+  defineScene(`documents-viewer-${state}`, {
+    ...viewerScene,
+    state,
+    endpointName: 'getDocumentPages',
+  });
+}
 defineScene('documents-viewer-locked', createLockerScene('licence'));

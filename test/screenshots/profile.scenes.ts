@@ -51,7 +51,14 @@ defineScene('garage-invalid', {
 });
 
 defineScreen('nearby-riders', nearbyRidersScene);
-defineScene('nearby-riders-empty', { ...nearbyRidersScene, login: 'emptyRider' });
+defineScene('nearby-riders-empty', {
+  ...nearbyRidersScene,
+  async prepare({ page }) {
+    await nearbyRidersScene.prepare({ page });
+    await page.getByLabel('Search by name or city').fill('Zubin');
+    await page.getByText('No riders found').waitFor();
+  },
+});
 defineScreen('rider', riderScene);
 defineScene('rider-hidden', {
   expectsHttpError: true,

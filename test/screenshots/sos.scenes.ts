@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import { getDemoClub } from '../../dev/demo/clubCatalog';
 import { createUseCaseClient } from '../../dev/demo/demoContext';
-import { getButton } from '../e2e/support/app';
+import { getButton, goToRoute } from '../e2e/support/app';
 import { createLocationOptions } from '../e2e/support/location';
 import { defineScene, defineScreen } from './support/scenes';
 import { tapButtons } from './support/steps';
@@ -77,15 +78,37 @@ defineScene('sos-not-sent', {
   },
 });
 
-defineScreen('sos-incoming', {
-  contextOptions,
-  path: async ({ server }) => `/sos/${(await sendDemoAlert(server)).alertId}`,
-});
+defineScreen(
+  'sos-incoming',
+  {
+    contextOptions,
+    path: async ({ server }) => `/sos/${(await sendDemoAlert(server)).alertId}`,
+  },
+  ['offline', 'long-content'],
+);
+// The socket delivers a live alert without the request, so these states need an unknown id.
+for (const state of ['loading', 'error']) {
+  defineScene(`sos-incoming-${state}`, { path: `/sos/${randomUUID()}`, state });
+}
 defineScene('sos-incoming-ended', {
   async path({ server }) {
     const { alertId, senderApi } = await sendDemoAlert(server);
     await senderApi.resolveSosAlert({ alertId });
     return `/sos/${alertId}`;
+  },
+});
+
+defineScene('sos-sign-out', {
+  path: '/profile',
+  state: 'offline',
+  contextOptions,
+  async prepare({ page }) {
+    await goToRoute(page, '/sos');
+    await startCountdown(page);
+    await page.getByText('Not sent yet').waitFor();
+    await goToRoute(page, '/profile');
+    await getButton(page, 'Sign out').click();
+    await page.getByText('Sign out and lose your SOS?').waitFor();
   },
 });
 
