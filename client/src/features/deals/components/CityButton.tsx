@@ -13,7 +13,13 @@ export function CityButton({ city, onPress }: { city: string; onPress: () => voi
       onPress={onPress}
     >
       <Icon icon={MapPin} size={16} color="primary" />
-      <Text variant="small" weight="medium" numberOfLines={1} className="shrink">
+      <Text
+        variant="small"
+        weight="medium"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        className="shrink"
+      >
         {city}
       </Text>
       <Icon icon={ChevronDown} size={16} color="muted" />

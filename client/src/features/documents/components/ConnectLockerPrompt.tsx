@@ -17,9 +17,10 @@ const CONNECT_CONTENT = {
 
 const RECONNECT_CONTENT = {
   icon: ShieldAlert,
+  tone: 'amber',
   title: 'Locker connection expired',
   message: 'DigiLocker needs your permission again. Your documents are safe there.',
-};
+} as const;
 
 export function ConnectLockerPrompt({ isExpired = false }: { isExpired?: boolean }): ReactNode {
   const connection = useApiAction(async (_input: void, apiClient) => {

@@ -19,11 +19,17 @@ export function DocumentCard({ document }: { document: DocumentSummary }): React
       onPress={() => router.navigate(`/documents/${id}?type=${type}`)}
     >
       <DocumentFace type={type}>
-        <Text variant="subheading" weight="medium" color="white" className="my-5 tracking-[2px]">
+        <Text
+          variant="subheading"
+          weight="medium"
+          color="white"
+          maxFontSizeMultiplier={1.5}
+          className="my-5 tracking-[2px]"
+        >
           •••• •••• {numberSuffix}
         </Text>
-        <View className="flex-row items-end gap-4">
-          <View className="flex-1">
+        <View className="flex-row flex-wrap items-end justify-end gap-4">
+          <View className="min-w-[55%] flex-1">
             <Text variant="caption" color="white">
               {issuer ? 'Issued by' : 'In your locker as'}
             </Text>

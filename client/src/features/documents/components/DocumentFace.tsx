@@ -9,10 +9,11 @@ import { DOCUMENT_TYPES } from './documentTypes';
 
 interface DocumentFaceProps {
   type: DocumentType;
+  maxFontScale?: number;
   children: ReactNode;
 }
 
-export function DocumentFace({ type, children }: DocumentFaceProps): ReactNode {
+export function DocumentFace({ type, maxFontScale, children }: DocumentFaceProps): ReactNode {
   const { title, icon, color } = DOCUMENT_TYPES[type];
   const ridgeColor = useThemeColor('ink');
   return (
@@ -26,7 +27,13 @@ export function DocumentFace({ type, children }: DocumentFaceProps): ReactNode {
         </Svg>
       </View>
       <View className="flex-row items-center justify-between gap-3">
-        <Text variant="subheading" weight="bold" color="white" className="shrink">
+        <Text
+          variant="subheading"
+          weight="bold"
+          color="white"
+          maxFontSizeMultiplier={maxFontScale}
+          className="shrink"
+        >
           {title}
         </Text>
         <Icon icon={icon} size={24} color="white" />

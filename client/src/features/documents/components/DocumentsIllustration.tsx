@@ -11,7 +11,7 @@ export function DocumentsIllustration(): ReactNode {
     <View aria-hidden className="items-center pb-4 pt-8">
       {[...documentTypeSchema.options].reverse().map((type, index) => (
         <View key={type} className={LAYER_CLASSES[index]}>
-          <DocumentFace type={type}>
+          <DocumentFace type={type} maxFontScale={1}>
             <View className="h-20 justify-end gap-2 opacity-40">
               <View className="h-2 w-3/5 rounded-full bg-white" />
               <View className="h-2 w-2/5 rounded-full bg-white" />

@@ -3,8 +3,9 @@ import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useEffect } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
-import { CardSkeleton } from '../../../components/feedback/CardSkeleton';
 import { QueryView } from '../../../components/feedback/QueryView';
+import { Skeleton } from '../../../components/feedback/Skeleton';
+import { SkeletonGroup } from '../../../components/feedback/SkeletonGroup';
 import { IconText } from '../../../components/IconText';
 import { useCaptureProtection } from '../../../platform/useCaptureProtection';
 import { isReconnectError } from '../core/isReconnectError';
@@ -32,7 +33,15 @@ export function UnlockedDocument({ documentId, ...listProps }: UnlockedDocumentP
   }, [query.error, queryClient]);
 
   return (
-    <QueryView query={query} skeleton={<CardSkeleton />}>
+    <QueryView
+      query={query}
+      skeleton={
+        <SkeletonGroup className="gap-3">
+          <Skeleton className="h-56 rounded-xl" />
+          <Skeleton className="h-56 rounded-xl" />
+        </SkeletonGroup>
+      }
+    >
       {(documentPages) => (
         <>
           <DocumentPageList {...documentPages} {...listProps} />

@@ -16,7 +16,11 @@ import { useDocumentLock } from '../hooks/useDocumentLock';
 const ZOOM_FACTOR = 2.5;
 
 const CONTENT_BY_STATUS = {
-  locked: { icon: FingerprintPattern, title: 'Locked' },
+  locked: {
+    icon: FingerprintPattern,
+    title: 'Locked',
+    message: 'Use your fingerprint or PIN to open it.',
+  },
   noLock: {
     icon: LockOpen,
     title: 'Set a screen lock first',

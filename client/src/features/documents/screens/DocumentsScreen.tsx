@@ -16,6 +16,7 @@ const CONTENT_BY_STATUS = {
   unavailable: (
     <EmptyState
       icon={ShieldOff}
+      tone="neutral"
       title="The locker is unavailable"
       message="Ghatline isn’t linked to DigiLocker here. Use the DigiLocker app to show your documents."
     />

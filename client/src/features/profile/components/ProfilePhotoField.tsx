@@ -42,6 +42,7 @@ export function ProfilePhotoField({ name }: { name: string }): ReactNode {
           icon={Camera}
           variant="outline"
           size="medium"
+          className="max-w-full"
           isLoading={upload.isPending}
           onPress={() => void choosePhoto().catch(showRequestError)}
         />

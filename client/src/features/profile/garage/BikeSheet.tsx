@@ -1,7 +1,6 @@
 import type { Bike } from '@ghatline/domain/profile/bikes';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
 import { useApiForm } from '../../../api/useApiForm';
 import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/forms/FormTextField';
@@ -50,23 +49,14 @@ export function BikeSheet({ bike, onSaved, onClose }: BikeSheetProps): ReactNode
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <View className="flex-row gap-3">
-        <FormTextField
-          control={control}
-          name="model"
-          label="Model"
-          autoCapitalize="words"
-          autoCorrect={false}
-          className="flex-1"
-        />
-        <FormTextField
-          control={control}
-          name="year"
-          label="Year"
-          inputMode="numeric"
-          className="w-1/3"
-        />
-      </View>
+      <FormTextField
+        control={control}
+        name="model"
+        label="Model"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <FormTextField control={control} name="year" label="Year" inputMode="numeric" />
       <FormTextField
         control={control}
         name="regNumber"

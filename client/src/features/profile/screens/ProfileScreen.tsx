@@ -20,7 +20,7 @@ export function ProfileScreen(): ReactNode {
   const statsQuery = useApiQuery('getStats', {});
   return (
     <Screen isTab header={<ProfileHeader />} onRefresh={() => queryClient.invalidateQueries()}>
-      <QueryView query={statsQuery} skeleton={<ProfileSkeleton />}>
+      <QueryView query={statsQuery} skeleton={<ProfileSkeleton hasChart />}>
         {(stats) => (
           <>
             <RiderTotalsCard stats={stats} />
