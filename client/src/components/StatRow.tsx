@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsCompactScreen } from '../hooks/useIsCompactScreen';
 import { joinClassNames } from '../theme/classNames';
 import { Text } from './Text';
 
@@ -8,13 +9,14 @@ interface StatRowProps {
 }
 
 export function StatRow({ stats }: StatRowProps): ReactNode {
+  const widthClass = useIsCompactScreen() ? 'flex-auto' : 'flex-1';
   return (
     <View className="flex-row">
       {stats.map(({ label, value }, index) => (
         <View
           key={label}
           accessible
-          className={joinClassNames('flex-1 px-1', index > 0 && 'border-l border-border')}
+          className={joinClassNames(widthClass, 'px-1', index > 0 && 'border-l border-border')}
         >
           <Text
             variant="subheading"

@@ -18,7 +18,7 @@ interface GroupListProps {
 export function GroupList({ ride, footer, onSelectRider }: GroupListProps): ReactNode {
   const [showsAll, setShowsAll] = useState(false);
   return (
-    <MaxFontScaleContext value={Infinity}>
+    <MaxFontScaleContext value={1.5}>
       <FlatList
         data={listGroupRows(useGroup(), listJoined(ride), showsAll)}
         keyExtractor={(row) => row.key}

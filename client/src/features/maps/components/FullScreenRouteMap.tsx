@@ -47,7 +47,7 @@ export function FullScreenRouteMap({
         >
           <IconButton icon={X} label="Close map" variant="round" onPress={onClose} />
           <View className="min-h-12 shrink justify-center rounded-full border border-border bg-surface px-4">
-            <Text variant="label" role="heading" numberOfLines={1}>
+            <Text variant="label" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
               {title}
             </Text>
           </View>

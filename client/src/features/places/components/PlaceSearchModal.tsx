@@ -7,6 +7,7 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Modal, Platform, type TextInput, View } from 'react-native';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { EmptyState } from '../../../components/feedback/EmptyState';
+import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { SearchField } from '../../../components/forms/SearchField';
 import { Screen } from '../../../components/layout/Screen';
@@ -77,7 +78,7 @@ function PlaceSearch({
   }
 
   const results = (
-    <QueryView query={search}>
+    <QueryView query={search} skeleton={<ListSkeleton leading="tile" />}>
       {({ items }) =>
         items.length === 0 ? (
           <EmptyState icon={SearchX} title={emptyTitle} message={emptyMessage}>

@@ -2,6 +2,7 @@ import type { Coordinate } from '@ghatline/domain/common/geo';
 import type { Place } from '@ghatline/domain/maps/placeSchemas';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
+import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { PlaceList } from './PlaceList';
@@ -29,7 +30,7 @@ export function SuggestedPlaces({
   );
   const excludedLabels = excludedPlaces.map(({ label }) => label);
   return (
-    <QueryView query={suggestions}>
+    <QueryView query={suggestions} skeleton={<ListSkeleton leading="tile" />}>
       {({ items }) => {
         const places = items.filter(({ label }) => !excludedLabels.includes(label));
         return (

@@ -73,14 +73,14 @@ export function RideList({
       renderItem={({ ride, heading }) => (
         <View className={isHistory ? 'gap-1' : 'gap-3'}>
           {heading !== undefined && <SectionHeader title={heading} />}
-          {isHistory ? <RideRow ride={ride} /> : <RideCard ride={ride} />}
+          {isHistory ? <RideRow ride={ride} isUnderDayHeading /> : <RideCard ride={ride} />}
         </View>
       )}
       separator="gap"
       header={
         <View className="pt-3">{isHistory && <OwnBalances scope="left" className="mb-3" />}</View>
       }
-      skeleton={isHistory ? <ListSkeleton /> : CARDS_SKELETON}
+      skeleton={isHistory ? <ListSkeleton leading="thumbnail" /> : CARDS_SKELETON}
       empty={
         <EmptyState {...EMPTY_STATES[scope]}>
           <Button variant="outline" size="medium" {...nextAction} />

@@ -1,4 +1,4 @@
-import { formatDayAndTime } from '@ghatline/domain/common/format';
+import { formatDayAndTime, formatTime } from '@ghatline/domain/common/format';
 import { isSignedUp } from '@ghatline/domain/rides/policy';
 import { isRideExpired } from '@ghatline/domain/rides/schedule';
 import type { RideSummary } from '@ghatline/domain/rides/schemas';
@@ -12,7 +12,13 @@ import { RouteThumbnail } from '../../maps/components/RouteThumbnail';
 import { formatRideDistance, getStateLabel } from '../core/rideLabels';
 import { ViewerStatus } from './ViewerStatus';
 
-export function RideRow({ ride }: { ride: RideSummary }): ReactNode {
+interface RideRowProps {
+  ride: RideSummary;
+  isUnderDayHeading?: boolean;
+}
+
+export function RideRow({ ride, isUnderDayHeading = false }: RideRowProps): ReactNode {
+  const formatStart = isUnderDayHeading ? formatTime : formatDayAndTime;
   const now = useServerTime();
   const isUpcoming = ride.state === 'planned' && !isRideExpired(ride, now);
   return (
@@ -23,7 +29,7 @@ export function RideRow({ ride }: { ride: RideSummary }): ReactNode {
       subtitle={
         <>
           <Text variant="small" color="muted">
-            {formatDayAndTime(ride.startAt)} · {formatRideDistance(ride)}
+            {formatStart(ride.startAt)} · {formatRideDistance(ride)}
           </Text>
           {isUpcoming && isSignedUp(ride) && <ViewerStatus ride={ride} />}
         </>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { RowSkeleton } from '../../../components/feedback/ListSkeleton';
 import { Skeleton } from '../../../components/feedback/Skeleton';
 import { SkeletonGroup } from '../../../components/feedback/SkeletonGroup';
 import { FloatingHeader } from '../../../components/layout/FloatingHeader';
@@ -14,9 +15,9 @@ export function RideDetailSkeleton(): ReactNode {
         <View className="gap-3 p-4">
           <Skeleton className="h-7 w-3/5" />
           <Skeleton className="h-4 w-4/5" />
-          <Skeleton className="h-10 w-3/5" />
-          <Skeleton className="h-16" />
-          <Skeleton className="h-32" />
+          <RowSkeleton leading="tile" />
+          <Skeleton className="h-16 rounded-2xl" />
+          <Skeleton className="h-32 rounded-2xl" />
         </View>
       </SkeletonGroup>
     </Screen>

@@ -96,9 +96,9 @@ export function RideFooter({ ride, onOpenSheet }: RideFooterProps): ReactNode {
   }
 
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row flex-wrap items-center gap-3">
       {actions.map((action) => (
-        <View key={action} className="flex-1">
+        <View key={action} className="max-w-full grow">
           <MaxFontScaleContext value={actions.length > 1 ? 1.3 : Infinity}>
             {renderAction(action)}
           </MaxFontScaleContext>

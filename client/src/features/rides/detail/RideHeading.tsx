@@ -13,6 +13,9 @@ import { useServerTime } from '../../../hooks/useServerTime';
 import { formatRiddenPeriod } from '../core/completionTexts';
 import { formatRideDistance, getStateLabel } from '../core/rideLabels';
 
+/** A longer title is set smaller, so that the start time stays in view. */
+const MAX_LARGE_TITLE_LENGTH = 40;
+
 export function RideHeading({ ride }: { ride: Ride }): ReactNode {
   const stopCount = ride.waypoints.length - 2;
   const isCompleted = ride.state === 'completed';
@@ -22,7 +25,11 @@ export function RideHeading({ ride }: { ride: Ride }): ReactNode {
   return (
     <View className={isCompleted ? undefined : '-mb-2.5'}>
       <View className="flex-row flex-wrap-reverse items-center justify-between gap-x-3 gap-y-1">
-        <Text role="heading" variant="title" className="shrink">
+        <Text
+          role="heading"
+          variant={ride.title.length > MAX_LARGE_TITLE_LENGTH ? 'subheading' : 'title'}
+          className="shrink"
+        >
           {ride.title}
         </Text>
         <Pill {...getStateLabel(ride, useServerTime())} />

@@ -38,7 +38,7 @@ export function CheckInCard({ ride, isExpanded, onToggle }: CheckInCardProps): R
         )}
         {checkedIn.length > 0 && checkedIn.length < ride.joinedCount && (
           <Button
-            label={isExpanded ? 'Hide' : 'See who’s here'}
+            label={isExpanded ? 'Hide' : `See all ${checkedIn.length}`}
             variant="text"
             onPress={onToggle}
           />
