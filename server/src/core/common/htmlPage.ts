@@ -33,6 +33,7 @@ const STYLES = `
   .button {
     display: grid; place-items: center; min-height: 56px; padding: 4px 16px; border-radius: 12px;
     border: 1px solid var(--input-border); color: inherit; font-weight: 600; text-decoration: none;
+    text-align: center;
   }
   .button.primary { border: 0; background: var(--primary); color: var(--on-primary); }
   .button:active { opacity: 0.7; }`;

@@ -17,7 +17,7 @@ export function ClubCard({ club }: { club: ClubSummary }): ReactNode {
   const { id, name, pendingCount } = club;
   return (
     <Card padding="none" className="grow basis-2/5" onPress={() => router.push(`/club/${id}`)}>
-      <View className="h-[72px]">
+      <View className="aspect-[3/1] min-h-[72px] w-full">
         <ClubCover clubId={id} />
       </View>
       <View className="-mt-6 ml-2 self-start rounded-2xl bg-surface p-1">

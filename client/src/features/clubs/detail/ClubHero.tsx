@@ -18,7 +18,7 @@ export function ClubHero({ club }: { club: Club }): ReactNode {
   const { id, name, city, membership, memberCount, completedRideCount: rideCount } = club;
   return (
     <View>
-      <View style={{ height: top + COVER_HEIGHT }}>
+      <View className="sm:min-h-48" style={{ height: top + COVER_HEIGHT }}>
         <ClubCover clubId={id} />
       </View>
       <View className="mb-4 flex-row items-start gap-2 pl-3 pr-4">

@@ -12,7 +12,7 @@ export function ClubSkeleton(): ReactNode {
   return (
     <Screen title="Club" header={null} body="fixed">
       <FloatingHeader fallbackHref="/clubs" />
-      <View style={{ height: top + COVER_HEIGHT }}>
+      <View className="sm:min-h-48" style={{ height: top + COVER_HEIGHT }}>
         <Skeleton className="flex-1 rounded-none" />
       </View>
       <View className="flex-row gap-2 pl-3 pr-4">

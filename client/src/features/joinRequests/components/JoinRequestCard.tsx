@@ -37,26 +37,38 @@ export function JoinRequestCard({
   const { name, city, bikes, phone, requestedAt, answers = [] } = request;
   return (
     <Card isSelected={isSelected} className="gap-3">
-      <View className="flex-row gap-3">
+      <View className="flex-row items-center gap-3">
         <RiderAvatar rider={request} />
-        <View className="flex-1 gap-0.5">
-          <View className="flex-row flex-wrap items-baseline gap-x-2">
-            <Text variant="label" className="shrink">
-              {name}
+        <View className="flex-1">
+          <Text variant="label" className="shrink">
+            {name}
+          </Text>
+          {requestedAt !== null && (
+            <Text variant="caption" color="muted">
+              {formatAge(requestedAt, getServerTimeMs())}
             </Text>
-            {requestedAt !== null && (
-              <Text variant="caption" color="muted">
-                {formatAge(requestedAt, getServerTimeMs())}
-              </Text>
-            )}
-          </View>
-          {city !== '' && <IconText icon={MapPin}>{city}</IconText>}
-          {bikes.length > 0 && <IconText icon={Motorbike}>{bikes.join(', ')}</IconText>}
-          {phone !== undefined && <IconText icon={Phone}>{formatPhone(phone)}</IconText>}
+          )}
         </View>
-        <View className="-mr-3 -mt-1">
+        <View className="-my-1 -mr-3">
           <Checkbox label={`Select ${name}`} isChecked={isSelected} onChange={onSelect} />
         </View>
+      </View>
+      <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+        {city !== '' && (
+          <IconText icon={MapPin} className="shrink">
+            {city}
+          </IconText>
+        )}
+        {bikes.length > 0 && (
+          <IconText icon={Motorbike} className="shrink">
+            {bikes.join(', ')}
+          </IconText>
+        )}
+        {phone !== undefined && (
+          <IconText icon={Phone} className="shrink">
+            {formatPhone(phone)}
+          </IconText>
+        )}
       </View>
       <JoinAnswers answers={answers} />
       {!isSelected && (

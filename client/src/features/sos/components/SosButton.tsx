@@ -33,7 +33,7 @@ export function SosButton({ isWide = false, className }: SosButtonProps): ReactN
       )}
     >
       <Icon icon={Siren} size={24} color="white" />
-      <Text variant={isWide ? 'title' : 'heading'} color="white">
+      <Text variant={isWide ? 'title' : 'heading'} color="white" maxFontSizeMultiplier={1.2}>
         {hasAlert && !isWide ? 'SOS on' : 'SOS'}
       </Text>
       {isWide && (
