@@ -45,11 +45,15 @@ export function DealCard({ deal, nowMs }: { deal: Deal; nowMs: number }): ReactN
         className="min-h-12 flex-row items-center gap-2 rounded-xl border border-dashed border-input-border px-4 py-2"
         onPress={() => void copyText(deal.code, 'Code copied')}
       >
-        <Text variant="label" className="min-w-0 flex-1 tracking-[1.5px]">
+        <Text
+          variant="label"
+          maxFontSizeMultiplier={1.3}
+          className="min-w-0 flex-1 tracking-[1.5px]"
+        >
           {deal.code}
         </Text>
         <Icon icon={Copy} color="primary" />
-        <Text variant="smallLabel" color="primary">
+        <Text variant="smallLabel" color="primary" maxFontSizeMultiplier={1.3}>
           Copy
         </Text>
       </Touchable>

@@ -80,7 +80,7 @@ export function HoldToSendView(): ReactNode {
         </SosDial>
       </HoldTouchable>
       <IconText icon={MapPin} className="self-center">
-        Shares your location, even if sharing is off
+        Sends location even if sharing is off
       </IconText>
       <LocationAccessBanner />
       <AudiencePreview />
