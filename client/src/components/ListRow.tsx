@@ -54,7 +54,7 @@ export function ListRow({
             <Text
               variant="label"
               color={isDestructive ? 'danger-text' : 'foreground'}
-              numberOfLines={2}
+              numberOfLines={4}
               className="shrink"
             >
               {title}

@@ -65,7 +65,8 @@ const MESSAGE_TEMPLATE = `
   <h1>{{title}}</h1>
   <p>{{message}}</p>
 </div></div>
-{{#appLink}}<a class="button primary" href="{{.}}">Open Ghatline</a>{{/appLink}}`;
+{{#appLink}}<a class="button primary" href="{{.}}">Open Ghatline</a>{{/appLink}}
+{{#callNumber}}<a class="button" href="tel:{{.}}">Call {{.}}</a>{{/callNumber}}`;
 
 const HTML_ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
 
@@ -89,7 +90,7 @@ export function renderPage<View extends { title: string }>(
 }
 
 export function renderMessagePage(
-  view: { title: string; message: string; appLink?: string },
+  view: { title: string; message: string; appLink?: string; callNumber?: string },
   status = 200,
 ): FileOutput {
   return { ...renderPage({ main: MESSAGE_TEMPLATE }, view), status };
