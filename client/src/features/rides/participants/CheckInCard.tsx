@@ -29,7 +29,7 @@ export function CheckInCard({ ride, isExpanded, onToggle }: CheckInCardProps): R
         max={ride.joinedCount}
       />
       {/* The fixed height keeps the buttons below from moving under the thumb at the first check-in. */}
-      <View className="-my-1.5 min-h-12 flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="-my-1.5 min-h-12 flex-row flex-wrap content-center items-center justify-between gap-x-3">
         <RiderStack riders={checkedIn} />
         {checkedIn.length === 0 && (
           <Text variant="small" color="muted">
