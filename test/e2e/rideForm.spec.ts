@@ -61,7 +61,7 @@ test('a club ride on a chosen day takes 6 taps, and Ride again 3', async ({ serv
   const createTapCount = await countTaps(page, async () => {
     await getButton(page, 'Create ride').click();
     await chooseRouteEnds(page, 'Bengaluru', 'Mysuru');
-    expectedDay = await dayChip.textContent();
+    expectedDay = (await dayChip.textContent()).replaceAll('\u00a0', ' ');
     await dayChip.click();
     await getButton(page, 'Save ride').click();
   });

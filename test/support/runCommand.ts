@@ -9,6 +9,8 @@ export async function runCommand(command: string, cliArguments: string[], enviro
     stdio: 'inherit',
     env: { ...process.env, ...environment },
   });
+  // A command that starts while this process handles Ctrl-C has not received the signal.
+  process.once('exit', () => child.kill());
   const [exitCode] = await once(child, 'exit');
   return exitCode === 0;
 }

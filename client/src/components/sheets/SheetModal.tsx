@@ -53,7 +53,8 @@ export function SheetModal({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      aria-hidden={isCovered}
+      // In a browser, a covered modal loses its dialog role but stays readable.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={() => onClose()}
       onShow={() => {
         setIsShown(true);
