@@ -21,9 +21,10 @@ interface RankedClub extends ClubListItem {
   textDistance: number;
 }
 
+/** The subquery names no club, so it runs once for the whole page. */
 function selectMembership(userId: string): Sql {
-  return sql`(SELECT ${MEMBERSHIP_OBJECT} FROM memberships
-    WHERE club_id = id AND user_id = ${userId} AND status <> 'left') AS membership`;
+  return sql`(SELECT jsonb_object_agg(club_id, ${MEMBERSHIP_OBJECT}) FROM memberships
+    WHERE user_id = ${userId} AND status <> 'left') -> id::text AS membership`;
 }
 
 function buildChordLength({ lat, lng }: Coordinate): Sql {
