@@ -96,3 +96,20 @@ test('a sign-out without the server revokes the token at the next start', async 
   await expectRevoked(page, rider);
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
 });
+
+test('the app goes online again when the browser sends no connection event', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await server.createTestUser());
+  await page.addInitScript(() => (navigator.connection.addEventListener = () => undefined));
+  await page.reload();
+  await expect(getVisibleText(page, 'No rides yet')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await page.getByRole('tab', { name: 'Deals' }).click();
+  await expect(getVisibleText(page, /offline/i).first()).toBeVisible();
+
+  await page.context().setOffline(false);
+  await expect(getVisibleText(page, /offline/i)).toHaveCount(0);
+});

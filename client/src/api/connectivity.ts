@@ -3,6 +3,8 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
+const DISCONNECTED_POLL_INTERVAL_MS = 3000;
+
 /** Tells TanStack Query when the server is reachable and when the app is in the foreground. */
 export function startConnectivityMonitor(serverUrl: string): void {
   NetInfo.configure({
@@ -11,8 +13,14 @@ export function startConnectivityMonitor(serverUrl: string): void {
     reachabilityTest: (response) => Promise.resolve(response.ok),
     useNativeReachability: false,
   });
+  let pollTimer: ReturnType<typeof setTimeout> | undefined;
   onlineManager.setEventListener((setOnline) =>
-    NetInfo.addEventListener(({ isInternetReachable }) => {
+    NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+      // While disconnected, NetInfo only waits for an event, which a browser does not always send.
+      clearTimeout(pollTimer);
+      if (isConnected === false) {
+        pollTimer = setTimeout(checkConnectivity, DISCONNECTED_POLL_INTERVAL_MS);
+      }
       // It is not a boolean while a check is running.
       if (typeof isInternetReachable === 'boolean') setOnline(isInternetReachable);
     }),
