@@ -9,8 +9,10 @@ export function useTileFailure(map: MapLibreMap | undefined): boolean {
 
   useEffect(() => {
     const subscription = map?.on('error', (event) => {
-      if ('tile' in event) setHasFailed(true);
-      else reportError(event.error);
+      if (!('tile' in event)) return reportError(event.error);
+      setHasFailed(true);
+      // MapLibre draws no frame after a failed tile, and fires `load` and `idle` only in a frame.
+      map.triggerRepaint();
     });
     return () => subscription?.unsubscribe();
   }, [map]);
