@@ -101,7 +101,7 @@ export async function startKannel() {
     });
   }
 
-  async function stop() {
+  async function stopKannel() {
     killChildren();
     await rm(directory, { recursive: true });
   }
@@ -113,7 +113,7 @@ export async function startKannel() {
     const centreArguments = ['-H', HOST, '-r', String(centrePort), '-m', '0', '1 2 text unused'];
     await startProgram(FAKE_SMS_CENTRE_PATH, centreArguments, /FAKE:\d+ \(online/);
   } catch (error) {
-    await stop();
+    await stopKannel();
     throw error;
   }
 
@@ -129,6 +129,6 @@ export async function startKannel() {
     messages,
     waitForSms: (phone: string) =>
       waitUntil(() => messages.findLast((message) => message.phone === phone)?.text),
-    stop,
+    stop: stopKannel,
   };
 }
