@@ -1,6 +1,6 @@
 import { getButton } from '../e2e/support/app';
 import { defineScene, defineScreen } from './support/scenes';
-import { tapButtons } from './support/steps';
+import { scrollToText, tapButtons } from './support/steps';
 
 const riderScene = {
   async path({ api }) {
@@ -18,6 +18,7 @@ const nearbyRidersScene = {
 
 defineScreen('profile', { path: '/profile' });
 defineScene('profile-empty', { login: 'emptyRider', path: '/profile' });
+defineScene('profile-menu', { path: '/profile', prepare: scrollToText('Achievements') });
 defineScene('profile-achievements', { path: '/profile', prepare: tapButtons('First ride') });
 defineScene('profile-sign-out', { path: '/profile', prepare: tapButtons('Sign out') });
 defineScreen('profile-edit', { path: '/edit-profile' }, ['offline', 'long-content']);

@@ -1,6 +1,6 @@
 import type { ApiClient } from '@ghatline/domain/contract/apiClient';
 import type { Page } from '@playwright/test';
-import { getButton } from '../../e2e/support/app';
+import { getButton, getVisibleText } from '../../e2e/support/app';
 
 /** A `prepare` step that taps each button in turn. The frontmost sheet is last in the DOM. */
 export function tapButtons(...names: (string | RegExp)[]) {
@@ -19,4 +19,12 @@ export function getRidePath(title: string, suffix = '') {
     }
     throw new Error(`no demo ride has a title that contains ${title}`);
   };
+}
+
+/** A `prepare` step that scrolls the first element that contains `text` to the top of its list. */
+export function scrollToText(text: string) {
+  return ({ page }: { page: Page }) =>
+    getVisibleText(page, text)
+      .first()
+      .evaluate((element) => element.scrollIntoView());
 }
