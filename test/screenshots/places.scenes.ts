@@ -34,5 +34,12 @@ defineScene(
   'place-picker-recent',
   createPickerScene((page) => choosePlace(page, 'Cubbon Park')),
 );
+defineScene(
+  'place-picker-no-location',
+  createPickerScene(async (page) => {
+    await getButton(page, 'Use my location').click();
+    await page.getByText('Allow location').waitFor();
+  }),
+);
 defineScene('place-picker-map', createPickerScene(tapMap));
 defineScene('city-picker', { login: 'newRider', path: '/', prepare: tapButtons(/^City/) });

@@ -41,6 +41,17 @@ defineScene('ride-form-invalid', {
 
 defineScreen('ride-form-edit', { path: editPath });
 defineScene('ride-form-club', { path: '/ride/new', prepare: tapButtons(/^Club/) });
+defineScene('ride-form-audience', { path: editPath, prepare: tapButtons(/^Who can join/) });
+defineScene('ride-form-refused', { path: getRidePath('New Year in Coorg', '/edit') });
+defineScene('ride-form-draft', {
+  path: '/ride/new',
+  async prepare({ page }) {
+    await chooseRouteEnds(page, 'Hebbal', 'Nandi Hills');
+    await page.getByRole('button', { name: /^End: / }).waitFor();
+    await page.reload();
+    await page.getByText('unsaved draft').waitFor();
+  },
+});
 defineScene('ride-form-waypoint', { path: editPath, prepare: tapButtons(/^End: /) });
 defineScene('ride-form-rename', { path: editPath, prepare: tapButtons(/^End: /, 'Rename') });
 

@@ -4,18 +4,17 @@ import { startSession } from '@ghatline/server/core/auth/sessions';
 import type { BrowserContextOptions, Page } from '@playwright/test';
 import { DEMO_LOGINS } from '../../../dev/demo/logins';
 import { DEMO_CITIES } from '../../../dev/demo/riders';
-import { type AppServer, blockApi, getButton, goToRoute, isApiUrl } from '../../e2e/support/app';
+import { type AppServer, getButton, goToRoute, isApiUrl } from '../../e2e/support/app';
 import { createAppPage } from '../../e2e/support/appPage';
 import { collectBrowserErrors } from '../../e2e/support/browserErrors';
 import { expect, test } from '../../e2e/support/fixtures';
 import { createTestApiClient } from '../../support/testInstance';
 import { saveScreenshots } from './capture';
 import { lengthenTexts } from './longContent';
+import { reloadOffline } from './offline';
 import { trackActivity } from './pageActivity';
 
 const SCREEN_STATES = ['loading', 'error', 'offline', 'long-content'] as const;
-/** The app writes its query cache at most once a second. */
-const CACHE_WRITE_DELAY_MS = 1200;
 /** Longer than the debounce of a search field and the animation of a sheet. */
 const INITIAL_IDLE_MS = 400;
 
@@ -75,7 +74,7 @@ async function openScene(page: Page, routePath: string, scene: Scene, context: S
   const { state, prepare, endpointName } = scene;
   const isIntercepted = (url: URL) => isInterceptedUrl(scene, url);
   const waitForIdle = trackActivity(page, (url) => state === 'loading' && isIntercepted(url));
-  await skipThumbnailPrefetch(page);
+  if (state !== 'offline') await skipThumbnailPrefetch(page);
   if (state === 'loading') {
     // On a loaded machine the request timeout would end this state before the last picture.
     await page.addInitScript(() => {
@@ -87,17 +86,7 @@ async function openScene(page: Page, routePath: string, scene: Scene, context: S
   await goToRoute(page, routePath);
   await page.locator('#root [role]').first().waitFor({ state: 'attached' });
 
-  if (state === 'offline') {
-    await waitForIdle();
-    await page.waitForTimeout(CACHE_WRITE_DELAY_MS);
-    await blockApi(page);
-    await page.routeWebSocket('**', (socket) => socket.close());
-    await page.reload();
-    await page
-      .getByText(/offline|connection lost/i)
-      .first()
-      .waitFor();
-  }
+  if (state === 'offline') await reloadOffline(page, waitForIdle);
   const hasData = state !== 'loading' && state !== 'error';
   if (hasData || endpointName) await prepare?.({ ...context, page });
   if (state === 'error') await getButton(page, 'Retry').first().waitFor();
