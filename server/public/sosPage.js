@@ -4,7 +4,6 @@
 
 const REFRESH_INTERVAL_MS = 5000;
 const REQUEST_TIMEOUT_MS = 15_000;
-const INITIAL_ZOOM = 13;
 
 const mapSection = document.getElementById('map-section');
 let mapPromise;
@@ -29,13 +28,13 @@ async function createMap(center) {
   });
   mapSection.hidden = false;
   const container = document.getElementById('map');
-  const { darkStyle, lightStyle } = container.dataset;
+  const { darkStyle, lightStyle, zoom } = container.dataset;
   const darkScheme = matchMedia('(prefers-color-scheme: dark)');
   const parseStyle = () => JSON.parse(darkScheme.matches ? darkStyle : lightStyle);
   const map = new maplibregl.Map({
     container,
     center,
-    zoom: INITIAL_ZOOM,
+    zoom: Number(zoom),
     style: parseStyle(),
     attributionControl: false,
     cooperativeGestures: true,

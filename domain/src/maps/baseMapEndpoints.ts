@@ -21,10 +21,10 @@ export const baseMapEndpoints = {
   getBaseMap: {
     method: 'GET',
     path: '/map',
-    summary: 'Get the version and the attribution of the base map.',
+    summary: 'Get the version and the attribution of the base map, and whether it has streets.',
     isPublic: true,
     input: emptySchema,
-    output: z.object({ version: z.string(), attribution: z.string() }),
+    output: z.object({ version: z.string(), attribution: z.string(), hasStreets: z.boolean() }),
   },
   getMapTile: {
     method: 'GET',

@@ -2,6 +2,8 @@ import type { MapColors } from './mapColors';
 
 /** Closer views magnify the tiles of this zoom. */
 export const MAX_TILE_ZOOM = 14;
+/** A phone shows about 30 km at this zoom. Closer in, a base map without streets is mostly empty. */
+export const REGIONAL_ZOOM = 10;
 
 export type TileLayerName = 'sea' | 'land' | 'urbanAreas' | 'rivers' | 'lakes' | 'roads' | 'places';
 

@@ -1,7 +1,10 @@
 import { formatDuration } from '../common/format';
 import type { Coordinate } from '../common/geo';
 import { getElapsedMs, type Instant, MINUTE_MS } from '../common/time';
+import { REGIONAL_ZOOM } from '../maps/mapLayers';
 import type { SosAlert } from './schemas';
+
+const STREET_ZOOM = 13;
 
 export interface SosFix extends Coordinate {
   /** By the server's clock. */
@@ -16,6 +19,10 @@ export function findAlertFix({ lat, lng, fixAt }: Pick<SosAlert, keyof SosFix>):
 export function formatFixAge(fixAt: Instant, now: Instant): string {
   const ageMinutes = Math.floor(getElapsedMs(fixAt, now) / MINUTE_MS);
   return ageMinutes < 1 ? 'just now' : `${formatDuration(ageMinutes)} ago`;
+}
+
+export function getFixZoom(hasStreets: boolean): number {
+  return hasStreets ? STREET_ZOOM : REGIONAL_ZOOM;
 }
 
 /** A link that opens the maps app on Android and iOS, and a web page elsewhere. */

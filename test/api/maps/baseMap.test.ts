@@ -66,7 +66,8 @@ test('tiles are compressed and cacheable, and credit the bundled sources', async
   const { headers } = await fetch(`${server.url}/map/tiles/0/0/0`, { method: 'HEAD' });
   assert.equal(headers.get('Content-Encoding'), 'gzip');
   assert.match(headers.get('Cache-Control'), /^public, max-age=/);
-  assert.equal((await server.api.getBaseMap({})).attribution, '© GeoNames · Natural Earth');
+  const { attribution, hasStreets } = await server.api.getBaseMap({});
+  assert.deepEqual([attribution, hasStreets], ['© GeoNames · Natural Earth', false]);
 });
 
 test('an impossible tile address is refused with the name of its field', async () => {

@@ -3,7 +3,11 @@ import type { UseCase } from '../common/UseCase';
 
 export const getBaseMap: UseCase<'getBaseMap'> = ({ mapData }) => {
   const { dataset, baseMap } = mapData.getActiveMap();
-  return Promise.resolve({ version: dataset.id, attribution: baseMap.attribution });
+  return Promise.resolve({
+    version: dataset.id,
+    attribution: baseMap.attribution,
+    hasStreets: dataset.isImported,
+  });
 };
 
 export const getMapTile: UseCase<'getMapTile'> = async ({ mapData }, { z, x, y }) => ({

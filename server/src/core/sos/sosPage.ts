@@ -4,7 +4,13 @@ import type { FileOutput } from '@ghatline/domain/contract/endpoint';
 import { formatCoordinate } from '@ghatline/domain/maps/coordinateText';
 import type { MapTheme } from '@ghatline/domain/maps/mapColors';
 import { buildMapStyle } from '@ghatline/domain/maps/mapStyle';
-import { buildMapLink, findAlertFix, formatFixAge, type SosFix } from '@ghatline/domain/sos/fix';
+import {
+  buildMapLink,
+  findAlertFix,
+  formatFixAge,
+  getFixZoom,
+  type SosFix,
+} from '@ghatline/domain/sos/fix';
 import { describeAlertEnd, formatAlertHeadline } from '@ghatline/domain/sos/format';
 import { EMERGENCY_NUMBER, isAlertLive } from '@ghatline/domain/sos/policy';
 import { getFreshness } from '@ghatline/domain/tracking/freshness';
@@ -48,6 +54,7 @@ function renderLivePage(
     responderText:
       responderCount > 0 && `${formatCount(responderCount, 'rider is', 'riders are')} on the way.`,
     emergencyNumber: EMERGENCY_NUMBER,
+    zoom: getFixZoom(dataset.isImported),
     lightStyle: serializeStyle('light'),
     darkStyle: serializeStyle('dark'),
     attribution: baseMap.attribution,

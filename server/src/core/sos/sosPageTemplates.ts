@@ -42,7 +42,7 @@ export const LIVE_PAGE_TEMPLATES = {
 </div>
 <a class="button" href="tel:{{emergencyNumber}}">Call {{emergencyNumber}}</a>
 <section id="map-section" class="stack" hidden>
-  <div id="map" class="card" data-light-style="{{lightStyle}}" data-dark-style="{{darkStyle}}"></div>
+  <div id="map" class="card" data-zoom="{{zoom}}" data-light-style="{{lightStyle}}" data-dark-style="{{darkStyle}}"></div>
   <p class="muted">{{attribution}}</p>
 </section>
 <p class="muted centered">Ghatline is not an emergency service.</p>`,

@@ -7,6 +7,7 @@ import { buildGuidedRoute } from '../../guidance/core/guidedRoute';
 import { advanceGroup } from './group';
 import { listGroupRows } from './groupRows';
 import { describeGap, summarizeAlerts } from './groupTexts';
+import { selectCamera } from './liveCamera';
 import { getDotBox, layOutRiderMarkers, RIDER_DOT_SIZE } from './markerLayout';
 
 const NOW_MS = 1_000_000;
@@ -86,6 +87,19 @@ test('a rider stopped for minutes is flagged only while the group moves', () => 
   assert.equal(findAlert({ km: 10 }, { km: 9.9 }, stoppedRider), 'Rider2: stopped for 4 min');
   assert.equal(findAlert({ km: 10 }, { km: 9, stoppedSeconds: 90 }), null);
   assert.equal(findAlert(stoppedRider, stoppedRider, { km: 8.5 }), null);
+});
+
+test('a base map without streets zooms out to the towns, unless the group is spread out', () => {
+  function selectZoom(gapKm, currentZoom, hasStreets = false) {
+    const members = createGroup([{ km: 10 }, { km: 10 - gapKm }]);
+    const subjects = { ownPosition: members[0].position, members, hasStreets, currentZoom };
+    return selectCamera({ kind: 'follow' }, subjects).zoom;
+  }
+  const listZooms = (currentZoom) =>
+    [0.2, 0.5, 2, 3.6, 8].map((gapKm) => selectZoom(gapKm, currentZoom));
+  assert.deepEqual(listZooms(10), [10, 10, 12.5, 10, 10]);
+  assert.deepEqual(listZooms(12.5), [10, 12.5, 12.5, 12.5, 10]);
+  assert.equal(selectZoom(0.2, 10, true), 12.5);
 });
 
 test('100 riders at one fuel stop are one labelled marker', () => {

@@ -5,6 +5,7 @@ import type { GuidedRoute } from '../../guidance/core/guidedRoute';
 import { useGuidance } from '../../guidance/guidanceStore';
 import { MapView } from '../../maps/components/MapView';
 import type { CameraTarget } from '../../maps/core/camera';
+import { useHasStreets } from '../../maps/hooks/useHasStreets';
 import { useLocationStore } from '../../tracking/location/locationService';
 import { useGroup } from '../components/GroupProvider';
 import { type CameraMode, selectCamera } from '../core/liveCamera';
@@ -26,7 +27,14 @@ export function LiveMap({ ride, route, cameraMode, ...mapProps }: LiveMapProps):
   const [view, setView] = useState<CameraTarget | null>(null);
   const ownPosition = useLocationStore((state) => state.position);
   const guidance = useGuidance(rideId);
-  const subjects = { ownPosition, ownProgress: guidance.progress, members: useGroup(), waypoints };
+  const subjects = {
+    ownPosition,
+    ownProgress: guidance.progress,
+    members: useGroup(),
+    waypoints,
+    hasStreets: useHasStreets(),
+    currentZoom: view?.zoom,
+  };
   const ownHeading = ownPosition?.heading ?? null;
   const mapHeading = (cameraMode.kind === 'follow' ? ownHeading : view?.heading) ?? 0;
 

@@ -1,6 +1,7 @@
 import { memo, type ReactNode, useMemo } from 'react';
 import { useStableValue } from '../../../hooks/useStableValue';
 import type { CameraTarget } from '../../maps/core/camera';
+import { listCornerBoxes } from '../../maps/core/coveredAreas';
 import { useGroup } from '../components/GroupProvider';
 import { layOutRiderMarkers } from '../core/markerLayout';
 import { listControlBoxes } from './MapControls';
@@ -17,7 +18,7 @@ export const RiderMarkers = memo(function RiderMarkers({
 }: RiderMarkersProps): ReactNode {
   const members = useGroup();
   const layouts = useMemo(
-    () => layOutRiderMarkers(members, view, listControlBoxes(view)),
+    () => layOutRiderMarkers(members, view, [...listControlBoxes(view), ...listCornerBoxes(view)]),
     [members, view],
   );
   // A layout that has not changed keeps its identity, so its marker does not render.

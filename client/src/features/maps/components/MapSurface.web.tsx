@@ -26,11 +26,8 @@ export function MapSurface(props: MapSurfaceProps): ReactNode {
 
   return (
     <>
-      <div
-        ref={containerRef}
-        data-testid="map"
-        style={{ position: 'absolute', inset: 0, zIndex: 0 }}
-      />
+      {/* It is no stacking context, so a marker with a `zIndex` is drawn above the attribution. */}
+      <div ref={containerRef} data-testid="map" style={{ position: 'absolute', inset: 0 }} />
       {context && (
         <MapContext value={context}>
           {!props.isInteractive && <FrameReservation {...props} />}

@@ -1,5 +1,5 @@
 import { getElapsedMs } from '@ghatline/domain/common/time';
-import { formatFixAge, type SosFix } from '@ghatline/domain/sos/fix';
+import { formatFixAge, getFixZoom, type SosFix } from '@ghatline/domain/sos/fix';
 import { getFreshness } from '@ghatline/domain/tracking/freshness';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
@@ -10,8 +10,7 @@ import { Pill } from '../../../components/Pill';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { MapMarker } from '../../maps/components/MapMarker';
 import { MapView } from '../../maps/components/MapView';
-
-const MAP_ZOOM = 13;
+import { useHasStreets } from '../../maps/hooks/useHasStreets';
 
 const MARKER = (
   <View className="h-24 w-24 items-center justify-center">
@@ -36,13 +35,14 @@ export function PositionCard({
   isExpanded = false,
 }: PositionCardProps): ReactNode {
   const nowMs = useServerTime();
+  const zoom = getFixZoom(useHasStreets());
   const { fixAt, ...center } = fix;
   const isLive = getFreshness(getElapsedMs(fixAt, nowMs)) === 'live';
   return (
     <Card padding="none" className={isExpanded ? 'grow' : undefined}>
       <MapView
         accessibilityLabel={`Map: ${title}`}
-        camera={{ center, zoom: MAP_ZOOM }}
+        camera={{ center, zoom }}
         className={isExpanded ? 'min-h-32 grow' : 'h-36'}
       >
         <MapMarker coordinate={center}>{MARKER}</MapMarker>
