@@ -10,6 +10,7 @@ import { Touchable } from '../Touchable';
 import { dismissToast, type ToastLayer, useToastStore } from './toastStore';
 
 const EDGE_MARGIN = 12;
+const SIDE_MARGIN = 16;
 
 // Only the toast's action takes touches, so the content under the toast stays usable.
 const styles = StyleSheet.create({
@@ -17,11 +18,16 @@ const styles = StyleSheet.create({
   message: { pointerEvents: 'none' },
 });
 
+interface ToastHostProps {
+  layer: ToastLayer;
+  rightInset?: number;
+}
+
 /**
  * Every screen and sheet has a host, and the frontmost one draws the toast: above a screen's pinned
  * action, or at the top of the display so that it does not cover a sheet's content.
  */
-export function ToastHost({ layer }: { layer: ToastLayer }): ReactNode {
+export function ToastHost({ layer, rightInset = 0 }: ToastHostProps): ReactNode {
   const id = useId();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => {
@@ -42,9 +48,10 @@ export function ToastHost({ layer }: { layer: ToastLayer }): ReactNode {
   return (
     <View
       role={isError ? 'alert' : 'status'}
-      className="absolute left-4 right-4 z-20 web:mx-auto web:max-w-column flex-row rounded-xl bg-foreground"
+      className="absolute z-20 web:mx-auto web:max-w-column flex-row rounded-xl bg-foreground"
       style={[
         styles.container,
+        { left: SIDE_MARGIN, right: SIDE_MARGIN + rightInset },
         layer === 'sheet' ? { top: insets.top + EDGE_MARGIN } : { bottom: EDGE_MARGIN },
       ]}
     >

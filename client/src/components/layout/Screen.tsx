@@ -20,6 +20,8 @@ interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** Replaces the offline banner and the bottom inset, on a screen that handles both itself. */
   bottomPanel?: ReactNode;
+  /** The width that a toast leaves free for a control in the body's bottom right corner. */
+  toastRightInset?: number;
   /** `fixed` is for a body that scrolls by itself, such as a list, or not at all. */
   body?: 'scroll' | 'scrollFullWidth' | 'fixed';
   /** Set inside a `Modal`, where the screen underneath already is the main landmark. */
@@ -34,6 +36,7 @@ export function Screen({
   subheader,
   footer,
   bottomPanel,
+  toastRightInset,
   body = 'scroll',
   isInDialog,
   onRefresh,
@@ -90,7 +93,7 @@ export function Screen({
               {children}
             </ScrollView>
           )}
-          <ToastHost layer="screen" />
+          <ToastHost layer="screen" rightInset={toastRightInset} />
         </View>
         {bottomPanel ?? (!hasHeader && <OfflineBanner />)}
         {Boolean(footer) && (

@@ -9,7 +9,7 @@ import { useGuidedRoute } from '../../guidance/hooks/useGuidedRoute';
 import type { CameraMode } from '../core/liveCamera';
 import { useLiveSession } from '../hooks/useLiveSession';
 import { LiveMap } from '../map/LiveMap';
-import { MapControls } from '../map/MapControls';
+import { CONTROL_CLEARANCE, MapControls } from '../map/MapControls';
 import { BottomPanel } from '../panel/BottomPanel';
 import { TopPanel } from '../status/TopPanel';
 import { GroupProvider } from './GroupProvider';
@@ -39,6 +39,7 @@ export function LiveRide({ ride }: { ride: Ride }): ReactNode {
       <Screen
         header={null}
         body="fixed"
+        toastRightInset={isExpanded ? 0 : CONTROL_CLEARANCE}
         bottomPanel={
           <BottomPanel
             ride={ride}

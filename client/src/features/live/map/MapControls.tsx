@@ -15,6 +15,8 @@ import type { CameraMode } from '../core/liveCamera';
 const SIZE = 56;
 const SIDE_MARGIN = 16;
 const VERTICAL_MARGIN = 12;
+/** A control and the gap beside it. */
+export const CONTROL_CLEARANCE = SIZE + 12;
 
 /** Where the controls are in a map area of `size`. */
 export function listControlBoxes({ width, height }: Size): Box[] {
