@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { createTestClub } from '../support/clubs';
-import { MYSURU } from '../support/rides';
+import { listNotices, MYSURU } from '../support/rides';
 import {
   createSosScenario,
   extractLiveLink,
@@ -12,6 +12,8 @@ import { waitUntil } from '../support/waitUntil';
 import { expectAccessible } from './support/accessibility';
 import { getButton, getVisibleText, goToRoute } from './support/app';
 import { expect, test } from './support/fixtures';
+
+const READ_NOTICE = { readAt: expect.any(String) };
 
 function createLocationOptions(latitude = SOS_POSITION.lat) {
   return { permissions: ['geolocation'], geolocation: { latitude, longitude: SOS_POSITION.lng } };
@@ -60,6 +62,7 @@ test('acceptance check 7: holding SOS alerts the contacts and the group, until t
   await expect(getVisibleText(riderPage, '2 km away')).toBeVisible();
   await expectAccessible(riderPage);
   await getButton(riderPage, 'I’m on my way').click();
+  await expect.poll(() => listNotices(rider, 'sos_alert')).toMatchObject([READ_NOTICE]);
 
   await page.reload();
   await expect(getVisibleText(page, 'On the way')).toBeVisible();
@@ -70,6 +73,7 @@ test('acceptance check 7: holding SOS alerts the contacts and the group, until t
 
   await getButton(page, 'I’m safe').click();
   await expect(getHeading(riderPage, 'Meera Hegde is safe')).toBeVisible();
+  await expect.poll(() => listNotices(rider, 'sos_ended')).toMatchObject([READ_NOTICE]);
   await waitUntil(() => listSmsTexts(server.smsSender, contacts[0])[1]?.includes('is safe'));
 });
 

@@ -6,7 +6,7 @@ import {
 } from '@ghatline/domain/maps/polyline';
 import { getButton } from '../e2e/support/app';
 import { createLocationOptions, moveTo } from '../e2e/support/location';
-import { BENGALURU, createActiveTestRide, MANDYA, MYSURU } from '../support/rides';
+import { BENGALURU, createActiveTestRide, createTestRide, MANDYA, MYSURU } from '../support/rides';
 import { defineScene, defineScreen } from './support/scenes';
 import { getRidePath } from './support/steps';
 
@@ -89,16 +89,56 @@ function createLiveScene(riders, ...buttonNames) {
 
 defineScreen('live', createLiveScene(GROUP));
 defineScene('live-empty', createLiveScene([], 'Show 1 rider'));
+defineScene('live-together', createLiveScene(createCrowd(5, 0.07, 0.07)));
+defineScene('live-far-behind', createLiveScene([...PAIR, { name: 'Divya Menon', gapKm: 9 }]));
 defineScene('live-group', createLiveScene(GROUP, 'Show the whole group'));
 defineScreen('live-riders', createLiveScene(GROUP, 'Show 23 riders'), ['long-content']);
 defineScene('live-end-ride', createLiveScene(PAIR, 'End ride'));
 defineScene('live-finish', createLiveScene(PAIR, 'Show 2 riders', 'Finish my ride'));
 defineScene('live-fuel-stop', createLiveScene(createCrowd(99, 0, 0.0004), 'Show the whole group'));
 defineScene('live-no-location', { login: 'emptyRider', path: getLivePath(PAIR) });
+defineScene('live-weak-gps', {
+  login: 'emptyRider',
+  path: getLivePath(PAIR),
+  contextOptions: {
+    permissions: ['geolocation'],
+    geolocation: { ...createLocationOptions(BENGALURU).geolocation, accuracy: 2000 },
+  },
+});
+defineScene('live-started', {
+  login: 'emptyRider',
+  path: async ({ api }) => `/ride/${(await createTestRide({ api })).id}`,
+  contextOptions: createLocationOptions(BENGALURU),
+  async prepare({ page }) {
+    // Drops the toast's 4 s timer, so that the toast is in every picture.
+    await page.evaluate(() => {
+      const startTimer = window.setTimeout;
+      window.setTimeout = (handler, delayMs) => delayMs !== 4000 && startTimer(handler, delayMs);
+    });
+    await getButton(page, 'Start ride').click();
+    await page.getByText('to go').waitFor();
+  },
+});
+defineScene('live-arrived', {
+  ...createLiveScene([]),
+  async prepare(context) {
+    await createLiveScene([]).prepare(context);
+    await moveTo(context.page, MYSURU);
+    await context.page.getByText('You’ve arrived').waitFor();
+  },
+});
 defineScene('live-not-started', { path: getRidePath('Yercaud', '/live') });
 defineScene('live-share-location', {
   login: 'emptyRider',
   path: async ({ api }) => `/ride/${(await createActiveTestRide({ api })).id}/live`,
   contextOptions: createLocationOptions(BENGALURU),
   prepare: ({ page }) => page.getByRole('switch', { name: 'Share my location' }).click(),
+});
+defineScene('live-as-rider', {
+  login: 'emptyRider',
+  async path({ server, api }) {
+    const { id: rideId } = await createActiveTestRide(await server.createTestUser(), [{ api }]);
+    return `/ride/${rideId}/live`;
+  },
+  contextOptions: createLocationOptions(BENGALURU),
 });

@@ -4,6 +4,7 @@ import { getDemoClub } from '../../dev/demo/clubCatalog';
 import { createUseCaseClient } from '../../dev/demo/demoContext';
 import { getButton, goToRoute } from '../e2e/support/app';
 import { createLocationOptions } from '../e2e/support/location';
+import { generateTestPhone } from '../support/testInstance';
 import { defineScene, defineScreen } from './support/scenes';
 import { tapButtons } from './support/steps';
 
@@ -17,13 +18,18 @@ function startCountdown(page) {
   return getButton(page, 'Hold to send SOS').dispatchEvent('click');
 }
 
-async function sendDemoAlert(server) {
+async function sendDemoAlert(server, input = { lat: 13.0105, lng: 77.5645 }) {
   const [userId] = await server.db.queryValues(
     sql`SELECT id FROM users WHERE name LIKE 'Farhan Ali%'`,
   );
   const senderApi = createUseCaseClient(server.dependencies, userId);
-  const { id: alertId } = await senderApi.sendSosAlert({ lat: 13.0105, lng: 77.5645 });
+  const { id: alertId } = await senderApi.sendSosAlert(input);
   return { alertId, senderApi };
+}
+
+async function openSosPage({ page, server }, alertId) {
+  const { linkToken } = await server.dependencies.database.sos.findAlert(alertId);
+  await page.goto(`/s?t=${linkToken}`);
 }
 
 defineScreen('sos-ready', { path: '/sos', contextOptions });
@@ -68,6 +74,14 @@ defineScreen(
   ['offline', 'long-content'],
 );
 
+defineScene('sos-sent-empty', {
+  login: 'emptyRider',
+  async path({ api }) {
+    await api.sendSosAlert({});
+    return '/sos';
+  },
+});
+
 defineScene('sos-not-sent', {
   path: '/sos',
   state: 'offline',
@@ -90,6 +104,14 @@ defineScreen(
 for (const state of ['loading', 'error']) {
   defineScene(`sos-incoming-${state}`, { path: `/sos/${randomUUID()}`, state });
 }
+defineScene('sos-incoming-responding', {
+  contextOptions,
+  path: async ({ server }) => `/sos/${(await sendDemoAlert(server)).alertId}`,
+  prepare: tapButtons('I’m on my way'),
+});
+defineScene('sos-incoming-no-location', {
+  path: async ({ server }) => `/sos/${(await sendDemoAlert(server, {})).alertId}`,
+});
 defineScene('sos-incoming-ended', {
   async path({ server }) {
     const { alertId, senderApi } = await sendDemoAlert(server);
@@ -119,14 +141,28 @@ defineScreen(
     path: '/sign-in',
     async prepare({ page, server }) {
       const { alertId } = await sendDemoAlert(server);
-      const { linkToken } = await server.dependencies.database.sos.findAlert(alertId);
-      await page.goto(`/s?t=${linkToken}`);
+      await openSosPage({ page, server }, alertId);
       await page.locator('.marker').waitFor();
     },
   },
   ['long-content'],
 );
-defineScene('sos-page-expired', {
+defineScene('sos-page-no-location', {
+  login: null,
+  path: '/sign-in',
+  prepare: async (context) =>
+    openSosPage(context, (await sendDemoAlert(context.server, {})).alertId),
+});
+defineScene('sos-page-ended', {
+  login: null,
+  path: '/sign-in',
+  async prepare(context) {
+    const { alertId, senderApi } = await sendDemoAlert(context.server);
+    await senderApi.resolveSosAlert({ alertId });
+    await openSosPage(context, alertId);
+  },
+});
+defineScene('sos-page-unknown-link', {
   expectsHttpError: true,
   login: null,
   path: '/sign-in',
@@ -135,6 +171,14 @@ defineScene('sos-page-expired', {
 
 defineScreen('emergency-contacts', { path: contactsPath });
 defineScene('emergency-contacts-empty', { login: 'emptyRider', path: contactsPath });
+defineScene('emergency-contacts-full', {
+  async path({ api }) {
+    for (const name of ['Amma', 'Dr Suma Rao', 'Vivek Hegde']) {
+      await api.addEmergencyContact({ name, phone: generateTestPhone() });
+    }
+    return contactsPath;
+  },
+});
 defineScene('emergency-contacts-invalid', {
   path: contactsPath,
   prepare: tapButtons('Add contact', 'Save contact'),
@@ -160,4 +204,16 @@ defineScene('roadside-request', {
     await getButton(page, 'Request help').click();
     await page.getByRole('radio', { name: 'Puncture' }).click();
   },
+});
+defineScene('roadside-accident', {
+  path: roadsidePath,
+  contextOptions,
+  async prepare({ page }) {
+    await getButton(page, 'Request help').click();
+    await page.getByRole('radio', { name: 'Accident' }).click();
+  },
+});
+defineScene('roadside-invalid', {
+  path: roadsidePath,
+  prepare: tapButtons('Request help', 'Send request'),
 });

@@ -1,6 +1,6 @@
 import { describeAlertEnd } from '@ghatline/domain/sos/format';
 import { isAlertLive } from '@ghatline/domain/sos/policy';
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect, useIsFocused, useLocalSearchParams } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useEffect } from 'react';
@@ -14,6 +14,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { useGoBack } from '../../../components/layout/useGoBack';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { useCurrentUser } from '../../../session/sessionStore';
+import { useMarkPathRead } from '../../notifications/hooks/useMarkPathRead';
 import { LiveAlertView } from '../receiving/LiveAlertView';
 import { markAlertShown } from '../receiving/useIncomingAlerts';
 import { useIsInForeground } from '../receiving/useIsInForeground';
@@ -37,6 +38,9 @@ export function IncomingAlertScreen(): ReactNode {
   }, [alertId, isInForeground]);
 
   const alert = alertQuery.data;
+  const isFocused = useIsFocused();
+  useMarkPathRead(`/sos/${alertId}`, alert !== undefined && isFocused && isInForeground);
+
   if (alert && isAlertLive(alert, nowMs)) {
     return alert.userId === user.id ? <Redirect href="/sos" /> : <LiveAlertView alert={alert} />;
   }
