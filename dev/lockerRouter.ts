@@ -2,7 +2,7 @@ import { ApiError } from '@ghatline/domain/contract/errors';
 import { parseInput } from '@ghatline/domain/contract/parseInput';
 import { documentEndpoints } from '@ghatline/domain/documents/endpoints';
 import type { Dependencies } from '@ghatline/server/core/common/Dependencies';
-import { renderMessagePage } from '@ghatline/server/core/common/htmlPage';
+import { renderMessagePage } from '@ghatline/server/core/common/messagePage';
 import { Router } from 'express';
 import { createUseCaseClient } from './demo/demoContext';
 import { FAKE_AUTHORIZATION_PATH } from './fakes/lockerClient';
@@ -11,6 +11,7 @@ const AUTHORIZATION_CODE = 'sample-code';
 const CONNECTED_VIEW = {
   title: 'Sample locker connected',
   message: 'Close this page to go back to Ghatline.',
+  isSuccess: true,
 };
 
 /**

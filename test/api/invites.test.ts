@@ -118,3 +118,10 @@ test('guesses on the public page and its picture are limited by IP address', asy
   }
   assert.deepEqual(statuses, [404, 404, 429, 429]);
 });
+
+test('the font that a public page names is served', async () => {
+  const html = await (await fetch(`${server.url}/i/A3A3A3A3`)).text();
+  const [, fontPath] = /@font-face[^}]*url\((.+?)\)/.exec(html);
+  const response = await fetch(server.url + fontPath, { method: 'HEAD' });
+  assert.equal(response.headers.get('Content-Type'), 'font/woff2');
+});

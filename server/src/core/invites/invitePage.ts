@@ -7,7 +7,8 @@ import type { InvitePreview } from '@ghatline/domain/invites/schemas';
 import { formatRouteDistance } from '@ghatline/domain/maps/routeFormat';
 import { formatAvailability, formatRidePlan } from '@ghatline/domain/rides/format';
 import { isRideOpen } from '@ghatline/domain/rides/policy';
-import { renderMessagePage, renderPage } from '../common/htmlPage';
+import { renderPage } from '../common/htmlPage';
+import { renderMessagePage } from '../common/messagePage';
 import type { UseCase } from '../common/UseCase';
 import { INVITE_TEMPLATES } from './invitePageTemplates';
 import { buildInvite } from './issueInvite';
@@ -35,7 +36,8 @@ interface InviteSubject {
   title: string;
   summary: string;
   description: string;
-  emblemUrl?: string | null;
+  /** A ride has none, and shows an icon instead. */
+  emblem?: { initials: string; photoUrl: string | null };
 }
 
 function describeSubject(preview: InvitePreview): InviteSubject {
@@ -49,7 +51,7 @@ function describeSubject(preview: InvitePreview): InviteSubject {
       title: club.name,
       summary: `${club.city} · ${formatClubFacts(club)}`,
       description: club.description,
-      emblemUrl: club.emblemUrl,
+      emblem: { initials: getInitials(club.name), photoUrl: club.emblemUrl },
     };
   }
   const { ride } = preview;
@@ -73,7 +75,6 @@ export const getInvitePage: UseCase<'getInvitePage'> = async (dependencies, { co
       ...buildInvite(publicUrl, preview.code),
       appUrl,
       formattedCode: formatInviteCode(preview.code),
-      initials: getInitials(subject.title),
       color: getIdentityColor(subject.id),
       coverSvg: buildCoverSvg(subject.id),
       imageSize: IMAGE_SIZE,

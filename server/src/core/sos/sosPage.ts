@@ -16,7 +16,8 @@ import { EMERGENCY_NUMBER, isAlertLive } from '@ghatline/domain/sos/policy';
 import { getFreshness } from '@ghatline/domain/tracking/freshness';
 import type { SosAlertRecord } from '../../ports/repositories/SosRepository';
 import type { Dependencies } from '../common/Dependencies';
-import { renderMessagePage, renderPage } from '../common/htmlPage';
+import { renderPage } from '../common/htmlPage';
+import { renderMessagePage } from '../common/messagePage';
 import type { UseCase } from '../common/UseCase';
 import { LIVE_PAGE_TEMPLATES } from './sosPageTemplates';
 
@@ -67,5 +68,6 @@ export const getSosPage: UseCase<'getSosPage'> = async (dependencies, { t: linkT
 
   const now = dependencies.timeSource.getCurrentTime();
   if (isAlertLive(alert, now)) return renderLivePage(dependencies, alert, now);
-  return renderMessagePage(describeAlertEnd(alert));
+  const isSenderSafe = alert.state !== 'active' && !alert.isSenderDeleted;
+  return renderMessagePage({ ...describeAlertEnd(alert), isSuccess: isSenderSafe });
 };
