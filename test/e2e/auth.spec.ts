@@ -37,6 +37,24 @@ test('acceptance check 1: a new rider signs in, sets up a profile and sees "No r
   expect(await server.db.executeStatement(sql`SELECT FROM users WHERE location_sharing`)).toBe(0);
 });
 
+test('the phone field groups its digits, and keeps the caret in a correction', async ({
+  openApp,
+}) => {
+  const page = await openApp(null);
+  const field = page.getByRole('textbox', { name: 'Mobile number' });
+  await field.pressSequentially('985012345');
+  await expect(field).toHaveValue('98501 2345');
+
+  for (const key of ['Home', 'ArrowRight', 'ArrowRight', '7', 'Backspace', '4', 'Tab']) {
+    await page.keyboard.press(key);
+  }
+  await expect(field).toHaveValue('98450 12345');
+
+  await field.press('End');
+  for (let count = 0; count < 6; count++) await page.keyboard.press('Backspace');
+  await expect(field).toHaveValue('9845');
+});
+
 test('sign-in explains a landline and offers Retry while the server is unreachable', async ({
   server,
   openApp,

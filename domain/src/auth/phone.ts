@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
+import { formatIncompletePhoneNumber, parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 import { z } from 'zod';
 import { normalizeDigits } from '../common/digits';
 
@@ -14,6 +14,12 @@ export function parseMobileNumber(text: string): string | null {
 /** "+91 98450 12345" */
 export function formatPhone(phone: string): string {
   return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+}
+
+/** Groups a partly typed number, as in "98450 123". Text that is more than a number is unchanged. */
+export function groupPhoneDigits(text: string): string {
+  const normalizedText = normalizeDigits(text).replace(/[\s()-]/g, '');
+  return /^\+?\d*$/.test(normalizedText) ? formatIncompletePhoneNumber(normalizedText, 'IN') : text;
 }
 
 /** A mobile number as a rider types or pastes it, normalised to E.164. */

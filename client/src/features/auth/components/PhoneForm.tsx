@@ -1,3 +1,4 @@
+import { groupPhoneDigits } from '@ghatline/domain/auth/phone';
 import { endpoints } from '@ghatline/domain/contract/endpoints';
 import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -9,6 +10,7 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/forms/TextField';
 import { recordCodeRequest } from '../codeRequestStore';
+import { applyPhoneEdit } from '../core/phoneEntry';
 import { useRequestFailure } from '../hooks/useRequestFailure';
 
 export function PhoneForm(): ReactNode {
@@ -28,7 +30,7 @@ export function PhoneForm(): ReactNode {
 
   function changePhone(text: string): void {
     failure.clearError();
-    field.onChange(text);
+    field.onChange(applyPhoneEdit(field.value, text));
   }
 
   return (
@@ -42,6 +44,7 @@ export function PhoneForm(): ReactNode {
         value={field.value}
         error={fieldState.error?.message}
         onChangeText={changePhone}
+        onBlur={() => form.setValue('phone', groupPhoneDigits(field.value))}
         onSubmitEditing={submitForm}
         inputMode="tel"
         autoComplete="tel"
