@@ -180,7 +180,7 @@ test('an admin resets, copies and saves the invitation', async ({ server, openAp
   await getButton(page, 'Copy link').click();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(url);
   const download = page.waitForEvent('download');
-  await getButton(page, 'Share QR code as a picture').click();
+  await getButton(page, 'Share QR code').click();
   expect((await sharp(await (await download).path()).stats()).entropy).toBeGreaterThan(0.5);
 
   await goToRoute(page, `/invite/${oldCode}`);

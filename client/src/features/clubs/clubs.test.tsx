@@ -53,6 +53,7 @@ test('a member shares the invitation through the phone’s share sheet, and cann
   expect(screen.queryByRole('button', { name: 'Create ride' })).toBeNull();
 
   await findAndPressButton('Invite riders');
+  expect(await screen.findByText('K7MQ X4HT')).toBeOnTheScreen();
   await findAndPressButton('Share');
   expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(invite.url) });
   expect(screen.queryByText('Reset invitation')).toBeNull();

@@ -1,7 +1,5 @@
 import type { Invite, InviteTarget } from '@ghatline/domain/invites/schemas';
 import Copy from 'lucide-react-native/icons/copy';
-import Lock from 'lucide-react-native/icons/lock';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactNode, useState } from 'react';
 import { useApiMutation } from '../../../api/useApiMutation';
@@ -9,8 +7,6 @@ import { useApiQuery } from '../../../api/useApiQuery';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { QueryView } from '../../../components/feedback/QueryView';
-import { IconText } from '../../../components/IconText';
-import { ListRow } from '../../../components/ListRow';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { copyText } from '../../../platform/copyText';
@@ -54,34 +50,34 @@ export function InviteSheet({
       title="Invite riders"
       subtitle={subtitle}
       footer={
-        invite && (
+        (invite ?? !query.error) && (
           <ButtonRow>
             <Button
               label="Copy link"
               icon={Copy}
               variant="outline"
-              onPress={() => void copyText(invite.url, 'Link copied')}
+              isDisabled={!invite}
+              onPress={() => invite && void copyText(invite.url, 'Link copied')}
             />
             <Button
               label="Share"
               icon={Share2}
-              onPress={() => void shareText(buildMessage(invite))}
+              isDisabled={!invite}
+              onPress={() => invite && void shareText(buildMessage(invite))}
             />
           </ButtonRow>
         )
       }
     >
       <QueryView query={query} skeleton={<InviteCodeSkeleton />}>
-        {(loadedInvite) => <InviteCode invite={loadedInvite} />}
+        {(loadedInvite) => (
+          <InviteCode
+            invite={loadedInvite}
+            note={note}
+            onReset={canRotate ? () => setIsConfirming(true) : undefined}
+          />
+        )}
       </QueryView>
-      {invite && (
-        <IconText icon={Lock} variant="caption" className="justify-center">
-          {note}
-        </IconText>
-      )}
-      {canRotate && invite && (
-        <ListRow title="Reset invitation" icon={RefreshCw} onPress={() => setIsConfirming(true)} />
-      )}
       <ConfirmSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}

@@ -4,7 +4,9 @@ import { formatRouteDistance } from '@ghatline/domain/maps/routeFormat';
 import { formatAvailability, formatMeeting } from '@ghatline/domain/rides/format';
 import { findJoinRefusal, getJoinStatus, isRideOpen } from '@ghatline/domain/rides/policy';
 import type { RideHeader } from '@ghatline/domain/rides/schemas';
+import { router } from 'expo-router';
 import Calendar from 'lucide-react-native/icons/calendar';
+import Info from 'lucide-react-native/icons/info';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Route from 'lucide-react-native/icons/route';
@@ -39,7 +41,13 @@ export function RideInvitation({ code, ride }: { code: string; ride: RideHeader 
       title="Invitation"
       navigation="close"
       footer={
-        !refusal && (
+        refusal ? (
+          <Button
+            label="Find another ride"
+            variant="outline"
+            onPress={() => router.dismissTo('/rides')}
+          />
+        ) : (
           <Button
             label={JOIN_TEXTS[getJoinStatus(ride)].action}
             isLoading={acceptance.isPending}
@@ -50,6 +58,7 @@ export function RideInvitation({ code, ride }: { code: string; ride: RideHeader 
     >
       {refusal ? (
         <Banner
+          icon={Info}
           message={
             isRideOpen(ride)
               ? errorDefinitions[refusal].displayText
@@ -71,7 +80,7 @@ export function RideInvitation({ code, ride }: { code: string; ride: RideHeader 
         <RouteThumbnail url={ride.thumbnailUrl} size="wide" />
         <View className="gap-3 p-4">
           <View>
-            <Text role="heading" aria-level={2} variant="title">
+            <Text role="heading" aria-level={2} variant="heading" maxFontSizeMultiplier={1.6}>
               {ride.title}
             </Text>
             {ride.clubName !== null && (

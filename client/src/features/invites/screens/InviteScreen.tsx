@@ -8,6 +8,7 @@ import { Button } from '../../../components/Button';
 import { CardSkeleton } from '../../../components/feedback/CardSkeleton';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryView } from '../../../components/feedback/QueryView';
+import { Skeleton } from '../../../components/feedback/Skeleton';
 import { Screen } from '../../../components/layout/Screen';
 import { JoinByCodeSheet } from '../components/JoinByCodeSheet';
 import { RideInvitation } from '../components/RideInvitation';
@@ -56,7 +57,15 @@ export function InviteScreen(): ReactNode {
       {isAccessError(query.error) ? (
         <ExpiredInvite />
       ) : (
-        <QueryView query={query} skeleton={<CardSkeleton />}>
+        <QueryView
+          query={query}
+          skeleton={
+            <>
+              <Skeleton className="h-12 rounded-2xl" />
+              <CardSkeleton />
+            </>
+          }
+        >
           {() => null}
         </QueryView>
       )}
