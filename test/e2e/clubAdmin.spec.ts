@@ -83,7 +83,7 @@ test('the roster pages as it scrolls, filters, searches and exports', async ({
   expect(await rows.count()).toBeLessThan(60);
 
   const download = page.waitForEvent('download');
-  await chooseClubOption(page, 'Export members (CSV)');
+  await chooseClubOption(page, 'Export members');
   expect(await readFile(await (await download).path(), 'utf8')).toContain('Member 250,Member');
 });
 

@@ -4,15 +4,18 @@ import { RowSkeleton } from './ListSkeleton';
 import { Skeleton } from './Skeleton';
 import { SkeletonGroup } from './SkeletonGroup';
 
-/** Cards that each hold a rider and a paragraph. */
-export function CardListSkeleton({ cardCount = 3 }: { cardCount?: number }): ReactNode {
+const CARD_COUNT = 3;
+
+/** Cards that each hold a rider and a paragraph, followed by `children`. */
+export function CardListSkeleton({ children }: { children?: ReactNode }): ReactNode {
   return (
     <SkeletonGroup className="gap-3">
-      {Array.from({ length: cardCount }, (_, index) => (
+      {Array.from({ length: CARD_COUNT }, (_, index) => (
         <Card key={index} padding="rows" className="gap-3 pb-5 pt-1">
           <RowSkeleton />
           <Skeleton className="h-3" />
           <Skeleton className="h-3 w-4/5" />
+          {children}
         </Card>
       ))}
     </SkeletonGroup>

@@ -7,8 +7,8 @@ import { getServerTimeMs } from '../../../api/serverClock';
 import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
+import { IconText } from '../../../components/IconText';
 import { ListRow } from '../../../components/ListRow';
-import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 
 interface AnnouncementItemProps {
@@ -23,9 +23,18 @@ export function AnnouncementCard({
   const { authorId, authorName, authorPhotoUrl, pinned, createdAt, text } = announcement;
   return (
     <Card padding="rows" className="pb-4 pt-1">
+      {pinned && (
+        <IconText
+          icon={Pin}
+          variant="caption"
+          color="green-text"
+          className="-mx-4 -mt-1 bg-green-fill px-4 py-2"
+        >
+          Pinned to the club’s page
+        </IconText>
+      )}
       <ListRow
         title={authorName}
-        titleAccessory={pinned && <Pill label="Pinned" tone="green" icon={Pin} />}
         subtitle={formatAge(createdAt, getServerTimeMs())}
         leading={<Avatar id={authorId} name={authorName} photoUrl={authorPhotoUrl} />}
         action={

@@ -6,12 +6,13 @@ import { View } from 'react-native';
 import { ClubCover } from '../../../components/art/ClubCover';
 import { Card } from '../../../components/Card';
 import { Emblem } from '../../../components/Emblem';
+import { Skeleton } from '../../../components/feedback/Skeleton';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { MembershipPill } from './MembershipPill';
 
 /** The card is half a screen wide. */
-const MAX_FONT_SCALE = 1.5;
+const MAX_FONT_SCALE = 1.4;
 
 export function ClubCard({ club }: { club: ClubSummary }): ReactNode {
   const { id, name, pendingCount } = club;
@@ -34,6 +35,19 @@ export function ClubCard({ club }: { club: ClubSummary }): ReactNode {
           <MembershipPill membership={club.membership} />
           {pendingCount > 0 && <Pill label={formatCount(pendingCount, 'request')} tone="amber" />}
         </View>
+      </View>
+    </Card>
+  );
+}
+
+export function ClubCardSkeleton(): ReactNode {
+  return (
+    <Card padding="none" className="flex-1">
+      <Skeleton className="h-[72px] rounded-none" />
+      <View className="gap-2 px-3 pb-3 pt-8">
+        <Skeleton className="h-4 w-4/5" />
+        <Skeleton className="h-3 w-1/2" />
+        <Skeleton className="h-6 w-16 rounded-full" />
       </View>
     </Card>
   );

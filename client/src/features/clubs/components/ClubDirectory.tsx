@@ -1,8 +1,10 @@
 import type { ClubSummary } from '@ghatline/domain/clubs/schemas';
+import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Button } from '../../../components/Button';
 import { Divider } from '../../../components/Divider';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { ErrorState } from '../../../components/feedback/ErrorState';
@@ -14,7 +16,7 @@ import { joinClassNames } from '../../../theme/classNames';
 import { buildDiscoveryRows, buildSectionRows, type DirectoryRow } from '../core/clubLists';
 import { useClubDiscovery } from '../hooks/useClubDiscovery';
 import { useOwnClubs } from '../hooks/useOwnClubs';
-import { ClubCard } from './ClubCard';
+import { ClubCard, ClubCardSkeleton } from './ClubCard';
 import { ClubRow } from './ClubRow';
 
 /** The rows of a recycling list cannot share a parent, so each draws its part of one card. */
@@ -40,13 +42,22 @@ function renderRow({ club, sectionTitle, isFirst, isLast }: DirectoryRow): React
   );
 }
 
-/** Until `isListLoaded`, the list's own skeleton or error stands for the whole screen. */
+/** Until `isListLoaded`, the list's own error stands for the whole screen. */
 function DirectoryHeader({ isListLoaded }: { isListLoaded: boolean }): ReactNode {
   const { data, error, refetch } = useOwnClubs();
   const ownClubs = data?.items ?? [];
   return (
     <View className="gap-3">
       {isListLoaded && !data && error && <ErrorState error={error} onRetry={refetch} />}
+      {!data && !error && (
+        <>
+          <Skeleton className="mt-2 h-4 w-24" />
+          <View className="flex-row gap-3 pb-3">
+            <ClubCardSkeleton />
+            <ClubCardSkeleton />
+          </View>
+        </>
+      )}
       {ownClubs.length > 0 && (
         <>
           <SectionHeader title="My clubs" />
@@ -86,7 +97,9 @@ export function ClubDirectory({ searchText }: { searchText: string }): ReactNode
             icon={SearchX}
             title="No clubs found"
             message="Try another name or city, or create the club yourself."
-          />
+          >
+            <Button label="Create club" size="medium" onPress={() => router.push('/club/new')} />
+          </EmptyState>
         ) : (
           !hasOwnClubs && (
             <EmptyState

@@ -2,6 +2,7 @@ import { CLUB_PRIVACY_LABELS } from '@ghatline/domain/clubs/format';
 import type { Club } from '@ghatline/domain/clubs/schemas';
 import { formatMonth } from '@ghatline/domain/common/format';
 import Calendar from 'lucide-react-native/icons/calendar';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -30,9 +31,15 @@ export function ClubAbout({ club }: { club: Club }): ReactNode {
           <SectionHeader title="Club rules" />
           <ListCard>
             {club.rules.split(/\n+/).map((rule, index) => (
-              <Text key={index} variant="small" className="py-3">
+              <IconText
+                key={index}
+                icon={CircleCheck}
+                color="foreground"
+                iconColor="primary"
+                className="!gap-3 py-3"
+              >
                 {rule}
-              </Text>
+              </IconText>
             ))}
           </ListCard>
         </>

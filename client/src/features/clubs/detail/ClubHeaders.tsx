@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ClubCover } from '../../../components/art/ClubCover';
 import { IconButton } from '../../../components/IconButton';
 import { FloatingHeader } from '../../../components/layout/FloatingHeader';
-import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { ScreenHeader, type ScreenHeaderProps } from '../../../components/layout/ScreenHeader';
 import type { ClubSheetName } from '../sheets/clubSheetProps';
 
 export interface ClubHeaderProps {
@@ -48,19 +48,28 @@ export function FloatingClubHeader(props: ClubHeaderProps): ReactNode {
   return <FloatingHeader fallbackHref="/clubs" actions={<HeaderActions {...props} isFloating />} />;
 }
 
-export function CompactClubHeader(props: ClubHeaderProps): ReactNode {
-  const { club } = props;
+/** A screen header over the darkened cover of `clubId`. */
+export function CoverHeader({
+  clubId,
+  ...headerProps
+}: ScreenHeaderProps & { clubId: string }): ReactNode {
   return (
     <View style={{ paddingTop: useSafeAreaInsets().top }}>
-      <ClubCover clubId={club.id} hasSun={false} />
+      <ClubCover clubId={clubId} hasSun={false} />
       <View className="absolute inset-0 bg-ink opacity-60" />
-      <ScreenHeader
-        title={club.name}
-        subtitle={formatCount(club.memberCount, 'member')}
-        color="white"
-        fallbackHref="/clubs"
-        actions={<HeaderActions {...props} />}
-      />
+      <ScreenHeader {...headerProps} color="white" fallbackHref="/clubs" />
     </View>
+  );
+}
+
+export function CompactClubHeader(props: ClubHeaderProps): ReactNode {
+  const { id, name, memberCount } = props.club;
+  return (
+    <CoverHeader
+      clubId={id}
+      title={name}
+      subtitle={formatCount(memberCount, 'member')}
+      actions={<HeaderActions {...props} />}
+    />
   );
 }

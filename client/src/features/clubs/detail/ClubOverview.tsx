@@ -3,11 +3,12 @@ import Route from 'lucide-react-native/icons/route';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useApiInfiniteQuery } from '../../../api/useApiInfiniteQuery';
+import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
 import { PagedList } from '../../../components/feedback/PagedList';
+import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { Text } from '../../../components/Text';
 import { JoinRequestsBanner } from '../../joinRequests/components/JoinRequestsBanner';
 import { RideRow } from '../../rides/components/RideRow';
 import { RoadsideCard } from '../../roadside/components/RoadsideCard';
@@ -15,16 +16,14 @@ import { AnnouncementPreview } from '../announcements/AnnouncementPreview';
 import { ClubAbout } from './ClubAbout';
 import { type ClubHeaderProps, CompactClubHeader, FloatingClubHeader } from './ClubHeaders';
 import { ClubHero } from './ClubHero';
+import { ClubTabs } from './ClubTabs';
 import { Milestones } from './Milestones';
 
 /** The scroll offset at which what is left of the cover is as tall as the compact header. */
 const COLLAPSE_OFFSET = 68;
 
-/** The club's first page. Members get `tabs` above the rides, and outsiders all else on this page. */
-export function ClubOverview({
-  tabs,
-  ...headerProps
-}: ClubHeaderProps & { tabs: ReactNode }): ReactNode {
+/** The club's first page. Members get the tabs above the rides, and outsiders all else on this page. */
+export function ClubOverview(headerProps: ClubHeaderProps): ReactNode {
   const { club } = headerProps;
   const [isCollapsed, setIsCollapsed] = useState(false);
   const ridesQuery = useApiInfiniteQuery('listRides', { clubId: club.id });
@@ -67,7 +66,7 @@ export function ClubOverview({
                 </>
               )}
             </View>
-            {isMember && tabs}
+            {isMember && <ClubTabs />}
           </View>
         }
         empty={
@@ -82,9 +81,13 @@ export function ClubOverview({
               }
             />
           ) : (
-            <Text variant="small" color="muted">
-              None planned. Join to see the club’s own rides.
-            </Text>
+            <Card padding="rows">
+              <ListRow
+                icon={Route}
+                title="None planned"
+                subtitle="Join to see the club’s own rides"
+              />
+            </Card>
           )
         }
         footer={

@@ -9,12 +9,12 @@ import { View } from 'react-native';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
-import { CardListSkeleton } from '../../../components/feedback/CardListSkeleton';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import { getMilestoneIcon } from './milestoneIcons';
+import { MilestonesSkeleton } from './MilestonesSkeleton';
 
 function getProgress({ reachedAt, value, threshold }: MilestoneProgress): number {
   return reachedAt ? 1 : value / threshold;
@@ -32,7 +32,7 @@ function NextMilestoneCard({ milestone }: { milestone: MilestoneProgress }): Rea
           <Text variant="caption" color="muted">
             Next up
           </Text>
-          <Text variant="subheading" weight="bold">
+          <Text variant="subheading" weight="bold" maxFontSizeMultiplier={1.6}>
             {title}
           </Text>
         </View>
@@ -79,9 +79,13 @@ export function Milestones({ clubId }: { clubId: string }): ReactNode {
     <>
       <SectionHeader
         title="Milestones"
-        detail={reachedMilestones.length > 0 ? `${reachedMilestones.length} reached` : undefined}
+        detail={
+          reachedMilestones.length > 0
+            ? `${reachedMilestones.length} of ${milestones.length} reached`
+            : undefined
+        }
       />
-      <QueryView query={query} skeleton={<CardListSkeleton cardCount={1} />}>
+      <QueryView query={query} skeleton={<MilestonesSkeleton />}>
         {() => (
           <>
             {nearestMilestone && <NextMilestoneCard milestone={nearestMilestone} />}

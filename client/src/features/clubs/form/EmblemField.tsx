@@ -32,7 +32,7 @@ export function EmblemField({ clubId, control }: EmblemFieldProps): ReactNode {
   }
 
   return (
-    <Card padding="compact" className="h-28 flex-row items-end gap-2">
+    <Card padding="compact" className="h-28 flex-row items-end gap-2 sm:h-40">
       <ClubCover clubId={clubId} hasSun={false} />
       <View className="mr-auto rounded-3xl bg-background p-1">
         {field.value || name.trim() ? (

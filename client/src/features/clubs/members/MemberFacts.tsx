@@ -1,36 +1,35 @@
-import { formatPhone } from '@ghatline/domain/auth/phone';
 import type { ClubMember } from '@ghatline/domain/clubs/membership';
-import Calendar from 'lucide-react-native/icons/calendar';
-import MapPin from 'lucide-react-native/icons/map-pin';
+import { formatMonth, formatNumber } from '@ghatline/domain/common/format';
 import Motorbike from 'lucide-react-native/icons/motorbike';
-import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button } from '../../../components/Button';
+import { getServerTimeMs } from '../../../api/serverClock';
+import { Card } from '../../../components/Card';
 import { IconText } from '../../../components/IconText';
-import { callNumber } from '../../../platform/callNumber';
+import { MaxFontScaleContext } from '../../../components/MaxFontScaleContext';
+import { StatRow } from '../../../components/StatRow';
 import { JoinAnswers } from '../../joinRequests/components/JoinAnswers';
-import { describeLastRide } from '../core/clubTexts';
+import { formatLastRide } from '../core/clubTexts';
 
 export function MemberFacts({ member }: { member: ClubMember }): ReactNode {
-  const { city, bikes, lastRideAt, phone, answers = [] } = member;
+  const { bikes, joinedAt, completedRideCount: rideCount, lastRideAt, answers = [] } = member;
+  const stats = [
+    { label: 'Joined', value: joinedAt ? formatMonth(joinedAt) : '' },
+    { label: rideCount === 1 ? 'Club ride' : 'Club rides', value: formatNumber(rideCount) },
+    { label: 'Last ride', value: lastRideAt ? formatLastRide(lastRideAt, getServerTimeMs()) : '' },
+  ];
   return (
     <>
-      <View className="gap-1">
-        {city !== '' && <IconText icon={MapPin}>{city}</IconText>}
-        {bikes.length > 0 && <IconText icon={Motorbike}>{bikes.join(', ')}</IconText>}
-        {lastRideAt !== null && <IconText icon={Calendar}>{describeLastRide(lastRideAt)}</IconText>}
-      </View>
-      <JoinAnswers answers={answers} />
-      {phone !== undefined && (
-        <Button
-          label={`Call ${formatPhone(phone)}`}
-          icon={Phone}
-          variant="outline"
-          size="medium"
-          onPress={() => callNumber(phone)}
-        />
+      <Card padding="none" className="!bg-background py-3">
+        <MaxFontScaleContext value={1.1}>
+          <StatRow stats={stats.filter(({ value }) => value !== '')} />
+        </MaxFontScaleContext>
+      </Card>
+      {bikes.length > 0 && (
+        <IconText icon={Motorbike} color="foreground" iconColor="muted">
+          {bikes.join(', ')}
+        </IconText>
       )}
+      <JoinAnswers answers={answers} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { formatPhone } from '@ghatline/domain/auth/phone';
 import { type ClubMember, type ClubRole, clubRoleSchema } from '@ghatline/domain/clubs/membership';
 import { hasClubPermission } from '@ghatline/domain/clubs/policy';
 import { CLUB_ROLE_TEXTS } from '@ghatline/domain/clubs/roles';
@@ -5,9 +6,11 @@ import { getFirstName } from '@ghatline/domain/common/format';
 import { router } from 'expo-router';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Flag from 'lucide-react-native/icons/flag';
+import Phone from 'lucide-react-native/icons/phone';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { Button } from '../../../components/Button';
 import { DividedList } from '../../../components/DividedList';
@@ -15,8 +18,8 @@ import { RadioGroup } from '../../../components/forms/RadioGroup';
 import { ListRow } from '../../../components/ListRow';
 import { RiderAvatar } from '../../../components/RiderAvatar';
 import { Sheet } from '../../../components/sheets/Sheet';
+import { callNumber } from '../../../platform/callNumber';
 import { useCurrentUser } from '../../../session/sessionStore';
-import { describeMemberHistory } from '../core/clubTexts';
 import type { ClubSheetProps } from '../sheets/clubSheetProps';
 import { MemberFacts } from './MemberFacts';
 import { RemoveMemberRow } from './RemoveMemberRow';
@@ -29,7 +32,7 @@ export function MemberSheet({
   member,
   onClose,
 }: ClubSheetProps & { member: ClubMember }): ReactNode {
-  const { userId, name } = member;
+  const { userId, name, phone } = member;
   const [chosenRole, setChosenRole] = useState<ClubRole>();
   const role = chosenRole ?? member.role;
   const isCurrentUser = userId === useCurrentUser().id;
@@ -51,7 +54,7 @@ export function MemberSheet({
       isOpen
       onClose={onClose}
       title={name}
-      subtitle={describeMemberHistory(member)}
+      subtitle={member.city}
       leading={<RiderAvatar rider={member} size={48} />}
       footer={
         canManage &&
@@ -65,13 +68,27 @@ export function MemberSheet({
       }
     >
       <MemberFacts member={member} />
-      <Button
-        label="View profile"
-        icon={CircleUserRound}
-        variant="outline"
-        size="medium"
-        onPress={openProfile}
-      />
+      <View className="flex-row flex-wrap gap-3">
+        {phone !== undefined && (
+          <Button
+            label={formatPhone(phone)}
+            accessibilityLabel={`Call ${formatPhone(phone)}`}
+            icon={Phone}
+            variant="outline"
+            size="medium"
+            className="grow"
+            onPress={() => callNumber(phone)}
+          />
+        )}
+        <Button
+          label="View profile"
+          icon={CircleUserRound}
+          variant="outline"
+          size="medium"
+          className="grow"
+          onPress={openProfile}
+        />
+      </View>
       {canManage ? (
         <DividedList>
           <RadioGroup

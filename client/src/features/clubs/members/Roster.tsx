@@ -4,9 +4,11 @@ import { MAX_PAGE_SIZE } from '@ghatline/domain/common/paging';
 import { MAX_SEARCH_LENGTH } from '@ghatline/domain/common/schemas';
 import { keepPreviousData } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useApiInfiniteQuery } from '../../../api/useApiInfiniteQuery';
+import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { PagedList } from '../../../components/feedback/PagedList';
 import { ChoiceChips } from '../../../components/forms/ChoiceChips';
@@ -22,7 +24,7 @@ const ROLE_FILTERS: { value: ClubRole | undefined; label: string }[] = [
   { value: 'member', label: 'Members' },
 ];
 
-export function Roster({ club }: { club: Club }): ReactNode {
+export function Roster({ club, onInvite }: { club: Club; onInvite: () => void }): ReactNode {
   const [searchText, setSearchText] = useState('');
   const [role, setRole] = useState<ClubRole>();
   const [openUserId, setOpenUserId] = useState<string | null>(null);
@@ -33,6 +35,12 @@ export function Roster({ club }: { club: Club }): ReactNode {
     { placeholderData: keepPreviousData },
   );
   const openMember = query.data?.items.find(({ userId }) => userId === openUserId);
+  const isOnlyMember = club.memberCount === 1 && !searchText && !role;
+
+  function clearFilters(): void {
+    setSearchText('');
+    setRole(undefined);
+  }
 
   return (
     <>
@@ -41,24 +49,39 @@ export function Roster({ club }: { club: Club }): ReactNode {
         getKey={({ userId }) => userId}
         renderItem={(member) => <MemberRow member={member} onPress={setOpenUserId} />}
         header={
-          <View className="gap-3 pb-1 pt-3">
-            <SearchField
-              label="Search members"
-              value={searchText}
-              onChangeText={setSearchText}
-              maxLength={MAX_SEARCH_LENGTH}
-            />
-            <ChoiceChips
-              label="Filter by role"
-              layout="scroll"
-              options={ROLE_FILTERS}
-              value={role}
-              onChange={setRole}
-            />
-          </View>
+          !isOnlyMember && (
+            <View className="gap-3 pb-1 pt-3">
+              <SearchField
+                label="Search members"
+                value={searchText}
+                onChangeText={setSearchText}
+                maxLength={MAX_SEARCH_LENGTH}
+              />
+              <ChoiceChips
+                label="Filter by role"
+                layout="scroll"
+                options={ROLE_FILTERS}
+                value={role}
+                onChange={setRole}
+              />
+            </View>
+          )
         }
         empty={
-          <EmptyState icon={SearchX} title="No members found" message="Try another name or role." />
+          <EmptyState icon={SearchX} title="No members found" message="Try another name or role.">
+            <Button label="Show everyone" variant="outline" size="medium" onPress={clearFilters} />
+          </EmptyState>
+        }
+        footer={
+          isOnlyMember && (
+            <EmptyState
+              icon={UserPlus}
+              title="It’s just you so far"
+              message="Share the club’s link with the people you ride with."
+            >
+              <Button label="Invite riders" size="medium" onPress={onInvite} />
+            </EmptyState>
+          )
         }
       />
       {openMember && (

@@ -4,23 +4,24 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useApiInfiniteQuery } from '../../../api/useApiInfiniteQuery';
-import { Avatar } from '../../../components/Avatar';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { PagedList } from '../../../components/feedback/PagedList';
+import { IconTile } from '../../../components/IconTile';
 import { Screen } from '../../../components/layout/Screen';
 import { Text } from '../../../components/Text';
+import { AUDIT_ICONS } from '../components/auditIcons';
 import { describeAuditAction } from '../core/auditTexts';
 import { useRouteClub } from '../hooks/useRouteClub';
 
 function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactNode {
   return (
-    <View accessible className="flex-row items-center gap-3 py-3">
-      <Avatar id={entry.actorId} name={entry.actorName} size={32} />
-      <View className="flex-1">
+    <View accessible className="flex-row gap-3 py-3">
+      <IconTile {...AUDIT_ICONS[entry.action]} />
+      <View className="flex-1 gap-0.5">
         <Text variant="small">
           <Text variant="smallLabel">{entry.actorName}</Text> {describeAuditAction(entry)}
         </Text>
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.6}>
           {toIndiaTime(entry.createdAt).format('D MMM YYYY, h:mm a')}
         </Text>
       </View>

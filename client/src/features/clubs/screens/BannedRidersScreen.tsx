@@ -1,9 +1,12 @@
 import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useApiInfiniteQuery } from '../../../api/useApiInfiniteQuery';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { Avatar } from '../../../components/Avatar';
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { PagedList } from '../../../components/feedback/PagedList';
@@ -27,9 +30,21 @@ export function BannedRidersScreen(): ReactNode {
       <PagedList
         query={query}
         getKey={({ userId }) => userId}
-        renderItem={({ userId, name, photoUrl }) => (
+        header={
+          Boolean(query.data?.items.length) && (
+            <View className="pb-2">
+              <Banner
+                tone="neutral"
+                icon={Ban}
+                message="Banned riders can’t ask to join, or join any club ride."
+              />
+            </View>
+          )
+        }
+        renderItem={({ userId, name, city, photoUrl }) => (
           <ListRow
             title={name}
+            subtitle={city}
             leading={<Avatar id={userId} name={name} photoUrl={photoUrl} />}
             action={
               <Button

@@ -8,11 +8,11 @@ import { Button } from '../../../components/Button';
 import { ErrorState } from '../../../components/feedback/ErrorState';
 import { LightStatusBar } from '../../../components/layout/LightStatusBar';
 import { Screen } from '../../../components/layout/Screen';
-import { SegmentedTabs } from '../../../components/SegmentedTabs';
 import { ClubAbout } from '../detail/ClubAbout';
 import { CompactClubHeader } from '../detail/ClubHeaders';
 import { ClubOverview } from '../detail/ClubOverview';
 import { ClubSkeleton } from '../detail/ClubSkeleton';
+import { ClubTabs, useClubTab } from '../detail/ClubTabs';
 import { JoinClubFooter } from '../detail/JoinClubFooter';
 import { Milestones } from '../detail/Milestones';
 import { useRouteClub } from '../hooks/useRouteClub';
@@ -20,14 +20,8 @@ import { Roster } from '../members/Roster';
 import type { ClubSheetName } from '../sheets/clubSheetProps';
 import { ClubSheets } from '../sheets/ClubSheets';
 
-const TABS = [
-  { value: 'rides', label: 'Rides' },
-  { value: 'members', label: 'Members' },
-  { value: 'about', label: 'About' },
-];
-
 function ClubDetail({ club }: { club: Club }): ReactNode {
-  const params = useLocalSearchParams<{ tab?: string; sheet?: string }>();
+  const params = useLocalSearchParams<{ sheet?: string }>();
   const [openSheet, setOpenSheet] = useState<ClubSheetName | null>(
     params.sheet === 'invite' ? 'invite' : null,
   );
@@ -36,10 +30,8 @@ function ClubDetail({ club }: { club: Club }): ReactNode {
     if (params.sheet) router.setParams({ sheet: undefined });
   }, [params.sheet]);
   const isMember = hasClubPermission(club.membership, 'viewRoster');
-  const tab = TABS.find(({ value }) => isMember && value === params.tab)?.value ?? 'rides';
-  const tabs = (
-    <SegmentedTabs tabs={TABS} value={tab} onChange={(value) => router.setParams({ tab: value })} />
-  );
+  const routeTab = useClubTab();
+  const tab = isMember ? routeTab : 'rides';
 
   function renderFooter(): ReactNode {
     if (!isMember) return <JoinClubFooter club={club} onOpenForm={() => setOpenSheet('join')} />;
@@ -57,14 +49,14 @@ function ClubDetail({ club }: { club: Club }): ReactNode {
     <Screen header={null} body="fixed" footer={renderFooter()}>
       <LightStatusBar />
       {tab === 'rides' ? (
-        <ClubOverview club={club} tabs={tabs} onOpenSheet={setOpenSheet} />
+        <ClubOverview club={club} onOpenSheet={setOpenSheet} />
       ) : (
         <>
           <CompactClubHeader club={club} onOpenSheet={setOpenSheet} />
-          {tabs}
+          <ClubTabs />
         </>
       )}
-      {tab === 'members' && <Roster club={club} />}
+      {tab === 'members' && <Roster club={club} onInvite={() => setOpenSheet('invite')} />}
       {tab === 'about' && (
         <ScrollView tabIndex={0} contentContainerClassName="gap-3 p-4">
           <ClubAbout club={club} />
@@ -77,9 +69,9 @@ function ClubDetail({ club }: { club: Club }): ReactNode {
 }
 
 export function ClubScreen(): ReactNode {
-  const { clubQuery } = useRouteClub();
+  const { clubId, clubQuery } = useRouteClub();
   if (clubQuery.data) return <ClubDetail club={clubQuery.data} />;
-  if (!clubQuery.error) return <ClubSkeleton />;
+  if (!clubQuery.error) return <ClubSkeleton clubId={clubId} />;
   return (
     <Screen title="Club" fallbackHref="/clubs">
       <ErrorState error={clubQuery.error} onRetry={clubQuery.refetch} />

@@ -44,7 +44,9 @@ export function ClubsScreen(): ReactNode {
         </>
       }
       footer={
-        isClubsTab && (
+        // During a search the keyboard is open, and the results need the remaining height.
+        isClubsTab &&
+        searchText === '' && (
           <Button label="Create club" icon={Plus} onPress={() => router.push('/club/new')} />
         )
       }

@@ -1,8 +1,11 @@
 import { hasClubPermission } from '@ghatline/domain/clubs/policy';
+import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
+import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { FormSkeleton } from '../../../components/feedback/FormSkeleton';
+import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { Skeleton } from '../../../components/feedback/Skeleton';
 import { Screen } from '../../../components/layout/Screen';
@@ -19,8 +22,11 @@ export function EditClubScreen(): ReactNode {
         query={clubQuery}
         skeleton={
           <>
-            <Skeleton className="h-28 rounded-2xl" />
-            <FormSkeleton fieldCount={3} />
+            <Skeleton className="h-28 rounded-2xl sm:h-40" />
+            <FormSkeleton fieldCount={2} />
+            <Skeleton className="h-28 rounded-xl" />
+            <Skeleton className="mt-2 h-4 w-28" />
+            <ListSkeleton rowCount={2} isInCard />
           </>
         }
       >
@@ -30,7 +36,14 @@ export function EditClubScreen(): ReactNode {
             tone="amber"
             title="Only admins edit a club"
             message="Ask an admin to make the change."
-          />
+          >
+            <Button
+              label="Open the club"
+              variant="outline"
+              size="medium"
+              onPress={() => router.dismissTo(`/club/${clubId}`)}
+            />
+          </EmptyState>
         )}
       </QueryView>
     </Screen>

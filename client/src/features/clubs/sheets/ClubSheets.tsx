@@ -3,6 +3,7 @@ import type { Club } from '@ghatline/domain/clubs/schemas';
 import { formatCount } from '@ghatline/domain/common/format';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
+import { Emblem } from '../../../components/Emblem';
 import { ActionSheet } from '../../../components/sheets/ActionSheet';
 import { InviteSheet } from '../../invites/components/InviteSheet';
 import { buildClubInviteMessage } from '../core/clubTexts';
@@ -39,6 +40,7 @@ export function ClubSheets({ club, openSheet, onOpenSheet }: ClubSheetsProps): R
         isOpen={openSheet === 'options'}
         onClose={onClose}
         title={club.name}
+        leading={<Emblem id={club.id} name={club.name} photoUrl={club.emblemUrl} />}
         actions={actions}
       />
       <InviteSheet

@@ -14,10 +14,11 @@ import { Button } from '../../../components/Button';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { RadioGroup } from '../../../components/forms/RadioGroup';
 import { SearchField } from '../../../components/forms/SearchField';
+import { joinFacts } from '../../../components/joinFacts';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { Text } from '../../../components/Text';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
-import { describeMemberHistory } from '../core/clubTexts';
+import { describeRideCount } from '../core/clubTexts';
 import type { ClubSheetName, ClubSheetProps } from './clubSheetProps';
 
 /** Shown instead of leaving to a club's only admin, who can name a successor and leave at once. */
@@ -41,9 +42,6 @@ export function HandOverClubSheet({
   });
   const candidates = query.data?.items.filter(({ role }) => role !== 'admin') ?? [];
   const sheetProps = { isOpen: true, onClose, title: 'You’re the only admin' };
-  const explanation = (
-    <Banner icon={ShieldAlert} message={errorDefinitions.LAST_ADMIN.displayText} />
-  );
 
   if (club.memberCount === 1) {
     return (
@@ -60,9 +58,9 @@ export function HandOverClubSheet({
           </>
         }
       >
-        {explanation}
         <Text color="muted">
-          Nobody else has joined yet. You can invite a rider to take over, or delete the club.
+          A club needs at least one admin, and nobody else has joined yet. Invite a rider to take
+          over, or delete the club.
         </Text>
       </Sheet>
     );
@@ -85,7 +83,7 @@ export function HandOverClubSheet({
         />
       }
     >
-      {explanation}
+      <Banner icon={ShieldAlert} message={errorDefinitions.LAST_ADMIN.displayText} />
       <SearchField
         label="Search members"
         value={searchText}
@@ -104,7 +102,10 @@ export function HandOverClubSheet({
               options={candidates.map((member) => ({
                 value: member.userId,
                 label: member.name,
-                description: `${CLUB_ROLE_TEXTS[member.role].label} · ${describeMemberHistory(member)}`,
+                description: joinFacts([
+                  CLUB_ROLE_TEXTS[member.role].label,
+                  describeRideCount(member),
+                ]),
                 leading: (
                   <Avatar id={member.userId} name={member.name} photoUrl={member.photoUrl} />
                 ),

@@ -1,5 +1,6 @@
 import { hasClubPermission } from '@ghatline/domain/clubs/policy';
 import type { Club } from '@ghatline/domain/clubs/schemas';
+import { formatNumber } from '@ghatline/domain/common/format';
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
@@ -11,7 +12,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Trash from 'lucide-react-native/icons/trash';
-import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import { showRequestError, useApiMutation } from '../../../api/useApiMutation';
 import type { SheetAction } from '../../../components/sheets/ActionSheet';
 import { shareFile } from '../../../platform/shareFile';
@@ -21,7 +22,7 @@ export function useClubActions(
   club: Club,
   onOpenSheet: (name: ClubSheetName) => void,
 ): SheetAction[] {
-  const { id: clubId, membership } = club;
+  const { id: clubId, membership, pendingCount } = club;
   const muting = useApiMutation('updateOwnMembership', {
     successText: ({ muted }) => (muted ? 'Club muted' : 'Club unmuted'),
   });
@@ -53,11 +54,22 @@ export function useClubActions(
   if (!hasClubPermission(membership, 'manageClub')) return memberActions;
   return [
     { label: 'Edit club', icon: Pencil, onPress: () => openScreen('edit') },
-    { label: 'Join requests', icon: UserPlus, onPress: () => openScreen('requests') },
-    { label: 'Banned riders', icon: Ban, onPress: () => openScreen('banned') },
-    { label: 'Audit log', icon: ScrollText, onPress: () => openScreen('audit-log') },
     {
-      label: 'Export members (CSV)',
+      label: 'Join requests',
+      description: pendingCount > 0 ? `${formatNumber(pendingCount)} waiting` : undefined,
+      icon: UserCheck,
+      onPress: () => openScreen('requests'),
+    },
+    { label: 'Banned riders', icon: Ban, onPress: () => openScreen('banned') },
+    {
+      label: 'Audit log',
+      description: 'Who changed what, and when',
+      icon: ScrollText,
+      onPress: () => openScreen('audit-log'),
+    },
+    {
+      label: 'Export members',
+      description: 'A CSV file for Excel or Sheets',
       icon: Download,
       onPress: () => rosterExport.mutate({ clubId }),
     },

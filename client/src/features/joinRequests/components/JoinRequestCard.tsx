@@ -40,11 +40,11 @@ export function JoinRequestCard({
       <View className="flex-row items-center gap-3">
         <RiderAvatar rider={request} />
         <View className="flex-1">
-          <Text variant="label" className="shrink">
+          <Text variant="label" maxFontSizeMultiplier={1.6}>
             {name}
           </Text>
           {requestedAt !== null && (
-            <Text variant="caption" color="muted">
+            <Text variant="caption" color="muted" maxFontSizeMultiplier={1.6}>
               {formatAge(requestedAt, getServerTimeMs())}
             </Text>
           )}

@@ -8,9 +8,11 @@ import { type ReactNode, useState } from 'react';
 import type { PagedQuery } from '../../../api/useApiInfiniteQuery';
 import { useApiAction } from '../../../api/useApiMutation';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { CardListSkeleton } from '../../../components/feedback/CardListSkeleton';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { PagedList } from '../../../components/feedback/PagedList';
+import { Skeleton } from '../../../components/feedback/Skeleton';
 import { showToast } from '../../../components/feedback/toastStore';
 import { Screen } from '../../../components/layout/Screen';
 import { useGoBack } from '../../../components/layout/useGoBack';
@@ -107,7 +109,14 @@ export function JoinRequestQueue({
         renderItem={renderRequest}
         getKey={({ userId }) => userId}
         separator="gap"
-        skeleton={<CardListSkeleton />}
+        skeleton={
+          <CardListSkeleton>
+            <ButtonRow>
+              <Skeleton className="h-12 rounded-xl" />
+              <Skeleton className="h-12 rounded-xl" />
+            </ButtonRow>
+          </CardListSkeleton>
+        }
         empty={
           <EmptyState
             icon={UserCheck}

@@ -23,7 +23,7 @@ export function SelectionFooter({
   return (
     <>
       <View className="-my-2 flex-row items-center justify-between">
-        <Text aria-live="polite" variant="smallLabel">
+        <Text aria-live="polite" variant="smallLabel" maxFontSizeMultiplier={1.5}>
           {selectedCount} selected
         </Text>
         <Button label="Clear" variant="text" onPress={onClear} />
