@@ -1,13 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { getDemoClub } from '../../dev/demo/clubCatalog';
 import { addTestMember, createTestClub } from '../support/clubs';
 import { defineScene, defineScreen } from './support/scenes';
-import { tapButtons } from './support/steps';
+import { scrollToText, tapButtons } from './support/steps';
 
 const clubId = getDemoClub('Kaapi & Corners').id;
 const path = `/club/${clubId}`;
 const membersPath = `${path}?tab=members`;
 const announcementsPath = `${path}/announcements`;
-const outsiderPath = `/club/${getDemoClub('Monsoon Mile Tourers').id}`;
+const outsiderClubId = getDemoClub('Monsoon Mile Tourers').id;
+const outsiderPath = `/club/${outsiderClubId}`;
 
 function typeSearch(query) {
   return ({ page }) => page.getByRole('textbox').fill(query);
@@ -23,6 +25,12 @@ function createNewClubScene(suffix = '') {
 
 defineScreen('clubs-list', { path: '/clubs' });
 defineScene('clubs-list-newcomer', { login: 'emptyRider', path: '/clubs' });
+defineScene('clubs-list-requested', {
+  async path({ api }) {
+    await api.joinClub({ clubId: outsiderClubId, answers: ['600 km'] });
+    return '/clubs';
+  },
+});
 defineScene('clubs-search', { path: '/clubs', prepare: typeSearch('ridres') });
 defineScene('clubs-search-empty', { path: '/clubs', prepare: typeSearch('qqqqzz') });
 
@@ -38,6 +46,11 @@ for (const [name, suffix] of Object.entries(PATH_SUFFIXES)) {
   defineScreen(`clubs-${name}`, { path: path + suffix });
   defineScene(`clubs-${name}-empty`, createNewClubScene(suffix));
 }
+defineScene('clubs-detail-as-member', { login: 'member', path });
+defineScene('clubs-detail-scrolled', { path, prepare: scrollToText('Coffee country run') });
+defineScene('clubs-detail-missing', { path: `/club/${randomUUID()}`, expectsHttpError: true });
+defineScene('clubs-members-search-empty', { path: membersPath, prepare: typeSearch('qqqqzz') });
+defineScene('clubs-milestones', { path: `${path}?tab=about`, prepare: scrollToText('10 members') });
 defineScreen('clubs-banned', {
   async path({ api, server }) {
     const rider = await server.createTestUser({ name: 'Rakesh Verma' });
@@ -48,6 +61,32 @@ defineScreen('clubs-banned', {
 });
 defineScene('clubs-banned-empty', createNewClubScene('/banned'));
 defineScreen('clubs-outsider', { path: outsiderPath }, ['long-content']);
+defineScene('clubs-outsider-invited', { path: `${outsiderPath}?invitedTo=ride` });
+
+/** What the admin does with the rider's request, for each status of a rider who is not a member. */
+const ADMIN_DECISIONS = {
+  pending: () => undefined,
+  declined: (api, ids) =>
+    api.declineMembers({
+      clubId: ids.clubId,
+      userIds: [ids.userId],
+      reason: 'We’re full until March.',
+    }),
+  banned: (api, ids) => api.removeMember({ ...ids, ban: true }),
+};
+for (const [status, decideRequest] of Object.entries(ADMIN_DECISIONS)) {
+  defineScene(`clubs-outsider-${status}`, {
+    async path({ api, server }) {
+      const admin = await server.createTestUser();
+      const { id } = await createTestClub(admin, { name: 'Sunday Throttle', privacy: 'approval' });
+      await api.joinClub({ clubId: id });
+      const { items } = await admin.api.listClubMembers({ clubId: id, status: 'pending' });
+      await decideRequest(admin.api, { clubId: id, userId: items[0].userId });
+      return `/club/${id}`;
+    },
+  });
+}
+
 defineScene('clubs-requests-selected', {
   path: `${path}/requests`,
   async prepare({ page }) {
@@ -58,6 +97,11 @@ defineScene('clubs-requests-selected', {
 defineScreen('clubs-create', { path: '/club/new' }, ['offline']);
 defineScene('clubs-create-invalid', { path: '/club/new', prepare: tapButtons('Create club') });
 defineScreen('clubs-edit', { path: `${path}/edit` });
+defineScene('clubs-edit-questions', {
+  path: `${path}/edit`,
+  prepare: scrollToText('For new riders'),
+});
+defineScene('clubs-edit-as-member', { login: 'member', path: `${path}/edit` });
 
 /** Each sheet's path, and the buttons that open it. */
 const SHEETS = {
@@ -75,6 +119,32 @@ for (const [name, [sheetPath, ...buttonNames]] of Object.entries(SHEETS)) {
   const scene = { path: sheetPath, prepare: tapButtons(...buttonNames) };
   defineScreen(`clubs-${name}`, scene, ['long-content']);
 }
+defineScene('clubs-join-form-invalid', {
+  path: outsiderPath,
+  prepare: tapButtons('Ask to join', 'Send request'),
+});
+defineScene('clubs-options-as-member', {
+  login: 'member',
+  path,
+  prepare: tapButtons('Club options'),
+});
+defineScene('clubs-member-as-member', {
+  login: 'member',
+  path: membersPath,
+  prepare: tapButtons('Kiran Shetty'),
+});
+defineScene('clubs-member-role-change', {
+  async path({ api }) {
+    const { items } = await api.listClubMembers({ clubId, status: 'pending' });
+    await api.approveMembers({ clubId, userIds: items.map(({ userId }) => userId) });
+    return membersPath;
+  },
+  async prepare({ page }) {
+    await typeSearch('Aditya Rao')({ page });
+    await tapButtons('Aditya Rao')({ page });
+    await page.getByRole('dialog').getByRole('radio', { name: /^Lead/ }).click();
+  },
+});
 defineScene('clubs-announcement-delete', {
   path: announcementsPath,
   prepare: tapButtons('Announcement options', 'Delete'),

@@ -7,10 +7,12 @@ const UNKNOWN_CODE = 'A3A3A3A3';
 const clubId = getDemoClub('Kaapi & Corners').id;
 const clubPath = `/club/${clubId}`;
 
-async function createRideInvite({ server }) {
+async function createRideInvite({ server }, { isCancelled = false } = {}) {
   const creator = await server.createTestUser({ name: 'Bala Nair' });
   const ride = await createTestRide(creator, { visibility: 'private' });
-  return creator.api.getRideInvite({ rideId: ride.id });
+  const invite = await creator.api.getRideInvite({ rideId: ride.id });
+  if (isCancelled) await creator.api.cancelRide({ rideId: ride.id });
+  return invite;
 }
 
 function createLandingScene(getInvite) {
@@ -35,9 +37,17 @@ defineScene('invites-reset', {
   prepare: tapButtons('Invite riders', 'Reset invitation'),
 });
 defineScene('invites-join-by-code', { path: '/clubs', prepare: tapButtons('Join by code') });
+defineScene('invites-join-by-code-invalid', {
+  path: '/clubs',
+  prepare: tapButtons('Join by code', 'Continue'),
+});
 
 defineScreen('invites-ride', {
   path: async (context) => `/invite/${(await createRideInvite(context)).code}`,
+});
+defineScene('invites-ride-cancelled', {
+  path: async (context) =>
+    `/invite/${(await createRideInvite(context, { isCancelled: true })).code}`,
 });
 defineScene('invites-expired', { path: `/invite/${UNKNOWN_CODE}`, expectsHttpError: true });
 
