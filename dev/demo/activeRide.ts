@@ -33,7 +33,7 @@ async function startDemoRide(
   await leadApi.startRide({ rideId });
   // The time source cannot be set back here, because requests are being served.
   const startedAt = addMilliseconds(now, -INITIAL_RIDE_AGE_MS);
-  await database.rides.updateRide(rideId, { startAt: startedAt.toISOString(), startedAt });
+  await database.rides.updateRides({ id: rideId, startAt: startedAt.toISOString(), startedAt });
   return rideId;
 }
 

@@ -19,7 +19,7 @@ const DRAFT = {
 function notifyRider(rider, draftFields = {}) {
   server.timeSource.advanceTime(SECOND_MS);
   return database.runInTransaction((transaction) =>
-    notifyUsers(transaction, [rider.id], { ...DRAFT, ...draftFields }),
+    notifyUsers(transaction, { ...DRAFT, userIds: [rider.id], ...draftFields }),
   );
 }
 
@@ -71,7 +71,7 @@ test('a failed push is retried', async () => {
 test('a transaction that rolls back notifies nobody', async () => {
   const rider = await server.createTestUser();
   const failingTransaction = database.runInTransaction(async (transaction) => {
-    await notifyUsers(transaction, [rider.id], DRAFT);
+    await notifyUsers(transaction, { ...DRAFT, userIds: [rider.id] });
     throw new Error('use case failed');
   });
   await assert.rejects(failingTransaction, /use case failed/);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { createRosterEntry } from '@ghatline/domain/rides/roster';
 import { setUpApiTest } from '../support/apiTest';
 
 const FOREIGN_KEY_SQLSTATE = '23503';
@@ -13,8 +14,8 @@ for (const isFollowedByRead of [false, true]) {
     const result = server.dependencies.database.runInTransaction(async (transaction) => {
       const { users, participants, now } = transaction;
       await users.updateUser(userId, { name: 'Changed' });
-      const participant = { userId, status: 'joined', role: 'rider' };
-      transaction.awaitAtCommit(participants.upsertParticipant(randomUUID(), participant, now));
+      const participant = { ...createRosterEntry(userId, 'joined'), rideId: randomUUID() };
+      await participants.upsertParticipants([participant], now);
       if (isFollowedByRead) await users.getUser(userId);
     });
 

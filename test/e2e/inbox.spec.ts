@@ -40,7 +40,8 @@ test('the inbox loads older entries on scrolling and marks all of them read', as
   const rider = await server.createTestUser();
   for (let index = 1; index <= 45; index++) {
     await server.dependencies.database.runInTransaction((transaction) =>
-      notifyUsers(transaction, [rider.id], {
+      notifyUsers(transaction, {
+        userIds: [rider.id],
         kind: 'club_announcement',
         title: `Announcement ${index}`,
         body: 'Breakfast is at Maddur.',

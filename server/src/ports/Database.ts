@@ -68,7 +68,10 @@ export interface JobReference<Payload> {
   run(dependencies: never, payload: Payload, attempt: never): Promise<void>;
 }
 
-/** Statements that are started together run in that order, and share one round trip. */
+/**
+ * Statements that are started together share one round trip. A method without a result resolves
+ * before its statement has run: later reads see its effect, and its failure fails the transaction.
+ */
 export interface Transaction extends Repositories {
   /** The `TimeSource` reading at the start of the transaction. */
   now: Date;
@@ -76,8 +79,6 @@ export interface Transaction extends Repositories {
   enqueueJob<Payload>(job: JobReference<Payload>, payload: Payload, options?: JobOptions): void;
   /** Publishes the event if, and only if, the transaction commits. Duplicates are merged. */
   publishEvent(event: ServerEvent): void;
-  /** Lets a single-statement write share the next round trip. Its failure fails the transaction. */
-  awaitAtCommit(write: Promise<void>): void;
 }
 
 /** Its own repositories run each statement outside a transaction, which suits reads. */

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { recordCompletedClubRide } from '@ghatline/server/core/clubs/milestones';
+import { creditClubs } from '@ghatline/server/core/clubs/milestones';
 import { parse } from 'csv-parse/sync';
 import sql from 'sql-template-tag';
 import { setUpApiTest } from '../../support/apiTest';
@@ -121,15 +121,12 @@ test('the CSV has a byte order mark, keeps every name as text, and holds only sh
 test('a completed ride counts for the club, its milestones and the riders who were present', async () => {
   const { id: clubId } = await createTestClub(admin);
   const rider = await addTestMember(admin, clubId, await server.createTestUser());
-  const endedAt = new Date('2026-03-01T10:00:00Z');
-  await server.dependencies.database.runInTransaction((transaction) =>
-    recordCompletedClubRide(transaction, {
-      clubId,
-      distanceKm: 1200,
-      userIds: [rider.id],
-      endedAt,
-    }),
-  );
+  const endedAt = await server.dependencies.database.runInTransaction(async (transaction) => {
+    await creditClubs(transaction, [
+      { clubId, rideCount: 1, distanceKm: 1200, userIds: [rider.id] },
+    ]);
+    return transaction.now;
+  });
 
   const { items } = await admin.api.listClubMembers({ clubId });
   assert.deepEqual(

@@ -147,7 +147,7 @@ test('a push reaches its rider on another instance, by socket and in the reply t
 test('consent does not rest on an event that was missed while the bus was down', async () => {
   const { rideId, riders } = await createLiveTestRide(first, 1);
   await riders[0].api.sendPing(createPing(rideId));
-  await first.dependencies.database.tracking.clearSharing(rideId, [riders[0].id]);
+  await first.dependencies.database.tracking.clearAllSharing([rideId]);
   await first.db.executeStatement(sql`
     SELECT pg_terminate_backend(pid) FROM pg_stat_activity
     WHERE datname = current_database() AND application_name = 'ghatline_events'`);

@@ -17,7 +17,7 @@ import { createQueryRunner } from '../postgres/queryRunner';
 
 /** A job that waits for the SMS gateway holds no connection, so many can wait at once. */
 const CONCURRENCY_BY_QUEUE: Record<UrgentQueue | 'default', number> = {
-  default: 4,
+  default: 16,
   push: 8,
   contactSms: 25,
   riderSms: 10,
@@ -25,6 +25,8 @@ const CONCURRENCY_BY_QUEUE: Record<UrgentQueue | 'default', number> = {
 /** Each queue holds its worker lock on one connection, and the rest fetch and complete jobs. */
 const POOL_SIZE = Object.keys(CONCURRENCY_BY_QUEUE).length + 4;
 const POLL_INTERVAL_MS = 1000;
+/** The mean pause after a fetch that left workers idle, so that a burst of jobs shares fetches. */
+const REFETCH_DELAY_MS = 30;
 
 function createTask(job: Job<never>, dependencies: Dependencies): Task {
   return async (payload, helpers) => {
@@ -72,7 +74,14 @@ function startRunner(
     concurrency,
     pollInterval: POLL_INTERVAL_MS,
     // With a local queue, the runner polls once for all of its workers.
-    preset: { worker: { localQueue: { size: concurrency } } },
+    preset: {
+      worker: {
+        localQueue: {
+          size: concurrency,
+          refetchDelay: { durationMs: REFETCH_DELAY_MS, threshold: concurrency - 1 },
+        },
+      },
+    },
     noHandleSignals: true,
     logger: new WorkerLogger((scope) => (level, message) => {
       if (String(level) === 'error') logger.warn({ scope: scope.label }, message);

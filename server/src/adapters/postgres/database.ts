@@ -1,7 +1,6 @@
 import { ApiError } from '@ghatline/domain/contract/errors';
 import pg from 'pg';
 import sql from 'sql-template-tag';
-import { awaitInOrder } from '../../core/common/awaitInOrder';
 import type { Database, Transaction } from '../../ports/Database';
 import type { ServerEvent } from '../../ports/EventBus';
 import type { TimeSource } from '../../ports/TimeSource';
@@ -28,7 +27,6 @@ export function createDatabase(
     const client = await pool.connect().catch(rethrowDatabaseError);
     const connection = connectionsByClient.get(client) ?? createTransactionConnection(client);
     connectionsByClient.set(client, connection);
-    const pendingWrites: Promise<void>[] = [];
     const jobRequests: JobRequest[] = [];
     const eventsByStatement = new Map<string, ServerEvent>();
     const transaction: Transaction = {
@@ -37,10 +35,6 @@ export function createDatabase(
       enqueueJob({ name, maxAttempts }, payload, options) {
         jobRequests.push({ name, maxAttempts, payload, ...options });
       },
-      awaitAtCommit(write) {
-        pendingWrites.push(write);
-        write.catch(() => undefined);
-      },
       publishEvent(event) {
         eventsByStatement.set(eventBus.buildNotifyStatement(event), event);
       },
@@ -48,15 +42,15 @@ export function createDatabase(
     let isConnectionBroken = false;
     let result: Result;
     try {
-      const beginResult = connection.beginTransaction();
-      const workResult = Promise.resolve(transaction).then(work);
-      // A pending write that failed is the cause of any later error.
-      await awaitInOrder(beginResult, workResult).catch(() =>
-        awaitInOrder(beginResult, ...pendingWrites, workResult),
-      );
-      result = await workResult;
-      const commitResult = connection.commitTransaction(jobRequests, [...eventsByStatement.keys()]);
-      await awaitInOrder(...pendingWrites, commitResult);
+      connection.beginTransaction();
+      result = await Promise.resolve(transaction)
+        .then(work)
+        .catch(async (error: unknown) => {
+          // A submitted statement that failed is the cause of any later error.
+          await connection.waitForStatements();
+          throw error;
+        });
+      await connection.commitTransaction(jobRequests, [...eventsByStatement.keys()]);
     } catch (error) {
       // On a stalled connection, ROLLBACK would wait for a second timeout. Closing it rolls back.
       isConnectionBroken = error instanceof ApiError && error.code === 'SERVICE_UNAVAILABLE';

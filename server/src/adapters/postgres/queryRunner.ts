@@ -12,6 +12,11 @@ export interface QueryRunner {
   queryValues<Value>(statement: Sql): Promise<Value[]>;
   /** Returns the number of affected rows. */
   executeStatement(statement: Sql): Promise<number>;
+  /**
+   * For a statement without a result. In a transaction it resolves at once, so that the statement
+   * shares the next round trip, and its failure fails the transaction.
+   */
+  submitStatement(statement: Sql): Promise<void>;
 }
 
 /** Bounds PostgreSQL's memory per connection. Further statements are planned on each call. */
@@ -85,6 +90,9 @@ export function createQueryRunner(connection: {
     },
     async executeStatement(statement) {
       return (await runStatement(statement)).rowCount ?? 0;
+    },
+    async submitStatement(statement) {
+      await runStatement(statement);
     },
   };
 }

@@ -1,4 +1,5 @@
 import type pg from 'pg';
+import type { Sql } from 'sql-template-tag';
 import { awaitInOrder } from '../../core/common/awaitInOrder';
 import type { Repositories } from '../../ports/Database';
 import { createRepositories } from './createRepositories';
@@ -11,7 +12,9 @@ const READ_PATTERN = /^\s*SELECT\b/;
 export interface TransactionConnection {
   repositories: Repositories;
   /** Reads that follow at once share its round trip. A write waits until it has succeeded. */
-  beginTransaction(): Promise<unknown>;
+  beginTransaction(): void;
+  /** Rejects with the first failure of BEGIN or of a submitted statement. */
+  waitForStatements(): Promise<unknown>;
   /** One round trip. If an earlier statement fails, PostgreSQL refuses to commit. */
   commitTransaction(jobRequests: JobRequest[], notifyStatements: string[]): Promise<unknown>;
 }
@@ -23,8 +26,9 @@ function coalesceWrites({ connection: { stream } }: pg.PoolClient): void {
 }
 
 export function createTransactionConnection(client: pg.PoolClient): TransactionConnection {
-  const db = createQueryRunner(client);
+  const db = createQueryRunner({ query: sendQuery });
   let beginResult: Promise<unknown> = Promise.resolve();
+  let pendingResults: Promise<unknown>[] = [];
   let hasWritten = false;
 
   async function sendQuery(config: pg.QueryArrayConfig): Promise<pg.QueryArrayResult<unknown[]>> {
@@ -35,24 +39,40 @@ export function createTransactionConnection(client: pg.PoolClient): TransactionC
     return client.query(config);
   }
 
+  function addPendingResult(result: Promise<unknown>): void {
+    pendingResults.push(result);
+    result.catch(() => undefined);
+  }
+
+  function submitStatement(statement: Sql): Promise<void> {
+    addPendingResult(db.executeStatement(statement));
+    return Promise.resolve();
+  }
+
   return {
-    repositories: createRepositories(createQueryRunner({ query: sendQuery })),
+    repositories: createRepositories({ ...db, submitStatement }),
 
     beginTransaction() {
       coalesceWrites(client);
       hasWritten = false;
-      beginResult = client.query('BEGIN');
-      return beginResult.catch(rethrowDatabaseError);
+      pendingResults = [];
+      beginResult = client.query('BEGIN').catch(rethrowDatabaseError);
+      addPendingResult(beginResult);
     },
 
-    commitTransaction(jobRequests, notifyStatements) {
+    waitForStatements: () => awaitInOrder(...pendingResults),
+
+    async commitTransaction(jobRequests, notifyStatements) {
+      // Resumes after the writes that wait for BEGIN too, so every statement has been sent.
+      await beginResult;
       coalesceWrites(client);
-      return awaitInOrder(
-        jobRequests.length > 0
-          ? db.executeStatement(buildJobInsertion(jobRequests))
-          : Promise.resolve(),
-        client.query([...notifyStatements, 'COMMIT'].join(';')).catch(rethrowDatabaseError),
-      );
+      if (jobRequests.length > 0) {
+        addPendingResult(
+          createQueryRunner(client).executeStatement(buildJobInsertion(jobRequests)),
+        );
+      }
+      const commitResult = client.query([...notifyStatements, 'COMMIT'].join(';'));
+      return awaitInOrder(...pendingResults, commitResult.catch(rethrowDatabaseError));
     },
   };
 }

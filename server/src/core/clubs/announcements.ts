@@ -5,7 +5,7 @@ import { truncateText } from '@ghatline/domain/common/text';
 import { ApiError } from '@ghatline/domain/contract/errors';
 import type { UseCase } from '../common/UseCase';
 import { authorizeClubRead, type ClubContext, recordAudit, runWithClubLock } from './clubAccess';
-import { notifyAboutClub } from './clubNotifications';
+import { notifyAboutClubs } from './clubNotifications';
 
 const MAX_PREVIEW_LENGTH = 160;
 const permission = 'postAnnouncements';
@@ -31,7 +31,9 @@ async function notifyMembers(context: ClubContext, id: string, text: string): Pr
     excludeMuted: true,
   });
   const recipientIds = memberIds.filter((userId) => userId !== actorId);
-  await notifyAboutClub(transaction, club.id, recipientIds, {
+  await notifyAboutClubs(transaction, {
+    clubId: club.id,
+    userIds: recipientIds,
     kind: 'club_announcement',
     title: club.name,
     body: buildPreview(text),
@@ -99,7 +101,7 @@ export const deleteAnnouncement: UseCase<'deleteAnnouncement'> = (
       throw new ApiError('FORBIDDEN', `caller is not the author of announcement ${announcementId}`);
     }
     await transaction.announcements.deleteAnnouncement(announcementId);
-    await transaction.notifications.deleteBySubject(announcementId);
+    await transaction.notifications.deleteBySubjects([announcementId]);
     await recordAudit(context, { action: 'announcement_deleted' });
     transaction.publishEvent({ type: 'club_changed', clubId });
     return {};

@@ -13,11 +13,15 @@ interface ClubRequest {
   permission?: ClubPermission;
 }
 
-/** A transaction that holds the club's lock, and the rider on whose behalf it runs. */
-export interface ClubContext {
+/** A transaction, and the rider on whose behalf it runs. */
+export interface ActorContext {
   transaction: Transaction;
-  club: ClubRecord;
   actorId: string;
+}
+
+/** Its transaction holds the lock of `club`. */
+export interface ClubContext extends ActorContext {
+  club: ClubRecord;
   actorMembership: OwnMembership | null;
 }
 
@@ -71,7 +75,8 @@ export function runWithClubLock<Result>(
 
 export function recordAudit(
   { transaction, club, actorId }: ClubContext,
-  draft: AuditDraft,
+  ...drafts: Omit<AuditDraft, 'clubId'>[]
 ): Promise<void> {
-  return transaction.auditLog.insertEntries(club.id, actorId, draft, transaction.now);
+  const entries = drafts.map((draft) => ({ ...draft, clubId: club.id }));
+  return transaction.auditLog.insertEntries(actorId, entries, transaction.now);
 }

@@ -1,24 +1,24 @@
 import { formatCount } from '@ghatline/domain/common/format';
 import type { Transaction } from '../../ports/Database';
 import type { NotificationDraft } from '../../ports/repositories/NotificationRepository';
+import { awaitInOrder } from '../common/awaitInOrder';
 import { notifyUsers } from '../notifications/notifyUsers';
 import type { ClubContext } from './clubAccess';
 
 /** By default it opens the club's screen. `subjectIds` are those besides the club. */
-type ClubNotification = Pick<NotificationDraft, 'kind' | 'title' | 'body'> &
-  Partial<NotificationDraft>;
+export type ClubNotification = Pick<NotificationDraft, 'userIds' | 'kind' | 'title' | 'body'> &
+  Partial<NotificationDraft> & { clubId: string };
 
-export async function notifyAboutClub(
+export function notifyAboutClubs(
   transaction: Transaction,
-  clubId: string,
-  userIds: string[],
-  { subjectIds = [], ...notification }: ClubNotification,
+  ...notifications: ClubNotification[]
 ): Promise<void> {
-  await notifyUsers(transaction, userIds, {
+  const drafts = notifications.map(({ clubId, subjectIds = [], ...fields }) => ({
     path: `/club/${clubId}`,
-    ...notification,
+    ...fields,
     subjectIds: [clubId, ...subjectIds],
-  });
+  }));
+  return notifyUsers(transaction, ...drafts);
 }
 
 function getRequestGroupKey(clubId: string): string {
@@ -31,13 +31,14 @@ export async function notifyAdminsOfRequest({
   club,
   actorId,
 }: ClubContext): Promise<void> {
-  const { name } = await transaction.users.getUser(actorId);
+  const [{ name }, adminIds] = await awaitInOrder(
+    transaction.users.getUser(actorId),
+    transaction.memberships.listActiveMemberIds(club.id, { role: 'admin', excludeMuted: true }),
+  );
   const riderName = name || 'A rider';
-  const adminIds = await transaction.memberships.listActiveMemberIds(club.id, {
-    role: 'admin',
-    excludeMuted: true,
-  });
-  await notifyAboutClub(transaction, club.id, adminIds, {
+  await notifyAboutClubs(transaction, {
+    clubId: club.id,
+    userIds: adminIds,
     kind: 'club_join_requested',
     title:
       club.pendingCount > 1

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@ghatline/domain/contract/errors';
+import { awaitInOrder } from '../common/awaitInOrder';
 import type { UseCase } from '../common/UseCase';
 import { loadClub } from './clubQueries';
 
@@ -17,9 +18,11 @@ export const createClub: UseCase<'createClub'> = (
         status: 'active',
         joinedAt: now,
       });
-      await clubs.recountMemberships(id);
-      await achievements.awardAchievement([userId], 'club_founder', now);
-      await auditLog.insertEntries(id, userId, { action: 'club_created' }, now);
+      await auditLog.insertEntries(userId, [{ clubId: id, action: 'club_created' }], now);
+      await awaitInOrder(
+        clubs.recountMemberships([id]),
+        achievements.insertAchievements([{ userId, code: 'club_founder' }], now),
+      );
       transaction.publishEvent({ type: 'membership_changed', clubId: id, userId });
     }
     const club = await loadClub(transaction, id, userId);

@@ -4,21 +4,27 @@ import { ApiError } from '@ghatline/domain/contract/errors';
 import type { DecisionRecord } from '../../ports/repositories/MembershipRepository';
 import type { UseCase } from '../common/UseCase';
 import { type ClubContext, recordAudit, runWithClubLock } from './clubAccess';
-import { markRequestEntriesRead, notifyAboutClub } from './clubNotifications';
-import { NON_MEMBER_VALUES, propagateStatusChange } from './membershipChanges';
+import { markRequestEntriesRead, notifyAboutClubs } from './clubNotifications';
+import { NON_MEMBER_VALUES, propagateStatusChanges } from './membershipChanges';
 
 type DecisionHandler = (context: ClubContext, userIds: string[], reason?: string) => Promise<void>;
 
 const approveRequests: DecisionHandler = async (context, userIds) => {
   const { transaction, club, actorId } = context;
-  await transaction.memberships.updateMemberships(club.id, userIds, {
+  const keys = userIds.map((userId) => ({ clubId: club.id, userId }));
+  await transaction.memberships.updateMemberships(keys, {
     status: 'active',
     joinedAt: transaction.now,
     wasRemoved: false,
     decidedBy: actorId,
   });
-  await recordAudit(context, { action: 'request_approved', targetIds: userIds });
-  await notifyAboutClub(transaction, club.id, userIds, {
+  await recordAudit(
+    context,
+    ...userIds.map((targetId) => ({ action: 'request_approved' as const, targetId })),
+  );
+  await notifyAboutClubs(transaction, {
+    clubId: club.id,
+    userIds,
     kind: 'club_join_approved',
     title: `Welcome to ${club.name}`,
     body: 'Your request to join was approved.',
@@ -27,14 +33,20 @@ const approveRequests: DecisionHandler = async (context, userIds) => {
 
 const declineRequests: DecisionHandler = async (context, userIds, reason) => {
   const { transaction, club, actorId } = context;
-  await transaction.memberships.updateMemberships(club.id, userIds, {
+  const keys = userIds.map((userId) => ({ clubId: club.id, userId }));
+  await transaction.memberships.updateMemberships(keys, {
     ...NON_MEMBER_VALUES,
     status: 'declined',
     declineReason: reason || null,
     decidedBy: actorId,
   });
-  await recordAudit(context, { action: 'request_declined', targetIds: userIds });
-  await notifyAboutClub(transaction, club.id, userIds, {
+  await recordAudit(
+    context,
+    ...userIds.map((targetId) => ({ action: 'request_declined' as const, targetId })),
+  );
+  await notifyAboutClubs(transaction, {
+    clubId: club.id,
+    userIds,
     kind: 'club_join_declined',
     title: `${club.name} declined your request`,
     body: reason || 'You can ask again later.',
@@ -81,8 +93,12 @@ function createDecisionUseCase(
         .map(({ userId }) => userId);
       if (pendingIds.length > 0) {
         await applyDecision(context, pendingIds, reason);
-        const { pendingCount } = await propagateStatusChange(context, pendingIds);
-        if (pendingCount === 0) await markRequestEntriesRead(context);
+        const [club] = await propagateStatusChanges(
+          context.transaction,
+          [context.club],
+          pendingIds,
+        );
+        if (club?.pendingCount === 0) await markRequestEntriesRead(context);
       }
       return result;
     });

@@ -1,21 +1,11 @@
 import { type JoinInput, type Membership, pairAnswers } from '@ghatline/domain/clubs/membership';
 import { getStatusAfterJoin, isActiveOrPending } from '@ghatline/domain/clubs/policy';
 import { ApiError } from '@ghatline/domain/contract/errors';
+import { awaitInOrder } from '../common/awaitInOrder';
 import type { UseCase } from '../common/UseCase';
-import {
-  assertClubPermission,
-  type ClubContext,
-  lockClubContext,
-  recordAudit,
-  runWithClubLock,
-} from './clubAccess';
+import { type ClubContext, lockClubContext, recordAudit, runWithClubLock } from './clubAccess';
 import { notifyAdminsOfRequest } from './clubNotifications';
-import {
-  assignClubRole,
-  endMembership,
-  NON_MEMBER_VALUES,
-  propagateStatusChange,
-} from './membershipChanges';
+import { propagateStatusChanges } from './membershipChanges';
 
 async function requestMembership(context: ClubContext, input: JoinInput): Promise<Membership> {
   const { transaction, club, actorId, actorMembership } = context;
@@ -30,7 +20,7 @@ async function requestMembership(context: ClubContext, input: JoinInput): Promis
     sharePhone: input.sharePhone,
   };
   if (actorMembership?.status === status) {
-    await memberships.updateMemberships(club.id, [actorId], submittedValues);
+    await memberships.updateMemberships([{ clubId: club.id, userId: actorId }], submittedValues);
     return actorMembership;
   }
 
@@ -42,7 +32,7 @@ async function requestMembership(context: ClubContext, input: JoinInput): Promis
     decidedBy: null,
     declineReason: null,
   });
-  const updatedClub = await propagateStatusChange(context, [actorId]);
+  const [updatedClub = club] = await propagateStatusChanges(transaction, [club], [actorId]);
   if (status === 'active') await recordAudit(context, { action: 'member_joined' });
   else await notifyAdminsOfRequest({ ...context, club: updatedClub });
   return { role: 'member', status };
@@ -50,43 +40,12 @@ async function requestMembership(context: ClubContext, input: JoinInput): Promis
 
 export const joinClub: UseCase<'joinClub'> = ({ database }, { clubId, ...input }, { userId }) =>
   database.runInTransaction(async (transaction) => {
-    await transaction.users.lockUser(userId);
-    const context = await lockClubContext(transaction, { clubId, actorId: userId });
+    const [, context] = await awaitInOrder(
+      transaction.users.lockUser(userId),
+      lockClubContext(transaction, { clubId, actorId: userId }),
+    );
     return requestMembership(context, input);
   });
-
-async function withdrawRequest(context: ClubContext): Promise<Membership> {
-  const { transaction, club, actorId, actorMembership } = context;
-  const status = actorMembership?.wasRemoved ? 'removed' : 'left';
-  await transaction.memberships.updateMemberships(club.id, [actorId], {
-    ...NON_MEMBER_VALUES,
-    status,
-  });
-  await propagateStatusChange(context, [actorId]);
-  return { role: 'member', status };
-}
-
-/** Ends the actor's membership or request, after making `successorId` an admin if it is given. */
-export async function leaveLockedClub(
-  context: ClubContext,
-  successorId?: string,
-): Promise<Membership> {
-  const { actorId, actorMembership } = context;
-  if (actorMembership?.status === 'pending') return withdrawRequest(context);
-  if (actorMembership?.status !== 'active') {
-    return actorMembership ?? { role: 'member', status: 'left' };
-  }
-  if (successorId) {
-    assertClubPermission(actorMembership, 'manageMembers');
-    await assignClubRole(context, successorId, 'admin');
-  }
-  return endMembership(context, { ...actorMembership, userId: actorId }, 'left');
-}
-
-export const leaveClub: UseCase<'leaveClub'> = ({ database }, { clubId, successorId }, caller) =>
-  runWithClubLock(database, { clubId, actorId: caller.userId }, (context) =>
-    leaveLockedClub(context, successorId),
-  );
 
 export const updateOwnMembership: UseCase<'updateOwnMembership'> = (
   { database },
@@ -100,7 +59,7 @@ export const updateOwnMembership: UseCase<'updateOwnMembership'> = (
       if (!actorMembership || !isActiveOrPending(actorMembership)) {
         throw new ApiError('FORBIDDEN', `caller is neither active nor pending in club ${clubId}`);
       }
-      await transaction.memberships.updateMemberships(clubId, [userId], changes);
+      await transaction.memberships.updateMemberships([{ clubId, userId }], changes);
       transaction.publishEvent({ type: 'membership_changed', clubId, userId });
       // A number that is no longer shown must also leave the admins' open screens.
       transaction.publishEvent({ type: 'club_requests_changed', clubId });

@@ -1,11 +1,13 @@
 import type { ClubRole, Membership } from '@ghatline/domain/clubs/membership';
 import { CLUB_ROLE_TEXTS } from '@ghatline/domain/clubs/roles';
 import { ApiError } from '@ghatline/domain/contract/errors';
+import type { Transaction } from '../../ports/Database';
+import type { AuditDraft } from '../../ports/repositories/AuditLogRepository';
 import type { ClubRecord } from '../../ports/repositories/ClubRepository';
 import type { MembershipChanges } from '../../ports/repositories/MembershipRepository';
 import { releaseClubMemberRides } from '../rides/releaseRides';
-import { type ClubContext, recordAudit } from './clubAccess';
-import { notifyAboutClub } from './clubNotifications';
+import type { ActorContext, ClubContext } from './clubAccess';
+import { type ClubNotification, notifyAboutClubs } from './clubNotifications';
 import { recordMilestones } from './milestones';
 
 /** What a rider gave to the club for a request or a membership ends with it. */
@@ -32,35 +34,78 @@ export async function getTargetMembership(
 }
 
 /** Follows every change of status: updates the counters and milestones, and tells open screens. */
-export async function propagateStatusChange(
-  { transaction, club }: ClubContext,
+export async function propagateStatusChanges(
+  transaction: Transaction,
+  clubs: ClubRecord[],
   userIds: string[],
-): Promise<ClubRecord> {
-  const clubId = club.id;
-  const updatedClub = await transaction.clubs.recountMemberships(clubId);
-  if (updatedClub.memberCount > club.memberCount) await recordMilestones(transaction, updatedClub);
+): Promise<ClubRecord[]> {
+  const previousCounts = new Map(clubs.map(({ id, memberCount }) => [id, memberCount]));
+  const countNewMembers = ({ id, memberCount }: ClubRecord): number =>
+    memberCount - (previousCounts.get(id) ?? 0);
+  const updatedClubs = await transaction.clubs.recountMemberships([...previousCounts.keys()]);
+  await recordMilestones(
+    transaction,
+    updatedClubs.filter((club) => countNewMembers(club) > 0),
+  );
 
-  for (const userId of userIds) {
-    transaction.publishEvent({ type: 'membership_changed', clubId, userId });
+  for (const club of updatedClubs) {
+    const clubId = club.id;
+    for (const userId of userIds) {
+      transaction.publishEvent({ type: 'membership_changed', clubId, userId });
+    }
+    const type = countNewMembers(club) === 0 ? 'club_requests_changed' : 'club_changed';
+    transaction.publishEvent({ type, clubId });
   }
-  const isRosterChanged = updatedClub.memberCount !== club.memberCount;
-  transaction.publishEvent({
-    type: isRosterChanged ? 'club_changed' : 'club_requests_changed',
-    clubId,
-  });
-  return updatedClub;
+  return updatedClubs;
 }
 
-async function assertNotLastAdmin(
+export async function assertNotLastAdmin(
   { transaction, club }: ClubContext,
   { userId, role }: TargetMembership,
 ): Promise<void> {
   if (role !== 'admin') return;
-  if (await transaction.memberships.findLongestServingId(club.id, ['admin'], userId)) return;
+  const otherAdmins = await transaction.memberships.listLongestServing(
+    [club.id],
+    ['admin'],
+    userId,
+  );
+  if (otherAdmins.length > 0) return;
   throw new ApiError(
     'LAST_ADMIN',
     `user ${userId} is the only admin of club ${club.id}; give another member the admin role first`,
   );
+}
+
+/** Gives `role` to active members of locked clubs who have another role. */
+export async function changeRoles(
+  { transaction, actorId }: ActorContext,
+  members: (TargetMembership & { club: ClubRecord })[],
+  role: ClubRole,
+): Promise<void> {
+  if (members.length === 0) return;
+  const keys = members.map(({ club, userId }) => ({ clubId: club.id, userId }));
+  await transaction.memberships.updateMemberships(keys, { role });
+  const auditDrafts = members.map(({ club, userId, role: previousRole }): AuditDraft => ({
+    clubId: club.id,
+    action: 'role_changed',
+    targetId: userId,
+    details: { previousRole, role },
+  }));
+  await transaction.auditLog.insertEntries(actorId, auditDrafts, transaction.now);
+  await notifyAboutClubs(
+    transaction,
+    ...members.map(({ club, userId }): ClubNotification => ({
+      clubId: club.id,
+      userIds: userId === actorId ? [] : [userId],
+      kind: 'club_role_changed',
+      title: `You’re now ${CLUB_ROLE_TEXTS[role].nounPhrase}`,
+      body: club.name,
+    })),
+  );
+  for (const key of keys) {
+    transaction.publishEvent({ type: 'membership_changed', ...key });
+    transaction.publishEvent({ type: 'club_changed', clubId: key.clubId });
+  }
 }
 
 export async function assignClubRole(
@@ -68,7 +113,6 @@ export async function assignClubRole(
   userId: string,
   role: ClubRole,
 ): Promise<Membership> {
-  const { transaction, club, actorId } = context;
   const target = await getTargetMembership(context, userId);
   if (target.status !== 'active') {
     throw new ApiError('NOT_A_MEMBER', `user ${userId} has status ${target.status}, not active`);
@@ -76,38 +120,31 @@ export async function assignClubRole(
   if (target.role === role) return target;
   await assertNotLastAdmin(context, target);
 
-  await transaction.memberships.updateMemberships(club.id, [userId], { role });
-  const details = { previousRole: target.role, role };
-  await recordAudit(context, { action: 'role_changed', targetIds: [userId], details });
-  if (userId !== actorId) {
-    await notifyAboutClub(transaction, club.id, [userId], {
-      kind: 'club_role_changed',
-      title: `You’re now ${CLUB_ROLE_TEXTS[role].nounPhrase}`,
-      body: club.name,
-    });
-  }
-  transaction.publishEvent({ type: 'membership_changed', clubId: club.id, userId });
-  transaction.publishEvent({ type: 'club_changed', clubId: club.id });
+  await changeRoles(context, [{ ...target, club: context.club }], role);
   return { role, status: 'active' };
 }
 
-/** Makes the rider an outsider, who loses the club's rides and notifications. */
-export async function endMembership(
-  context: ClubContext,
-  target: TargetMembership,
+/** Makes the rider an outsider of locked clubs, who loses their rides and notifications. */
+export async function endMemberships(
+  { transaction, actorId }: ActorContext,
+  clubs: ClubRecord[],
+  userId: string,
   reason: 'left' | 'removed' | 'banned',
 ): Promise<Membership> {
-  const { transaction, club } = context;
-  const { userId } = target;
-  await assertNotLastAdmin(context, target);
-  await transaction.memberships.updateMemberships(club.id, [userId], {
-    ...NON_MEMBER_VALUES,
-    status: reason,
-    wasRemoved: reason !== 'left',
-  });
-  await releaseClubMemberRides(transaction, { clubId: club.id, userId, reason });
-  await transaction.notifications.deleteBySubject(club.id, userId);
-  await recordAudit(context, { action: `member_${reason}`, targetIds: [userId] });
-  await propagateStatusChange(context, [userId]);
+  const { memberships, notifications, auditLog, now } = transaction;
+  const clubIds = clubs.map(({ id }) => id);
+  const isRemoval = reason !== 'left';
+  await memberships.updateMemberships(
+    clubIds.map((clubId) => ({ clubId, userId })),
+    { ...NON_MEMBER_VALUES, status: reason, wasRemoved: isRemoval },
+  );
+  await releaseClubMemberRides(transaction, { clubIds, userId, isRemoval });
+  await notifications.deleteBySubjects(clubIds, userId);
+  await auditLog.insertEntries(
+    actorId,
+    clubIds.map((clubId) => ({ clubId, action: `member_${reason}`, targetId: userId })),
+    now,
+  );
+  await propagateStatusChanges(transaction, clubs, [userId]);
   return { role: 'member', status: reason };
 }

@@ -4,47 +4,48 @@ import {
   listSatisfiedMilestones,
 } from '@ghatline/domain/clubs/milestones';
 import type { Transaction } from '../../ports/Database';
-import type { ClubRecord } from '../../ports/repositories/ClubRepository';
+import type { ClubCredit, ClubRecord } from '../../ports/repositories/ClubRepository';
 import type { UseCase } from '../common/UseCase';
 import { requireClub } from './clubAccess';
-import { notifyAboutClub } from './clubNotifications';
+import { type ClubNotification, notifyAboutClubs } from './clubNotifications';
 
-interface CompletedClubRide {
-  clubId: string;
-  /** The ride's own distance, not the sum over its riders. */
-  distanceKm: number;
-  /** The riders who were present. */
-  userIds: string[];
-  endedAt: Date;
-}
-
-/** Records the milestones that the counters of `club` satisfy, and announces each only once. */
-export async function recordMilestones(transaction: Transaction, club: ClubRecord): Promise<void> {
-  const { clubs, memberships, now } = transaction;
-  const newMilestones = await clubs.insertMilestones(club.id, listSatisfiedMilestones(club), now);
-  if (newMilestones.length === 0) return;
-
-  const highestByKind = new Map(newMilestones.map((milestone) => [milestone.kind, milestone]));
-  const memberIds = await memberships.listActiveMemberIds(club.id, { excludeMuted: true });
-  await notifyAboutClub(transaction, club.id, memberIds, {
-    kind: 'club_milestone',
-    title: `${club.name} reached a milestone`,
-    body: [...highestByKind.values()].map(formatMilestone).join(' and '),
-    path: `/club/${club.id}?tab=about`,
-    groupKey: `clubMilestone:${club.id}`,
-  });
-}
-
-/** Locks the club, so a caller that also locks the ride must lock the club first. */
-export async function recordCompletedClubRide(
+/** Records the milestones that the counters of `clubs` satisfy, and announces each only once. */
+export async function recordMilestones(
   transaction: Transaction,
-  { clubId, distanceKm, userIds, endedAt }: CompletedClubRide,
+  clubs: ClubRecord[],
 ): Promise<void> {
-  const club = await transaction.clubs.addRideTotals(clubId, 1, distanceKm);
-  if (!club) return;
-  await transaction.memberships.addCompletedRide(clubId, userIds, endedAt);
-  await recordMilestones(transaction, club);
-  transaction.publishEvent({ type: 'club_changed', clubId });
+  const satisfiedMilestones = clubs.flatMap((club) =>
+    listSatisfiedMilestones(club).map((milestone) => ({ ...milestone, clubId: club.id })),
+  );
+  if (satisfiedMilestones.length === 0) return;
+  const newMilestones = await transaction.clubs.insertMilestones(
+    satisfiedMilestones,
+    transaction.now,
+  );
+
+  const notifications = clubs.map(async ({ id: clubId, name }): Promise<ClubNotification | []> => {
+    const milestones = newMilestones.filter((milestone) => milestone.clubId === clubId);
+    if (milestones.length === 0) return [];
+    const highestByKind = new Map(milestones.map((milestone) => [milestone.kind, milestone]));
+    return {
+      clubId,
+      userIds: await transaction.memberships.listActiveMemberIds(clubId, { excludeMuted: true }),
+      kind: 'club_milestone',
+      title: `${name} reached a milestone`,
+      body: [...highestByKind.values()].map(formatMilestone).join(' and '),
+      path: `/club/${clubId}?tab=about`,
+      groupKey: `clubMilestone:${clubId}`,
+    };
+  });
+  await notifyAboutClubs(transaction, ...(await Promise.all(notifications)).flat());
+}
+
+/** Locks the clubs, so a caller that also locks their rides must lock the clubs first. */
+export async function creditClubs(transaction: Transaction, credits: ClubCredit[]): Promise<void> {
+  if (credits.length === 0) return;
+  const clubs = await transaction.clubs.addCredits(credits, transaction.now);
+  await recordMilestones(transaction, clubs);
+  for (const { id: clubId } of clubs) transaction.publishEvent({ type: 'club_changed', clubId });
 }
 
 export const listClubMilestones: UseCase<'listClubMilestones'> = async (

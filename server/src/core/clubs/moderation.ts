@@ -1,12 +1,13 @@
 import type { Membership } from '@ghatline/domain/clubs/membership';
 import type { UseCase } from '../common/UseCase';
 import { type ClubContext, recordAudit, runWithClubLock } from './clubAccess';
-import { notifyAboutClub } from './clubNotifications';
+import { notifyAboutClubs } from './clubNotifications';
 import {
+  assertNotLastAdmin,
   assignClubRole,
-  endMembership,
+  endMemberships,
   getTargetMembership,
-  propagateStatusChange,
+  propagateStatusChanges,
 } from './membershipChanges';
 
 const permission = 'manageMembers';
@@ -27,12 +28,17 @@ async function removeOrBanRider(
 ): Promise<Membership> {
   const { transaction, club, actorId } = context;
   const target = await getTargetMembership(context, userId);
-  if (userId === actorId) return endMembership(context, target, 'left');
+  if (userId === actorId) {
+    await assertNotLastAdmin(context, target);
+    return endMemberships(context, [club], userId, 'left');
+  }
 
   const status = ban ? 'banned' : 'removed';
   if (target.status === status || target.status === 'banned') return target;
-  const membership = await endMembership(context, target, status);
-  await notifyAboutClub(transaction, club.id, [userId], {
+  const membership = await endMemberships(context, [club], userId, status);
+  await notifyAboutClubs(transaction, {
+    clubId: club.id,
+    userIds: [userId],
     kind: 'club_member_removed',
     title: `You were ${status} from ${club.name}`,
     body: ban ? 'You can’t join the club or its rides.' : 'You can ask to join again.',
@@ -58,8 +64,8 @@ export const unbanMember: UseCase<'unbanMember'> = (
     const target = await getTargetMembership(context, userId);
     if (target.status !== 'banned') return target;
     const status = 'removed';
-    await context.transaction.memberships.updateMemberships(clubId, [userId], { status });
-    await recordAudit(context, { action: 'member_unbanned', targetIds: [userId] });
-    await propagateStatusChange(context, [userId]);
+    await context.transaction.memberships.updateMemberships([{ clubId, userId }], { status });
+    await recordAudit(context, { action: 'member_unbanned', targetId: userId });
+    await propagateStatusChanges(context.transaction, [context.club], [userId]);
     return { ...target, status };
   });

@@ -55,7 +55,7 @@ export const exportClubMembers: UseCase<'exportClubMembers'> = async (
   await authorizeClubRead(database, { clubId, actorId, permission: 'manageClub' });
   const records = await database.memberships.listAllMembers(clubId, { status: 'active' });
   const now = timeSource.getCurrentTime();
-  await database.auditLog.insertEntries(clubId, actorId, { action: 'roster_exported' }, now);
+  await database.auditLog.insertEntries(actorId, [{ clubId, action: 'roster_exported' }], now);
   return {
     contentType: 'text/csv; charset=utf-8',
     fileName: 'members.csv',

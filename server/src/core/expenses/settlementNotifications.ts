@@ -16,7 +16,8 @@ export async function notifySettlementChange(
     getFirstName(riders.find((rider) => rider.userId === userId)?.name ?? ''),
   );
   const recipientIds = userIds.filter((userId) => userId !== viewer.userId);
-  await notifyUsers(transaction, recipientIds, {
+  await notifyUsers(transaction, {
+    userIds: recipientIds,
     kind: 'settlement_changed',
     title: `${actorName} marked ${formatMoney(amountMinor)} as ${paid ? 'paid' : 'not paid'}`,
     body: `From ${debtorName} to ${creditorName}, for ${title}`,

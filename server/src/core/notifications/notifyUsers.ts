@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@ghatline/domain/common/time';
 import type { NotificationKind } from '@ghatline/domain/notifications/schemas';
 import type { Transaction } from '../../ports/Database';
@@ -23,26 +24,27 @@ export const sendPushJob: Job<{ batchId: string; isThrottled: boolean }> = {
   },
 };
 
-/** Returns the batch id, or null if no inbox got an entry. */
+/** Returns the drafts that have a recipient, each with its `batchId`. */
 export async function addInboxEntries(
   transaction: Transaction,
-  userIds: string[],
-  draft: NotificationDraft,
-): Promise<string | null> {
-  if (userIds.length === 0) return null;
-  const batchId = await transaction.notifications.insertBatch(userIds, draft, transaction.now);
-  if (batchId) transaction.publishEvent({ type: 'notifications_created', batchId });
-  return batchId;
+  ...drafts: NotificationDraft[]
+): Promise<(NotificationDraft & { batchId: string })[]> {
+  const batches = drafts
+    .filter(({ userIds }) => userIds.length > 0)
+    .map((draft) => ({ ...draft, batchId: draft.batchId ?? randomUUID() }));
+  if (batches.length > 0) await transaction.notifications.insertBatches(batches, transaction.now);
+  for (const { batchId } of batches) {
+    transaction.publishEvent({ type: 'notifications_created', batchId });
+  }
+  return batches;
 }
 
-/** Like `addInboxEntries`, and pushes the notification when the transaction commits. */
+/** Like `addInboxEntries`, and pushes each notification when the transaction commits. */
 export async function notifyUsers(
   transaction: Transaction,
-  userIds: string[],
-  draft: NotificationDraft,
-): Promise<string | null> {
-  const batchId = await addInboxEntries(transaction, userIds, draft);
-  const isThrottled = THROTTLED_KINDS.includes(draft.kind);
-  if (batchId) transaction.enqueueJob(sendPushJob, { batchId, isThrottled });
-  return batchId;
+  ...drafts: NotificationDraft[]
+): Promise<void> {
+  for (const { batchId, kind } of await addInboxEntries(transaction, ...drafts)) {
+    transaction.enqueueJob(sendPushJob, { batchId, isThrottled: THROTTLED_KINDS.includes(kind) });
+  }
 }

@@ -3,6 +3,7 @@ import { ApiError } from '@ghatline/domain/contract/errors';
 import { assertNoFieldErrors } from '@ghatline/domain/contract/parseInput';
 import { findRideFieldErrors, MAX_RIDE_CAPACITY } from '@ghatline/domain/rides/inputSchemas';
 import { isRideCreator } from '@ghatline/domain/rides/policy';
+import { createRosterEntry, type RosterEntry } from '@ghatline/domain/rides/roster';
 import { listWeeklyTimes } from '@ghatline/domain/rides/schedule';
 import type { Ride } from '@ghatline/domain/rides/schemas';
 import type { Repositories } from '../../ports/Database';
@@ -48,15 +49,22 @@ export const createRide: UseCase<'createRide'> = async (dependencies, input, { u
     await users.lockUser(userId);
     if (draft.clubId) await lockSchedulingClub(transaction, draft.clubId, userId);
 
-    for (const [index, times] of listWeeklyTimes(draft, repeatCount).entries()) {
-      const rideId = index === 0 ? firstRideId : randomUUID();
-      // A concurrent retry of this request committed first.
-      if (!(await rides.insertRide(rideId, { ...draft, ...times }, now))) {
-        return getRideDetail(transaction, rideId, userId);
-      }
-      await participants.upsertParticipant(rideId, { userId, status: 'joined', role: 'lead' }, now);
-      scheduleReminders(transaction, { id: rideId, ...times });
+    const drafts = listWeeklyTimes(draft, repeatCount).map((times, index) => ({
+      ...draft,
+      ...times,
+      id: index === 0 ? firstRideId : randomUUID(),
+    }));
+    // The first ride exists if a concurrent retry of this request committed first.
+    if (!(await rides.insertRides(drafts.slice(0, 1), now))) {
+      return getRideDetail(transaction, firstRideId, userId);
     }
+    if (repeatCount > 1) await rides.insertRides(drafts.slice(1), now);
+    const lead: RosterEntry = { ...createRosterEntry(userId, 'joined'), role: 'lead' };
+    await participants.upsertParticipants(
+      drafts.map(({ id }) => ({ ...lead, rideId: id })),
+      now,
+    );
+    for (const ride of drafts) scheduleReminders(transaction, ride);
 
     const ride = await getRideDetail(transaction, firstRideId, userId);
     await notifyClubOfRide(transaction, ride, repeatCount);

@@ -9,10 +9,9 @@ import { broadcastParticipantChange, broadcastRideChange } from './rideEvents';
 import { exportRideCalendar, exportRideGpx } from './rideFiles';
 import { getRide, getRideRoute, listRides } from './rideQueries';
 import { approveParticipants, declineParticipants, listRideRequests } from './rideRequests';
-import { setParticipantRole } from './rideRoles';
+import { handOverRide, setParticipantRole, takeOverRide } from './rideRoles';
 import { cancelRide, endRide, startRide } from './rideStates';
-import { sendRideSmsJob, queueFallbackSmsJob } from './smsFallback';
-import { handOverRide, takeOverRide } from './transferRide';
+import { queueFallbackSmsJob, sendRideSmsJob } from './smsFallback';
 import { updateRide } from './updateRide';
 
 export const rideFeature: Feature<typeof rideEndpoints> = {

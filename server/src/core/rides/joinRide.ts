@@ -1,13 +1,15 @@
 import { ApiError } from '@ghatline/domain/contract/errors';
 import { listUserIds, MAX_QUEUE_LENGTH } from '@ghatline/domain/rides/participants';
 import { findJoinRefusal, getJoinStatus } from '@ghatline/domain/rides/policy';
+import { createRosterEntry } from '@ghatline/domain/rides/roster';
 import type { ParticipantStatus } from '@ghatline/domain/rides/schemas';
 import type { Transaction } from '../../ports/Database';
 import { awaitInOrder } from '../common/awaitInOrder';
 import type { UseCase } from '../common/UseCase';
-import { notifyJoinRequest } from './participantNotifications';
+import { notifyAboutRides } from './notifyAboutRides';
+import { buildJoinRequestNotification } from './participantNotifications';
 import { assertRideVisible, getVisibleRide } from './rideAccess';
-import { publishParticipantChanges } from './rideEvents';
+import { publishParticipantChange } from './rideEvents';
 
 interface JoinRequest {
   rideId: string;
@@ -32,18 +34,25 @@ export async function addParticipant(
   if (ride.viewer.status && ride.viewer.status !== 'left') return { status: ride.viewer.status };
 
   const status = getJoinStatus(ride);
-  transaction.awaitAtCommit(
-    participants.upsertParticipant(rideId, { userId, status, role: 'rider' }, now),
-  );
-  publishParticipantChanges(transaction, rideId, [userId]);
+  const { needsApproval } = ride.viewer;
+  const record = { ...createRosterEntry(userId, status), rideId, needsApproval };
+  await participants.upsertParticipants([record], now);
+  publishParticipantChange(transaction, { rideId, userId });
   if (status === 'joined') return { status };
 
-  const roster = await participants.listParticipants(rideId);
-  if (listUserIds(roster, status).length > MAX_QUEUE_LENGTH) {
+  const [queuedRide, entries, rider] = await awaitInOrder(
+    getVisibleRide(transaction, rideId, userId),
+    participants.listParticipants(rideId),
+    transaction.users.getUser(userId),
+  );
+  if (listUserIds(entries, status).length > MAX_QUEUE_LENGTH) {
     throw new ApiError('WAITLIST_FULL', `ride ${rideId} has ${MAX_QUEUE_LENGTH} ${status} riders`);
   }
   if (status === 'pending') {
-    await notifyJoinRequest(transaction, await getVisibleRide(transaction, rideId, userId), roster);
+    await notifyAboutRides(
+      transaction,
+      buildJoinRequestNotification({ ride: queuedRide, entries }, rider),
+    );
   }
   return { status };
 }

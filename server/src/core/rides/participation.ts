@@ -2,12 +2,18 @@ import { ApiError } from '@ghatline/domain/contract/errors';
 import { createInputError } from '@ghatline/domain/contract/parseInput';
 import { canCheckInOthers, hasJoinedRide, isSignedUp } from '@ghatline/domain/rides/policy';
 import { getStartWindowOpening, isStartWindowOpen } from '@ghatline/domain/rides/schedule';
+import { awaitInOrder } from '../common/awaitInOrder';
 import type { UseCase } from '../common/UseCase';
 import { stopSharing } from '../tracking/consent';
-import { assertRidePermission, assertRideState, lockVisibleRide } from './rideAccess';
-import { publishParticipantChanges } from './rideEvents';
+import {
+  assertRidePermission,
+  assertRideState,
+  lockVisibleRide,
+  lockVisibleRoster,
+} from './rideAccess';
+import { publishParticipantChange } from './rideEvents';
 import { getRideDetail } from './rideQueries';
-import { getJoinedParticipant } from './rideRoles';
+import { getJoinedEntry } from './rosters';
 
 export const updateParticipation: UseCase<'updateParticipation'> = (
   { database },
@@ -16,8 +22,10 @@ export const updateParticipation: UseCase<'updateParticipation'> = (
 ) =>
   database.runInTransaction(async (transaction) => {
     // The rider's lock keeps the chosen bike from being deleted meanwhile.
-    await transaction.users.lockUser(userId);
-    const ride = await lockVisibleRide(transaction, rideId, userId);
+    const [, ride] = await awaitInOrder(
+      transaction.users.lockUser(userId),
+      lockVisibleRide(transaction, rideId, userId),
+    );
     assertRidePermission(ride, isSignedUp);
     assertRideState(ride, 'planned', 'active');
     if (changes.bikeId) {
@@ -27,7 +35,7 @@ export const updateParticipation: UseCase<'updateParticipation'> = (
       }
     }
     await transaction.participants.updateParticipants(rideId, [userId], changes);
-    publishParticipantChanges(transaction, rideId, [userId]);
+    publishParticipantChange(transaction, { rideId, userId });
     return getRideDetail(transaction, rideId, userId);
   });
 
@@ -37,19 +45,20 @@ export const setCheckIn: UseCase<'setCheckIn'> = (
   caller,
 ) =>
   database.runInTransaction(async (transaction) => {
-    const ride = await lockVisibleRide(transaction, rideId, caller.userId);
+    const roster = await lockVisibleRoster(transaction, rideId, caller.userId);
+    const { ride } = roster;
     assertRidePermission(ride, userId === caller.userId ? hasJoinedRide : canCheckInOthers);
     assertRideState(ride, 'planned', 'active');
     if (!isStartWindowOpen(ride, transaction.now)) {
       const opensAt = getStartWindowOpening(ride).toISOString();
       throw new ApiError('CHECK_IN_NOT_OPEN', `check-in of ride ${rideId} opens at ${opensAt}`);
     }
-    await getJoinedParticipant(transaction, rideId, userId);
+    getJoinedEntry(roster, userId);
     await transaction.participants.updateParticipants(rideId, [userId], { isCheckedIn });
     if (userId === caller.userId) {
       if (isCheckedIn) await transaction.tracking.beginSharing(rideId, userId);
-      else await stopSharing(transaction, rideId, userId);
+      else await stopSharing(transaction, { rideId, userId });
     }
-    publishParticipantChanges(transaction, rideId, [userId]);
+    publishParticipantChange(transaction, { rideId, userId });
     return getRideDetail(transaction, rideId, caller.userId);
   });

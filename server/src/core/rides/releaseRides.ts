@@ -1,87 +1,118 @@
-import { findSuccessor } from '@ghatline/domain/rides/participants';
+import type { ClubRole } from '@ghatline/domain/clubs/membership';
 import { isRideCreator, isSignedUp } from '@ghatline/domain/rides/policy';
+import {
+  assignRideRole,
+  findSuccessor,
+  releaseRider,
+  type Roster,
+  transferRide,
+} from '@ghatline/domain/rides/roster';
 import { isRideExpired } from '@ghatline/domain/rides/schedule';
-import type { RideHeader } from '@ghatline/domain/rides/schemas';
+import type { RideHeader, RideState } from '@ghatline/domain/rides/schemas';
 import type { Transaction } from '../../ports/Database';
-import { releaseParticipant } from './leaveRide';
-import { notifyNewCreator } from './participantNotifications';
-import { revokeRole } from './rideRoles';
-import { cancelRides, completeRide } from './rideStates';
-import { transferRide } from './transferRide';
+import { awaitInOrder } from '../common/awaitInOrder';
+import { notifyAboutRides } from './notifyAboutRides';
+import { buildNewCreatorNotification } from './participantNotifications';
+import { cancelRides, completeRides } from './rideStates';
+import { listTransferredRides, loadRosters, type RosterEdit, saveRosters } from './rosters';
 
-/** A participant. An upcoming club ride with no other member on it goes to a club admin. */
-async function findSuccessorId(
+/**
+ * Returns a function that chooses a ride's next creator: a participant, except that an upcoming club
+ * ride with no other member on it goes to a club admin.
+ */
+async function createSuccessorFinder(
   { participants, memberships, now }: Transaction,
-  ride: RideHeader,
-): Promise<string | undefined> {
-  const successor = findSuccessor(ride, await participants.listParticipants(ride.id));
-  if (!ride.clubId || ride.visibility === 'private') return successor?.userId;
-  if (successor?.clubRole) return successor.userId;
-  if (ride.state === 'active' || isRideExpired(ride, now)) return successor?.userId;
-  const adminId = await memberships.findLongestServingId(ride.clubId, ['admin'], ride.creatorId);
-  return adminId ?? successor?.userId;
+  rides: RideHeader[],
+  creatorId: string,
+): Promise<(roster: Roster) => string | undefined> {
+  const clubIds = rides.flatMap(({ clubId }) => clubId ?? []);
+  const [riderMemberships, admins] =
+    clubIds.length === 0
+      ? [[], []]
+      : await awaitInOrder(
+          participants.listMemberships(rides.map(({ id }) => id)),
+          memberships.listLongestServing(clubIds, ['admin'], creatorId),
+        );
+  const members = riderMemberships.filter(({ status }) => status === 'active');
+
+  return (roster) => {
+    const { ride } = roster;
+    const findClubRole = (userId: string): ClubRole | undefined =>
+      members.find((member) => member.rideId === ride.id && member.userId === userId)?.role;
+    const successorId = findSuccessor(roster, findClubRole)?.userId;
+    const isUpcoming = ride.state === 'planned' && !isRideExpired(ride, now);
+    if (ride.visibility === 'private' || !isUpcoming) return successorId;
+    if (successorId && findClubRole(successorId)) return successorId;
+    return admins.find(({ clubId }) => clubId === ride.clubId)?.userId ?? successorId;
+  };
 }
 
 /**
- * Puts someone else in charge of a locked ride, if its viewer is the creator. With nobody left to
- * take it, the ride is closed and null is returned.
+ * Applies `release` to each of the locked rides that the rider is signed up for, after putting
+ * someone else in charge of those that they created. A ride that nobody can take is closed.
  */
-async function reassignRide(
+async function releaseRides(
   transaction: Transaction,
-  ride: RideHeader,
-): Promise<RideHeader | null> {
-  if (!isRideCreator(ride)) return ride;
-  const successorId = await findSuccessorId(transaction, ride);
-  if (!successorId) {
-    if (ride.state === 'active') await completeRide(transaction, ride, []);
-    else await cancelRides(transaction, [ride], 'Its organiser is no longer available.');
-    return null;
+  rideIds: string[],
+  userId: string,
+  release: (roster: Roster) => Roster,
+): Promise<void> {
+  if (rideIds.length === 0) return;
+  const rides = await transaction.rides.findRides(rideIds, userId, { isSignedUp: true });
+  const [rosters, findSuccessorId] = await awaitInOrder(
+    loadRosters(transaction, rides),
+    createSuccessorFinder(transaction, rides.filter(isRideCreator), userId),
+  );
+
+  const edits: RosterEdit[] = [];
+  const orphanedRides: RideHeader[] = [];
+  for (const before of rosters) {
+    const successorId = isRideCreator(before.ride) && findSuccessorId(before);
+    if (successorId) edits.push({ before, after: release(transferRide(before, successorId)) });
+    else if (isRideCreator(before.ride)) orphanedRides.push(before.ride);
+    else edits.push({ before, after: release(before) });
   }
-  const transferredRide = await transferRide(transaction, ride, successorId);
-  await notifyNewCreator(transaction, transferredRide);
-  return transferredRide;
+  await saveRosters(transaction, ...edits);
+  await notifyAboutRides(
+    transaction,
+    ...listTransferredRides(edits).map(buildNewCreatorNotification),
+  );
+
+  const listOrphans = (state: RideState): RideHeader[] =>
+    orphanedRides.filter((ride) => ride.state === state);
+  await cancelRides(transaction, listOrphans('planned'), 'Its organiser is no longer available.');
+  await completeRides(transaction, listOrphans('active'));
 }
 
 /** Frees the slots of a rider who deletes their account, and passes on the rides they created. */
 export async function releaseUserRides(transaction: Transaction, userId: string): Promise<void> {
-  const { rides } = transaction;
-  const openRides = await rides.findRides(await rides.lockOpenRides({ userId }), userId);
-  for (const openRide of openRides.filter(isSignedUp)) {
-    const ride = await reassignRide(transaction, openRide);
-    if (ride) await releaseParticipant(transaction, ride, userId, { isRemoval: false });
-  }
-}
-
-interface MembershipEnd {
-  clubId: string;
-  userId: string;
-  reason: 'left' | 'removed' | 'banned';
+  const rideIds = await transaction.rides.lockOpenRides({ userId });
+  await releaseRides(transaction, rideIds, userId, (roster) =>
+    releaseRider(roster, userId, { isRemoval: false }),
+  );
 }
 
 /**
- * Applies the end of a membership to the club's open rides. A rider who left of their own accord
+ * Applies the end of memberships to the clubs' open rides. A rider who left of their own accord
  * keeps their slot on public rides, which are open to outsiders.
  */
 export async function releaseClubMemberRides(
   transaction: Transaction,
-  { clubId, userId, reason }: MembershipEnd,
+  { clubIds, userId, isRemoval }: { clubIds: string[]; userId: string; isRemoval: boolean },
 ): Promise<void> {
-  const { rides } = transaction;
   // Every ride is locked, not only the rider's, so that a concurrent join is seen or refused.
-  const clubRides = await rides.findRides(await rides.lockOpenRides({ clubId }), userId);
-  for (const clubRide of clubRides.filter(isSignedUp)) {
-    const ride = await reassignRide(transaction, clubRide);
-    if (!ride) continue;
-    const isRemoval = reason !== 'left';
-    if (ride.visibility === 'public' && !isRemoval) await revokeRole(transaction, ride, userId);
-    else await releaseParticipant(transaction, ride, userId, { isRemoval });
-  }
+  const rideIds = await transaction.rides.lockOpenRides({ clubIds });
+  await releaseRides(transaction, rideIds, userId, (roster) =>
+    roster.ride.visibility === 'public' && !isRemoval
+      ? assignRideRole(roster, userId, 'rider')
+      : releaseRider(roster, userId, { isRemoval }),
+  );
 }
 
-/** Cancels the planned rides of a club that is about to be deleted. */
-export async function cancelClubRides(transaction: Transaction, clubId: string): Promise<void> {
+/** Cancels the planned rides of clubs that are about to be deleted. */
+export async function cancelClubRides(transaction: Transaction, clubIds: string[]): Promise<void> {
   const { rides } = transaction;
-  const clubRides = await rides.findRides(await rides.lockOpenRides({ clubId }), null);
+  const clubRides = await rides.findRides(await rides.lockOpenRides({ clubIds }), null);
   const plannedRides = clubRides.filter(({ state }) => state === 'planned');
   await cancelRides(transaction, plannedRides, 'The club was deleted.');
 }

@@ -2,11 +2,15 @@ import { formatTime } from '@ghatline/domain/common/format';
 import { getElapsedMs, HOUR_MS } from '@ghatline/domain/common/time';
 import { formatMeeting, formatRidePlan } from '@ghatline/domain/rides/format';
 import { listUserIds } from '@ghatline/domain/rides/participants';
+import { findLeadId } from '@ghatline/domain/rides/roster';
 import { listReminders, type ReminderKind } from '@ghatline/domain/rides/schedule';
 import type { RideHeader } from '@ghatline/domain/rides/schemas';
 import type { Transaction } from '../../ports/Database';
+import { awaitInOrder } from '../common/awaitInOrder';
+import { deriveUuid } from '../common/deriveUuid';
 import type { Job } from '../common/Job';
-import { notifyAboutRide } from './notifyAboutRide';
+import { notifyAboutRides } from './notifyAboutRides';
+import { loadRoster } from './rosters';
 
 /** After an outage longer than this, "Tomorrow" or "In an hour" would mislead. */
 const MAX_REMINDER_DELAY_MS = HOUR_MS;
@@ -37,13 +41,19 @@ export const sendRideReminderJob: Job<{ rideId: string; kind: ReminderKind; dueA
       );
       if (!isCurrent || getElapsedMs(dueAt, transaction.now) > MAX_REMINDER_DELAY_MS) return;
 
-      const roster = await transaction.participants.listParticipants(rideId);
-      const leadId = roster.find(({ role }) => role === 'lead')?.userId ?? ride.creatorId;
-      const userIds = kind === 'start' ? [leadId] : listUserIds(roster, 'joined');
-      await notifyAboutRide(transaction, ride, userIds, {
+      const batchId = deriveUuid(`rideReminder:${rideId}:${kind}:${dueAt}`);
+      const [isRepeated, roster] = await awaitInOrder(
+        transaction.notifications.findBatch(batchId),
+        loadRoster(transaction, ride),
+      );
+      if (isRepeated) return;
+      const leadId = findLeadId(roster) ?? ride.creatorId;
+      await notifyAboutRides(transaction, {
+        ride,
+        batchId,
+        userIds: kind === 'start' ? [leadId] : listUserIds(roster.entries, 'joined'),
         kind: 'ride_reminder',
         groupKey: `rideReminder:${rideId}`,
-        idempotencyKey: `rideReminder:${rideId}:${kind}:${dueAt}`,
         ...getReminderText(ride, kind),
       });
     }),

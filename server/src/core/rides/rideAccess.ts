@@ -2,6 +2,7 @@ import { hasClubPermission } from '@ghatline/domain/clubs/policy';
 import { ApiError } from '@ghatline/domain/contract/errors';
 import type { SeriesScope } from '@ghatline/domain/rides/inputSchemas';
 import { canManageRide, canViewRide, type RideAccess } from '@ghatline/domain/rides/policy';
+import type { Roster } from '@ghatline/domain/rides/roster';
 import type { RideHeader, RideState } from '@ghatline/domain/rides/schemas';
 import type { Repositories, Transaction } from '../../ports/Database';
 import type { RideRecord } from '../../ports/repositories/RideRepository';
@@ -49,13 +50,21 @@ export async function lockVisibleRide(
   transaction: Transaction,
   rideId: string,
   userId: string,
-  hasCode = false,
 ): Promise<RideRecord> {
-  const [, ride] = await awaitInOrder(
-    transaction.rides.lockRide(rideId),
-    getVisibleRide(transaction, rideId, userId, hasCode),
+  await transaction.rides.lockRide(rideId);
+  return getVisibleRide(transaction, rideId, userId);
+}
+
+export async function lockVisibleRoster(
+  transaction: Transaction,
+  rideId: string,
+  userId: string,
+): Promise<Roster> {
+  const [ride, entries] = await awaitInOrder(
+    lockVisibleRide(transaction, rideId, userId),
+    transaction.participants.listParticipants(rideId),
   );
-  return ride;
+  return { ride, entries };
 }
 
 /** For a change that also updates the club's totals. It checks no access. */
@@ -66,20 +75,14 @@ export async function lockRideAndClub(
 ): Promise<RideRecord | null> {
   const clubId = (await rides.findRide(rideId, viewerId))?.clubId;
   if (clubId) await clubs.lockClub(clubId);
-  const [, ride] = await awaitInOrder(rides.lockRide(rideId), rides.findRide(rideId, viewerId));
-  return ride;
+  await rides.lockRide(rideId);
+  return rides.findRide(rideId, viewerId);
 }
 
-/** Locks a planned or active ride that the rider manages. */
-export async function lockManagedRide(
-  transaction: Transaction,
-  rideId: string,
-  userId: string,
-): Promise<RideRecord> {
-  const ride = await lockVisibleRide(transaction, rideId, userId);
+/** Requires a planned or active ride that its viewer manages. */
+export function assertRideManageable(ride: RideHeader): void {
   assertRidePermission(ride, canManageRide);
   assertRideState(ride, 'planned', 'active');
-  return ride;
 }
 
 /** Returns the locked `ride`, then the later rides that `scope` covers and `isAllowed` accepts. */

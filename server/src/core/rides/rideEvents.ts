@@ -1,16 +1,14 @@
 import type { Transaction } from '../../ports/Database';
 import type { ServerEvent } from '../../ports/EventBus';
+import type { ParticipantKey } from '../../ports/repositories/ParticipantRepository';
 import type { Dependencies } from '../common/Dependencies';
 import type { EventHandler } from '../common/Feature';
 
-export function publishParticipantChanges(
+export function publishParticipantChange(
   transaction: Transaction,
-  rideId: string,
-  userIds: string[],
+  { rideId, userId }: ParticipantKey,
 ): void {
-  for (const userId of userIds) {
-    transaction.publishEvent({ type: 'participant_changed', rideId, userId });
-  }
+  transaction.publishEvent({ type: 'participant_changed', rideId, userId });
 }
 
 export async function broadcastRideChange(

@@ -2,11 +2,13 @@ import { formatCount, formatDayAndTime } from '@ghatline/domain/common/format';
 import { describeRideChanges, hasMeetingChanged } from '@ghatline/domain/rides/changes';
 import { formatRidePlan } from '@ghatline/domain/rides/format';
 import { listUserIds } from '@ghatline/domain/rides/participants';
+import type { Roster } from '@ghatline/domain/rides/roster';
 import { isRideExpired, isRideImminent } from '@ghatline/domain/rides/schedule';
 import type { RideHeader } from '@ghatline/domain/rides/schemas';
 import type { Transaction } from '../../ports/Database';
 import type { RideRecord } from '../../ports/repositories/RideRepository';
-import { notifyAboutRide, type RideNotification } from './notifyAboutRide';
+import { notifyAboutRides, type RideNotification } from './notifyAboutRides';
+import { loadRosters } from './rosters';
 
 // In this file, a ride's viewer is the rider who made the change, and is not told about it.
 
@@ -15,6 +17,8 @@ export interface RideEdit {
   after: RideRecord;
 }
 
+type SeriesNotification = Omit<RideNotification, 'userIds'>;
+
 function excludeViewer(ride: RideHeader, userIds: string[]): string[] {
   return userIds.filter((userId) => userId !== ride.viewer.userId);
 }
@@ -22,13 +26,19 @@ function excludeViewer(ride: RideHeader, userIds: string[]): string[] {
 /** Tells each ride's participants. A rider on several rides of one series is told once. */
 async function notifyOncePerSeries(
   transaction: Transaction,
-  notifications: { ride: RideHeader; notification: RideNotification }[],
+  allNotifications: SeriesNotification[],
 ): Promise<void> {
+  const notifications = allNotifications.filter(
+    ({ ride }) => !isRideExpired(ride, transaction.now),
+  );
+  const rosters = await loadRosters(
+    transaction,
+    notifications.map(({ ride }) => ride),
+  );
   const notifiedKeys = new Set<string>();
-  for (const [index, { ride, notification }] of notifications.entries()) {
-    if (isRideExpired(ride, transaction.now)) continue;
+  const addressedNotifications = notifications.map(({ ride, body, ...fields }, index) => {
     const getKey = (userId: string): string => `${ride.seriesId ?? ride.id}:${userId}`;
-    const userIds = (await transaction.participants.listParticipants(ride.id))
+    const userIds = (rosters[index]?.entries ?? [])
       .map(({ userId }) => userId)
       .filter((userId) => !notifiedKeys.has(getKey(userId)));
     userIds.forEach((userId) => notifiedKeys.add(getKey(userId)));
@@ -36,14 +46,14 @@ async function notifyOncePerSeries(
     const hasLaterRides =
       ride.seriesId &&
       notifications.slice(index + 1).some((next) => next.ride.seriesId === ride.seriesId);
-    const body = hasLaterRides
-      ? `${notification.body}\nThis applies to later weeks too.`
-      : notification.body;
-    await notifyAboutRide(transaction, ride, excludeViewer(ride, userIds), {
-      ...notification,
-      body,
-    });
-  }
+    return {
+      ...fields,
+      ride,
+      userIds: excludeViewer(ride, userIds),
+      body: hasLaterRides ? `${body}\nThis applies to later weeks too.` : body,
+    };
+  });
+  await notifyAboutRides(transaction, ...addressedNotifications);
 }
 
 export async function notifyClubOfRide(
@@ -56,7 +66,9 @@ export async function notifyClubOfRide(
     excludeMuted: true,
   });
   const repeatText = rideCount > 1 ? ` Repeats for ${formatCount(rideCount, 'week')}.` : '';
-  await notifyAboutRide(transaction, ride, excludeViewer(ride, memberIds), {
+  await notifyAboutRides(transaction, {
+    ride,
+    userIds: excludeViewer(ride, memberIds),
     kind: 'ride_created',
     title: `New ride: ${ride.title}`,
     body: `${ride.clubName} · ${formatRidePlan(ride)}${repeatText}`,
@@ -65,17 +77,17 @@ export async function notifyClubOfRide(
 }
 
 export function notifyRideChanges(transaction: Transaction, edits: RideEdit[]): Promise<void> {
-  const notifications = edits.flatMap(({ before, after }) => {
+  const notifications = edits.flatMap(({ before, after }): SeriesNotification | [] => {
     const sentences = describeRideChanges(before, after);
     if (sentences.length === 0) return [];
     const isImminent = [before, after].some((ride) => isRideImminent(ride, transaction.now));
-    const notification: RideNotification = {
+    return {
+      ride: after,
       kind: 'ride_changed',
       title: `Ride changed: ${after.title}`,
       body: sentences.join(' '),
       smsKey: isImminent && hasMeetingChanged(before, after) ? 'rideChanged' : undefined,
     };
-    return [{ ride: after, notification }];
   });
   return notifyOncePerSeries(transaction, notifications);
 }
@@ -85,21 +97,23 @@ export function notifyCancellations(
   rides: RideHeader[],
   reason: string,
 ): Promise<void> {
-  const notifications = rides.map((ride) => {
-    const notification: RideNotification = {
-      kind: 'ride_cancelled',
-      title: `Cancelled: ${ride.title}`,
-      body: `The ride on ${formatDayAndTime(ride.startAt)} is off. ${reason}`.trim(),
-      smsKey: isRideImminent(ride, transaction.now) ? 'rideCancelled' : undefined,
-    };
-    return { ride, notification };
-  });
+  const notifications = rides.map((ride): SeriesNotification => ({
+    ride,
+    kind: 'ride_cancelled',
+    title: `Cancelled: ${ride.title}`,
+    body: `The ride on ${formatDayAndTime(ride.startAt)} is off. ${reason}`.trim(),
+    smsKey: isRideImminent(ride, transaction.now) ? 'rideCancelled' : undefined,
+  }));
   return notifyOncePerSeries(transaction, notifications);
 }
 
-export async function notifyRideStart(transaction: Transaction, ride: RideHeader): Promise<void> {
-  const joinedIds = listUserIds(await transaction.participants.listParticipants(ride.id), 'joined');
-  await notifyAboutRide(transaction, ride, excludeViewer(ride, joinedIds), {
+export function notifyRideStart(
+  transaction: Transaction,
+  { ride, entries }: Roster,
+): Promise<void> {
+  return notifyAboutRides(transaction, {
+    ride,
+    userIds: excludeViewer(ride, listUserIds(entries, 'joined')),
     kind: 'ride_started',
     title: `${ride.title} has started`,
     body: 'Open the live ride to see the route and the group.',

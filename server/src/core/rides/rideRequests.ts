@@ -1,21 +1,23 @@
 import { clubErrors } from '@ghatline/domain/clubs/errors';
 import type { DecisionResult } from '@ghatline/domain/clubs/membership';
 import { listUserIds } from '@ghatline/domain/rides/participants';
-import { canManageRide, countFreeSlots } from '@ghatline/domain/rides/policy';
-import type { RideHeader } from '@ghatline/domain/rides/schemas';
+import { canManageRide } from '@ghatline/domain/rides/policy';
+import { admitRiders, declineRiders, type Roster } from '@ghatline/domain/rides/roster';
 import type { Transaction } from '../../ports/Database';
 import type { UseCase } from '../common/UseCase';
-import { notifyApproval, notifyDecline } from './participantNotifications';
-import { assertRidePermission, getVisibleRide, lockManagedRide } from './rideAccess';
-import { publishParticipantChanges } from './rideEvents';
+import { notifyAboutRides } from './notifyAboutRides';
+import { buildApprovalNotification, buildDeclineNotification } from './participantNotifications';
+import {
+  assertRideManageable,
+  assertRidePermission,
+  getVisibleRide,
+  lockVisibleRoster,
+} from './rideAccess';
+import { listMovedUserIds, type RosterEdit, saveRosters } from './rosters';
 
 /** `decidedUserIds` is in request order, so that the earliest request gets the last slot. */
-async function selectPendingRiders(
-  { participants }: Transaction,
-  rideId: string,
-  userIds: string[],
-): Promise<DecisionResult> {
-  const pendingIds = listUserIds(await participants.listParticipants(rideId), 'pending');
+function selectPendingRiders({ entries }: Roster, userIds: string[]): DecisionResult {
+  const pendingIds = listUserIds(entries, 'pending');
   return {
     decidedUserIds: pendingIds.filter((userId) => userIds.includes(userId)),
     skipped: userIds
@@ -24,28 +26,18 @@ async function selectPendingRiders(
   };
 }
 
-async function admitRiders(
+/** Like `saveRosters`, and tells the riders whose request was approved. */
+export async function saveAdmissions(
   transaction: Transaction,
-  ride: RideHeader,
-  userIds: string[],
+  ...edits: RosterEdit[]
 ): Promise<void> {
-  const freeSlotCount = countFreeSlots(ride);
-  for (const [status, approvedIds] of [
-    ['joined', userIds.slice(0, freeSlotCount)],
-    ['waitlisted', userIds.slice(freeSlotCount)],
-  ] as const) {
-    await transaction.participants.moveParticipants(ride.id, approvedIds, status);
-    await notifyApproval(transaction, ride, approvedIds, status);
-  }
-  publishParticipantChanges(transaction, ride.id, userIds);
-}
-
-/** When a ride stops needing approval, those who already asked go ahead of later arrivals. */
-export async function admitPendingRiders(transaction: Transaction, rideId: string): Promise<void> {
-  const ride = await transaction.rides.findRide(rideId, null);
-  const roster = await transaction.participants.listParticipants(rideId);
-  const eligibleRiders = roster.filter(({ needsApproval }) => !needsApproval);
-  if (ride) await admitRiders(transaction, ride, listUserIds(eligibleRiders, 'pending'));
+  await saveRosters(transaction, ...edits);
+  const notifications = edits.flatMap((edit) =>
+    (['joined', 'waitlisted'] as const).map((status) =>
+      buildApprovalNotification(edit.after.ride, listMovedUserIds(edit, 'pending', status), status),
+    ),
+  );
+  await notifyAboutRides(transaction, ...notifications);
 }
 
 export const listRideRequests: UseCase<'listRideRequests'> = async (
@@ -63,9 +55,11 @@ export const approveParticipants: UseCase<'approveParticipants'> = (
   caller,
 ) =>
   database.runInTransaction(async (transaction) => {
-    const ride = await lockManagedRide(transaction, rideId, caller.userId);
-    const decision = await selectPendingRiders(transaction, rideId, userIds);
-    await admitRiders(transaction, ride, decision.decidedUserIds);
+    const before = await lockVisibleRoster(transaction, rideId, caller.userId);
+    assertRideManageable(before.ride);
+    const decision = selectPendingRiders(before, userIds);
+    const after = admitRiders(before, decision.decidedUserIds);
+    await saveAdmissions(transaction, { before, after });
     return decision;
   });
 
@@ -75,13 +69,11 @@ export const declineParticipants: UseCase<'declineParticipants'> = (
   caller,
 ) =>
   database.runInTransaction(async (transaction) => {
-    const ride = await lockManagedRide(transaction, rideId, caller.userId);
-    const decision = await selectPendingRiders(transaction, rideId, userIds);
-    await transaction.participants.updateParticipants(rideId, decision.decidedUserIds, {
-      status: 'left',
-      needsApproval: true,
-    });
-    await notifyDecline(transaction, ride, decision.decidedUserIds, reason);
-    publishParticipantChanges(transaction, rideId, decision.decidedUserIds);
+    const before = await lockVisibleRoster(transaction, rideId, caller.userId);
+    assertRideManageable(before.ride);
+    const decision = selectPendingRiders(before, userIds);
+    const declinedIds = decision.decidedUserIds;
+    await saveRosters(transaction, { before, after: declineRiders(before, declinedIds) });
+    await notifyAboutRides(transaction, buildDeclineNotification(before.ride, declinedIds, reason));
     return decision;
   });

@@ -1,53 +1,22 @@
 import { ApiError } from '@ghatline/domain/contract/errors';
-import type { RideHeader, RideRole } from '@ghatline/domain/rides/schemas';
+import { canTakeOverRide, isRideCreator } from '@ghatline/domain/rides/policy';
+import { assignRideRole, transferRide } from '@ghatline/domain/rides/roster';
 import type { Transaction } from '../../ports/Database';
-import type { ParticipantRecord } from '../../ports/repositories/ParticipantRepository';
 import type { UseCase } from '../common/UseCase';
-import { notifyRoleChange } from './participantNotifications';
-import { lockManagedRide } from './rideAccess';
-import { publishParticipantChanges } from './rideEvents';
+import { notifyAboutRides } from './notifyAboutRides';
+import {
+  buildNewCreatorNotification,
+  buildRoleNotification,
+  buildTakeoverNotification,
+} from './participantNotifications';
+import {
+  assertRideManageable,
+  assertRidePermission,
+  assertRideState,
+  lockVisibleRoster,
+} from './rideAccess';
 import { getRideDetail } from './rideQueries';
-
-export async function getJoinedParticipant(
-  { participants }: Transaction,
-  rideId: string,
-  userId: string,
-): Promise<ParticipantRecord> {
-  const roster = await participants.listParticipants(rideId);
-  const participant = roster.find((entry) => entry.userId === userId && entry.status === 'joined');
-  if (!participant) {
-    throw new ApiError('NOT_A_PARTICIPANT', `user ${userId} has not joined ride ${rideId}`);
-  }
-  return participant;
-}
-
-export async function assignRideRole(
-  transaction: Transaction,
-  rideId: string,
-  userId: string,
-  role: RideRole,
-): Promise<void> {
-  await transaction.participants.updateParticipants(rideId, [userId], { role });
-  publishParticipantChanges(transaction, rideId, [userId]);
-}
-
-/** The creator leads whenever nobody else does. */
-export async function ensureLead(transaction: Transaction, ride: RideHeader): Promise<void> {
-  const roster = await transaction.participants.listParticipants(ride.id);
-  const creator = roster.find(({ userId }) => userId === ride.creatorId);
-  if (creator?.status === 'joined' && !roster.some(({ role }) => role === 'lead')) {
-    await assignRideRole(transaction, ride.id, creator.userId, 'lead');
-  }
-}
-
-export async function revokeRole(
-  transaction: Transaction,
-  ride: RideHeader,
-  userId: string,
-): Promise<void> {
-  await assignRideRole(transaction, ride.id, userId, 'rider');
-  await ensureLead(transaction, ride);
-}
+import { getJoinedEntry, saveRosters } from './rosters';
 
 export const setParticipantRole: UseCase<'setParticipantRole'> = (
   { database },
@@ -55,18 +24,56 @@ export const setParticipantRole: UseCase<'setParticipantRole'> = (
   caller,
 ) =>
   database.runInTransaction(async (transaction) => {
-    const ride = await lockManagedRide(transaction, rideId, caller.userId);
-    const participant = await getJoinedParticipant(transaction, rideId, userId);
-    if (participant.role !== role) {
-      if (participant.role === 'lead' && userId === ride.creatorId) {
+    const before = await lockVisibleRoster(transaction, rideId, caller.userId);
+    const { ride } = before;
+    assertRideManageable(ride);
+    const previousRole = getJoinedEntry(before, userId).role;
+    if (previousRole !== role) {
+      if (previousRole === 'lead' && userId === ride.creatorId) {
         throw new ApiError('LEAD_REQUIRED', `ride ${rideId} would have no lead`);
       }
-      const roster = await transaction.participants.listParticipants(rideId);
-      const holder = roster.find((entry) => entry.role === role && role !== 'rider');
-      if (holder) await assignRideRole(transaction, rideId, holder.userId, 'rider');
-      await assignRideRole(transaction, rideId, userId, role);
-      await ensureLead(transaction, ride);
-      if (userId !== caller.userId) await notifyRoleChange(transaction, ride, userId, role);
+      await saveRosters(transaction, { before, after: assignRideRole(before, userId, role) });
+      if (userId !== caller.userId) {
+        await notifyAboutRides(transaction, buildRoleNotification(ride, userId, role));
+      }
     }
     return getRideDetail(transaction, rideId, caller.userId);
+  });
+
+async function assertClubMember(
+  { memberships }: Transaction,
+  clubId: string,
+  userId: string,
+): Promise<void> {
+  if ((await memberships.findMembership(clubId, userId))?.status === 'active') return;
+  throw new ApiError('CLUB_MEMBER_REQUIRED', `user ${userId} is not in club ${clubId}`);
+}
+
+export const handOverRide: UseCase<'handOverRide'> = ({ database }, { rideId, userId }, caller) =>
+  database.runInTransaction(async (transaction) => {
+    const before = await lockVisibleRoster(transaction, rideId, caller.userId);
+    const { ride } = before;
+    if (ride.creatorId !== userId) {
+      assertRidePermission(ride, isRideCreator);
+      assertRideState(ride, 'planned', 'active');
+      getJoinedEntry(before, userId);
+      if (ride.clubId) await assertClubMember(transaction, ride.clubId, userId);
+      const after = transferRide(before, userId);
+      await saveRosters(transaction, { before, after });
+      await notifyAboutRides(transaction, buildNewCreatorNotification(after.ride));
+    }
+    return getRideDetail(transaction, rideId, caller.userId);
+  });
+
+export const takeOverRide: UseCase<'takeOverRide'> = ({ database }, { rideId }, { userId }) =>
+  database.runInTransaction(async (transaction) => {
+    const before = await lockVisibleRoster(transaction, rideId, userId);
+    const { ride } = before;
+    assertRidePermission(ride, canTakeOverRide);
+    assertRideState(ride, 'planned', 'active');
+    if (!isRideCreator(ride)) {
+      await saveRosters(transaction, { before, after: transferRide(before, userId) });
+      await notifyAboutRides(transaction, buildTakeoverNotification(ride));
+    }
+    return getRideDetail(transaction, rideId, userId);
   });

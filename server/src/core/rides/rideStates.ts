@@ -1,12 +1,12 @@
 import { getElapsedMs, HOUR_MS } from '@ghatline/domain/common/time';
 import { ApiError } from '@ghatline/domain/contract/errors';
-import { listUserIds } from '@ghatline/domain/rides/participants';
 import { canManageRide, hasJoinedRide, isRideCreator } from '@ghatline/domain/rides/policy';
 import { getStartWindowOpening, isStartWindowOpen } from '@ghatline/domain/rides/schedule';
 import type { RideHeader } from '@ghatline/domain/rides/schemas';
 import type { Transaction } from '../../ports/Database';
+import type { RideChanges } from '../../ports/repositories/RideRepository';
 import type { UseCase } from '../common/UseCase';
-import { creditRide } from '../tracking/rideCredit';
+import { creditRides, loadRideCredits } from '../tracking/rideCredit';
 import {
   assertRidePermission,
   assertRideState,
@@ -14,6 +14,7 @@ import {
   lockRideAndClub,
   lockRidesInScope,
   lockVisibleRide,
+  lockVisibleRoster,
 } from './rideAccess';
 import { notifyCancellations, notifyRideStart } from './rideNotifications';
 import { getRideDetail } from './rideQueries';
@@ -24,7 +25,8 @@ const MAX_START_NOTIFICATION_DELAY_MS = HOUR_MS;
 export const startRide: UseCase<'startRide'> = ({ database }, { rideId, startedAt }, { userId }) =>
   database.runInTransaction(async (transaction) => {
     const { rides, participants, now } = transaction;
-    const ride = await lockVisibleRide(transaction, rideId, userId);
+    const roster = await lockVisibleRoster(transaction, rideId, userId);
+    const { ride } = roster;
     assertRidePermission(ride, canManageRide);
     if (ride.state !== 'active') {
       assertRideState(ride, 'planned');
@@ -33,39 +35,37 @@ export const startRide: UseCase<'startRide'> = ({ database }, { rideId, startedA
         const opensAt = getStartWindowOpening(ride).toISOString();
         throw new ApiError('START_WINDOW_NOT_OPEN', `ride ${rideId} can start from ${opensAt}`);
       }
-      await rides.updateRide(rideId, {
-        state: 'active',
-        startedAt: startTime,
-      });
+      await rides.updateRides({ id: rideId, state: 'active', startedAt: startTime });
       if (hasJoinedRide(ride)) {
         await participants.updateParticipants(rideId, [userId], { isCheckedIn: true });
         await transaction.tracking.beginSharing(rideId, userId);
       }
       transaction.publishEvent({ type: 'ride_state_changed', rideId, state: 'active' });
       if (getElapsedMs(startTime, now) <= MAX_START_NOTIFICATION_DELAY_MS) {
-        await notifyRideStart(transaction, ride);
+        await notifyRideStart(transaction, roster);
       }
     }
     return getRideDetail(transaction, rideId, userId);
   });
 
-/**
- * Completes an active ride. The caller holds its club's lock and its own. The ride counts for each
- * joined rider outside `absentUserIds`.
- */
-export async function completeRide(
-  transaction: Transaction,
-  ride: RideHeader,
-  absentUserIds: string[],
-): Promise<void> {
-  const { rides, participants, now } = transaction;
-  const joinedIds = listUserIds(await participants.listParticipants(ride.id), 'joined');
-  const absentIds = joinedIds.filter((userId) => absentUserIds.includes(userId));
-  await transaction.tracking.clearSharing(ride.id, joinedIds);
-  await participants.updateParticipants(ride.id, absentIds, { isAbsent: true });
-  await rides.updateRide(ride.id, { state: 'completed', endedAt: now });
-  transaction.publishEvent({ type: 'ride_state_changed', rideId: ride.id, state: 'completed' });
-  await creditRide(transaction, ride);
+/** Completes active rides. The caller holds their locks, and those of their clubs. */
+export async function completeRides(transaction: Transaction, rides: RideHeader[]): Promise<void> {
+  if (rides.length === 0) return;
+  const { tracking, now } = transaction;
+  await tracking.clearAllSharing(rides.map(({ id }) => id));
+  const credits = await loadRideCredits(transaction, rides);
+  await transaction.rides.updateRides(
+    ...credits.map(({ ride, actualKm }) => ({
+      id: ride.id,
+      state: 'completed' as const,
+      endedAt: now,
+      actualKm,
+    })),
+  );
+  for (const { id: rideId } of rides) {
+    transaction.publishEvent({ type: 'ride_state_changed', rideId, state: 'completed' });
+  }
+  await creditRides(transaction, credits);
 }
 
 export const endRide: UseCase<'endRide'> = async (
@@ -80,7 +80,8 @@ export const endRide: UseCase<'endRide'> = async (
     assertRidePermission(ride, canManageRide);
     if (ride.state !== 'completed') {
       assertRideState(ride, 'active');
-      await completeRide(transaction, ride, absentUserIds);
+      if (absentUserIds.length > 0) await transaction.tracking.markAbsent(rideId, absentUserIds);
+      await completeRides(transaction, [ride]);
     }
     return getRideDetail(transaction, rideId, userId);
   });
@@ -92,11 +93,9 @@ export async function cancelRides(
   rides: RideHeader[],
   reason: string,
 ): Promise<void> {
+  const changes: RideChanges = { state: 'cancelled', cancelReason: reason || null };
+  await transaction.rides.updateRides(...rides.map(({ id }) => ({ id, ...changes })));
   for (const { id: rideId } of rides) {
-    await transaction.rides.updateRide(rideId, {
-      state: 'cancelled',
-      cancelReason: reason || null,
-    });
     transaction.publishEvent({ type: 'ride_state_changed', rideId, state: 'cancelled' });
   }
   await notifyCancellations(transaction, rides, reason);

@@ -54,11 +54,12 @@ export const queueFallbackSmsJob: Job<SmsFallback> = {
       const { rides, participants, notifications } = transaction;
       await rides.lockRide(rideId);
       const ride = await rides.findRide(rideId, null);
-      const batch = await notifications.findBatch(batchId);
-      if (!ride || !batch || !isSmsCurrent(ride, smsKey)) return;
+      if (!ride || !isSmsCurrent(ride, smsKey)) return;
 
       const joinedIds = listUserIds(await participants.listParticipants(rideId), 'joined');
-      const unreadIds = joinedIds.filter((userId) => batch.unreadUserIds.includes(userId));
+      const unreadIds = (await notifications.listUnreadUserIds(batchId)).filter((userId) =>
+        joinedIds.includes(userId),
+      );
       const userIds = await participants.reserveSms(rideId, unreadIds, MAX_SMS_PER_PARTICIPANT);
       for (const userId of userIds) {
         transaction.enqueueJob(sendRideSmsJob, { rideId, userId, smsKey });

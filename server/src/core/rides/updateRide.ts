@@ -5,7 +5,9 @@ import { ApiError } from '@ghatline/domain/contract/errors';
 import { assertNoFieldErrors, createInputError } from '@ghatline/domain/contract/parseInput';
 import { haveSamePositions } from '@ghatline/domain/rides/changes';
 import { findRideFieldErrors, MAX_RIDE_CAPACITY } from '@ghatline/domain/rides/inputSchemas';
+import { listUserIds } from '@ghatline/domain/rides/participants';
 import { canManageRide, isRideCreator } from '@ghatline/domain/rides/policy';
+import { admitRiders, promoteFromWaitlist } from '@ghatline/domain/rides/roster';
 import { shiftRideTimes } from '@ghatline/domain/rides/schedule';
 import type { Transaction } from '../../ports/Database';
 import type { RideChanges, RideRecord } from '../../ports/repositories/RideRepository';
@@ -15,17 +17,18 @@ import { labelWaypoints } from '../maps/places/labels';
 import { buildRoute } from '../maps/routes/buildRoute';
 import { scheduleReminders } from './reminders';
 import {
+  assertRideManageable,
   assertRidePermission,
   assertRideState,
   getVisibleRide,
-  lockManagedRide,
   lockRidesInScope,
   lockSchedulingClub,
+  lockVisibleRide,
 } from './rideAccess';
 import { notifyClubOfRide, notifyRideChanges, type RideEdit } from './rideNotifications';
 import { getRideDetail } from './rideQueries';
-import { admitPendingRiders } from './rideRequests';
-import { promoteFromWaitlist } from './waitlist';
+import { saveAdmissions } from './rideRequests';
+import { loadRosters } from './rosters';
 
 /** Waypoints and route are saved together, so that concurrent edits cannot mismatch them. */
 async function buildRouteChanges(
@@ -66,37 +69,80 @@ function assertCapacity({ joinedCount }: RideRecord, capacity: number): void {
   );
 }
 
-async function assertClubChange(transaction: Transaction, ride: RideRecord): Promise<void> {
-  assertRidePermission(ride, isRideCreator);
-  assertRideState(ride, 'planned');
-  const participants = await transaction.participants.listParticipants(ride.id);
-  const bannedRider = participants.find(({ isBanned }) => isBanned);
-  if (bannedRider) {
-    throw createInputError({
-      clubId: `${bannedRider.name} is banned from this club. Remove them from the ride first.`,
-    });
+/** For rides that have just been moved to another club. */
+async function assertClubChanges(transaction: Transaction, rides: RideRecord[]): Promise<void> {
+  if (rides.length === 0) return;
+  for (const ride of rides) {
+    assertRidePermission(ride, isRideCreator);
+    assertRideState(ride, 'planned');
   }
+  const memberships = await transaction.participants.listMemberships(rides.map(({ id }) => id));
+  const bannedRider = memberships.find(({ status }) => status === 'banned');
+  if (!bannedRider) return;
+  const { name } = await transaction.users.getUser(bannedRider.userId);
+  throw createInputError({
+    clubId: `${name} is banned from this club. Remove them from the ride first.`,
+  });
 }
 
+/** `rides` starts with `firstRide`, whose viewer makes the change. */
 async function applyChanges(
   transaction: Transaction,
-  before: RideRecord,
+  firstRide: RideRecord,
+  rides: RideRecord[],
   changes: RideChanges,
-): Promise<RideEdit> {
-  const { rides, now } = transaction;
-  assertCapacity(before, changes.capacity ?? before.capacity);
-  await rides.updateRide(before.id, changes);
+): Promise<RideEdit[]> {
+  for (const ride of rides) assertCapacity(ride, changes.capacity ?? ride.capacity);
+  await transaction.rides.updateRides(
+    ...rides.map((ride) => ({
+      ...changes,
+      ...getEditedTimes(ride, firstRide, changes),
+      id: ride.id,
+    })),
+  );
 
-  // The stored result is validated, since a refusal rolls the update back.
-  const after = (await rides.findRide(before.id, before.viewer.userId)) ?? before;
-  assertNoFieldErrors(findRideFieldErrors(after, now, before));
-  if (after.clubId !== before.clubId) await assertClubChange(transaction, after);
-  if (after.startAt !== before.startAt || after.meetAt !== before.meetAt) {
-    assertRideState(after, 'planned');
-    scheduleReminders(transaction, after);
+  // The stored results are validated, since a refusal rolls the update back.
+  const rideIds = rides.map(({ id }) => id);
+  const storedRides = await transaction.rides.findRides(rideIds, firstRide.viewer.userId);
+  const edits = rides.map((before) => ({
+    before,
+    after: storedRides.find(({ id }) => id === before.id) ?? before,
+  }));
+  for (const { before, after } of edits) {
+    assertNoFieldErrors(findRideFieldErrors(after, transaction.now, before));
+    if (after.startAt !== before.startAt || after.meetAt !== before.meetAt) {
+      assertRideState(after, 'planned');
+      scheduleReminders(transaction, after);
+    }
+    transaction.publishEvent({ type: 'ride_changed', rideId: after.id });
   }
-  transaction.publishEvent({ type: 'ride_changed', rideId: after.id });
-  return { before, after };
+  await assertClubChanges(
+    transaction,
+    edits.flatMap(({ before, after }) => (after.clubId === before.clubId ? [] : after)),
+  );
+  return edits;
+}
+
+/** Fills new slots. When a ride stops needing approval, those who already asked go ahead of later arrivals. */
+async function admitWaitingRiders(transaction: Transaction, edits: RideEdit[]): Promise<void> {
+  const openedRides = edits.flatMap(({ before, after }) =>
+    before.requiresApproval && !after.requiresApproval ? after : [],
+  );
+  const enlargedRides = edits.flatMap(({ before, after }) =>
+    after.capacity > before.capacity ? after : [],
+  );
+  const rosters = await loadRosters(transaction, [...new Set([...openedRides, ...enlargedRides])]);
+  const rosterEdits = rosters.map((before) => {
+    const isOpened = openedRides.some(({ id }) => id === before.ride.id);
+    const eligibleEntries = before.entries.filter(
+      ({ needsApproval }) => isOpened && !needsApproval,
+    );
+    return {
+      before,
+      after: admitRiders(promoteFromWaitlist(before), listUserIds(eligibleEntries, 'pending')),
+    };
+  });
+  await saveAdmissions(transaction, ...rosterEdits);
 }
 
 export const updateRide: UseCase<'updateRide'> = async (dependencies, input, { userId }) => {
@@ -112,19 +158,12 @@ export const updateRide: UseCase<'updateRide'> = async (dependencies, input, { u
     if (clubId && clubId !== (await getVisibleRide(transaction, rideId, userId)).clubId) {
       await lockSchedulingClub(transaction, clubId, userId);
     }
-    const firstRide = await lockManagedRide(transaction, rideId, userId);
-    const edits: RideEdit[] = [];
-    for (const ride of await lockRidesInScope(transaction, firstRide, scope, canManageRide)) {
-      const times = getEditedTimes(ride, firstRide, changes);
-      edits.push(await applyChanges(transaction, ride, { ...changes, ...times }));
-    }
+    const firstRide = await lockVisibleRide(transaction, rideId, userId);
+    assertRideManageable(firstRide);
+    const rides = await lockRidesInScope(transaction, firstRide, scope, canManageRide);
+    const edits = await applyChanges(transaction, firstRide, rides, changes);
     await notifyRideChanges(transaction, edits);
-    for (const { before, after } of edits) {
-      if (after.capacity > before.capacity) await promoteFromWaitlist(transaction, after);
-      if (before.requiresApproval && !after.requiresApproval) {
-        await admitPendingRiders(transaction, after.id);
-      }
-    }
+    await admitWaitingRiders(transaction, edits);
 
     const ride = await getRideDetail(transaction, rideId, userId, true);
     const isNewToClub = firstRide.visibility === 'private' || firstRide.clubId !== ride.clubId;

@@ -3,6 +3,7 @@ import { getSosRole, isAlertLive, type SosRole } from '@ghatline/domain/sos/poli
 import { type SosAlert, sosAlertSchema } from '@ghatline/domain/sos/schemas';
 import type { Repositories } from '../../ports/Database';
 import type { SosAlertRecord } from '../../ports/repositories/SosRepository';
+import { awaitInOrder } from '../common/awaitInOrder';
 
 const HIDDEN_POSITION = { lat: null, lng: null, fixAt: null, placeLabel: null };
 
@@ -44,13 +45,10 @@ export async function loadAlertView(
   const alert = await getVisibleAlert(repositories, alertId, userId);
   const groupView = toGroupView(alert, now);
   if (getSosRole(alert, userId) !== 'sender') return groupView;
-  return {
-    ...groupView,
-    recipients: await repositories.sos.listRecipients(alertId),
-    group: {
-      names: alert.groupNames,
-      riderCount: alert.groupUserIds.length,
-      confirmedCount: await repositories.sos.countConfirmations(alertId),
-    },
-  };
+  const [recipients, confirmedCount] = await awaitInOrder(
+    repositories.sos.listRecipients(alertId),
+    repositories.sos.countConfirmations(alertId),
+  );
+  const group = { names: alert.groupNames, riderCount: alert.groupUserIds.length, confirmedCount };
+  return { ...groupView, recipients, group };
 }

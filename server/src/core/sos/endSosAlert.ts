@@ -1,8 +1,9 @@
 import type { SosAlert, SosEndState } from '@ghatline/domain/sos/schemas';
 import type { Transaction } from '../../ports/Database';
+import { awaitInOrder } from '../common/awaitInOrder';
 import type { UseCase } from '../common/UseCase';
 import { getVisibleAlert, loadAlertView } from './alertAccess';
-import { notifyGroup } from './groupDelivery';
+import { notifyGroups } from './groupDelivery';
 import { enqueueEndMessages } from './smsDelivery';
 
 /** Ends the alerts of `userId` that were live at `createdAt`, and tells their recipients. */
@@ -11,10 +12,14 @@ export async function endAlerts(
   filter: Pick<SosAlert, 'userId' | 'createdAt'>,
   state: SosEndState,
 ): Promise<void> {
-  for (const alertId of await transaction.sos.endAlerts(filter, state, transaction.now)) {
-    await enqueueEndMessages(transaction, alertId);
-    await notifyGroup(transaction, await getVisibleAlert(transaction, alertId, filter.userId));
-  }
+  const { sos, now } = transaction;
+  const alertIds = await sos.endAlerts(filter, state, now);
+  if (alertIds.length === 0) return;
+  const [, alerts] = await awaitInOrder(
+    enqueueEndMessages(transaction, alertIds),
+    sos.findAlerts(alertIds),
+  );
+  await notifyGroups(transaction, alerts);
 }
 
 /** An alert that has ended keeps its state, so a repeated request tells nobody twice. */

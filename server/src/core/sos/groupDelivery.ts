@@ -3,9 +3,11 @@ import type { PushMessage } from '@ghatline/domain/notifications/schemas';
 import { describeAlertEnd, formatAlertHeadline } from '@ghatline/domain/sos/format';
 import type { SosState } from '@ghatline/domain/sos/schemas';
 import type { Transaction } from '../../ports/Database';
+import type { NotificationDraft } from '../../ports/repositories/NotificationRepository';
 import type { SosAlertRecord } from '../../ports/repositories/SosRepository';
 import type { RiderSocket } from '../../ports/SocketRegistry';
 import type { Dependencies } from '../common/Dependencies';
+import { deriveUuid } from '../common/deriveUuid';
 import type { EventHandler } from '../common/Feature';
 import { type Job, URGENT_RETRY_INTERVAL_MS } from '../common/Job';
 import { addInboxEntries } from '../notifications/notifyUsers';
@@ -30,19 +32,20 @@ function buildMessage(alert: GroupAlert): PushMessage {
   return { title, body, priority: 'normal', path };
 }
 
-async function addAlertInboxEntries(transaction: Transaction, alert: GroupAlert): Promise<void> {
+function buildInboxDraft(alert: GroupAlert): NotificationDraft & { batchId: string } {
   // `sos_ended` is shown as good news, which a deleted account is not.
   const endKind = alert.isSenderDeleted ? 'sos_closed' : 'sos_ended';
   const kind = alert.state === 'active' ? 'sos_alert' : endKind;
   const key = `${kind}:${alert.id}`;
-  await addInboxEntries(transaction, alert.groupUserIds, {
+  return {
     ...buildMessage(alert),
+    userIds: alert.groupUserIds,
     kind,
     subjectIds: [alert.userId],
-    idempotencyKey: key,
+    batchId: deriveUuid(key),
     // Overlapping runs of the job cannot see each other's batch, and merge by this.
     groupKey: key,
-  });
+  };
 }
 
 /** A job does nothing once the alert has left `state`, so "needs help" never follows "is safe". */
@@ -65,22 +68,26 @@ export const addSosInboxEntriesJob: GroupJob = {
   run: ({ database }, { alertId, state }) =>
     database.runInTransaction(async (transaction) => {
       const alert = await transaction.sos.findAlert(alertId);
-      if (alert?.state === state) await addAlertInboxEntries(transaction, alert);
+      if (alert?.state !== state) return;
+      const draft = buildInboxDraft(alert);
+      const isRepeated = await transaction.notifications.findBatch(draft.batchId);
+      if (!isRepeated) await addInboxEntries(transaction, draft);
     }),
 };
 
-/** Tells the group of the alert's current state: by the `sos` event, a push and the inbox. */
-export async function notifyGroup(transaction: Transaction, alert: GroupAlert): Promise<void> {
-  transaction.publishEvent({ type: 'sos_changed', alertId: alert.id });
-  if (alert.groupUserIds.length === 0) return;
+/** Tells each group of its alert's current state: by the `sos` event, a push and the inbox. */
+export async function notifyGroups(transaction: Transaction, alerts: GroupAlert[]): Promise<void> {
+  const drafts: NotificationDraft[] = [];
+  for (const alert of alerts) {
+    transaction.publishEvent({ type: 'sos_changed', alertId: alert.id });
+    if (alert.groupUserIds.length === 0) continue;
 
-  const payload = { alertId: alert.id, state: alert.state };
-  transaction.enqueueJob(sendSosPushJob, payload);
-  if (alert.groupUserIds.length > MAX_INLINE_INBOX_COUNT) {
-    transaction.enqueueJob(addSosInboxEntriesJob, payload);
-  } else {
-    await addAlertInboxEntries(transaction, alert);
+    const payload = { alertId: alert.id, state: alert.state };
+    transaction.enqueueJob(sendSosPushJob, payload);
+    if (alert.groupUserIds.length <= MAX_INLINE_INBOX_COUNT) drafts.push(buildInboxDraft(alert));
+    else transaction.enqueueJob(addSosInboxEntriesJob, payload);
   }
+  await addInboxEntries(transaction, ...drafts);
 }
 
 export const broadcastAlert: EventHandler<'sos_changed'> = async (

@@ -6,7 +6,7 @@ import type { SosAlertRecord } from '../../ports/repositories/SosRepository';
 import type { UseCase } from '../common/UseCase';
 import { loadAlertView } from './alertAccess';
 import { getSosGroup } from './audience';
-import { notifyGroup } from './groupDelivery';
+import { notifyGroups } from './groupDelivery';
 import { resolvePosition } from './position';
 import { startSmsDelivery } from './smsDelivery';
 
@@ -59,7 +59,7 @@ export const sendSosAlert: UseCase<'sendSosAlert'> = async (
     const [isInserted] = await Promise.all([
       sos.insertAlert(alert),
       startSmsDelivery(transaction, alert, group.smsUserIds),
-      notifyGroup(transaction, { ...alert, name, state: 'active', isSenderDeleted: false }),
+      notifyGroups(transaction, [{ ...alert, name, state: 'active', isSenderDeleted: false }]),
     ]);
     if (!isInserted) throw createIdConflictError(id);
   });

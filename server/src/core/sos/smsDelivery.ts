@@ -143,7 +143,10 @@ export async function startSmsDelivery(
 }
 
 /** A recipient whose SMS is still in progress gets the message from `recordSmsStatus`. */
-export async function enqueueEndMessages(transaction: Transaction, alertId: string): Promise<void> {
-  const recipients = await transaction.sos.listRecipientKeys(alertId, ALERTED_STATUSES);
+export async function enqueueEndMessages(
+  transaction: Transaction,
+  alertIds: string[],
+): Promise<void> {
+  const recipients = await transaction.sos.listRecipientKeys(alertIds, ALERTED_STATUSES);
   enqueueSmsJobs(transaction, recipients, { isEndMessage: true });
 }

@@ -2,7 +2,7 @@ import { addMilliseconds } from '@ghatline/domain/common/time';
 import { AUTO_COMPLETION_DELAY_MS } from '@ghatline/domain/tracking/completion';
 import type { Job } from '../common/Job';
 import { lockRideAndClub } from '../rides/rideAccess';
-import { completeRide } from '../rides/rideStates';
+import { completeRides } from '../rides/rideStates';
 
 export const completeIdleRidesJob: Job = {
   name: 'completeIdleRides',
@@ -14,7 +14,7 @@ export const completeIdleRidesJob: Job = {
         const ride = await lockRideAndClub(transaction, rideId, null);
         // Its lead or another instance may have completed it before the lock was granted.
         const isIdle = (await transaction.tracking.listIdleRideIds(cutoff)).includes(rideId);
-        if (ride && isIdle) await completeRide(transaction, ride, []);
+        if (ride && isIdle) await completeRides(transaction, [ride]);
       });
     }
   },

@@ -1,16 +1,17 @@
 import type { Transaction } from '../../ports/Database';
-import { publishParticipantChanges } from '../rides/rideEvents';
+import type { ParticipantKey } from '../../ports/repositories/ParticipantRepository';
+import { publishParticipantChange } from '../rides/rideEvents';
 
-/** Hides a rider of a locked ride from its group, and erases their last ping on every instance. */
+/** Hides riders of locked rides from their group, and erases their last ping on every instance. */
 export async function stopSharing(
   transaction: Transaction,
-  rideId: string,
-  userId: string,
+  ...keys: ParticipantKey[]
 ): Promise<void> {
-  const [participantNumber] = await transaction.tracking.clearSharing(rideId, [userId]);
-  if (participantNumber === undefined) return;
-  transaction.publishEvent({ type: 'sharing_stopped', rideId, userId, participantNumber });
-  publishParticipantChanges(transaction, rideId, [userId]);
+  if (keys.length === 0) return;
+  for (const participant of await transaction.tracking.clearSharing(keys)) {
+    transaction.publishEvent({ type: 'sharing_stopped', ...participant });
+    publishParticipantChange(transaction, participant);
+  }
 }
 
 /** Locks each of the rider's open rides, so that sharing cannot begin in one meanwhile. */
@@ -18,7 +19,6 @@ export async function stopSharingInAllRides(
   transaction: Transaction,
   userId: string,
 ): Promise<void> {
-  for (const rideId of await transaction.rides.lockOpenRides({ userId })) {
-    await stopSharing(transaction, rideId, userId);
-  }
+  const rideIds = await transaction.rides.lockOpenRides({ userId });
+  await stopSharing(transaction, ...rideIds.map((rideId) => ({ rideId, userId })));
 }

@@ -4,61 +4,86 @@ import type { RideHeader } from '@ghatline/domain/rides/schemas';
 import { ACHIEVEMENTS, isAchievementSatisfied } from '@ghatline/domain/tracking/achievements';
 import { calculateActualKm } from '@ghatline/domain/tracking/distance';
 import type { Transaction } from '../../ports/Database';
-import { recordCompletedClubRide, recordMilestones } from '../clubs/milestones';
+import type { NotificationDraft } from '../../ports/repositories/NotificationRepository';
+import type { ParticipantKey } from '../../ports/repositories/ParticipantRepository';
+import { creditClubs } from '../clubs/milestones';
+import { awaitInOrder } from '../common/awaitInOrder';
 import { notifyUsers } from '../notifications/notifyUsers';
+import { publishParticipantChange } from '../rides/rideEvents';
+
+export interface RideCredit {
+  ride: RideHeader;
+  /** The ride's own distance, not the sum over its riders. */
+  actualKm: number;
+  /** The joined riders who were not marked absent. */
+  userIds: string[];
+}
+
+export async function loadRideCredits(
+  { tracking }: Transaction,
+  rides: RideHeader[],
+): Promise<RideCredit[]> {
+  const allRiders = await tracking.listCreditedRiders(rides.map(({ id }) => id));
+  return rides.map((ride) => {
+    const riders = allRiders.filter(({ rideId }) => rideId === ride.id);
+    const actualKm = calculateActualKm(riders.map(({ distanceKm }) => distanceKm));
+    return { ride, actualKm, userIds: riders.map(({ userId }) => userId) };
+  });
+}
 
 async function awardAchievements(
   transaction: Transaction,
-  rideId: string,
-  userIds: string[],
+  participants: ParticipantKey[],
 ): Promise<void> {
   const { achievements, tracking, now } = transaction;
-  const riders = await tracking.listRideTotals(userIds);
-  for (const code of achievementCodeSchema.options) {
-    const eligibleIds = riders
-      .filter((rider) => !rider.earnedCodes.includes(code) && isAchievementSatisfied(code, rider))
-      .map(({ userId }) => userId);
-    if (eligibleIds.length === 0) continue;
-    const awardedIds = await achievements.awardAchievement(eligibleIds, code, now, rideId);
-    await notifyUsers(transaction, awardedIds, {
+  const rideIdsByUserId = new Map(participants.map(({ userId, rideId }) => [userId, rideId]));
+  const riders = await tracking.listRideTotals([...rideIdsByUserId.keys()]);
+  const codes = achievementCodeSchema.options;
+  const drafts = riders.flatMap(({ userId, earnedCodes, ...totals }) =>
+    codes
+      .filter((code) => !earnedCodes.includes(code) && isAchievementSatisfied(code, totals))
+      .map((code) => ({ userId, code, rideId: rideIdsByUserId.get(userId) })),
+  );
+  if (drafts.length === 0) return;
+
+  const awards = await achievements.insertAchievements(drafts, now);
+  await notifyUsers(
+    transaction,
+    ...codes.map((code): NotificationDraft => ({
+      userIds: awards.filter((award) => award.code === code).map(({ userId }) => userId),
       kind: 'achievement_earned',
       title: `New achievement: ${ACHIEVEMENTS[code].title}`,
       body: 'Well ridden. It’s on your profile now.',
       path: '/profile',
       subjectIds: [],
-    });
-  }
+    })),
+  );
 }
 
-async function updateActualKm(
-  { rides, tracking }: Transaction,
-  ride: RideHeader,
-): Promise<{ actualKm: number; userIds: string[] }> {
-  const riders = await tracking.listCreditedRiders(ride.id);
-  const actualKm = calculateActualKm(riders.map(({ distanceKm }) => distanceKm));
-  if (actualKm !== ride.actualKm) await rides.updateRide(ride.id, { actualKm });
-  return { actualKm, userIds: riders.map(({ userId }) => userId) };
-}
-
-/** Credits a ride that this transaction has completed to its riders and to its club. */
-export async function creditRide(transaction: Transaction, ride: RideHeader): Promise<void> {
-  const { id: rideId, clubId } = ride;
-  const { actualKm, userIds } = await updateActualKm(transaction, ride);
+function buildCompletionNotification({ ride, actualKm, userIds }: RideCredit): NotificationDraft {
   const summaryParts = [formatCount(userIds.length, 'rider')];
   if (actualKm > 0) summaryParts.unshift(formatKilometres(actualKm));
-  const recipientIds = userIds.filter((userId) => userId !== ride.viewer.userId);
-  await notifyUsers(transaction, recipientIds, {
+  return {
+    userIds: userIds.filter((userId) => userId !== ride.viewer.userId),
     kind: 'ride_completed',
     title: `${ride.title} is complete`,
     body: `${summaryParts.join(', ')}. See the summary and settle up.`,
-    path: `/ride/${rideId}`,
-    subjectIds: clubId ? [rideId, clubId] : [rideId],
-  });
-  await awardAchievements(transaction, rideId, userIds);
-  if (clubId) {
-    const endedAt = transaction.now;
-    await recordCompletedClubRide(transaction, { clubId, distanceKm: actualKm, userIds, endedAt });
-  }
+    path: `/ride/${ride.id}`,
+    subjectIds: ride.clubId ? [ride.id, ride.clubId] : [ride.id],
+  };
+}
+
+/** Credits rides that this transaction has completed to their riders and to their clubs. */
+export async function creditRides(transaction: Transaction, credits: RideCredit[]): Promise<void> {
+  const participants = credits.flatMap(({ ride, userIds }) =>
+    userIds.map((userId) => ({ rideId: ride.id, userId })),
+  );
+  const clubCredits = credits.flatMap(({ ride: { clubId }, actualKm, userIds }) =>
+    clubId ? [{ clubId, rideCount: 1, distanceKm: actualKm, userIds }] : [],
+  );
+  await notifyUsers(transaction, ...credits.map(buildCompletionNotification));
+  await awardAchievements(transaction, participants);
+  await creditClubs(transaction, clubCredits);
 }
 
 /** Follows a rider's distance that grew after the end. `ride` was read before that change. */
@@ -67,11 +92,16 @@ export async function reviseRideCredit(
   ride: RideHeader,
   userId: string,
 ): Promise<void> {
-  const { actualKm } = await updateActualKm(transaction, ride);
-  await awardAchievements(transaction, ride.id, [userId]);
-  transaction.publishEvent({ type: 'participant_changed', rideId: ride.id, userId });
-  const addedKm = actualKm - (ride.actualKm ?? 0);
-  if (!ride.clubId || addedKm === 0) return;
-  const club = await transaction.clubs.addRideTotals(ride.clubId, 0, addedKm);
-  if (club) await recordMilestones(transaction, club);
+  const { id: rideId, clubId } = ride;
+  const [riders] = await awaitInOrder(
+    transaction.tracking.listCreditedRiders([rideId]),
+    awardAchievements(transaction, [{ rideId, userId }]),
+  );
+  publishParticipantChange(transaction, { rideId, userId });
+
+  const actualKm = calculateActualKm(riders.map(({ distanceKm }) => distanceKm));
+  const distanceKm = actualKm - (ride.actualKm ?? 0);
+  if (distanceKm === 0) return;
+  await transaction.rides.updateRides({ id: rideId, actualKm });
+  if (clubId) await creditClubs(transaction, [{ clubId, rideCount: 0, distanceKm, userIds: [] }]);
 }

@@ -9,7 +9,7 @@ import {
   getVisibleRide,
   lockVisibleRide,
 } from '../rides/rideAccess';
-import { publishParticipantChanges } from '../rides/rideEvents';
+import { publishParticipantChange } from '../rides/rideEvents';
 import { stopSharing } from './consent';
 
 /** Applies a rider's own change to an open ride that they have joined. */
@@ -27,7 +27,7 @@ function changeTrackingStatus(
     await applyChange(transaction);
     const status = await transaction.tracking.getStatus(rideId, userId);
     if (status.sharing !== previous.sharing || status.hasFinished !== previous.hasFinished) {
-      publishParticipantChanges(transaction, rideId, [userId]);
+      publishParticipantChange(transaction, { rideId, userId });
     }
     return status;
   });
@@ -51,7 +51,7 @@ export const beginTracking: UseCase<'beginTracking'> = ({ database }, { rideId }
 export const finishTracking: UseCase<'finishTracking'> = ({ database }, { rideId }, { userId }) =>
   changeTrackingStatus(database, rideId, userId, async (transaction) => {
     await transaction.participants.updateParticipants(rideId, [userId], { hasFinished: true });
-    await stopSharing(transaction, rideId, userId);
+    await stopSharing(transaction, { rideId, userId });
   });
 
 export const setSharing: UseCase<'setSharing'> = ({ database }, { rideId, sharing }, { userId }) =>
@@ -59,7 +59,7 @@ export const setSharing: UseCase<'setSharing'> = ({ database }, { rideId, sharin
     const { participants, users } = transaction;
     if (!sharing) {
       await participants.updateParticipants(rideId, [userId], { hasDeclinedSharing: true });
-      return stopSharing(transaction, rideId, userId);
+      return stopSharing(transaction, { rideId, userId });
     }
     if (!(await users.getUser(userId)).locationSharing) {
       throw new ApiError('LOCATION_SHARING_DISABLED', `user ${userId} has locationSharing false`);

@@ -32,7 +32,7 @@ export const getRideCompletion: UseCase<'getRideCompletion'> = async (
   const ride = await getVisibleRide(database, rideId, userId);
   assertRideState(ride, 'completed');
   const timeline = await tracking.getTimeline(rideId, timeSource.getCurrentTime());
-  const riders = await tracking.listCreditedRiders(rideId);
+  const riders = await tracking.listCreditedRiders([rideId]);
   const ownRides = await tracking.listCreditedRides(userId);
   const milestones = ride.clubId ? await clubs.listMilestones(ride.clubId) : [];
   return {

@@ -17,6 +17,16 @@ export interface ClubListQuery extends PageInput {
   origin: Coordinate;
 }
 
+export interface ClubCredit {
+  clubId: string;
+  rideCount: number;
+  distanceKm: number;
+  /** The members who have completed one more ride. */
+  userIds: string[];
+}
+
+type ClubMilestone = Milestone & { clubId: string };
+
 export interface ClubRepository {
   /** Returns false, and changes nothing, if a club with this id exists. */
   insertClub(
@@ -25,13 +35,17 @@ export interface ClubRepository {
   findClub(clubId: string): Promise<ClubRecord | null>;
   /** Serialises every change to the club and its memberships. */
   lockClub(clubId: string): Promise<ClubRecord | null>;
+  /** Locks the clubs in which the rider is active or pending, in order of id. */
+  lockOwnClubs(userId: string): Promise<ClubRecord[]>;
   /** Keeps the memberships unchanged until the commit, without blocking other shared locks. */
   lockClubShared(clubId: string): Promise<ClubRecord | null>;
   updateClub(clubId: string, changes: ClubChanges): Promise<ClubRecord>;
-  deleteClub(clubId: string): Promise<void>;
+  /** Deletes their emblems too. */
+  deleteClubs(clubIds: string[]): Promise<void>;
   /** Sets `memberCount` and `pendingCount` from the memberships. */
-  recountMemberships(clubId: string): Promise<ClubRecord>;
-  addRideTotals(clubId: string, rideCount: number, distanceKm: number): Promise<ClubRecord | null>;
+  recountMemberships(clubIds: string[]): Promise<ClubRecord[]>;
+  /** Adds to the totals of the clubs and of their members. */
+  addCredits(credits: ClubCredit[], now: Date): Promise<ClubRecord[]>;
   /** Clubs in which the rider is active or pending: by status, then role, then name. */
   listOwnClubs(query: ClubListQuery, searchText?: string): Promise<Page<ClubListItem>>;
   /** Whether the name and city of any club contain each word of `searchText`. */
@@ -42,5 +56,5 @@ export interface ClubRepository {
   /** Oldest first. */
   listMilestones(clubId: string): Promise<ReachedMilestone[]>;
   /** Returns those of `milestones` that were not recorded before. */
-  insertMilestones(clubId: string, milestones: Milestone[], now: Date): Promise<Milestone[]>;
+  insertMilestones(milestones: ClubMilestone[], now: Date): Promise<ClubMilestone[]>;
 }

@@ -2,11 +2,17 @@ import type {
   ClubMember,
   ClubRole,
   JoinAnswer,
+  Membership,
   MembershipStatus,
   OwnMembership,
 } from '@ghatline/domain/clubs/membership';
 import type { Page, PageInput } from '@ghatline/domain/common/paging';
 import type { User } from '@ghatline/domain/profile/schemas';
+
+export interface MembershipKey {
+  clubId: string;
+  userId: string;
+}
 
 /** A roster row before it is redacted for its viewer. */
 export interface MemberRecord extends Omit<ClubMember, 'answers' | 'phone'> {
@@ -44,20 +50,20 @@ export interface MemberFilter {
 export interface MembershipRepository {
   findMembership(clubId: string, userId: string): Promise<OwnMembership | null>;
   upsertMembership(clubId: string, userId: string, values: MembershipChanges): Promise<void>;
-  updateMemberships(clubId: string, userIds: string[], changes: MembershipChanges): Promise<void>;
+  updateMemberships(keys: MembershipKey[], changes: MembershipChanges): Promise<void>;
   listActiveMemberIds(
     clubId: string,
     filter?: { role?: ClubRole; excludeMuted?: boolean },
   ): Promise<string[]>;
-  listActiveAndPendingIds(clubId: string): Promise<string[]>;
-  /** The longest-serving active member of the highest of `roles`, other than `excludedUserId`. */
-  findLongestServingId(
-    clubId: string,
+  listActiveAndPending(clubIds: string[]): Promise<MembershipKey[]>;
+  listOwnMemberships(userId: string): Promise<(MembershipKey & Membership)[]>;
+  /** In each club, the longest-serving active member of the highest of `roles`, except one rider. */
+  listLongestServing(
+    clubIds: string[],
     roles: ClubRole[],
     excludedUserId: string,
-  ): Promise<string | null>;
+  ): Promise<(MembershipKey & Membership)[]>;
   listMembers(clubId: string, filter: MemberFilter, page: PageInput): Promise<Page<MemberRecord>>;
   listAllMembers(clubId: string, filter: MemberFilter): Promise<MemberRecord[]>;
   listDecisions(clubId: string, userIds: string[]): Promise<DecisionRecord[]>;
-  addCompletedRide(clubId: string, userIds: string[], endedAt: Date): Promise<void>;
 }

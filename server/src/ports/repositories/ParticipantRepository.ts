@@ -1,49 +1,35 @@
+import type { ClubRole, Membership } from '@ghatline/domain/clubs/membership';
 import type { Page, PageInput } from '@ghatline/domain/common/paging';
-import type {
-  Participant,
-  ParticipantStatus,
-  Ride,
-  RideRequest,
-  RideViewer,
-} from '@ghatline/domain/rides/schemas';
+import type { RosterEntry } from '@ghatline/domain/rides/roster';
+import type { Participant, Ride, RideRequest } from '@ghatline/domain/rides/schemas';
 
-/** It has the fields of a viewer, so the policy can be asked about any participant. */
-export interface ParticipantRecord extends RideViewer {
-  name: string;
-  status: ParticipantStatus;
+export interface ParticipantKey {
+  rideId: string;
+  userId: string;
 }
 
-export type ParticipantChanges = Partial<
-  Pick<
-    Participant,
-    'role' | 'hasPillion' | 'isCheckedIn' | 'isAbsent' | 'sharing' | 'hasFinished'
-  > &
-    Pick<Ride['viewer'], 'bikeId' | 'phoneVisibility' | 'needsApproval'> & {
-      status: 'left';
-      hasDeclinedSharing: boolean;
-    }
+export type ParticipantRecord = RosterEntry & ParticipantKey;
+
+type ParticipantChanges = Partial<
+  Pick<Participant, 'hasPillion' | 'isCheckedIn' | 'sharing' | 'hasFinished'> &
+    Pick<Ride['viewer'], 'bikeId' | 'phoneVisibility'> & { hasDeclinedSharing: boolean }
 >;
 
 /** Every change needs the ride's lock. */
 export interface ParticipantRepository {
-  /** A rider who returns keeps their participant number and goes to the end of the order. */
-  upsertParticipant(
-    rideId: string,
-    participant: Pick<Participant, 'userId' | 'status' | 'role'>,
-    now: Date,
-  ): Promise<void>;
-  /** Moves the riders to the end of the order, in the sequence of `userIds`. */
-  moveParticipants(
-    rideId: string,
-    userIds: string[],
-    status: 'joined' | 'waitlisted',
-  ): Promise<void>;
+  /**
+   * A rider whose status changes goes to the end of the order, in the sequence of `records`. One who
+   * returns keeps their participant number. Only one of each ride's records may be new.
+   */
+  upsertParticipants(records: ParticipantRecord[], now: Date): Promise<void>;
   updateParticipants(rideId: string, userIds: string[], changes: ParticipantChanges): Promise<void>;
   /** The joined, waitlisted and pending riders, in order of arrival. */
-  listParticipants(rideId: string): Promise<ParticipantRecord[]>;
+  listParticipants(...rideIds: string[]): Promise<ParticipantRecord[]>;
+  /** The memberships that those riders have in their ride's club. */
+  listMemberships(rideIds: string[]): Promise<(ParticipantKey & Membership)[]>;
   listRequests(rideId: string, page: PageInput): Promise<Page<RideRequest>>;
   /** The participants, and the club's members with one of `clubRoles` unless the ride is private. */
-  listAudienceIds(rideId: string, clubRoles: RideViewer['clubRole'][]): Promise<string[]>;
+  listAudienceIds(rideId: string, clubRoles: ClubRole[]): Promise<string[]>;
   /** The club's upcoming and active rides on which the rider holds a slot. */
   countUpcomingClubRides(clubId: string, userId: string, now: Date): Promise<number>;
   /** Counts one SMS for each of `userIds` who is below `maxCount`, and returns those riders. */

@@ -1,6 +1,4 @@
 export interface PrivacyRepository {
-  /** The clubs in which the rider is active or pending, in lock order. */
-  listClubIds(userId: string): Promise<string[]>;
   /**
    * Locks the rider's row and makes it a tombstone, deletes their photos, bikes and sign-in code,
    * and redacts their number in club and ride texts. A tombstone keeps its `deletionRequestedAt`.

@@ -1,15 +1,13 @@
 import type { Push } from '@ghatline/domain/notifications/pushes';
-import type { PushMessage } from '@ghatline/domain/notifications/schemas';
+
+export interface PushRecord extends Push {
+  userIds: string[];
+}
 
 export interface PushRepository {
-  /** Returns the id of the new push, or null if a push with `idempotencyKey` exists. */
-  insertPush(
-    userIds: string[],
-    message: PushMessage,
-    idempotencyKey: string,
-    now: Date,
-  ): Promise<string | null>;
-  findPush(pushId: string): Promise<(Push & { userIds: string[] }) | null>;
+  /** Skips a push whose id exists, and returns the ids of the others. */
+  insertPushes(pushes: Omit<PushRecord, 'sentAt'>[], now: Date): Promise<string[]>;
+  findPush(pushId: string): Promise<PushRecord | null>;
   /** The rider's newest pushes, oldest first. */
   listRecentPushes(userId: string): Promise<Push[]>;
   deletePushesBefore(cutoff: Date): Promise<void>;

@@ -16,7 +16,7 @@ export type RideRecord = RideHeader &
   Pick<Ride, 'notes' | 'waypoints' | 'routeSource' | 'durationMinutes'>;
 
 /** A ride's detail before the policy has removed what its viewer may not see. */
-interface RideDetailRecord extends Omit<Ride, 'participants' | 'viewer' | 'waitlistCount'> {
+export interface RideDetailRecord extends Omit<Ride, 'participants' | 'viewer' | 'waitlistCount'> {
   viewer: RideHeader['viewer'];
   viewerBalanceMinor: number | null;
   participants: (Participant & { bikeId: string | null; phoneVisibility: PhoneVisibility })[];
@@ -48,9 +48,10 @@ export interface RideFilter {
 
 /** No method checks access. `viewerId` only selects the ride's `viewer`. */
 export interface RideRepository {
-  /** Returns false, and changes nothing, if a ride has this id. */
-  insertRide(rideId: string, draft: RideDraft, now: Date): Promise<boolean>;
-  updateRide(rideId: string, changes: RideChanges): Promise<void>;
+  /** Skips a ride whose id exists, and returns the number of inserted rides. */
+  insertRides(drafts: (RideDraft & { id: string })[], now: Date): Promise<number>;
+  /** Every update must have the same fields. */
+  updateRides(...updates: (RideChanges & { id: string })[]): Promise<void>;
   /**
    * Serialises every change to a ride and its participants. Read the ride afterwards: a statement
    * that waited for a lock still sees the joined tables as they were before it waited.
@@ -58,14 +59,18 @@ export interface RideRepository {
   lockRide(rideId: string): Promise<void>;
   /** Locks the user and then the ride. Returns false if the user is deleted or the ride is missing. */
   lockUserAndRide(userId: string, rideId: string): Promise<boolean>;
-  /** Locks the planned and active rides of a club, a series or a rider, and returns their ids. */
+  /** Locks the planned and active rides of clubs, a series or a rider, and returns their ids. */
   lockOpenRides(
-    owner: { clubId: string } | { seriesId: string } | { userId: string },
+    owner: { clubIds: string[] } | { seriesId: string } | { userId: string },
   ): Promise<string[]>;
   findRide(rideId: string, viewerId: string | null): Promise<RideRecord | null>;
   findRideAdmission(rideId: string, viewerId: string): Promise<RideAdmission | null>;
-  /** Ordered by start time. */
-  findRides(rideIds: string[], viewerId: string | null): Promise<RideRecord[]>;
+  /** Ordered by start time. `isSignedUp` omits the rides that the viewer is not signed up for. */
+  findRides(
+    rideIds: string[],
+    viewerId: string | null,
+    filter?: { isSignedUp: true },
+  ): Promise<RideRecord[]>;
   findRideDetail(rideId: string, viewerId: string): Promise<RideDetailRecord | null>;
   getRoute(rideId: string): Promise<Route>;
   findRouteByThumbnailId(id: string): Promise<{ waypoints: Waypoint[]; route: Route } | null>;

@@ -58,6 +58,7 @@ export interface SosRepository {
   /** Returns false, and changes nothing, if an alert with this id exists. */
   insertAlert(alert: SosAlertDraft): Promise<boolean>;
   findAlert(alertId: string): Promise<SosAlertRecord | null>;
+  findAlerts(alertIds: string[]): Promise<SosAlertRecord[]>;
   findAlertByToken(linkToken: string): Promise<SosAlertRecord | null>;
   findLatestAlert(userId: string): Promise<SosAlertRecord | null>;
   /** Serialises the alert's end with the changes of its recipients. */
@@ -76,7 +77,7 @@ export interface SosRepository {
   /** Copies the sender's contacts as `queued`, and adds `userIds` as `waiting`. Returns the contacts. */
   insertRecipients(alertId: string, senderId: string, userIds: string[]): Promise<RecipientKey[]>;
   listRecipients(alertId: string): Promise<SosRecipient[]>;
-  listRecipientKeys(alertId: string, statuses: SmsStatus[]): Promise<RecipientKey[]>;
+  listRecipientKeys(alertIds: string[], statuses: SmsStatus[]): Promise<RecipientKey[]>;
   findSmsRecipient(recipientId: string): Promise<SmsRecipient | null>;
   setSmsStatus(recipientId: string, status: SmsStatus): Promise<void>;
   /** Changes the `waiting` riders who have not confirmed the alert to `queued`, and returns them. */

@@ -5,13 +5,14 @@ import type { RideTimeline } from '@ghatline/domain/tracking/completion';
 import type { Fix } from '@ghatline/domain/tracking/pings';
 import type { CreditedRide } from '@ghatline/domain/tracking/stats';
 import type { TrackingStatus } from '@ghatline/domain/tracking/status';
+import type { ParticipantKey } from './ParticipantRepository';
 
 export interface ReceivedPing extends Fix {
   /** By the server's clock. */
   receivedAtMs: number;
 }
 
-export interface RosterEntry {
+export interface LiveRosterEntry {
   userId: string;
   participantNumber: number;
   rideState: RideState;
@@ -20,20 +21,27 @@ export interface RosterEntry {
   pingDistanceKm: number;
 }
 
-export interface PingRecord extends Pick<RosterEntry, 'userId' | 'lastPing' | 'pingDistanceKm'> {
+export interface PingRecord extends Pick<
+  LiveRosterEntry,
+  'userId' | 'lastPing' | 'pingDistanceKm'
+> {
   rideId: string;
 }
 
 /** A ride is credited to its joined riders who were not marked absent. */
 export interface TrackingRepository {
   /** The joined riders. */
-  listRoster(rideId: string): Promise<RosterEntry[]>;
+  listRoster(rideId: string): Promise<LiveRosterEntry[]>;
   listActiveRideIds(userId: string): Promise<string[]>;
   getStatus(rideId: string, userId: string): Promise<TrackingStatus>;
   /** Turns sharing on, unless the rider's privacy setting or their choice in this ride forbids it. */
   beginSharing(rideId: string, userId: string): Promise<void>;
-  /** Turns sharing off and erases the last ping. Returns the participant numbers that it changed. */
-  clearSharing(rideId: string, userIds: string[]): Promise<number[]>;
+  /** Turns sharing off and erases the last ping. Returns those who were sharing. */
+  clearSharing(keys: ParticipantKey[]): Promise<(ParticipantKey & { participantNumber: number })[]>;
+  /** Like `clearSharing`, for everyone on the rides. */
+  clearAllSharing(rideIds: string[]): Promise<void>;
+  /** Skips those of `userIds` who have not joined the ride. */
+  markAbsent(rideId: string, userIds: string[]): Promise<void>;
   /**
    * Saves the records and their rides' `lastPingAt` in one statement. It skips locked rows, so it
    * can neither wait nor deadlock, and returns the number of records that it saved.
@@ -45,7 +53,7 @@ export interface TrackingRepository {
   listIdleRideIds(cutoff: Date): Promise<string[]>;
   /** For a ride that has started. `endedAt` is `now` while it is active. */
   getTimeline(rideId: string, now: Date): Promise<RideTimeline>;
-  listCreditedRiders(rideId: string): Promise<{ userId: string; distanceKm: number }[]>;
+  listCreditedRiders(rideIds: string[]): Promise<(ParticipantKey & { distanceKm: number })[]>;
   listCreditedRides(userId: string): Promise<CreditedRide[]>;
   listRideTotals(
     userIds: string[],

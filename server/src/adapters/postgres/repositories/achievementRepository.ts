@@ -5,11 +5,12 @@ import type { QueryRunner } from '../queryRunner';
 
 export function createAchievementRepository(db: QueryRunner): AchievementRepository {
   return {
-    awardAchievement(userIds, code, now, rideId) {
-      return db.queryValues(sql`
-        INSERT INTO achievements (user_id, code, earned_at, ride_id)
-        SELECT unnest(${userIds}::uuid[]), ${code}, ${now}, ${rideId}
-        ON CONFLICT DO NOTHING RETURNING user_id`);
+    insertAchievements(drafts, now) {
+      return db.queryRows(sql`
+        INSERT INTO achievements (user_id, code, ride_id, earned_at)
+        SELECT *, ${now} FROM json_to_recordset(${JSON.stringify(drafts)})
+          AS ("userId" uuid, code text, "rideId" uuid)
+        ON CONFLICT DO NOTHING RETURNING user_id, code`);
     },
 
     listAchievements(userId, rideId) {

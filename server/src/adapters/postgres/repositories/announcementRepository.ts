@@ -44,15 +44,15 @@ export function createAnnouncementRepository(db: QueryRunner): AnnouncementRepos
     async setPinned(clubId, announcementId, pinned) {
       // Two statements, because the unique index is checked after each row.
       if (pinned) {
-        await db.executeStatement(sql`
+        await db.submitStatement(sql`
           UPDATE announcements SET pinned = false WHERE club_id = ${clubId} AND pinned`);
       }
-      await db.executeStatement(sql`
+      await db.submitStatement(sql`
         UPDATE announcements SET pinned = ${pinned} WHERE id = ${announcementId}`);
     },
 
     async deleteAnnouncement(announcementId) {
-      await db.executeStatement(sql`DELETE FROM announcements WHERE id = ${announcementId}`);
+      await db.submitStatement(sql`DELETE FROM announcements WHERE id = ${announcementId}`);
     },
   };
 }

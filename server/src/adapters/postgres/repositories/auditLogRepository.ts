@@ -8,11 +8,12 @@ import type { QueryRunner } from '../queryRunner';
 
 export function createAuditLogRepository(db: QueryRunner): AuditLogRepository {
   return {
-    async insertEntries(clubId, actorId, { action, targetIds, details = {} }, now) {
-      await db.executeStatement(sql`
+    async insertEntries(actorId, drafts, now) {
+      await db.submitStatement(sql`
         INSERT INTO audit_entries (club_id, actor_id, action, target_id, details, created_at)
-        SELECT ${clubId}, ${actorId}, ${action}, unnest(${targetIds ?? [null]}::uuid[]),
-          ${JSON.stringify(details)}, ${now}`);
+        SELECT "clubId", ${actorId}, action, "targetId", coalesce(details, '{}'), ${now}
+        FROM json_to_recordset(${JSON.stringify(drafts)})
+          AS ("clubId" uuid, action text, "targetId" uuid, details jsonb)`);
     },
 
     listEntries(clubId, page) {

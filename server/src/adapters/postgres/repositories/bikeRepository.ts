@@ -32,7 +32,7 @@ export function createBikeRepository(db: QueryRunner): BikeRepository {
     },
 
     async deleteBike(bikeId) {
-      await db.executeStatement(sql`DELETE FROM bikes WHERE id = ${bikeId}`);
+      await db.submitStatement(sql`DELETE FROM bikes WHERE id = ${bikeId}`);
     },
   };
 }

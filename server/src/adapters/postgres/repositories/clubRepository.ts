@@ -20,6 +20,14 @@ export function createClubRepository(db: QueryRunner): ClubRepository {
     lockClub: (clubId) => selectClub(clubId, sql`FOR NO KEY UPDATE`),
     lockClubShared: (clubId) => selectClub(clubId, sql`FOR SHARE`),
 
+    lockOwnClubs(userId) {
+      return db.queryRows(sql`
+        SELECT ${CLUB_COLUMNS} FROM clubs WHERE id = ANY(ARRAY(
+          SELECT club_id FROM memberships
+          WHERE user_id = ${userId} AND status IN ('active', 'pending')))
+        ORDER BY id FOR NO KEY UPDATE`);
+    },
+
     async insertClub(club) {
       const rowCount = await db.executeStatement(sql`
         INSERT INTO clubs ${buildInsertion(club)} ON CONFLICT (id) DO NOTHING`);
@@ -32,24 +40,38 @@ export function createClubRepository(db: QueryRunner): ClubRepository {
         RETURNING ${CLUB_COLUMNS}`);
     },
 
-    async deleteClub(clubId) {
-      await db.executeStatement(sql`DELETE FROM clubs WHERE id = ${clubId}`);
+    async deleteClubs(clubIds) {
+      await db.submitStatement(sql`
+        WITH deleted AS (DELETE FROM clubs WHERE id = ANY(${clubIds}) RETURNING emblem_id)
+        DELETE FROM photos WHERE id = ANY(ARRAY(SELECT emblem_id FROM deleted))`);
     },
 
-    recountMemberships(clubId) {
-      return db.queryRow(sql`
+    recountMemberships(clubIds) {
+      return db.queryRows(sql`
         UPDATE clubs SET (member_count, pending_count) = (
           SELECT count(*) FILTER (WHERE status = 'active'),
             count(*) FILTER (WHERE status = 'pending')
           FROM memberships WHERE club_id = clubs.id)
-        WHERE id = ${clubId} RETURNING ${CLUB_COLUMNS}`);
+        WHERE id = ANY(${clubIds}) RETURNING ${CLUB_COLUMNS}`);
     },
 
-    addRideTotals(clubId, rideCount, distanceKm) {
-      return db.queryOptionalRow(sql`
-        UPDATE clubs SET completed_ride_count = completed_ride_count + ${rideCount},
-          total_km = total_km + ${distanceKm}
-        WHERE id = ${clubId} RETURNING ${CLUB_COLUMNS}`);
+    addCredits(credits, now) {
+      const clubIds = credits.map(({ clubId }) => clubId);
+      return db.queryRows(sql`
+        WITH credits AS (
+          SELECT * FROM json_to_recordset(${JSON.stringify(credits)})
+            AS ("clubId" uuid, "rideCount" integer, "distanceKm" float8, "userIds" uuid[])
+        ), members AS (
+          UPDATE memberships SET (completed_ride_count, last_ride_at) = (
+            SELECT completed_ride_count + count(*), greatest(last_ride_at, max(${now}::timestamptz))
+            FROM credits WHERE "clubId" = club_id AND user_id = ANY("userIds"))
+          WHERE club_id = ANY(${clubIds})
+            AND user_id = ANY(${credits.flatMap(({ userIds }) => userIds)})
+        )
+        UPDATE clubs SET (completed_ride_count, total_km) = (
+          SELECT completed_ride_count + sum("rideCount"), total_km + sum("distanceKm")
+          FROM credits WHERE "clubId" = id)
+        WHERE id = ANY(${clubIds}) RETURNING ${CLUB_COLUMNS}`);
     },
 
     listMilestones(clubId) {
@@ -58,12 +80,12 @@ export function createClubRepository(db: QueryRunner): ClubRepository {
         ORDER BY reached_at, kind, threshold`);
     },
 
-    insertMilestones(clubId, milestones, now) {
+    insertMilestones(milestones, now) {
       return db.queryRows(sql`
         INSERT INTO club_milestones (club_id, kind, threshold, reached_at)
-        SELECT ${clubId}, kind, threshold, ${now}
-        FROM json_to_recordset(${JSON.stringify(milestones)}) AS (kind text, threshold integer)
-        ON CONFLICT DO NOTHING RETURNING kind, threshold`);
+        SELECT *, ${now} FROM json_to_recordset(${JSON.stringify(milestones)})
+          AS ("clubId" uuid, kind text, threshold integer)
+        ON CONFLICT DO NOTHING RETURNING club_id, kind, threshold`);
     },
   };
 }

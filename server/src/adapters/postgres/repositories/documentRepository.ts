@@ -6,7 +6,7 @@ import type { QueryRunner } from '../queryRunner';
 export function createDocumentRepository(db: QueryRunner): DocumentRepository {
   return {
     async saveAuthorization(authorization, expiresAt) {
-      await db.executeStatement(sql`
+      await db.submitStatement(sql`
         INSERT INTO locker_authorizations ${buildInsertion({ ...authorization, expiresAt })}
         ON CONFLICT (user_id) DO UPDATE SET (state, return_to, expires_at) =
           (excluded.state, excluded.return_to, excluded.expires_at)`);
@@ -25,7 +25,7 @@ export function createDocumentRepository(db: QueryRunner): DocumentRepository {
     },
 
     async insertConnection(connection) {
-      await db.executeStatement(sql`INSERT INTO locker_connections ${buildInsertion(connection)}`);
+      await db.submitStatement(sql`INSERT INTO locker_connections ${buildInsertion(connection)}`);
     },
 
     findConnection(userId) {
@@ -35,7 +35,7 @@ export function createDocumentRepository(db: QueryRunner): DocumentRepository {
     },
 
     async updateTokens({ userId, authorizationState }, encryptedTokens) {
-      await db.executeStatement(sql`
+      await db.submitStatement(sql`
         UPDATE locker_connections SET encrypted_tokens = ${encryptedTokens}
         WHERE user_id = ${userId} AND authorization_state = ${authorizationState}`);
     },
@@ -52,7 +52,7 @@ export function createDocumentRepository(db: QueryRunner): DocumentRepository {
       if (connectionCount === 0) return new Map();
 
       const hashes = refs.map((ref) => ref.issuerUriHash);
-      await db.executeStatement(sql`
+      await db.submitStatement(sql`
         DELETE FROM document_refs WHERE user_id = ${userId} AND issuer_uri_hash <> ALL(${hashes})`);
       const rows = await db.queryRows<{ id: string; issuerUriHash: string }>(sql`
         INSERT INTO document_refs (user_id, fetched_at, type, issuer_uri, issuer_uri_hash)

@@ -54,7 +54,7 @@ export function createExpenseRepository(db: QueryRunner): ExpenseRepository {
         participantRanges: JSON.stringify(participantRanges),
         customSharesMinor: customSharesMinor && JSON.stringify(customSharesMinor),
       };
-      await db.executeStatement(sql`
+      await db.submitStatement(sql`
         INSERT INTO expenses ${buildInsertion({ rideId, id, ...values })}
         ON CONFLICT (ride_id, id) DO UPDATE SET ${buildAssignments(values)}`);
     },
@@ -62,7 +62,7 @@ export function createExpenseRepository(db: QueryRunner): ExpenseRepository {
     async updateTotals(rideId, totalMinor, balances) {
       const newBalance = sql`(${balances.map(({ amountMinor }) => amountMinor)}::bigint[])
         [array_position(${balances.map(({ userId }) => userId)}::uuid[], user_id)]`;
-      await db.executeStatement(sql`
+      await db.submitStatement(sql`
         WITH total AS (UPDATE rides SET expense_total_minor = ${totalMinor} WHERE id = ${rideId})
         UPDATE ride_participants SET balance_minor = ${newBalance}
         WHERE ride_id = ${rideId} AND balance_minor IS DISTINCT FROM ${newBalance}`);

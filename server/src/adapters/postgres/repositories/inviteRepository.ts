@@ -20,13 +20,13 @@ export function createInviteRepository(db: QueryRunner): InviteRepository {
     },
 
     async insertCode({ kind, id }, code) {
-      await db.executeStatement(sql`
+      await db.submitStatement(sql`
         INSERT INTO invites (code, ${TARGET_COLUMNS[kind]}) VALUES (${code}, ${id})
         ON CONFLICT DO NOTHING`);
     },
 
     async deleteCode({ kind, id }) {
-      await db.executeStatement(sql`DELETE FROM invites WHERE ${TARGET_COLUMNS[kind]} = ${id}`);
+      await db.submitStatement(sql`DELETE FROM invites WHERE ${TARGET_COLUMNS[kind]} = ${id}`);
     },
   };
 }

@@ -1,4 +1,4 @@
-import { clubRoleSchema } from '@ghatline/domain/clubs/membership';
+import { type ClubRole, clubRoleSchema } from '@ghatline/domain/clubs/membership';
 import { idSchema, timestampSchema } from '@ghatline/domain/common/schemas';
 import sql, { empty, join, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
@@ -8,6 +8,7 @@ import type {
   MembershipChanges,
   MembershipRepository,
 } from '../../../ports/repositories/MembershipRepository';
+import { createBatchQuery } from '../batchQuery';
 import { buildAssignments, buildInsertion, includeIf } from '../fragments';
 import { buildLowercaseWordMatch } from '../likePattern';
 import { queryPage } from '../paging';
@@ -51,6 +52,20 @@ function selectMembers(clubId: string, filter: MemberFilter, lastKey?: unknown[]
 }
 
 export function createMembershipRepository(db: QueryRunner): MembershipRepository {
+  // Every change to a club asks for its members, on every instance.
+  const findMemberIds = createBatchQuery<
+    { clubId: string; roles: ClubRole[]; excludeMuted: boolean },
+    { userIds: string[] }
+  >(
+    db,
+    sql`"clubId" uuid, roles text[], "excludeMuted" bool`,
+    sql`
+      SELECT to_json(ARRAY(
+        SELECT user_id FROM memberships
+        WHERE club_id = key."clubId" AND status = 'active' AND role = ANY(key.roles)
+          AND NOT (muted AND key."excludeMuted"))) AS user_ids`,
+  );
+
   return {
     findMembership(clubId, userId) {
       return db.queryOptionalRow(sql`
@@ -61,37 +76,42 @@ export function createMembershipRepository(db: QueryRunner): MembershipRepositor
 
     async upsertMembership(clubId, userId, values) {
       const columns = serializeChanges(values);
-      await db.executeStatement(sql`
+      await db.submitStatement(sql`
         INSERT INTO memberships ${buildInsertion({ clubId, userId, ...columns })}
         ON CONFLICT (club_id, user_id) DO UPDATE SET ${buildAssignments(columns)}`);
     },
 
-    async updateMemberships(clubId, userIds, changes) {
-      await db.executeStatement(sql`
+    async updateMemberships(keys, changes) {
+      const clubIds = keys.map(({ clubId }) => clubId);
+      const userIds = keys.map(({ userId }) => userId);
+      await db.submitStatement(sql`
         UPDATE memberships SET ${buildAssignments(serializeChanges(changes), sql`status`)}
-        WHERE club_id = ${clubId} AND user_id = ANY(${userIds})`);
+        WHERE (club_id, user_id) IN (SELECT * FROM unnest(${clubIds}::uuid[], ${userIds}::uuid[]))`);
     },
 
-    listActiveMemberIds(clubId, { role, excludeMuted } = {}) {
-      return db.queryValues(sql`
-        SELECT user_id FROM memberships WHERE club_id = ${clubId} AND status = 'active'
-          ${includeIf(role, sql`AND role = ${role}`)}
-          ${includeIf(excludeMuted, sql`AND NOT muted`)}`);
+    async listActiveMemberIds(clubId, { role, excludeMuted = false } = {}) {
+      const roles = role ? [role] : clubRoleSchema.options;
+      return (await findMemberIds({ clubId, roles, excludeMuted }))?.userIds ?? [];
     },
 
-    listActiveAndPendingIds(clubId) {
-      return db.queryValues(sql`
-        SELECT user_id FROM memberships
-        WHERE club_id = ${clubId} AND status IN ('active', 'pending')`);
+    listActiveAndPending(clubIds) {
+      return db.queryRows(sql`
+        SELECT club_id, user_id FROM memberships
+        WHERE club_id = ANY(${clubIds}) AND status IN ('active', 'pending')`);
     },
 
-    async findLongestServingId(clubId, roles, excludedUserId) {
-      const [userId] = await db.queryValues<string>(sql`
-        SELECT user_id FROM memberships
-        WHERE club_id = ${clubId} AND status = 'active' AND role = ANY(${roles})
-          AND user_id <> ${excludedUserId}
-        ORDER BY role, listed_at, user_id LIMIT 1`);
-      return userId ?? null;
+    listOwnMemberships(userId) {
+      return db.queryRows(sql`
+        SELECT club_id, user_id, role, status FROM memberships WHERE user_id = ${userId}`);
+    },
+
+    listLongestServing(clubIds, roles, excludedUserId) {
+      return db.queryRows(sql`
+        SELECT member.* FROM unnest(${clubIds}::uuid[]) AS club (id), LATERAL (
+          SELECT club_id, user_id, role, status FROM memberships
+          WHERE club_id = club.id AND status = 'active' AND role = ANY(${roles})
+            AND user_id <> ${excludedUserId}
+          ORDER BY role, listed_at, user_id LIMIT 1) AS member`);
     },
 
     listMembers(clubId, filter, page) {
@@ -110,13 +130,6 @@ export function createMembershipRepository(db: QueryRunner): MembershipRepositor
         FROM memberships
           JOIN users AS riders ON riders.id = user_id
           LEFT JOIN users AS admins ON admins.id = decided_by
-        WHERE club_id = ${clubId} AND user_id = ANY(${userIds})`);
-    },
-
-    async addCompletedRide(clubId, userIds, endedAt) {
-      await db.executeStatement(sql`
-        UPDATE memberships SET completed_ride_count = completed_ride_count + 1,
-          last_ride_at = greatest(last_ride_at, ${endedAt})
         WHERE club_id = ${clubId} AND user_id = ANY(${userIds})`);
     },
   };

@@ -1,40 +1,49 @@
-import { randomUUID } from 'node:crypto';
 import type { Notification } from '@ghatline/domain/notifications/schemas';
 import sql, { empty, join } from 'sql-template-tag';
-import type { NotificationRepository } from '../../../ports/repositories/NotificationRepository';
-import { deriveUuid } from '../deriveUuid';
+import type {
+  NotificationBatch,
+  NotificationRepository,
+} from '../../../ports/repositories/NotificationRepository';
+import { createBatchQuery } from '../batchQuery';
 import { includeIf } from '../fragments';
 import { queryPage, timeAndIdKeySchema } from '../paging';
 import type { QueryRunner } from '../queryRunner';
 
 export function createNotificationRepository(db: QueryRunner): NotificationRepository {
+  const findBatch = createBatchQuery<{ id: string }, NotificationBatch>(
+    db,
+    sql`id uuid`,
+    sql`
+      SELECT title, body, path, priority,
+        to_json(ARRAY(SELECT user_id FROM notifications WHERE batch_id = key.id)) AS user_ids
+      FROM notifications WHERE batch_id = key.id`,
+  );
+
   return {
-    async insertBatch(userIds, draft, now) {
-      const batchId = draft.idempotencyKey ? deriveUuid(draft.idempotencyKey) : randomUUID();
-      const isNewBatch = sql`AND NOT EXISTS (SELECT FROM notifications WHERE batch_id = ${batchId})`;
+    async insertBatches(drafts, now) {
       // Ordered, so that concurrent batches lock the grouped rows in the same sequence.
-      const rowCount = await db.executeStatement(sql`
+      await db.submitStatement(sql`
         INSERT INTO notifications
           (user_id, batch_id, kind, title, body, path, priority, subject_ids, group_key, created_at)
-        SELECT id, ${batchId}, ${draft.kind}, ${draft.title}, ${draft.body}, ${draft.path},
-          ${draft.priority ?? 'normal'}, ${draft.subjectIds}, ${draft.groupKey}, ${now}
-        FROM users
-        WHERE id = ANY(${userIds}) AND deletion_requested_at IS NULL
-          ${includeIf(draft.idempotencyKey, isNewBatch)}
-        ORDER BY id
+        SELECT user_id, "batchId", kind, title, body, path, coalesce(priority, 'normal'),
+          "subjectIds", "groupKey", ${now}
+        FROM json_to_recordset(${JSON.stringify(drafts)}) AS (
+            "userIds" uuid[], "batchId" uuid, kind text, title text, body text, path text,
+            priority text, "subjectIds" uuid[], "groupKey" text),
+          unnest(ARRAY(
+            SELECT id FROM users WHERE id = ANY("userIds") AND deletion_requested_at IS NULL
+            ORDER BY id)) AS user_id
         ON CONFLICT (user_id, group_key) WHERE read_at IS NULL DO UPDATE SET
           batch_id = excluded.batch_id, kind = excluded.kind, title = excluded.title,
           body = excluded.body, path = excluded.path, priority = excluded.priority,
           subject_ids = excluded.subject_ids, created_at = excluded.created_at`);
-      return rowCount > 0 ? batchId : null;
     },
 
-    findBatch(batchId) {
-      return db.queryOptionalRow(sql`
-        SELECT title, body, path, priority, array_agg(user_id) AS user_ids,
-          coalesce(array_agg(user_id) FILTER (WHERE read_at IS NULL), '{}') AS unread_user_ids
-        FROM notifications WHERE batch_id = ${batchId}
-        GROUP BY title, body, path, priority`);
+    findBatch: (id) => findBatch({ id }),
+
+    listUnreadUserIds(batchId) {
+      return db.queryValues(sql`
+        SELECT user_id FROM notifications WHERE batch_id = ${batchId} AND read_at IS NULL`);
     },
 
     claimPushRecipients(batchId, minIntervalMs) {
@@ -67,22 +76,22 @@ export function createNotificationRepository(db: QueryRunner): NotificationRepos
     },
 
     async markRead(userId, notificationIds, now) {
-      await db.executeStatement(sql`
+      await db.submitStatement(sql`
         UPDATE notifications SET read_at = ${now}
         WHERE user_id = ${userId} AND read_at IS NULL
           ${includeIf(notificationIds, sql`AND id = ANY(${notificationIds})`)}`);
     },
 
     async markGroupRead(userIds, groupKey, now) {
-      await db.executeStatement(sql`
+      await db.submitStatement(sql`
         UPDATE notifications SET read_at = ${now}
         WHERE user_id = ANY(${userIds}) AND group_key = ${groupKey} AND read_at IS NULL`);
     },
 
-    async deleteBySubject(subjectId, userId) {
-      await db.executeStatement(sql`
+    async deleteBySubjects(subjectIds, userId) {
+      await db.submitStatement(sql`
         DELETE FROM notifications
-        WHERE subject_ids @> ${[subjectId]} ${includeIf(userId, sql`AND user_id = ${userId}`)}`);
+        WHERE subject_ids && ${subjectIds} ${includeIf(userId, sql`AND user_id = ${userId}`)}`);
     },
   };
 }

@@ -1,73 +1,71 @@
+import type { ClubRole } from '@ghatline/domain/clubs/membership';
 import { getExpiryCutoff } from '@ghatline/domain/rides/schedule';
 import type { RideRequest } from '@ghatline/domain/rides/schemas';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { z } from 'zod';
-import type {
-  ParticipantRecord,
-  ParticipantRepository,
-} from '../../../ports/repositories/ParticipantRepository';
-import { createBatchLoader } from '../batchLoader';
+import type { ParticipantRepository } from '../../../ports/repositories/ParticipantRepository';
+import { createBatchQuery } from '../batchQuery';
 import { buildAssignments } from '../fragments';
 import { queryPage } from '../paging';
 import type { QueryRunner } from '../queryRunner';
 import { selectBikeNames } from './bikeFragments';
-import { buildViewerObject } from './rideFragments';
 
 export function createParticipantRepository(db: QueryRunner): ParticipantRepository {
   // Every change to a ride asks for its audience, on every instance.
-  const loadAudienceIds = createBatchLoader((audiences: object[]) =>
-    db.queryValues<string[]>(sql`
+  const findAudience = createBatchQuery<
+    { rideId: string; clubRoles: ClubRole[] },
+    { userIds: string[] }
+  >(
+    db,
+    sql`"rideId" uuid, "clubRoles" text[]`,
+    sql`
       SELECT to_json(ARRAY(
-        SELECT user_id FROM ride_participants WHERE ride_id = "rideId" AND status <> 'left'
+        SELECT user_id FROM ride_participants WHERE ride_id = key."rideId" AND status <> 'left'
         UNION ALL
         SELECT user_id FROM rides JOIN memberships USING (club_id)
-        WHERE rides.id = "rideId" AND visibility <> 'private'
-          AND status = 'active' AND role = ANY("clubRoles")))
-      FROM json_to_recordset(${JSON.stringify(audiences)}) AS ("rideId" uuid, "clubRoles" text[])`),
+        WHERE rides.id = key."rideId" AND visibility <> 'private'
+          AND status = 'active' AND role = ANY(key."clubRoles"))) AS user_ids`,
   );
 
   return {
-    async upsertParticipant(rideId, { userId, status, role }, now) {
-      await db.executeStatement(sql`
-        INSERT INTO ride_participants
-          (ride_id, user_id, status, role, requested_at, participant_number)
-        VALUES (${rideId}, ${userId}, ${status}, ${role}, ${now}, (
+    async upsertParticipants(records, now) {
+      if (records.length === 0) return;
+      const renewWithStatus = (column: Sql): Sql =>
+        sql`${column} = CASE saved.status WHEN excluded.status THEN saved.${column} ELSE excluded.${column} END`;
+      await db.submitStatement(sql`
+        INSERT INTO ride_participants AS saved (ride_id, user_id, status, role, is_checked_in,
+          needs_approval, phone_visibility, requested_at, participant_number)
+        SELECT *, ${now}, (
           SELECT coalesce(max(participant_number), 0) + 1 FROM ride_participants
-          WHERE ride_id = ${rideId}))
+          WHERE ride_id = "rideId")
+        FROM json_to_recordset(${JSON.stringify(records)}) AS ("rideId" uuid, "userId" uuid,
+          status text, role text, "isCheckedIn" bool, "needsApproval" bool, "phoneVisibility" text)
         ON CONFLICT (ride_id, user_id) DO UPDATE SET
-          status = excluded.status, role = excluded.role,
-          requested_at = excluded.requested_at, queue_order = excluded.queue_order`);
-    },
-
-    async moveParticipants(rideId, userIds, status) {
-      if (userIds.length === 0) return;
-      await db.executeStatement(sql`
-        WITH moved AS (
-          SELECT moved_id, nextval('participant_queue_order') AS new_order
-          FROM unnest(${userIds}::uuid[]) moved_id)
-        UPDATE ride_participants
-        SET status = ${status}, queue_order = new_order, needs_approval = false
-        FROM moved WHERE ride_id = ${rideId} AND user_id = moved_id`);
+          status = excluded.status, role = excluded.role, is_checked_in = excluded.is_checked_in,
+          needs_approval = excluded.needs_approval, phone_visibility = excluded.phone_visibility,
+          ${renewWithStatus(sql`requested_at`)}, ${renewWithStatus(sql`queue_order`)}`);
     },
 
     async updateParticipants(rideId, userIds, changes) {
       if (userIds.length === 0) return;
-      await db.executeStatement(sql`
+      await db.submitStatement(sql`
         UPDATE ride_participants SET ${buildAssignments(changes, sql`ride_id`)}
         WHERE ride_id = ${rideId} AND user_id = ANY(${userIds})`);
     },
 
-    async listParticipants(rideId) {
-      const rows = await db.queryRows<{ name: string; viewer: ParticipantRecord }>(sql`
-        SELECT users.name, ${buildViewerObject(sql`users.id`)} AS viewer
-        FROM rides
-        JOIN ride_participants viewer ON viewer.ride_id = rides.id AND viewer.status <> 'left'
-        JOIN users ON users.id = viewer.user_id
-        LEFT JOIN memberships
-          ON memberships.club_id = rides.club_id AND memberships.user_id = users.id
-        WHERE rides.id = ${rideId}
-        ORDER BY viewer.queue_order`);
-      return rows.map(({ name, viewer }) => Object.assign(viewer, { name }));
+    listParticipants(...rideIds) {
+      return db.queryRows(sql`
+        SELECT ride_id, user_id, status, role, is_checked_in, needs_approval, phone_visibility
+        FROM ride_participants WHERE ride_id = ANY(${rideIds}) AND status <> 'left'
+        ORDER BY queue_order`);
+    },
+
+    listMemberships(rideIds) {
+      return db.queryRows(sql`
+        SELECT ride_id, user_id, memberships.role, memberships.status
+        FROM ride_participants JOIN rides ON rides.id = ride_id
+          JOIN memberships USING (club_id, user_id)
+        WHERE ride_id = ANY(${rideIds}) AND ride_participants.status <> 'left'`);
     },
 
     listRequests(rideId, page) {
@@ -84,7 +82,7 @@ export function createParticipantRepository(db: QueryRunner): ParticipantReposit
     },
 
     async listAudienceIds(rideId, clubRoles) {
-      return [...new Set(await loadAudienceIds({ rideId, clubRoles }))];
+      return [...new Set((await findAudience({ rideId, clubRoles }))?.userIds)];
     },
 
     async countUpcomingClubRides(clubId, userId, now) {

@@ -5,7 +5,7 @@ import type { QueryRunner } from '../queryRunner';
 export function createPhotoRepository(db: QueryRunner): PhotoRepository {
   return {
     async replacePhoto(previousPhotoId, content) {
-      await db.executeStatement(sql`DELETE FROM photos WHERE id = ${previousPhotoId}`);
+      await db.submitStatement(sql`DELETE FROM photos WHERE id = ${previousPhotoId}`);
       if (content === null) return null;
       const photo = await db.queryRow<{ id: string }>(sql`
         INSERT INTO photos (webp_content) VALUES (${content}) RETURNING id`);

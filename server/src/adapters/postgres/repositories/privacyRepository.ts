@@ -29,10 +29,10 @@ async function deleteUnsharedRides(db: QueryRunner, userId: string): Promise<voi
       WHERE ride_id = own.ride_id AND deletion_requested_at IS NULL
         AND (status <> 'left' OR balance_minor IS NOT NULL))`);
   for (const table of RIDE_CHILD_TABLES) {
-    await db.executeStatement(sql`DELETE FROM ${raw(table)} WHERE ride_id = ANY(${rideIds})`);
+    await db.submitStatement(sql`DELETE FROM ${raw(table)} WHERE ride_id = ANY(${rideIds})`);
   }
-  await db.executeStatement(sql`DELETE FROM rides WHERE id = ANY(${rideIds})`);
-  await db.executeStatement(sql`DELETE FROM notifications WHERE subject_ids && ${rideIds}`);
+  await db.submitStatement(sql`DELETE FROM rides WHERE id = ANY(${rideIds})`);
+  await db.submitStatement(sql`DELETE FROM notifications WHERE subject_ids && ${rideIds}`);
 }
 
 /** Organisers write their number, spaced in any way, into texts that outlast their account. */
@@ -40,11 +40,11 @@ async function redactPhone(db: QueryRunner, userId: string, phone: string): Prom
   const pattern = `(\\+?91[ -]*)?0?${phone.slice(-10).split('').join('[ .-]*')}`;
   const buildRedaction = (column: Sql): Sql =>
     sql`${column} = regexp_replace(${column}, ${pattern}, '[removed]', 'g')`;
-  await db.executeStatement(sql`
+  await db.submitStatement(sql`
     UPDATE clubs SET ${buildRedaction(sql`description`)}, ${buildRedaction(sql`rules`)}
     WHERE id IN (SELECT club_id FROM memberships WHERE user_id = ${userId})
       AND (description ~ ${pattern} OR rules ~ ${pattern})`);
-  await db.executeStatement(sql`
+  await db.submitStatement(sql`
     UPDATE rides SET ${buildRedaction(sql`notes`)}
     WHERE id IN (SELECT ride_id FROM ride_participants WHERE user_id = ${userId})
       AND notes ~ ${pattern}`);
@@ -52,25 +52,19 @@ async function redactPhone(db: QueryRunner, userId: string, phone: string): Prom
 
 export function createPrivacyRepository(db: QueryRunner): PrivacyRepository {
   return {
-    listClubIds(userId) {
-      return db.queryValues(sql`
-        SELECT club_id FROM memberships
-        WHERE user_id = ${userId} AND status IN ('active', 'pending') ORDER BY club_id`);
-    },
-
     async eraseProfile(userId, now) {
       const [phone] = await db.queryValues<string | null>(sql`
         SELECT phone FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
       if (phone) {
-        await db.executeStatement(sql`DELETE FROM sign_in_codes WHERE phone = ${phone}`);
+        await db.submitStatement(sql`DELETE FROM sign_in_codes WHERE phone = ${phone}`);
         await redactPhone(db, userId, phone);
       }
       const bikePhotoIds = await db.queryValues<string | null>(sql`
         DELETE FROM bikes WHERE user_id = ${userId} RETURNING photo_id`);
-      await db.executeStatement(sql`
+      await db.submitStatement(sql`
         DELETE FROM photos
         WHERE id = ANY(${bikePhotoIds}) OR id = (SELECT photo_id FROM users WHERE id = ${userId})`);
-      await db.executeStatement(sql`
+      await db.submitStatement(sql`
         UPDATE users SET phone = NULL, name = ${TOMBSTONE_NAME}, city = '', city_lat = NULL,
           city_lng = NULL, visibility = 'private', location_sharing = false,
           deletion_requested_at = coalesce(deletion_requested_at, ${now})
@@ -79,12 +73,12 @@ export function createPrivacyRepository(db: QueryRunner): PrivacyRepository {
 
     async purgeRecords(userId) {
       for (const table of PERSONAL_TABLES) {
-        await db.executeStatement(sql`DELETE FROM ${raw(table)} WHERE user_id = ${userId}`);
+        await db.submitStatement(sql`DELETE FROM ${raw(table)} WHERE user_id = ${userId}`);
       }
-      await db.executeStatement(sql`DELETE FROM announcements WHERE author_id = ${userId}`);
+      await db.submitStatement(sql`DELETE FROM announcements WHERE author_id = ${userId}`);
       await deleteUnsharedRides(db, userId);
       // Only finished rides still have this creator. Notes often give the organiser's number.
-      await db.executeStatement(sql`
+      await db.submitStatement(sql`
         UPDATE rides SET notes = '', cancel_reason = NULL
         WHERE creator_id = ${userId}
           AND id IN (SELECT ride_id FROM ride_participants WHERE user_id = ${userId})`);

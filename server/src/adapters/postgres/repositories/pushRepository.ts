@@ -1,27 +1,29 @@
 import { MAX_RECENT_PUSH_COUNT, type Push } from '@ghatline/domain/notifications/pushes';
 import sql from 'sql-template-tag';
-import type { PushRepository } from '../../../ports/repositories/PushRepository';
-import { deriveUuid } from '../deriveUuid';
+import type { PushRecord, PushRepository } from '../../../ports/repositories/PushRepository';
+import { createBatchQuery } from '../batchQuery';
 import type { QueryRunner } from '../queryRunner';
 
 const PUSH_COLUMNS = sql`id, title, body, priority, path, sent_at`;
 
 export function createPushRepository(db: QueryRunner): PushRepository {
+  const findPush = createBatchQuery<{ id: string }, PushRecord>(
+    db,
+    sql`id uuid`,
+    sql`SELECT ${PUSH_COLUMNS}, to_json(user_ids) AS user_ids FROM pushes WHERE id = key.id`,
+  );
+
   return {
-    async insertPush(userIds, { title, body, priority, path }, idempotencyKey, sentAt) {
-      const [id = null] = await db.queryValues<string>(sql`
+    insertPushes(pushes, now) {
+      return db.queryValues(sql`
         INSERT INTO pushes (id, user_ids, title, body, priority, path, sent_at)
-        VALUES (${deriveUuid(idempotencyKey)},
-          ${userIds}, ${title}, ${body}, ${priority}, ${path}, ${sentAt})
+        SELECT *, ${now} FROM json_to_recordset(${JSON.stringify(pushes)})
+          AS (id uuid, "userIds" uuid[], title text, body text, priority text, path text)
         ON CONFLICT (id) DO NOTHING
         RETURNING id`);
-      return id;
     },
 
-    findPush(pushId) {
-      return db.queryOptionalRow(sql`
-        SELECT ${PUSH_COLUMNS}, user_ids FROM pushes WHERE id = ${pushId}`);
-    },
+    findPush: (id) => findPush({ id }),
 
     async listRecentPushes(userId) {
       const pushes = await db.queryRows<Push>(sql`
@@ -31,7 +33,7 @@ export function createPushRepository(db: QueryRunner): PushRepository {
     },
 
     async deletePushesBefore(cutoff) {
-      await db.executeStatement(sql`DELETE FROM pushes WHERE sent_at < ${cutoff}`);
+      await db.submitStatement(sql`DELETE FROM pushes WHERE sent_at < ${cutoff}`);
     },
   };
 }

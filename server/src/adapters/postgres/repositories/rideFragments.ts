@@ -1,7 +1,10 @@
 import sql, { type Sql } from 'sql-template-tag';
 
+/** A value, or a column of an enclosing query. */
+export type ViewerId = string | null | Sql;
+
 /** The joins that `buildRideHeaderColumns` reads, for a statement on `rides`. */
-export function buildViewerJoins(viewerId: string | null): Sql {
+export function buildViewerJoins(viewerId: ViewerId): Sql {
   return sql`
     LEFT JOIN ride_participants viewer ON viewer.ride_id = rides.id AND viewer.user_id = ${viewerId}
     LEFT JOIN memberships
@@ -20,7 +23,7 @@ export function buildViewerObject(userId: Sql): Sql {
     'isBanned', memberships.status IS NOT DISTINCT FROM 'banned')`;
 }
 
-export function buildRideHeaderColumns(viewerId: string | null): Sql {
+export function buildRideHeaderColumns(viewerId: ViewerId): Sql {
   return sql`rides.id, rides.title, rides.club_id, rides.creator_id,
     (SELECT name FROM clubs WHERE id = rides.club_id) AS club_name,
     rides.series_id, rides.visibility, rides.state, rides.start_at, rides.meet_at, rides.started_at,

@@ -1,11 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import type { Route, Waypoint } from '@ghatline/domain/maps/routeSchemas';
-import sql, { type Sql } from 'sql-template-tag';
-import type { RideChanges, RideRepository } from '../../../ports/repositories/RideRepository';
-import { buildAssignments, buildInsertion } from '../fragments';
+import sql, { join, type Sql } from 'sql-template-tag';
+import type {
+  RideChanges,
+  RideDetailRecord,
+  RideRepository,
+} from '../../../ports/repositories/RideRepository';
+import { createBatchQuery } from '../batchQuery';
+import { buildRecordset, includeIf } from '../fragments';
 import type { QueryRunner } from '../queryRunner';
 import { BIKE_NAME } from './bikeFragments';
-import { buildRideHeaderColumns, buildViewerJoins, buildViewerObject } from './rideFragments';
+import {
+  buildRideHeaderColumns,
+  buildViewerJoins,
+  buildViewerObject,
+  type ViewerId,
+} from './rideFragments';
 import { queryRidePage } from './rideListQuery';
 
 const ROUTE_COLUMNS = sql`planned_km, duration_minutes, route_polyline, route_source AS source,
@@ -25,51 +35,67 @@ const PARTICIPANTS_COLUMN = sql`(
     ORDER BY queue_order
   ) participant) AS participants`;
 
-function buildRecordColumns(viewerId: string | null): Sql {
+function buildRecordColumns(viewerId: ViewerId): Sql {
   return sql`${buildRideHeaderColumns(viewerId)}, rides.notes, rides.waypoints,
     rides.route_source, rides.duration_minutes`;
 }
 
-function toColumnValues({ route, waypoints, ...fields }: RideChanges): object {
+function toColumnValues({ route, ...fields }: RideChanges): object {
   return {
     ...fields,
     // A thumbnail is cached for good, so a new drawing needs a new URL.
-    ...((route ?? waypoints) && { thumbnailId: randomUUID() }),
-    ...(waypoints && { waypoints: JSON.stringify(waypoints) }),
+    ...((route ?? fields.waypoints) && { thumbnailId: randomUUID() }),
     ...(route && {
       plannedKm: route.plannedKm,
       durationMinutes: route.durationMinutes,
       routePolyline: route.routePolyline,
       routeSource: route.source,
       isApproximate: route.isApproximate,
-      legs: JSON.stringify(route.legs),
-      offRoadRanges: JSON.stringify(route.legs.flatMap((leg) => leg.offRoadRanges)),
+      legs: route.legs,
+      offRoadRanges: route.legs.flatMap((leg) => leg.offRoadRanges),
     }),
   };
 }
 
 function buildOwnerCondition(owner: Parameters<RideRepository['lockOpenRides']>[0]): Sql {
-  if ('clubId' in owner) return sql`club_id = ${owner.clubId}`;
+  if ('clubIds' in owner) return sql`club_id = ANY(${owner.clubIds})`;
   if ('seriesId' in owner) return sql`series_id = ${owner.seriesId}`;
   return sql`id IN (SELECT ride_id FROM ride_participants WHERE user_id = ${owner.userId})`;
 }
 
 export function createRideRepository(db: QueryRunner): RideRepository {
+  const findRideDetail = createBatchQuery<{ rideId: string; viewerId: string }, RideDetailRecord>(
+    db,
+    sql`"rideId" uuid, "viewerId" uuid`,
+    sql`
+      SELECT ${buildRecordColumns(sql`key."viewerId"`)}, rides.route_polyline,
+        rides.off_road_ranges, rides.ended_at, rides.cancel_reason, rides.expense_total_minor,
+        viewer.balance_minor AS viewer_balance_minor, ${PARTICIPANTS_COLUMN}
+      FROM rides ${buildViewerJoins(sql`key."viewerId"`)}
+      WHERE rides.id = key."rideId"`,
+  );
+
   return {
-    async insertRide(id, draft, createdAt) {
-      const insertedCount = await db.executeStatement(sql`
-        INSERT INTO rides ${buildInsertion({ id, createdAt, ...toColumnValues(draft) })}
+    insertRides(drafts, createdAt) {
+      const records = drafts.map((draft) => ({ createdAt, ...toColumnValues(draft) }));
+      const { columns, rows } = buildRecordset(sql`rides`, records);
+      return db.executeStatement(sql`
+        INSERT INTO rides (${join(columns)}) SELECT ${join(columns)} FROM ${rows}
         ON CONFLICT (id) DO NOTHING`);
-      return insertedCount > 0;
     },
 
-    async updateRide(rideId, changes) {
-      await db.executeStatement(sql`
-        UPDATE rides SET ${buildAssignments(toColumnValues(changes))} WHERE id = ${rideId}`);
+    async updateRides(...updates) {
+      if (updates.length === 0) return;
+      const { columns, rows } = buildRecordset(sql`rides`, updates.map(toColumnValues));
+      const changedColumns = join(columns.filter(({ text }) => text !== 'id'));
+      await db.submitStatement(sql`
+        UPDATE rides SET (${changedColumns}) =
+          (SELECT ${changedColumns} FROM ${rows} AS changes WHERE changes.id = rides.id)
+        WHERE id = ANY(${updates.map(({ id }) => id)})`);
     },
 
     async lockRide(rideId) {
-      await db.executeStatement(sql`SELECT FROM rides WHERE id = ${rideId} FOR NO KEY UPDATE`);
+      await db.submitStatement(sql`SELECT FROM rides WHERE id = ${rideId} FOR NO KEY UPDATE`);
     },
 
     async lockUserAndRide(userId, rideId) {
@@ -100,20 +126,14 @@ export function createRideRepository(db: QueryRunner): RideRepository {
         WHERE rides.id = ${rideId}`);
     },
 
-    findRides(rideIds, viewerId) {
+    findRides(rideIds, viewerId, filter) {
       return db.queryRows(sql`
         SELECT ${buildRecordColumns(viewerId)} FROM rides ${buildViewerJoins(viewerId)}
-        WHERE rides.id = ANY(${rideIds}) ORDER BY rides.start_at`);
+        WHERE rides.id = ANY(${rideIds}) ${includeIf(filter, sql`AND viewer.status <> 'left'`)}
+        ORDER BY rides.start_at`);
     },
 
-    findRideDetail(rideId, viewerId) {
-      return db.queryOptionalRow(sql`
-        SELECT ${buildRecordColumns(viewerId)}, rides.route_polyline, rides.off_road_ranges,
-          rides.ended_at, rides.cancel_reason, rides.expense_total_minor,
-          viewer.balance_minor AS viewer_balance_minor, ${PARTICIPANTS_COLUMN}
-        FROM rides ${buildViewerJoins(viewerId)}
-        WHERE rides.id = ${rideId}`);
-    },
+    findRideDetail: (rideId, viewerId) => findRideDetail({ rideId, viewerId }),
 
     getRoute(rideId) {
       return db.queryRow(sql`SELECT ${ROUTE_COLUMNS} FROM rides WHERE id = ${rideId}`);

@@ -6,7 +6,7 @@ import type { QueryRunner } from '../queryRunner';
 export function createSessionRepository(db: QueryRunner): SessionRepository {
   return {
     async insertSession(userId, tokenHash, now) {
-      await db.executeStatement(sql`
+      await db.submitStatement(sql`
         INSERT INTO sessions (user_id, token_hash, created_at)
         VALUES (${userId}, ${tokenHash}, ${now})`);
     },
@@ -17,7 +17,7 @@ export function createSessionRepository(db: QueryRunner): SessionRepository {
     },
 
     async deleteSessions(userId, sessionId) {
-      await db.executeStatement(sql`
+      await db.submitStatement(sql`
         DELETE FROM sessions
         WHERE user_id = ${userId} ${includeIf(sessionId, sql`AND id = ${sessionId}`)}`);
     },

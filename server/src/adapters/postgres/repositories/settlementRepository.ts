@@ -19,22 +19,22 @@ export function createSettlementRepository(db: QueryRunner): SettlementRepositor
     },
 
     async upsertSettlement(rideId, { id, ...values }) {
-      await db.executeStatement(sql`
+      await db.submitStatement(sql`
         INSERT INTO settlements ${buildInsertion({ rideId, id, ...values })}
         ON CONFLICT (ride_id, id) DO UPDATE SET ${buildAssignments(values)}`);
     },
 
     async deleteSettlement(rideId, settlementId) {
-      await db.executeStatement(sql`
+      await db.submitStatement(sql`
         DELETE FROM settlements WHERE ride_id = ${rideId} AND id = ${settlementId}`);
     },
 
     async replaceDebts(rideId, debts) {
       const isPlanned = sql`ride_id = ${rideId} AND is_planned`;
-      await db.executeStatement(sql`
+      await db.submitStatement(sql`
         WITH payments AS (UPDATE settlements SET is_planned = false WHERE ${isPlanned} AND paid)
         DELETE FROM settlements WHERE ${isPlanned} AND NOT paid`);
-      await db.executeStatement(sql`
+      await db.submitStatement(sql`
         INSERT INTO settlements (ride_id, ${COLUMNS})
         SELECT ${rideId}, debt.*, false, true FROM json_to_recordset(${JSON.stringify(debts)})
           AS debt (id uuid, "fromUserId" uuid, "toUserId" uuid, "amountMinor" bigint)`);

@@ -5,7 +5,7 @@ import type { QueryRunner } from '../queryRunner';
 export function createSignInCodeRepository(db: QueryRunner): SignInCodeRepository {
   return {
     async replaceCode(phone, codeHash, expiresAt) {
-      await db.executeStatement(sql`
+      await db.submitStatement(sql`
         INSERT INTO sign_in_codes (phone, code_hash, expires_at)
         VALUES (${phone}, ${codeHash}, ${expiresAt})
         ON CONFLICT (phone) DO UPDATE SET
@@ -20,17 +20,17 @@ export function createSignInCodeRepository(db: QueryRunner): SignInCodeRepositor
     },
 
     async recordFailedAttempt(phone) {
-      await db.executeStatement(sql`
+      await db.submitStatement(sql`
         UPDATE sign_in_codes SET failed_attempt_count = failed_attempt_count + 1
         WHERE phone = ${phone}`);
     },
 
     async deleteCode(phone) {
-      await db.executeStatement(sql`DELETE FROM sign_in_codes WHERE phone = ${phone}`);
+      await db.submitStatement(sql`DELETE FROM sign_in_codes WHERE phone = ${phone}`);
     },
 
     async deleteExpiredCodes(now) {
-      await db.executeStatement(sql`DELETE FROM sign_in_codes WHERE expires_at <= ${now}`);
+      await db.submitStatement(sql`DELETE FROM sign_in_codes WHERE expires_at <= ${now}`);
     },
   };
 }

@@ -1,6 +1,11 @@
 import { MAX_PAGE_SIZE } from '@ghatline/domain/common/paging';
 import sql from 'sql-template-tag';
-import type { SosRepository } from '../../../ports/repositories/SosRepository';
+import type {
+  SmsRecipient,
+  SosAlertRecord,
+  SosRepository,
+} from '../../../ports/repositories/SosRepository';
+import { createBatchQuery } from '../batchQuery';
 import { buildAssignments, buildInsertion } from '../fragments';
 import type { QueryRunner } from '../queryRunner';
 import { createSosGroupQueries } from './sosGroupQueries';
@@ -25,6 +30,20 @@ const IS_CONFIRMED = sql`EXISTS (
   SELECT FROM sos_confirmations WHERE alert_id = recipient.alert_id AND user_id = recipient.user_id)`;
 
 export function createSosRepository(db: QueryRunner): SosRepository {
+  const findAlert = createBatchQuery<{ id: string }, SosAlertRecord>(
+    db,
+    sql`id uuid`,
+    sql`${SELECT_ALERTS} WHERE alert.id = key.id`,
+  );
+  const findSmsRecipient = createBatchQuery<{ id: string }, SmsRecipient>(
+    db,
+    sql`id bigint`,
+    sql`
+      SELECT ${RECIPIENT_KEY}, alert_id, coalesce(contact_phone, phone) AS phone, sms_status
+      FROM sos_recipients AS recipient LEFT JOIN users ON users.id = user_id
+      WHERE recipient.id = key.id`,
+  );
+
   return {
     ...createSosGroupQueries(db),
 
@@ -34,7 +53,9 @@ export function createSosRepository(db: QueryRunner): SosRepository {
       return rowCount > 0;
     },
 
-    findAlert: (alertId) => db.queryOptionalRow(sql`${SELECT_ALERTS} WHERE alert.id = ${alertId}`),
+    findAlert: (id) => findAlert({ id }),
+
+    findAlerts: (alertIds) => db.queryRows(sql`${SELECT_ALERTS} WHERE alert.id = ANY(${alertIds})`),
 
     findAlertByToken: (linkToken) =>
       db.queryOptionalRow(sql`${SELECT_ALERTS} WHERE link_token = ${linkToken}`),
@@ -88,19 +109,15 @@ export function createSosRepository(db: QueryRunner): SosRepository {
         FROM sos_recipients AS recipient LEFT JOIN users ON users.id = user_id
         WHERE alert_id = ${alertId} ORDER BY recipient.id`),
 
-    listRecipientKeys: (alertId, statuses) =>
+    listRecipientKeys: (alertIds, statuses) =>
       db.queryRows(sql`
         SELECT ${RECIPIENT_KEY} FROM sos_recipients AS recipient
-        WHERE alert_id = ${alertId} AND sms_status = ANY(${statuses})`),
+        WHERE alert_id = ANY(${alertIds}) AND sms_status = ANY(${statuses})`),
 
-    findSmsRecipient: (recipientId) =>
-      db.queryOptionalRow(sql`
-        SELECT ${RECIPIENT_KEY}, alert_id, coalesce(contact_phone, phone) AS phone, sms_status
-        FROM sos_recipients AS recipient LEFT JOIN users ON users.id = user_id
-        WHERE recipient.id = ${recipientId}`),
+    findSmsRecipient: (id) => findSmsRecipient({ id }),
 
     async setSmsStatus(recipientId, status) {
-      await db.executeStatement(sql`
+      await db.submitStatement(sql`
         UPDATE sos_recipients SET sms_status = ${status} WHERE id = ${recipientId}`);
     },
 
@@ -111,7 +128,7 @@ export function createSosRepository(db: QueryRunner): SosRepository {
         RETURNING ${RECIPIENT_KEY}`),
 
     async saveConfirmation(alertId, userId, respondedAt) {
-      await db.executeStatement(sql`
+      await db.submitStatement(sql`
         INSERT INTO sos_confirmations AS saved ${buildInsertion({ alertId, userId, respondedAt })}
         ON CONFLICT (alert_id, user_id)
           DO UPDATE SET responded_at = coalesce(saved.responded_at, excluded.responded_at)`);

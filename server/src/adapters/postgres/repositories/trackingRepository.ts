@@ -3,7 +3,9 @@ import type { TrackingRepository } from '../../../ports/repositories/TrackingRep
 import type { QueryRunner } from '../queryRunner';
 
 const PARTICIPANTS_WITH_RIDES = sql`ride_participants JOIN rides ON rides.id = ride_id`;
-const IS_CREDITED = sql`state = 'completed' AND status = 'joined' AND NOT is_absent`;
+const IS_PRESENT = sql`status = 'joined' AND NOT is_absent`;
+const IS_CREDITED = sql`state = 'completed' AND ${IS_PRESENT}`;
+const CLEAR_SHARING = sql`UPDATE ride_participants SET sharing = false, last_ping = NULL WHERE sharing`;
 
 export function createTrackingRepository(db: QueryRunner): TrackingRepository {
   return {
@@ -26,17 +28,29 @@ export function createTrackingRepository(db: QueryRunner): TrackingRepository {
     },
 
     async beginSharing(rideId, userId) {
-      await db.executeStatement(sql`
+      await db.submitStatement(sql`
         UPDATE ride_participants SET sharing = true FROM users
         WHERE ride_id = ${rideId} AND user_id = ${userId} AND users.id = user_id
           AND location_sharing AND NOT has_declined_sharing AND NOT has_finished`);
     },
 
-    clearSharing(rideId, userIds) {
-      return db.queryValues(sql`
-        UPDATE ride_participants SET sharing = false, last_ping = NULL
-        WHERE ride_id = ${rideId} AND user_id = ANY(${userIds}) AND sharing
-        RETURNING participant_number`);
+    clearSharing(keys) {
+      const rideIds = keys.map(({ rideId }) => rideId);
+      const userIds = keys.map(({ userId }) => userId);
+      return db.queryRows(sql`
+        ${CLEAR_SHARING} AND (ride_id, user_id) IN (
+          SELECT * FROM unnest(${rideIds}::uuid[], ${userIds}::uuid[]))
+        RETURNING ride_id, user_id, participant_number`);
+    },
+
+    async clearAllSharing(rideIds) {
+      await db.submitStatement(sql`${CLEAR_SHARING} AND ride_id = ANY(${rideIds})`);
+    },
+
+    async markAbsent(rideId, userIds) {
+      await db.submitStatement(sql`
+        UPDATE ride_participants SET is_absent = true
+        WHERE ride_id = ${rideId} AND user_id = ANY(${userIds}) AND status = 'joined'`);
     },
 
     savePings(records) {
@@ -84,10 +98,10 @@ export function createTrackingRepository(db: QueryRunner): TrackingRepository {
         FROM rides WHERE id = ${rideId}`);
     },
 
-    listCreditedRiders(rideId) {
+    listCreditedRiders(rideIds) {
       return db.queryRows(sql`
-        SELECT user_id, distance_km FROM ${PARTICIPANTS_WITH_RIDES}
-        WHERE ride_id = ${rideId} AND ${IS_CREDITED}`);
+        SELECT ride_id, user_id, distance_km FROM ride_participants
+        WHERE ride_id = ANY(${rideIds}) AND ${IS_PRESENT}`);
     },
 
     listCreditedRides(userId) {

@@ -7,14 +7,14 @@ import {
 import { LRUCache } from 'lru-cache';
 import type { ForwardedPing } from '../../../ports/EventBus';
 import type { RateLimit } from '../../../ports/RateLimiter';
-import type { RosterEntry } from '../../../ports/repositories/TrackingRepository';
+import type { LiveRosterEntry } from '../../../ports/repositories/TrackingRepository';
 import type { RiderSocket } from '../../../ports/SocketRegistry';
 import type { Dependencies } from '../../common/Dependencies';
 import { createMessageLimiter } from '../../common/messageLimiter';
 import { createBatcher } from './batcher';
 import { createPingForwarder } from './pingForwarder';
 import { toPositionTuple } from './positionTuple';
-import { createRosterCache, type Roster } from './rosterCache';
+import { createRosterCache, type LiveRoster } from './rosterCache';
 import { createTrackStore } from './trackStore';
 
 /** Far above a phone's 12 a minute, since a weak signal delivers minutes of pings at once. */
@@ -31,11 +31,13 @@ export interface PingRelay {
   close(): Promise<void>;
 }
 
-function isSharing(entry: RosterEntry | undefined): entry is RosterEntry & { sharing: true } {
+function isSharing(
+  entry: LiveRosterEntry | undefined,
+): entry is LiveRosterEntry & { sharing: true } {
   return entry?.rideState === 'active' && entry.sharing;
 }
 
-function createPingError(rideId: string, entry: RosterEntry | undefined): ApiError {
+function createPingError(rideId: string, entry: LiveRosterEntry | undefined): ApiError {
   if (!entry) return new ApiError('NOT_FOUND', `caller has joined no ride with id ${rideId}`);
   return entry.rideState === 'active'
     ? new ApiError('SHARING_OFF', `caller has sharing off in ride ${rideId}`)
@@ -59,7 +61,7 @@ export function createPingRelay(
     max: 50_000,
     memoMethod: () => createMessageLimiter(PING_LIMIT),
   });
-  const previousRosters = new LRUCache<string, Roster>({ max: 1000 });
+  const previousRosters = new LRUCache<string, LiveRoster>({ max: 1000 });
 
   function logFailure(error: unknown): void {
     logger.error({ error }, 'relaying positions failed');
@@ -67,7 +69,7 @@ export function createPingRelay(
 
   function listPositions(
     rideId: string,
-    roster: Roster,
+    roster: LiveRoster,
     userIds: Iterable<string>,
   ): PositionTuple[] {
     const now = timeSource.getCurrentTime();
@@ -80,7 +82,7 @@ export function createPingRelay(
   }
 
   /** A rider who joins while connected has missed the positions of riders who are now silent. */
-  function sendSnapshotToNewRiders(rideId: string, roster: Roster): void {
+  function sendSnapshotToNewRiders(rideId: string, roster: LiveRoster): void {
     const previousRoster = previousRosters.get(rideId);
     previousRosters.set(rideId, roster);
     if (!previousRoster || previousRoster === roster) return;

@@ -1,16 +1,16 @@
 import { MINUTE_MS } from '@ghatline/domain/common/time';
-import type { RosterEntry } from '../../../ports/repositories/TrackingRepository';
+import type { LiveRosterEntry } from '../../../ports/repositories/TrackingRepository';
 import type { Dependencies } from '../../common/Dependencies';
 import { createEventCache } from '../../common/eventCache';
 
 /** A ride's joined riders by user id. */
-export type Roster = Map<string, RosterEntry>;
+export type LiveRoster = Map<string, LiveRosterEntry>;
 
 /** Returns a function whose result reflects every event received before it resolves. */
 export function createRosterCache({
   database,
   eventBus,
-}: Pick<Dependencies, 'database' | 'eventBus'>): (rideId: string) => Promise<Roster> {
+}: Pick<Dependencies, 'database' | 'eventBus'>): (rideId: string) => Promise<LiveRoster> {
   const cache = createEventCache(eventBus, {
     maxEntries: 10_000,
     ttlMs: MINUTE_MS,

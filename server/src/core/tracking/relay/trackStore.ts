@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@ghatline/domain/common/time';
 import { advanceOdometer, type Odometer } from '@ghatline/domain/tracking/distance';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
-import type { ReceivedPing, RosterEntry } from '../../../ports/repositories/TrackingRepository';
+import type { LiveRosterEntry, ReceivedPing } from '../../../ports/repositories/TrackingRepository';
 import type { Dependencies } from '../../common/Dependencies';
 
 const FLUSH_INTERVAL_MS = 2 * SECOND_MS;
@@ -22,8 +22,8 @@ interface Track {
  */
 export interface TrackStore {
   /** Only the instance that received a ping from the phone (`isLocal`) saves it. */
-  recordPing(rideId: string, entry: RosterEntry, ping: ReceivedPing, isLocal: boolean): void;
-  getLastPing(rideId: string, entry: RosterEntry): ReceivedPing | null;
+  recordPing(rideId: string, entry: LiveRosterEntry, ping: ReceivedPing, isLocal: boolean): void;
+  getLastPing(rideId: string, entry: LiveRosterEntry): ReceivedPing | null;
   erasePosition(rideId: string, userId: string): void;
   deleteRide(rideId: string): void;
   /** Makes the database the source again, after events may have been missed. */

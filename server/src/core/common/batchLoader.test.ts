@@ -23,3 +23,13 @@ test('calls during a load share the next one, even if that load fails', async ()
   assert.deepEqual(await Promise.all(laterValues), [20, 30]);
   assert.deepEqual(batches, [[1], [2, 3]]);
 });
+
+test('a load that never settles does not block later calls', async () => {
+  const loadValue = createBatchLoader((keys: number[]) =>
+    keys.includes(1) ? new Promise(() => undefined) : Promise.resolve(keys),
+  );
+
+  void loadValue(1);
+  await setImmediate();
+  assert.equal(await loadValue(2), 2);
+});

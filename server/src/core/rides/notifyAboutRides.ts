@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { isRideExpired } from '@ghatline/domain/rides/schedule';
 import type { RideHeader } from '@ghatline/domain/rides/schemas';
 import type { Transaction } from '../../ports/Database';
@@ -7,8 +8,9 @@ import { type RideSmsKey, scheduleSmsFallback } from './smsFallback';
 
 export interface RideNotification extends Pick<
   NotificationDraft,
-  'kind' | 'title' | 'body' | 'groupKey' | 'idempotencyKey'
+  'userIds' | 'kind' | 'title' | 'body' | 'groupKey' | 'batchId'
 > {
+  ride: RideHeader;
   /** The default is the ride's own screen. */
   path?: string;
   /** The riders whom the text names. */
@@ -18,14 +20,17 @@ export interface RideNotification extends Pick<
 }
 
 /** Nobody is told about a ride that has expired: it has left their lists. */
-export async function notifyAboutRide(
+export async function notifyAboutRides(
   transaction: Transaction,
-  ride: RideHeader,
-  userIds: string[],
-  { path = `/ride/${ride.id}`, quotedUserIds = [], smsKey, ...text }: RideNotification,
+  ...notifications: RideNotification[]
 ): Promise<void> {
-  if (isRideExpired(ride, transaction.now)) return;
-  const subjectIds = [ride.id, ...(ride.clubId ? [ride.clubId] : []), ...quotedUserIds];
-  const batchId = await notifyUsers(transaction, userIds, { ...text, path, subjectIds });
-  if (batchId && smsKey) scheduleSmsFallback(transaction, { rideId: ride.id, batchId, smsKey });
+  const drafts: NotificationDraft[] = [];
+  for (const { ride, quotedUserIds = [], smsKey, ...fields } of notifications) {
+    if (fields.userIds.length === 0 || isRideExpired(ride, transaction.now)) continue;
+    const { batchId = randomUUID(), path = `/ride/${ride.id}` } = fields;
+    const subjectIds = [ride.id, ...(ride.clubId ? [ride.clubId] : []), ...quotedUserIds];
+    drafts.push({ ...fields, batchId, path, subjectIds });
+    if (smsKey) scheduleSmsFallback(transaction, { rideId: ride.id, batchId, smsKey });
+  }
+  await notifyUsers(transaction, ...drafts);
 }

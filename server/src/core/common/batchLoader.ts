@@ -1,3 +1,14 @@
+/** Keeps a load that has stalled from delaying the calls behind it. */
+const MAX_WAIT_MS = 50;
+
+function waitForLoad(load: Promise<unknown>): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, MAX_WAIT_MS);
+    const finishWaiting = (): void => resolve(clearTimeout(timer));
+    load.then(finishWaiting, finishWaiting);
+  });
+}
+
 /**
  * Returns a function that loads one value. Calls that arrive during a load share the next one, so
  * each result is read after its call. `loadValues` returns one value for each key, in order.
@@ -15,7 +26,7 @@ export function createBatchLoader<Key, Value>(
         nextBatch = null;
         return loadValues(keys);
       });
-      previousLoad = values.catch(() => undefined);
+      previousLoad = waitForLoad(values);
       nextBatch = { keys, values };
     }
     const index = nextBatch.keys.push(key) - 1;
