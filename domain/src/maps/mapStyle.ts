@@ -4,14 +4,20 @@ import type {
   StyleSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 import { MAP_COLORS, type MapColors, type MapTheme } from './mapColors';
-import { MAX_TILE_ZOOM, SHAPE_LAYERS, type ShapeLayer, type ZoomStops } from './mapLayers';
+import {
+  MAX_TILE_ZOOM,
+  REGIONAL_ZOOM,
+  SHAPE_LAYERS,
+  type ShapeLayer,
+  type ZoomStops,
+} from './mapLayers';
 
 export const BASE_SOURCE_ID = 'base';
 /** Lines that are inserted before this layer lie above the roads and below all labels. */
 export const FIRST_LABEL_LAYER_ID = 'roadLabels';
 
 /** The style has no `glyphs`, so MapLibre draws labels with the page's own CSS font families. */
-const LABEL_FONT_FAMILIES = ['Inter_500Medium', 'system-ui'];
+const LABEL_FONT_FAMILIES = ['Inter_500Medium', 'Inter', 'system-ui'];
 
 interface MapStyleOptions {
   theme: MapTheme;
@@ -90,7 +96,7 @@ function buildPlaceAndLabelLayers(colors: MapColors): LayerSpecification[] {
       filter: ['has', 'name'],
       layout: {
         ...text,
-        'text-size': 11,
+        'text-size': ['step', ['zoom'], 11, REGIONAL_ZOOM, 12],
         'text-padding': 2,
         'text-variable-anchor': [
           'bottom',

@@ -2,7 +2,6 @@ import { formatKilometres, formatTime } from '@ghatline/domain/common/format';
 import { MINUTE_MS } from '@ghatline/domain/common/time';
 import type { Ride } from '@ghatline/domain/rides/schemas';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { getServerTimeMs } from '../../../api/serverClock';
 import { Text } from '../../../components/Text';
 import type { GuidedRoute } from '../../guidance/core/guidedRoute';
@@ -47,14 +46,9 @@ export function TripSummary({ ride, route }: { ride: Ride; route: GuidedRoute })
         </Text>
       )}
       {leg && nextStop && (
-        <View className="flex-row">
-          <Text {...DETAIL_PROPS} className="shrink">
-            Next stop {nextStop.label}
-          </Text>
-          <Text {...DETAIL_PROPS} className="shrink-0">
-            , {formatKilometres(calculateDistanceAhead(progress, leg.endKm))}
-          </Text>
-        </View>
+        <Text {...DETAIL_PROPS}>
+          {formatKilometres(calculateDistanceAhead(progress, leg.endKm))} to {nextStop.label}
+        </Text>
       )}
     </>
   );

@@ -19,12 +19,26 @@ import { LiveRide } from '../components/LiveRide';
 /** With larger text, the panels would cover the map and its controls. */
 const MAX_FONT_SCALES = { regular: 1.3, compact: 1.15 };
 
+const NOT_STARTED_TEXTS = {
+  title: 'This ride hasn’t started',
+  message: 'The live map opens two hours before you set off.',
+};
+const NOT_JOINED_TEXTS = {
+  title: 'You’re not on this ride',
+  message: 'Only riders who have joined can see the live map.',
+};
+
 const SKELETON = (
   <SkeletonGroup className="flex-1 gap-3">
     <Skeleton className="h-36 rounded-2xl" />
     <Skeleton className="flex-1 rounded-2xl" />
-    <Skeleton className="h-7 w-2/5" />
-    <Skeleton className="h-4 w-3/5" />
+    <View className="flex-row items-center gap-3">
+      <View className="flex-1 gap-3">
+        <Skeleton className="h-7 w-3/5" />
+        <Skeleton className="h-4 w-4/5" />
+      </View>
+      <Skeleton className="h-14 w-32 rounded-xl" />
+    </View>
     <View className="flex-row gap-3">
       <Skeleton className="h-14 flex-1 rounded-xl" />
       <Skeleton className="h-14 w-32 rounded-xl" />
@@ -58,8 +72,7 @@ export function LiveRideScreen(): ReactNode {
           !hasEnded && (
             <EmptyState
               icon={NavigationOff}
-              title={hasJoinedRide(ride) ? 'This ride hasn’t started' : 'You’re not on this ride'}
-              message="The live map is for a ride’s own riders, from two hours before it sets off."
+              {...(hasJoinedRide(ride) ? NOT_STARTED_TEXTS : NOT_JOINED_TEXTS)}
             >
               <Button label="See the ride" onPress={showRideDetail} />
             </EmptyState>

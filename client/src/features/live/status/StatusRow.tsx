@@ -32,7 +32,12 @@ export function StatusRow({
       <View className="w-[52px] items-center">
         <Icon icon={icon} size={24} color={iconColor} />
       </View>
-      <Text variant={isCompact ? 'small' : 'body'} weight="medium" className="flex-1">
+      <Text
+        variant={isCompact ? 'small' : 'body'}
+        weight="medium"
+        maxFontSizeMultiplier={1.15}
+        className="flex-1 py-1"
+      >
         {text}
       </Text>
       {children}
