@@ -50,10 +50,14 @@ defineScene('sos-countdown', {
       const nowMs = performance.now();
       const startTimer = window.setTimeout;
       performance.now = () => nowMs;
-      window.setTimeout = (handler, delayMs) => (delayMs > 500 ? 0 : startTimer(handler, delayMs));
+      window.setTimeout = (handler, delayMs) => (delayMs > 2500 ? 0 : startTimer(handler, delayMs));
     });
     await startCountdown(page);
-    await page.getByText('Sending SOS').waitFor();
+    await page.getByText('Sending in 3 seconds').waitFor();
+    await page.evaluate(() => {
+      const nowMs = performance.now() + 2900;
+      performance.now = () => nowMs;
+    });
   },
 });
 
@@ -147,6 +151,15 @@ defineScreen(
   },
   ['long-content'],
 );
+defineScene('sos-page-responding', {
+  path: '/profile',
+  async prepare(context) {
+    const { alertId } = await sendDemoAlert(context.server);
+    await context.api.respondToSosAlert({ alertId });
+    await openSosPage(context, alertId);
+    await context.page.locator('.marker').waitFor();
+  },
+});
 defineScene('sos-page-no-location', {
   login: null,
   path: '/sign-in',
@@ -191,8 +204,17 @@ defineScreen(
 );
 
 defineScreen('roadside', {
-  async path({ api }) {
-    await api.createRoadsideRequest({ clubId, ...POSITION, issue: 'puncture' });
+  async path({ api, server }) {
+    for (const [issue, status] of [
+      ['fuel', 'closed'],
+      ['breakdown', 'assigned'],
+      ['puncture', 'open'],
+    ]) {
+      const { id } = await api.createRoadsideRequest({ clubId, ...POSITION, issue });
+      await server.db.executeStatement(
+        sql`UPDATE roadside_requests SET status = ${status} WHERE id = ${id}`,
+      );
+    }
     return roadsidePath;
   },
 });

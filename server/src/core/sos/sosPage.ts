@@ -23,7 +23,7 @@ import { LIVE_PAGE_TEMPLATES } from './sosPageTemplates';
 
 const UNKNOWN_LINK_VIEW = {
   title: 'This link doesn’t work',
-  message: `Check that you opened the whole link from the SMS. In an emergency, call ${EMERGENCY_NUMBER}.`,
+  message: 'Check that you opened the whole link from the SMS, or call the rider who sent it.',
   callNumber: EMERGENCY_NUMBER,
 };
 

@@ -73,6 +73,7 @@ export function RoadsideScreen(): ReactNode {
         skeleton={
           <>
             <Skeleton className="h-36 rounded-2xl" />
+            <Skeleton className="mt-2 h-4 w-1/3" />
             <ListSkeleton rowCount={2} leading="tile" isInCard />
           </>
         }

@@ -1,7 +1,9 @@
 import { formatPhone } from '@ghatline/domain/auth/phone';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../../components/Avatar';
 import type { LabelledAction } from '../../../components/Button';
+import { IconTile } from '../../../components/IconTile';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -26,7 +28,12 @@ export function AudienceSection({ action }: { action?: LabelledAction }): ReactN
           />
         ))}
         {group.riderCount + contacts.length === 0 && (
-          <ListRow title="Nobody yet" subtitle="Add a contact, or join a ride or a club." />
+          <ListRow
+            leading={<IconTile icon={UserPlus} tone="amber" isRound />}
+            title="Nobody yet"
+            subtitle="Add a contact or join a club"
+            onPress={action?.onPress}
+          />
         )}
       </ListCard>
     </>

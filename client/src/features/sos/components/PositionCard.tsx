@@ -6,11 +6,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
+import { MaxFontScaleContext } from '../../../components/MaxFontScaleContext';
 import { Pill } from '../../../components/Pill';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { MapMarker } from '../../maps/components/MapMarker';
 import { MapView } from '../../maps/components/MapView';
 import { useHasStreets } from '../../maps/hooks/useHasStreets';
+
+/** A long place name must fit beside the pill without breaking inside a word. */
+const MAX_FONT_SCALE = 1.4;
+const DOT_BOXES = [{ x: 0, y: 0, width: 28, height: 28 }];
 
 const MARKER = (
   <View className="h-24 w-24 items-center justify-center">
@@ -45,20 +50,24 @@ export function PositionCard({
         camera={{ center, zoom }}
         className={isExpanded ? 'min-h-32 grow' : 'h-36'}
       >
-        <MapMarker coordinate={center}>{MARKER}</MapMarker>
+        <MapMarker coordinate={center} zIndex={1} reservedBoxes={DOT_BOXES}>
+          {MARKER}
+        </MapMarker>
       </MapView>
       <View className="px-4 py-1">
-        <ListRow
-          title={title}
-          subtitle={subtitle}
-          trailing={
-            isLive ? (
-              <Pill label="Live" tone="green" />
-            ) : (
-              <Pill label={formatFixAge(fixAt, nowMs)} tone="amber" icon={Clock} />
-            )
-          }
-        />
+        <MaxFontScaleContext value={MAX_FONT_SCALE}>
+          <ListRow
+            title={title}
+            subtitle={subtitle}
+            trailing={
+              isLive ? (
+                <Pill label="Live" tone="green" />
+              ) : (
+                <Pill label={formatFixAge(fixAt, nowMs)} tone="amber" icon={Clock} />
+              )
+            }
+          />
+        </MaxFontScaleContext>
       </View>
     </Card>
   );

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { interceptAndroidBack } from '../../../platform/interceptAndroidBack';
 import { AudienceSection } from '../components/AudienceSection';
 import { EmergencyCallButton } from '../components/EmergencyCallButton';
@@ -31,6 +32,7 @@ function CountdownDial({ endMs, remainingSeconds }: Countdown): ReactNode {
 export function CountdownOverlay({ countdown }: { countdown: Countdown }): ReactNode {
   const { isHeld, remainingSeconds } = countdown;
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompactScreen();
   const overlayRef = useRef<View>(null);
 
   useEffect(() => {
@@ -62,7 +64,7 @@ export function CountdownOverlay({ countdown }: { countdown: Countdown }): React
         <View className="py-3">
           <CountdownDial {...countdown} />
         </View>
-        <AudienceSection />
+        {!isCompact && <AudienceSection />}
       </ScrollView>
       <View className="gap-3 border-t border-border px-4 py-3">
         <EmergencyCallButton />

@@ -4,6 +4,7 @@ import type { SosAlert } from '@ghatline/domain/sos/schemas';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { type ReactNode, useEffect } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
+import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { CardSkeleton } from '../../../components/feedback/CardSkeleton';
 import { QueryView } from '../../../components/feedback/QueryView';
@@ -11,6 +12,7 @@ import { useIsOnline } from '../../../components/feedback/useIsOnline';
 import { Screen } from '../../../components/layout/Screen';
 import { ListRow } from '../../../components/ListRow';
 import { useServerTime } from '../../../hooks/useServerTime';
+import { usePorts } from '../../../ports/Ports';
 import { AlertHeader } from '../components/AlertHeader';
 import { PositionCard } from '../components/PositionCard';
 import { RespondersSection } from '../components/RespondersSection';
@@ -18,6 +20,7 @@ import { ActiveAlertActions } from './ActiveAlertActions';
 import { ComposerSection } from './ComposerSection';
 import { LocationAccessBanner } from './LocationAccessBanner';
 import { RecipientsSection } from './RecipientsSection';
+import { composeSosMessage } from './sosControls';
 import { applyServerAlert, type OwnAlert } from './sosStore';
 
 /** Polled, so that the confirmations of a large club cost one request and not one event each. */
@@ -49,6 +52,7 @@ function DeliveredAlert({ alert }: { alert: SosAlert }): ReactNode {
 }
 
 export function ActiveAlertView({ id: alertId, raisedAt, isDelivered, fix }: OwnAlert): ReactNode {
+  const ports = usePorts();
   const isOnline = useIsOnline();
   const nowMs = useServerTime();
   const alertQuery = useApiQuery(
@@ -76,6 +80,12 @@ export function ActiveAlertView({ id: alertId, raisedAt, isDelivered, fix }: Own
       footer={<ActiveAlertActions raisedAt={raisedAt} />}
     >
       <LocationAccessBanner />
+      {isDelivered && !isOnline && (
+        <Banner
+          message="Your location has stopped updating"
+          action={{ label: 'Send an SMS', onPress: () => composeSosMessage(ports) }}
+        />
+      )}
       {isDelivered && (
         <QueryView query={alertQuery} skeleton={<CardSkeleton />}>
           {(alert) => <DeliveredAlert alert={alert} />}

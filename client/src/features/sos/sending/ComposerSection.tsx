@@ -1,6 +1,7 @@
 import { formatPhone } from '@ghatline/domain/auth/phone';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -47,9 +48,11 @@ export function ComposerSection({ fix }: Pick<OwnAlert, 'fix'>): ReactNode {
           variant="danger"
           onPress={() => composeSosMessage(ports)}
         />
-        <Text variant="small" selectable>
-          {buildComposerText(user.name, fix, nowMs)}
-        </Text>
+        <View className="rounded-xl rounded-br-sm bg-neutral-fill px-3 py-2">
+          <Text variant="small" color="neutral-text" selectable>
+            {buildComposerText(user.name, fix, nowMs)}
+          </Text>
+        </View>
       </Card>
       {people.length > 0 && (
         <ListCard>

@@ -8,9 +8,11 @@ import type { GestureResponderEvent } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
+import { Skeleton } from '../../../components/feedback/Skeleton';
 import { showErrorToast } from '../../../components/feedback/toastStore';
 import { Icon } from '../../../components/Icon';
 import { IconText } from '../../../components/IconText';
+import { IconTile } from '../../../components/IconTile';
 import { Screen } from '../../../components/layout/Screen';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
@@ -37,7 +39,14 @@ function AudiencePreview(): ReactNode {
       />
     );
   }
-  if (!error) return <ListSkeleton rowCount={3} isInCard />;
+  if (!error) {
+    return (
+      <>
+        <Skeleton className="mt-2 h-4 w-1/2" />
+        <ListSkeleton rowCount={3} isInCard />
+      </>
+    );
+  }
   return (
     <Banner
       message="Couldn’t load your contacts. You can still send an SOS."
@@ -57,7 +66,7 @@ export function HoldToSendView(): ReactNode {
   return (
     <Screen title="SOS" navigation="close" footer={<EmergencyCallButton />}>
       <Text color="muted" maxFontSizeMultiplier={1.3} className="text-center">
-        Hold the button for 5 seconds
+        Hold for 5 seconds
       </Text>
       <HoldTouchable
         aria-label="Hold to send SOS"
@@ -86,7 +95,7 @@ export function HoldToSendView(): ReactNode {
       <AudiencePreview />
       <Card padding="rows">
         <ListRow
-          icon={Phone}
+          leading={<IconTile icon={Phone} isRound />}
           title={`Call ${NATIONAL_HIGHWAY_HELPLINE}`}
           subtitle="National highway helpline"
           onPress={() => callNumber(NATIONAL_HIGHWAY_HELPLINE)}

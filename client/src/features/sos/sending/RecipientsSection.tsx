@@ -70,7 +70,7 @@ export function RecipientsSection({ alert }: { alert: SosAlert }): ReactNode {
             key={id}
             leading={<Avatar id={userId ?? phone ?? id} name={name} photoUrl={photoUrl} />}
             title={name}
-            subtitle={phone ? formatPhone(phone) : 'Rider · not seen yet'}
+            subtitle={phone ? formatPhone(phone) : 'Hasn’t seen it yet'}
             trailing={<Pill {...STATUS_PILLS[status]} />}
           />
         ))}
