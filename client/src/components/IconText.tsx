@@ -6,6 +6,9 @@ import type { ColorToken } from '../theme/colors';
 import { Icon } from './Icon';
 import { Text, type TextVariant } from './Text';
 
+/** A zero-width space, which centres the icon on the first line at any text size. */
+const LINE_STRUT = '\u200b';
+
 interface IconTextProps {
   icon: LucideIcon;
   children: ReactNode;
@@ -24,9 +27,18 @@ export function IconText({
   className,
   ...textProps
 }: IconTextProps): ReactNode {
+  const canWrap = textProps.numberOfLines !== 1;
+  const iconElement = <Icon icon={icon} size={16} color={iconColor} />;
   return (
     <View className={joinClassNames('flex-row items-center gap-2', className)}>
-      <Icon icon={icon} size={16} color={iconColor} />
+      {canWrap ? (
+        <View aria-hidden className="flex-row items-center self-start">
+          {iconElement}
+          <Text variant={variant}>{LINE_STRUT}</Text>
+        </View>
+      ) : (
+        iconElement
+      )}
       <Text variant={variant} color={color} className="shrink" {...textProps} />
     </View>
   );

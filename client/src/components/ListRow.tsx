@@ -15,6 +15,8 @@ export interface ListRowContent {
   icon?: LucideIcon;
   iconColor?: ColorToken;
   leading?: ReactNode;
+  /** Limits the title and the subtitle, for names that riders wrote. */
+  numberOfLines?: number;
 }
 
 interface ListRowProps extends ListRowContent {
@@ -35,6 +37,7 @@ export function ListRow({
   icon,
   iconColor = 'muted',
   leading,
+  numberOfLines,
   value,
   trailing,
   action,
@@ -54,7 +57,7 @@ export function ListRow({
             <Text
               variant="label"
               color={isDestructive ? 'danger-text' : 'foreground'}
-              numberOfLines={4}
+              numberOfLines={numberOfLines ?? 4}
               className="shrink"
             >
               {title}
@@ -63,7 +66,7 @@ export function ListRow({
           </View>
           {typeof subtitle === 'string'
             ? subtitle !== '' && (
-                <Text variant="small" color="muted">
+                <Text variant="small" color="muted" numberOfLines={numberOfLines}>
                   {subtitle}
                 </Text>
               )

@@ -16,11 +16,17 @@ export function SectionHeader({ title, detail, action }: SectionHeaderProps): Re
         {title}
       </Text>
       {detail !== undefined && (
-        <Text variant="small" color="muted" numberOfLines={1} className="max-w-[50%]">
+        <Text
+          variant="small"
+          color="muted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          className="max-w-[50%]"
+        >
           {detail}
         </Text>
       )}
-      {action && <Button variant="text" className="-my-3" {...action} />}
+      {action && <Button variant="text" className="-my-3 !justify-end" {...action} />}
     </View>
   );
 }

@@ -33,7 +33,7 @@ export function SegmentedTabs<Value extends string>({
             <Text
               variant="smallLabel"
               color={isSelected ? 'primary' : 'muted'}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={1.3}
               className="text-center"
             >
               {tab.label}

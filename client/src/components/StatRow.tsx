@@ -9,19 +9,23 @@ interface StatRowProps {
 }
 
 export function StatRow({ stats }: StatRowProps): ReactNode {
-  const widthClass = useIsCompactScreen() ? 'flex-auto' : 'flex-1';
+  const isCompact = useIsCompactScreen();
   return (
     <View className="flex-row">
       {stats.map(({ label, value }, index) => (
         <View
           key={label}
           accessible
-          className={joinClassNames(widthClass, 'px-1', index > 0 && 'border-l border-border')}
+          className={joinClassNames(
+            'flex-auto px-1',
+            !isCompact && 'min-w-[25%]',
+            index > 0 && 'border-l border-border',
+          )}
         >
           <Text
             variant="subheading"
             weight="bold"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={isCompact ? 1.15 : 1.3}
             className="text-center"
           >
             {value}

@@ -16,18 +16,18 @@ const WEIGHT_CLASSES = {
   bold: 'font-bold',
 };
 
-// Large type is already legible, so it grows less than body text with the system's text size.
+// Larger type grows less with the system's text size, so that long words fit a phone's width.
 const VARIANTS = {
   countdown: { fontSize: 96, lineHeight: 112, weight: 'bold', maxScale: 1 },
   display: { fontSize: 30, lineHeight: 36, weight: 'bold', maxScale: 1.4 },
-  title: { fontSize: 24, lineHeight: 32, weight: 'bold', maxScale: 1.6 },
-  heading: { fontSize: 20, lineHeight: 28, weight: 'bold', maxScale: 1.8 },
-  subheading: { fontSize: 18, lineHeight: 24, weight: 'semibold', maxScale: 2 },
-  label: { fontSize: 16, lineHeight: 24, weight: 'semibold', maxScale: 2 },
-  body: { fontSize: 16, lineHeight: 24, weight: 'regular', maxScale: 2 },
-  smallLabel: { fontSize: 14, lineHeight: 20, weight: 'semibold', maxScale: 2 },
-  small: { fontSize: 14, lineHeight: 20, weight: 'regular', maxScale: 2 },
-  caption: { fontSize: 12, lineHeight: 16, weight: 'regular', maxScale: 2 },
+  title: { fontSize: 24, lineHeight: 32, weight: 'bold', maxScale: 1.5 },
+  heading: { fontSize: 20, lineHeight: 28, weight: 'bold', maxScale: 1.6 },
+  subheading: { fontSize: 18, lineHeight: 24, weight: 'semibold', maxScale: 1.6 },
+  label: { fontSize: 16, lineHeight: 24, weight: 'semibold', maxScale: 1.6 },
+  body: { fontSize: 16, lineHeight: 24, weight: 'regular', maxScale: 1.75 },
+  smallLabel: { fontSize: 14, lineHeight: 20, weight: 'semibold', maxScale: 1.7 },
+  small: { fontSize: 14, lineHeight: 20, weight: 'regular', maxScale: 1.7 },
+  caption: { fontSize: 12, lineHeight: 16, weight: 'regular', maxScale: 1.8 },
 } as const;
 
 const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };

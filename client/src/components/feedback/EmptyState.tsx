@@ -34,13 +34,7 @@ export function EmptyState({
         </View>
       )}
       <View className="w-full max-w-sm gap-1">
-        <Text
-          role="heading"
-          aria-level={2}
-          variant="heading"
-          maxFontSizeMultiplier={1.6}
-          className="text-center"
-        >
+        <Text role="heading" aria-level={2} variant="heading" className="text-center">
           {title}
         </Text>
         {message !== undefined && (

@@ -7,7 +7,7 @@ import { SkeletonGroup } from './SkeletonGroup';
 const LEADING_CLASSES = {
   circle: 'h-10 w-10 rounded-full',
   tile: 'h-10 w-10 rounded-xl',
-  thumbnail: 'h-12 w-16 rounded-xl',
+  thumbnail: 'h-14 w-16 rounded-xl',
 };
 
 interface RowSkeletonProps {
@@ -21,7 +21,7 @@ interface ListSkeletonProps extends RowSkeletonProps {
 
 export function RowSkeleton({ leading = 'circle' }: RowSkeletonProps): ReactNode {
   return (
-    <View className="h-16 flex-row items-center gap-3">
+    <View className="min-h-16 flex-row items-center gap-3 py-2.5">
       <Skeleton className={LEADING_CLASSES[leading]} />
       <View className="flex-1 gap-2">
         <Skeleton className="h-4 w-3/5" />

@@ -36,6 +36,7 @@ export function Chip({
         variant="small"
         weight={isSelected ? 'semibold' : 'medium'}
         color={color}
+        maxFontSizeMultiplier={1.4}
         className="shrink text-center"
       >
         {label}

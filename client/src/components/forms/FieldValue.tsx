@@ -36,7 +36,12 @@ export function FieldValue({
     >
       {leading}
       <View className="flex-1">
-        <Text variant="caption" color="input-muted" numberOfLines={1}>
+        <Text
+          variant="caption"
+          color="input-muted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={isCompact ? 1.2 : undefined}
+        >
           {label}
         </Text>
         <Text
@@ -44,6 +49,7 @@ export function FieldValue({
           weight={value ? 'medium' : 'regular'}
           color={value ? 'foreground' : 'input-muted'}
           numberOfLines={1}
+          maxFontSizeMultiplier={isCompact ? 1.3 : 1.6}
         >
           {value || placeholder}
         </Text>

@@ -27,6 +27,7 @@ export function RadioGroup<Value>({
                 title={option.label}
                 subtitle={option.description}
                 leading={option.leading}
+                numberOfLines={option.leading ? 2 : undefined}
                 icon={option.icon}
                 iconColor={isChecked ? 'primary' : 'muted'}
                 trailing={

@@ -17,6 +17,7 @@ export function SearchField(fieldProps: SearchFieldProps): ReactNode {
       isLabelHidden
       isCompact
       placeholder={label}
+      maxFontSizeMultiplier={1.3}
       autoCorrect={false}
       autoComplete="off"
       enterKeyHint="search"

@@ -9,10 +9,15 @@ import {
 } from 'react';
 import { Pressable, TextInput, type TextInputProps, View } from 'react-native';
 import { joinClassNames } from '../../theme/classNames';
+import { getFontStyle } from '../../theme/fontStyle';
 import { useThemeColor } from '../../theme/useThemeColor';
+import { MaxFontScaleContext } from '../MaxFontScaleContext';
 import { SheetStatusContext } from '../sheets/SheetStatusContext';
 import { Text } from '../Text';
 import { FieldMessage, type FieldMessageProps } from './FieldMessage';
+
+const FONT_METRICS = { fontSize: 16, lineHeight: 24 };
+const MAX_FONT_SCALE = 1.6;
 
 export interface TextFieldProps extends TextInputProps, FieldMessageProps {
   label: string;
@@ -37,6 +42,7 @@ export function TextField({
   className,
   ref,
   autoFocus = false,
+  maxFontSizeMultiplier,
   onFocus,
   onBlur,
   ...inputProps
@@ -47,6 +53,11 @@ export function TextField({
   const cursorColor = useThemeColor('primary');
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
   const validBorderClass = isFocused ? 'border-primary' : 'border-input-border';
+  const maxScale = Math.min(
+    maxFontSizeMultiplier ?? MAX_FONT_SCALE,
+    useContext(MaxFontScaleContext),
+  );
+  const fontStyle = getFontStyle(FONT_METRICS, maxScale);
 
   // In a sheet, focus waits for the modal: before that Android shows no keyboard, and a browser
   // hands the focus back to whatever opened the previous sheet.
@@ -89,12 +100,16 @@ export function TextField({
             aria-invalid={Boolean(error)}
             placeholderTextColor={placeholderColor}
             cursorColor={cursorColor}
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={maxScale}
+            // iOS draws the text of a single-line input off centre when it has a `lineHeight`.
+            style={inputProps.multiline ? fontStyle : { fontSize: fontStyle.fontSize }}
             textAlignVertical={inputProps.multiline ? 'top' : 'center'}
             className={joinClassNames(
-              'p-0 text-[1rem] text-foreground',
+              'p-0 text-foreground',
               inputProps.value ? 'font-medium' : 'font-regular',
-              inputProps.multiline ? 'mt-0.5 min-h-20' : 'min-h-6',
+              inputProps.multiline
+                ? 'mt-0.5 max-h-60 min-h-20 web:[field-sizing:content]'
+                : 'min-h-6',
             )}
             onFocus={(event) => {
               setIsFocused(true);

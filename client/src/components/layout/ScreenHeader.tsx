@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorToken } from '../../theme/colors';
 import { IconButton } from '../IconButton';
+import { MaxFontScaleContext } from '../MaxFontScaleContext';
 import { Text } from '../Text';
 import { useGoBack } from './useGoBack';
 
@@ -15,6 +16,7 @@ const NAVIGATION_BUTTONS = {
 
 /** The header does not scroll, so its text grows less than the content's. */
 const MAX_FONT_SCALE = 1.4;
+const MAX_ACTION_FONT_SCALE = 1.25;
 
 export interface ScreenHeaderProps {
   title?: string;
@@ -75,7 +77,9 @@ export function ScreenHeader({
           </Text>
         )}
       </View>
-      <View className="flex-row items-center gap-1">{actions}</View>
+      <View className="flex-row items-center gap-1">
+        <MaxFontScaleContext value={MAX_ACTION_FONT_SCALE}>{actions}</MaxFontScaleContext>
+      </View>
     </View>
   );
 }

@@ -3,9 +3,13 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { GestureRoot } from '../layout/GestureRoot';
+import { MaxFontScaleContext } from '../MaxFontScaleContext';
 import { SheetModal } from './SheetModal';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 import { useSheetPresentation } from './useSheetPresentation';
+
+/** Keeps the content's text smaller than the sheet's title. */
+const MAX_FONT_SCALE = 1.5;
 
 export interface SheetProps extends SheetPanelProps {
   isOpen: boolean;
@@ -21,7 +25,9 @@ export function Sheet({ isOpen, onDismissed, ...panelProps }: SheetProps): React
     <GestureRoot>
       {/* The keyboard shrinks the sheet's container, so a plain TextInput works inside it. */}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <SheetPanel {...panelProps} />
+        <MaxFontScaleContext value={MAX_FONT_SCALE}>
+          <SheetPanel {...panelProps} />
+        </MaxFontScaleContext>
       </KeyboardAvoidingView>
     </GestureRoot>
   );

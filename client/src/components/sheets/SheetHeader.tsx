@@ -28,7 +28,7 @@ export function SheetHeader({
       <View className="h-1 w-10 self-center rounded-full bg-input-border" />
       <View className="flex-row items-center gap-3">
         {leading}
-        <View className="flex-1">
+        <View className="flex-1 py-1.5">
           <Text
             role="heading"
             variant="heading"
@@ -38,7 +38,12 @@ export function SheetHeader({
             {title}
           </Text>
           {Boolean(subtitle) && (
-            <Text variant="small" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <Text
+              variant="small"
+              color="muted"
+              numberOfLines={3}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {subtitle}
             </Text>
           )}

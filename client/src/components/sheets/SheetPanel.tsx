@@ -3,8 +3,10 @@ import { type ReactNode, useRef, useState } from 'react';
 import { Pressable, type ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { ToastHost } from '../feedback/ToastHost';
 import { useRevealFocusedInput } from '../layout/useRevealFocusedInput';
+import { SheetFooter } from './SheetFooter';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 
 const ANIMATION_CONFIG = { duration: 200 };
@@ -45,6 +47,7 @@ export function SheetPanel({
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
   const sheetHeight = Math.max(1, Math.ceil(headerHeight + contentHeight + footerHeight));
+  const [viewport, handleViewportLayout] = useMeasuredSize();
 
   function closeSheet(): void {
     if (isCloseGuarded) onClose();
@@ -81,14 +84,14 @@ export function SheetPanel({
             <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
               <SheetHeader {...headerProps} onClose={closeSheet} />
             </View>
-            <View className="flex-1">
+            <View className="flex-1" onLayout={handleViewportLayout}>
               <BottomSheetScrollView
                 ref={scrollRef}
                 {...revealInputProps}
                 keyboardShouldPersistTaps="handled"
               >
                 <View
-                  className="gap-3 px-4 pb-3"
+                  className={footer ? 'gap-3 px-4 pb-1' : 'gap-3 px-4 pb-3'}
                   onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
                 >
                   {children}
@@ -99,7 +102,11 @@ export function SheetPanel({
               style={{ paddingBottom: insets.bottom }}
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             >
-              {Boolean(footer) && <View className="gap-3 px-4 pb-3 pt-1">{footer}</View>}
+              {Boolean(footer) && (
+                <SheetFooter overflowHeight={contentHeight - (viewport?.height ?? Infinity)}>
+                  {footer}
+                </SheetFooter>
+              )}
             </View>
           </View>
         </BottomSheet>

@@ -1,6 +1,8 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { type GestureResponderEvent, Pressable, ScrollView, View } from 'react-native';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { ToastHost } from '../feedback/ToastHost';
+import { SheetFooter } from './SheetFooter';
 import { SheetHeader } from './SheetHeader';
 import type { SheetPanelProps } from './SheetPanel';
 
@@ -22,6 +24,8 @@ export function SheetPanel({
 }: SheetPanelProps): ReactNode {
   const dragStartYRef = useRef(0);
   const [dragDistance, setDragDistance] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [viewport, handleViewportLayout] = useMeasuredSize();
 
   function finishDrag(): void {
     if (dragDistance > CLOSE_DRAG_DISTANCE) headerProps.onClose();
@@ -45,12 +49,20 @@ export function SheetPanel({
         >
           <SheetHeader {...headerProps} />
         </View>
-        <View className="shrink grow">
-          <ScrollView tabIndex={0} contentContainerClassName="gap-3 px-4 pb-3">
+        <View className="shrink grow" onLayout={handleViewportLayout}>
+          <ScrollView
+            tabIndex={0}
+            contentContainerClassName={footer ? 'gap-3 px-4 pb-1' : 'gap-3 px-4 pb-3'}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
+          >
             {children}
           </ScrollView>
         </View>
-        {Boolean(footer) && <View className="gap-3 px-4 pb-3 pt-1">{footer}</View>}
+        {Boolean(footer) && (
+          <SheetFooter overflowHeight={contentHeight - (viewport?.height ?? Infinity)}>
+            {footer}
+          </SheetFooter>
+        )}
       </View>
       {/* After the panel, so that the initial focus lands in the sheet. */}
       <Pressable
