@@ -26,7 +26,7 @@ export function Money({
   return (
     <View accessible={label !== undefined} className={className}>
       {label !== undefined && (
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.5}>
           {label}
         </Text>
       )}

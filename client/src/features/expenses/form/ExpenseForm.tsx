@@ -11,6 +11,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { useGoBack } from '../../../components/layout/useGoBack';
 import { DiscardGuard } from '../../../components/sheets/DiscardGuard';
 import { generateUuid } from '../../../platform/generateUuid';
+import { AmountField } from '../components/AmountField';
 import { QUICK_DESCRIPTIONS } from '../components/expenseCategories';
 import { createRiderOption } from '../components/riderOption';
 import { expenseFormSchema, getDefaultValues } from '../core/expenseForm';
@@ -40,10 +41,15 @@ function QuickDescriptions({ control, onChange }: QuickDescriptionsProps): React
 
 interface ExpenseFormProps {
   ledger: ProjectedLedger;
+  title: string;
   editedId?: string;
 }
 
-export function ExpenseForm({ ledger: currentLedger, editedId }: ExpenseFormProps): ReactNode {
+export function ExpenseForm({
+  ledger: currentLedger,
+  title,
+  editedId,
+}: ExpenseFormProps): ReactNode {
   const [expenseId] = useState(() => editedId ?? generateUuid());
   // A rider who leaves while the form is open stays in it, so that no share vanishes unnoticed.
   const [knownRiders, setKnownRiders] = useState(currentLedger.riders);
@@ -71,7 +77,7 @@ export function ExpenseForm({ ledger: currentLedger, editedId }: ExpenseFormProp
 
   return (
     <Screen
-      title={editedId ? 'Edit expense' : 'Add expense'}
+      title={title}
       subtitle={ledger.title}
       navigation="close"
       fallbackHref={fallbackHref}
@@ -83,16 +89,7 @@ export function ExpenseForm({ ledger: currentLedger, editedId }: ExpenseFormProp
       }
     >
       {rejectionText !== undefined && <Banner tone="red" message={rejectionText} />}
-      <FormTextField
-        control={control}
-        name="amountMinor"
-        label="Amount"
-        prefix="₹"
-        placeholder="0"
-        inputMode="decimal"
-        autoComplete="off"
-        autoFocus={!editedId}
-      />
+      <AmountField control={control} name="amountMinor" autoFocus={!editedId} />
       <FormTextField
         control={control}
         name="description"

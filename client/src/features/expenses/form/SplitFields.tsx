@@ -9,9 +9,11 @@ import { FieldMessage } from '../../../components/forms/FieldMessage';
 import { TextField } from '../../../components/forms/TextField';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow, type ListRowContent } from '../../../components/ListRow';
+import { MaxFontScaleContext } from '../../../components/MaxFontScaleContext';
 import { RiderAvatar } from '../../../components/RiderAvatar';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import type { ExpenseFormFields } from '../core/expenseForm';
 
 const SPLIT_OPTIONS = [
@@ -32,6 +34,7 @@ function getRowContent(rider: LedgerRider): ListRowContent {
     title: rider.name,
     subtitle: rider.isJoined ? attendanceText : 'Left the ride',
     leading: <RiderAvatar rider={rider} size={32} />,
+    numberOfLines: 2,
   };
 }
 
@@ -88,18 +91,22 @@ function EqualSplitFields({ form: { control, getValues }, riders }: SplitFieldsP
 const ShareField = memo(function ShareField({
   control,
   rider,
+  hasAvatar,
 }: {
   control: ExpenseFormControl;
   rider: LedgerRider;
+  hasAvatar: boolean;
 }): ReactNode {
   const {
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name: `shareTexts.${rider.userId}` });
+  const { leading, ...content } = getRowContent(rider);
   return (
     <View className={error && 'pb-2'}>
       <ListRow
-        {...getRowContent(rider)}
+        {...content}
+        leading={hasAvatar && leading}
         action={
           <TextField
             ref={ref}
@@ -112,7 +119,7 @@ const ShareField = memo(function ShareField({
             value={value ?? ''}
             onChangeText={onChange}
             aria-invalid={Boolean(error)}
-            className="-my-1 w-32"
+            className="my-2 w-32"
           />
         }
       />
@@ -124,6 +131,7 @@ const ShareField = memo(function ShareField({
 export function SplitFields({ form, riders }: SplitFieldsProps): ReactNode {
   const { control } = form;
   const { value: split, onChange } = useController({ control, name: 'split' }).field;
+  const isCompact = useIsCompactScreen();
   return (
     <>
       <ChoiceChips
@@ -138,11 +146,19 @@ export function SplitFields({ form, riders }: SplitFieldsProps): ReactNode {
       ) : (
         <>
           <SectionHeader title="Each rider’s share" />
-          <ListCard>
-            {riders.map((rider) => (
-              <ShareField key={rider.userId} control={control} rider={rider} />
-            ))}
-          </ListCard>
+          {/* A name shares its row with a field of fixed width. */}
+          <MaxFontScaleContext value={1.3}>
+            <ListCard>
+              {riders.map((rider) => (
+                <ShareField
+                  key={rider.userId}
+                  control={control}
+                  rider={rider}
+                  hasAvatar={!isCompact}
+                />
+              ))}
+            </ListCard>
+          </MaxFontScaleContext>
         </>
       )}
     </>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { FieldMessage } from '../../../components/forms/FieldMessage';
+import { MaxFontScaleContext } from '../../../components/MaxFontScaleContext';
 import { Text } from '../../../components/Text';
 import { checkSplit } from '../core/expenseForm';
 import type { ExpenseFormControl } from './SplitFields';
@@ -19,22 +20,23 @@ export function SplitStatus({ control }: { control: ExpenseFormControl }): React
 
   const { summary, error } = checkSplit({ split, participantIds, shareTexts }, amountMinor);
   return (
-    <View className="flex-row flex-wrap items-center justify-center gap-x-3">
-      {isSubmitted && Boolean(error) && (
-        <View className="max-w-full">
-          <FieldMessage error={error} />
-        </View>
-      )}
-      <Text
-        aria-live="polite"
-        variant="smallLabel"
-        color={error ? 'warning' : 'muted'}
-        isTabular
-        maxFontSizeMultiplier={1.4}
-        className="text-center"
-      >
-        {summary}
-      </Text>
-    </View>
+    <MaxFontScaleContext value={1.4}>
+      <View className="flex-row flex-wrap items-center justify-center gap-x-3">
+        {isSubmitted && Boolean(error) && (
+          <View className="max-w-full">
+            <FieldMessage error={error} />
+          </View>
+        )}
+        <Text
+          aria-live="polite"
+          variant="smallLabel"
+          color={error ? 'warning' : 'muted'}
+          isTabular
+          className="text-center"
+        >
+          {summary}
+        </Text>
+      </View>
+    </MaxFontScaleContext>
   );
 }

@@ -5,16 +5,19 @@ import { createShareDecoder } from '@ghatline/domain/expenses/shares';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { useApiAction } from '../../../api/useApiMutation';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { DividedList } from '../../../components/DividedList';
 import { IconTile } from '../../../components/IconTile';
+import { joinFacts } from '../../../components/joinFacts';
 import { ListRow } from '../../../components/ListRow';
 import { RiderAvatar } from '../../../components/RiderAvatar';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { Sheet } from '../../../components/sheets/Sheet';
+import { Text } from '../../../components/Text';
 import { getExpenseIcon } from '../components/expenseCategories';
 import { Money } from '../components/Money';
 import type { ExpenseListRow } from '../core/expenseRows';
@@ -66,8 +69,7 @@ export function ExpenseSheet({
       isOpen
       onClose={onClose}
       title={entry.description}
-      subtitle={`${describeLastWrite(ledger, entry)}\n${formatDayAndTime(entry.updatedAt)}`}
-      leading={<IconTile icon={getExpenseIcon(entry.description)} size={48} />}
+      subtitle={describeEntry(ledger, entry)}
       footer={
         (rejectionText !== undefined || canChangeExpense(ledger.viewer, entry)) && (
           <ButtonRow>
@@ -82,18 +84,22 @@ export function ExpenseSheet({
       }
     >
       {rejectionText !== undefined && <Banner tone="red" message={rejectionText} />}
-      <Money
-        label={describeEntry(ledger, entry)}
-        variant="display"
-        className="mt-2"
-        amountMinor={entry.amountMinor}
-      />
+      <View className="flex-row items-center gap-3">
+        <IconTile icon={getExpenseIcon(entry.description)} size={48} />
+        <View className="flex-1">
+          <Money variant="display" amountMinor={entry.amountMinor} />
+          <Text variant="caption" color="muted">
+            {joinFacts([describeLastWrite(ledger, entry), formatDayAndTime(entry.updatedAt)])}
+          </Text>
+        </View>
+      </View>
       <DividedList>
         {createShareDecoder(ledger.riders)(entry).map(({ userId, amountMinor }) => (
           <ListRow
             key={userId}
             leading={<RiderAvatar rider={getRider(ledger, userId)} size={32} />}
             title={getRider(ledger, userId).name}
+            numberOfLines={2}
             trailing={<Money variant="body" amountMinor={amountMinor} />}
           />
         ))}

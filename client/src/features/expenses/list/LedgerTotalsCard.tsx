@@ -4,25 +4,23 @@ import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
 import { RiderStack } from '../../../components/RiderStack';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { getBalanceColor } from '../components/balanceColor';
 import { Money } from '../components/Money';
 import { getBalanceLabel } from '../core/ledgerTexts';
 import type { ProjectedLedger } from '../core/projectLedger';
 
-const MAX_AVATAR_COUNT = 5;
-
 export function LedgerTotalsCard({ ledger }: { ledger: ProjectedLedger }): ReactNode {
   const { paidMinor, shareMinor, amountMinor } = ledger.ownBalance;
   const riders = ledger.riders.filter(isLedgerMember);
+  const maxAvatarCount = useIsCompactScreen() ? 3 : 5;
   return (
     <Card className="mb-2 mt-4 gap-3">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Money label="Ride total" variant="display" amountMinor={ledger.totalMinor} />
         <RiderStack
           riders={riders}
-          maxVisibleCount={
-            riders.length > MAX_AVATAR_COUNT ? MAX_AVATAR_COUNT - 1 : MAX_AVATAR_COUNT
-          }
+          maxVisibleCount={riders.length > maxAvatarCount ? maxAvatarCount - 1 : maxAvatarCount}
         />
       </View>
       <Divider />

@@ -58,6 +58,7 @@ export function ExpensesScreen(): ReactNode {
           <IconButton
             icon={Share2}
             label="Share summary"
+            className="-mr-3"
             onPress={() => void shareText(buildLedgerMessage(ledger))}
           />
         )
@@ -67,12 +68,14 @@ export function ExpensesScreen(): ReactNode {
       onRefresh={refetch}
       footer={
         isSettling ? (
-          <Button
-            label="Record a payment"
-            icon={HandCoins}
-            variant="outline"
-            onPress={() => setIsRecordingPayment(true)}
-          />
+          riderCount > 1 && (
+            <Button
+              label="Record a payment"
+              icon={HandCoins}
+              variant="outline"
+              onPress={() => setIsRecordingPayment(true)}
+            />
+          )
         ) : (
           <Button
             label="Add expense"

@@ -2,7 +2,7 @@ import { formatCount } from '@ghatline/domain/common/format';
 import type { Balance } from '@ghatline/domain/expenses/balances';
 import { formatMoney } from '@ghatline/domain/expenses/money';
 import { type ReactNode, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
@@ -11,23 +11,27 @@ import { getBalanceColor } from '../components/balanceColor';
 import { Money } from '../components/Money';
 import { getBalanceLabel, getShortName } from '../core/ledgerTexts';
 import type { ProjectedLedger } from '../core/projectLedger';
+import { getAmountWidth } from './amountWidth';
 import { BalanceBar } from './BalanceBar';
 
 const COLLAPSED_ROW_COUNT = 6;
-/** The width of a tabular digit. Every amount gets the same width, so that the bars line up. */
-const CHARACTER_WIDTH = 9.2;
 /** Larger names and amounts would leave no width for the bars. */
 const MAX_FONT_SCALE = 1.3;
 
 const LEGEND = [
   { label: 'Owes', colorClass: 'bg-danger-text' },
   { label: 'Gets back', colorClass: 'bg-primary' },
-  { label: 'Already paid', colorClass: 'bg-input-border' },
+  { label: 'Paid', colorClass: 'bg-input-border' },
 ];
 
 function formatSignedAmount({ amountMinor }: Balance): string {
   if (amountMinor === 0) return 'Settled';
   return `${amountMinor > 0 ? '+' : '−'}${formatMoney(amountMinor)}`;
+}
+
+/** A comma or a decimal point is half as wide as a digit. */
+function countDigitWidths(amountText: string): number {
+  return amountText.length - (amountText.match(/[,.]/g)?.length ?? 0) / 2;
 }
 
 function getOriginalMinor({ paidMinor, shareMinor }: Balance): number {
@@ -49,13 +53,15 @@ function listVisibleBalances(
 
 export function BalancesCard({ ledger }: { ledger: ProjectedLedger }): ReactNode {
   const [rowCount, setRowCount] = useState(COLLAPSED_ROW_COUNT);
-  const { fontScale } = useWindowDimensions();
   const ownMinor = ledger.ownBalance.amountMinor;
   const balances = listVisibleBalances(ledger, rowCount);
   const amounts = balances.flatMap((balance) => [balance.amountMinor, getOriginalMinor(balance)]);
   const scale = { minMinor: Math.min(0, ...amounts), maxMinor: Math.max(0, ...amounts) };
-  const characterCount = Math.max(...balances.map((balance) => formatSignedAmount(balance).length));
-  const amountWidth = characterCount * CHARACTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const digitCount = Math.max(
+    ...balances.map((balance) => countDigitWidths(formatSignedAmount(balance))),
+  );
+  // Every amount gets the same width, so that the bars line up.
+  const amountWidth = getAmountWidth(digitCount, MAX_FONT_SCALE);
 
   return (
     <Card className="gap-3">

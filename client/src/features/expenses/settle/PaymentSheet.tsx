@@ -6,9 +6,9 @@ import { z } from 'zod';
 import { useApiForm } from '../../../api/useApiForm';
 import { Button } from '../../../components/Button';
 import { FormSelectField } from '../../../components/forms/FormSelectField';
-import { FormTextField } from '../../../components/forms/FormTextField';
 import { FormSheet } from '../../../components/sheets/FormSheet';
 import { generateUuid } from '../../../platform/generateUuid';
+import { AmountField } from '../components/AmountField';
 import { createRiderOption } from '../components/riderOption';
 import type { ProjectedLedger } from '../core/projectLedger';
 
@@ -53,14 +53,9 @@ export function PaymentSheet({
     >
       <FormSelectField control={form.control} name="fromUserId" label="From" options={options} />
       <FormSelectField control={form.control} name="toUserId" label="To" options={options} />
-      <FormTextField
+      <AmountField
         control={form.control}
         name="amountMinor"
-        label="Amount"
-        prefix="₹"
-        placeholder="0"
-        inputMode="decimal"
-        autoComplete="off"
         hint="It moves both balances. The ride total stays the same."
       />
     </FormSheet>

@@ -1,5 +1,7 @@
 import { isTransferParty } from '@ghatline/domain/expenses/transfers';
+import { router } from 'expo-router';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/feedback/EmptyState';
@@ -22,7 +24,15 @@ export function SettleUp({ ledger }: { ledger: ProjectedLedger }): ReactNode {
         icon={HandCoins}
         title="Nothing to settle"
         message="When one rider pays for others, who owes whom shows here."
-      />
+      >
+        <Button
+          label="Add expense"
+          icon={Plus}
+          variant="tonal"
+          size="medium"
+          onPress={() => router.push(`/ride/${ledger.rideId}/expense`)}
+        />
+      </EmptyState>
     );
   }
 

@@ -88,7 +88,7 @@ export function SettlementRow({ ledger, settlement }: SettlementRowProps): React
     <View className="flex-row flex-wrap items-center justify-end gap-3 py-3">
       <RiderAvatar rider={getRider(ledger, picturedId)} />
       <View className="min-w-24 flex-1">
-        <Text variant="small" color="muted">
+        <Text variant="small" color="muted" maxFontSizeMultiplier={1.5}>
           {describeSettlement(ledger, settlement)}
         </Text>
         <Money
