@@ -27,7 +27,7 @@ test('a rider copies a code, and filters deals by category and city', async ({
   await page.getByRole('radio', { name: 'Service' }).click();
   await expect(codes).toHaveText([/TORQUE400/]);
   await page.getByRole('radio', { name: 'Brands' }).click();
-  await expect(getVisibleText(page, 'No brand deals in Bengaluru')).toBeVisible();
+  await expect(getVisibleText(page, /No brand deals yet.*in Bengaluru/)).toBeVisible();
   await chooseCity(page, 'Pune');
   await expect(codes).toHaveText([/BASALT750/]);
 });

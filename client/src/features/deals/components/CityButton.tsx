@@ -4,12 +4,14 @@ import type { ReactNode } from 'react';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 
 export function CityButton({ city, onPress }: { city: string; onPress: () => void }): ReactNode {
+  const widthClass = useIsCompactScreen() ? 'max-w-44' : 'max-w-52';
   return (
     <Touchable
       aria-label={`City: ${city}`}
-      className="min-h-12 max-w-48 flex-row items-center gap-2 rounded-xl border border-border bg-surface px-3"
+      className={`min-h-12 flex-row items-center gap-2 rounded-xl border border-border bg-surface px-3 ${widthClass}`}
       onPress={onPress}
     >
       <Icon icon={MapPin} size={16} color="primary" />

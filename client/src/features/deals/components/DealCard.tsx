@@ -8,38 +8,46 @@ import { Icon } from '../../../components/Icon';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { copyText } from '../../../platform/copyText';
 import { DEAL_CATEGORIES } from './dealCategories';
 
 /** A longer description is a paragraph, which is too heavy in the heading's size. */
 const MAX_HEADING_LENGTH = 60;
 
+function ExpiryLabel({ label, isSoon }: ReturnType<typeof describeExpiry>): ReactNode {
+  if (isSoon) return <Pill label={label} tone="amber" />;
+  return (
+    <Text variant="caption" color="muted" maxFontSizeMultiplier={1.5}>
+      {label}
+    </Text>
+  );
+}
+
 export function DealCard({ deal, nowMs }: { deal: Deal; nowMs: number }): ReactNode {
   const { label, icon, color } = DEAL_CATEGORIES[deal.category];
-  const expiry = describeExpiry(deal.expiresAt, nowMs);
+  const expiryLabel = <ExpiryLabel {...describeExpiry(deal.expiresAt, nowMs)} />;
+  const isCompact = useIsCompactScreen();
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
         <View className={`h-10 w-10 items-center justify-center self-start rounded-xl bg-${color}`}>
           <Icon icon={icon} color="white" />
         </View>
-        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-1">
-          <View className="max-w-full">
-            <Text variant="smallLabel">{deal.partner}</Text>
-            <Text variant="caption" color="muted">
+        <View className="flex-1">
+          <Text variant="smallLabel" maxFontSizeMultiplier={1.5}>
+            {deal.partner}
+          </Text>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text variant="caption" color="muted" maxFontSizeMultiplier={1.5}>
               {label}
             </Text>
+            {isCompact && expiryLabel}
           </View>
-          {expiry.isSoon ? (
-            <Pill label={expiry.label} tone="amber" />
-          ) : (
-            <Text variant="caption" color="muted">
-              {expiry.label}
-            </Text>
-          )}
         </View>
+        {!isCompact && <View className="-ml-2">{expiryLabel}</View>}
       </View>
-      <Text variant={deal.text.length > MAX_HEADING_LENGTH ? 'label' : 'heading'}>{deal.text}</Text>
+      <Text variant={deal.text.length > MAX_HEADING_LENGTH ? 'body' : 'heading'}>{deal.text}</Text>
       <Touchable
         aria-label={`Copy code ${deal.code}`}
         className="min-h-12 flex-row items-center gap-2 rounded-xl border border-dashed border-input-border px-4 py-2"

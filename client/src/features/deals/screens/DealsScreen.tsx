@@ -62,12 +62,13 @@ export function DealsScreen(): ReactNode {
         empty={
           <EmptyState
             icon={TicketPercent}
-            title={category ? `No ${category} deals in ${city}` : `No deals in ${city} yet`}
-            message="New offers appear here as partners add them. Riding somewhere else?"
+            title={category ? `No ${category} deals yet` : 'No deals yet'}
+            message={`Offers in ${city} will show here. Riding somewhere else?`}
           >
             <Button
               label="Choose another city"
               variant="outline"
+              size="medium"
               onPress={() => setIsPickerOpen(true)}
             />
           </EmptyState>
