@@ -4,7 +4,7 @@ import { EmptyState } from '@ghatline/client/src/components/feedback/EmptyState'
 import { IconTile } from '@ghatline/client/src/components/IconTile';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import type { ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 
 interface AuthenticationPromptProps {
   promptText: string;
@@ -18,15 +18,16 @@ export function AuthenticationPrompt({
   return (
     <Modal transparent aria-label="Device authentication" onRequestClose={() => onAnswer(false)}>
       <View className="flex-1 items-center justify-end bg-scrim p-4">
-        <Card className="w-full max-w-column">
-          <EmptyState
-            illustration={<IconTile icon={FingerprintPattern} tone="green" size={56} isRound />}
-            title={promptText}
-            message="A phone asks for your fingerprint or PIN here. This development build simulates that authentication."
-          >
-            <Button label="Authenticate" onPress={() => onAnswer(true)} />
-            <Button label="Cancel" variant="outline" onPress={() => onAnswer(false)} />
-          </EmptyState>
+        <Card className="w-full max-w-column shrink gap-3">
+          <ScrollView tabIndex={0} contentContainerClassName="pb-3">
+            <EmptyState
+              illustration={<IconTile icon={FingerprintPattern} tone="green" size={56} isRound />}
+              title={promptText}
+              message="A phone asks for your fingerprint or PIN here. This development build simulates it."
+            />
+          </ScrollView>
+          <Button label="Authenticate" onPress={() => onAnswer(true)} />
+          <Button label="Cancel" variant="outline" onPress={() => onAnswer(false)} />
         </Card>
       </View>
     </Modal>

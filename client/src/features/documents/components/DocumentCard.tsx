@@ -4,6 +4,7 @@ import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
+import { MaxFontScaleContext } from '../../../components/MaxFontScaleContext';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { DocumentFace } from './DocumentFace';
@@ -19,31 +20,27 @@ export function DocumentCard({ document }: { document: DocumentSummary }): React
       onPress={() => router.navigate(`/documents/${id}?type=${type}`)}
     >
       <DocumentFace type={type}>
-        <Text
-          variant="subheading"
-          weight="medium"
-          color="white"
-          maxFontSizeMultiplier={1.5}
-          className="my-5 tracking-[2px]"
-        >
-          •••• •••• {numberSuffix}
-        </Text>
-        <View className="flex-row flex-wrap items-end justify-end gap-4">
-          <View className="min-w-[55%] flex-1">
-            <Text variant="caption" color="white">
-              {issuer ? 'Issued by' : 'In your locker as'}
-            </Text>
-            <Text variant="smallLabel" color="white" numberOfLines={3}>
-              {issuer || name}
-            </Text>
+        <MaxFontScaleContext value={1.5}>
+          <Text variant="subheading" weight="medium" color="white" className="my-5 tracking-[2px]">
+            •••• •••• {numberSuffix}
+          </Text>
+          <View className="flex-row flex-wrap items-end justify-end gap-4">
+            <View className="min-w-[55%] flex-1">
+              <Text variant="caption" color="white">
+                {issuer ? 'Issued by' : 'In your locker as'}
+              </Text>
+              <Text variant="smallLabel" color="white" numberOfLines={3}>
+                {issuer || name}
+              </Text>
+            </View>
+            <View className="min-h-12 flex-row items-center gap-2 rounded-xl bg-white px-4">
+              <Icon icon={FingerprintPattern} color="ink" />
+              <Text variant="smallLabel" color="ink">
+                View
+              </Text>
+            </View>
           </View>
-          <View className="min-h-12 flex-row items-center gap-2 rounded-xl bg-white px-4">
-            <Icon icon={FingerprintPattern} color="ink" />
-            <Text variant="smallLabel" color="ink">
-              View
-            </Text>
-          </View>
-        </View>
+        </MaxFontScaleContext>
       </DocumentFace>
     </Touchable>
   );

@@ -3,17 +3,12 @@ import { useLocalSearchParams } from 'expo-router';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { EmptyState } from '../../../components/feedback/EmptyState';
-import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/layout/Screen';
 import { DOCUMENT_TYPES } from '../components/documentTypes';
 import { UnlockedDocument } from '../components/UnlockedDocument';
 import { useDocumentLock } from '../hooks/useDocumentLock';
-
-const ZOOM_FACTOR = 2.5;
 
 const CONTENT_BY_STATUS = {
   locked: {
@@ -25,7 +20,7 @@ const CONTENT_BY_STATUS = {
     icon: LockOpen,
     title: 'Set a screen lock first',
     message:
-      'Documents open only on a locked phone. Add a PIN, pattern or fingerprint in your phone’s settings, then try again.',
+      'It keeps your documents private. Add a PIN, pattern or fingerprint in your phone’s settings, then try again.',
   },
   unsupported: {
     icon: Smartphone,
@@ -40,34 +35,12 @@ export function DocumentViewerScreen(): ReactNode {
   const type = documentTypeSchema.safeParse(parameters.type).data;
   const title = type ? DOCUMENT_TYPES[type].title : 'Document';
   const status = useDocumentLock(`Unlock to see your ${title.toLowerCase()}`);
-  const [isZoomed, setIsZoomed] = useState(false);
 
-  if (status !== 'authenticated') {
-    return (
-      <Screen title={title} navigation="close" fallbackHref="/documents">
-        <EmptyState {...CONTENT_BY_STATUS[status]} />
-      </Screen>
-    );
-  }
+  if (status === 'authenticated')
+    return <UnlockedDocument documentId={parameters.id} title={title} />;
   return (
-    <Screen
-      title={title}
-      navigation="close"
-      fallbackHref="/documents"
-      actions={
-        <IconButton
-          icon={isZoomed ? ZoomOut : ZoomIn}
-          label={isZoomed ? 'Zoom out' : 'Zoom in'}
-          className="-mr-3"
-          onPress={() => setIsZoomed(!isZoomed)}
-        />
-      }
-    >
-      <UnlockedDocument
-        documentId={parameters.id}
-        title={title}
-        zoomFactor={isZoomed ? ZOOM_FACTOR : 1}
-      />
+    <Screen title={title} navigation="close" fallbackHref="/documents">
+      <EmptyState {...CONTENT_BY_STATUS[status]} />
     </Screen>
   );
 }
