@@ -76,7 +76,7 @@ test('a rider adds a fifth bike with a photo, edits it and removes it', async ({
   await getButton(page, 'Save bike').click();
   const card = getButton(page, '22 BH 1234 AA');
   await expect(card.locator('img[src*="/photos/"]')).toBeVisible();
-  await expect(getVisibleText(page, 'Your garage is full')).toBeVisible();
+  await expect(getButton(page, 'Remove one to add another')).toBeDisabled();
   await expectAccessible(page);
 
   await card.click();

@@ -30,7 +30,7 @@ export function SignOutRow(): ReactNode {
 
   return (
     <>
-      <ListRow icon={LogOut} title="Sign out" onPress={openConfirmation} />
+      <ListRow icon={LogOut} title="Sign out" hasChevron={false} onPress={openConfirmation} />
       <ConfirmSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}

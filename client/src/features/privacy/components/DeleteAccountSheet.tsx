@@ -3,12 +3,14 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/forms/TextField';
 import { matchesConfirmation } from '../../../components/forms/typedConfirmation';
-import { IconText } from '../../../components/IconText';
+import { IconTile } from '../../../components/IconTile';
 import { Sheet } from '../../../components/sheets/Sheet';
+import { Text } from '../../../components/Text';
 import { endSession } from '../../../session/sessionStore';
 import { discardAllWrites } from '../../expenses/sync/writeQueueStore';
 
@@ -57,9 +59,12 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactN
       }
     >
       {CONSEQUENCES.map(({ icon, text }) => (
-        <IconText key={text} icon={icon} color="foreground" iconColor="muted" className="!gap-3">
-          {text}
-        </IconText>
+        <View key={text} className="flex-row gap-3">
+          <IconTile icon={icon} tone="red" />
+          <Text variant="small" className="flex-1 self-center">
+            {text}
+          </Text>
+        </View>
       ))}
       <TextField
         label={`Type ${CONFIRMATION_WORD} to confirm`}

@@ -4,14 +4,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Text } from '../../../components/Text';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { ACHIEVEMENT_ICONS } from './achievementIcons';
-
-/** Five tiles share a row, which leaves no room for larger text. */
-const LABEL_PROPS = {
-  variant: 'caption',
-  maxFontSizeMultiplier: 1.2,
-  className: 'text-center',
-} as const;
 
 interface AchievementTileProps {
   code: AchievementCode;
@@ -21,16 +15,23 @@ interface AchievementTileProps {
 }
 
 export function AchievementTile({ code, progress = 1, caption }: AchievementTileProps): ReactNode {
+  const isCompact = useIsCompactScreen();
+  // Five tiles share a row, which leaves no room for larger text, nor for captions on a small phone.
+  const labelProps = {
+    variant: 'caption',
+    maxFontSizeMultiplier: isCompact ? 1 : 1.15,
+    className: 'text-center',
+  } as const;
   return (
     <View className="w-1/5 items-center">
       <View className="mb-1">
         <Badge icon={ACHIEVEMENT_ICONS[code]} progress={progress} />
       </View>
-      <Text {...LABEL_PROPS} weight="semibold">
+      <Text {...labelProps} weight="semibold">
         {ACHIEVEMENTS[code].title}
       </Text>
-      {caption !== undefined && (
-        <Text {...LABEL_PROPS} color="muted">
+      {caption !== undefined && !isCompact && (
+        <Text {...labelProps} color="muted">
           {caption}
         </Text>
       )}

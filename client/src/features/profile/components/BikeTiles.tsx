@@ -17,7 +17,7 @@ export function BikeTiles({ bikes, onPress }: BikeTilesProps): ReactNode {
         <Card
           key={id}
           padding="compact"
-          className="grow basis-2/5 flex-row items-center gap-3"
+          className="min-w-36 grow basis-2/5 flex-row items-center gap-3"
           onPress={onPress}
         >
           <Icon icon={Motorbike} size={24} color="primary" />

@@ -37,7 +37,7 @@ function MonthBar({ monthStartAt, distanceKm, maxKm, isCurrent }: MonthBarProps)
           'w-8 rounded-b-sm rounded-t-md',
           isCurrent ? 'bg-primary' : 'bg-input-border',
         )}
-        style={{ height: Math.max(MIN_BAR_HEIGHT, (distanceKm / maxKm) * MAX_BAR_HEIGHT) }}
+        style={{ height: Math.max(MIN_BAR_HEIGHT, (distanceKm / (maxKm || 1)) * MAX_BAR_HEIGHT) }}
       />
       <Text {...labelProps}>{toIndiaTime(monthStartAt).format('MMM')}</Text>
     </View>
@@ -56,22 +56,21 @@ export function MonthlyDistanceCard({ months }: { months: MonthlyDistance[] }): 
           km
         </Text>
       </View>
-      {maxKm > 0 ? (
-        <View className="-mx-2 flex-row items-end">
-          {months.map((month) => (
-            <MonthBar
-              key={month.monthStartAt}
-              {...month}
-              maxKm={maxKm}
-              isCurrent={month === months.at(-1)}
-            />
-          ))}
-        </View>
-      ) : (
+      {maxKm === 0 && (
         <Text variant="small" color="muted">
           Open Live ride when you set off, and your distance shows up here.
         </Text>
       )}
+      <View className="-mx-2 flex-row items-end">
+        {months.map((month) => (
+          <MonthBar
+            key={month.monthStartAt}
+            {...month}
+            maxKm={maxKm}
+            isCurrent={month === months.at(-1)}
+          />
+        ))}
+      </View>
     </Card>
   );
 }

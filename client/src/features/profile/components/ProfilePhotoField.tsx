@@ -35,7 +35,7 @@ export function ProfilePhotoField({ name }: { name: string }): ReactNode {
       ) : (
         <IconTile icon={UserRound} size={PHOTO_SIZE} isRound />
       )}
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-4">
         <Button
           label={photoUrl ? 'Change' : 'Add a photo'}
           accessibilityLabel={photoUrl ? 'Change photo' : undefined}

@@ -23,7 +23,7 @@ export function BikePhotoField({ bikeId, value, onChange }: BikePhotoFieldProps)
 
   return (
     <Card padding="compact" className="h-28 flex-row items-end justify-end gap-2">
-      <BikePicture bikeId={bikeId} photoUrl={value?.uri} />
+      <BikePicture bikeId={bikeId} photoUrl={value?.uri} hasSun={false} />
       {value && (
         <IconButton
           icon={Trash}

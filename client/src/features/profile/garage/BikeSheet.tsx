@@ -45,7 +45,7 @@ export function BikeSheet({ bike, onSaved, onClose }: BikeSheetProps): ReactNode
         control={control}
         name="make"
         label="Make"
-        placeholder="Royal Enfield, KTM, TVS…"
+        placeholder="Bajaj, KTM, TVS…"
         autoCapitalize="words"
         autoCorrect={false}
       />
@@ -53,14 +53,22 @@ export function BikeSheet({ bike, onSaved, onClose }: BikeSheetProps): ReactNode
         control={control}
         name="model"
         label="Model"
+        placeholder="Pulsar, Duke…"
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <FormTextField control={control} name="year" label="Year" inputMode="numeric" />
+      <FormTextField
+        control={control}
+        name="year"
+        label="Year"
+        placeholder="YYYY"
+        inputMode="numeric"
+      />
       <FormTextField
         control={control}
         name="regNumber"
         label="Registration number (optional)"
+        placeholder="As on the plate"
         hint="Only you see the number and the photo."
         autoCapitalize="characters"
         autoComplete="off"

@@ -18,8 +18,8 @@ export function DeleteBikeRow({
   return (
     <DestructiveRow
       row={{ title: 'Remove from garage', icon: Trash }}
-      title={`Remove your ${bike.make} ${bike.model}?`}
-      message="It no longer shows on your profile or your rides. Your rides and distance stay."
+      title="Remove this bike?"
+      message={`Your ${bike.make} ${bike.model} will no longer show on your profile or rides. Your distance stays.`}
       confirmLabel="Remove bike"
       isLoading={deletion.isPending}
       onConfirm={() => deletion.mutate({ bikeId: bike.id })}

@@ -22,6 +22,7 @@ function renderRider({ id, name, city, photoUrl, bikeName, distanceKm }: NearbyR
     <ListRow
       leading={<Avatar id={id} name={name} photoUrl={photoUrl} />}
       title={name}
+      numberOfLines={2}
       subtitle={bikeName ? `${city} · ${bikeName}` : city}
       trailing={
         distanceKm !== null &&
@@ -42,12 +43,12 @@ function DirectoryHeader(): ReactNode {
   return (
     <View className="gap-3 pb-2">
       <Banner
-        tone="neutral"
+        tone="blue"
         icon={icon}
         message={summary}
         action={{ label: 'Change', onPress: () => router.push('/privacy') }}
       />
-      <SectionHeader title="Nearby" detail={`From ${city}`} />
+      <SectionHeader title={`Near ${city}`} />
     </View>
   );
 }
@@ -65,7 +66,7 @@ export function RiderDirectory({ searchText }: { searchText: string }): ReactNod
       query={query}
       getKey={({ id }) => id}
       renderItem={renderRider}
-      header={!isSearching && <DirectoryHeader />}
+      header={!isSearching && !query.error && <DirectoryHeader />}
       empty={
         <EmptyState
           icon={UserSearch}

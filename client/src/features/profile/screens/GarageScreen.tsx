@@ -4,18 +4,18 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { Button } from '../../../components/Button';
-import { CardSkeleton } from '../../../components/feedback/CardSkeleton';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryView } from '../../../components/feedback/QueryView';
+import { SkeletonGroup } from '../../../components/feedback/SkeletonGroup';
 import { Screen } from '../../../components/layout/Screen';
-import { Text } from '../../../components/Text';
-import { BikeCard } from '../garage/BikeCard';
+import { BikeCard, BikeCardSkeleton } from '../garage/BikeCard';
 import { BikeSheet } from '../garage/BikeSheet';
 
 export function GarageScreen(): ReactNode {
   const query = useApiQuery('listBikes', {});
   const [openSheet, setOpenSheet] = useState<{ bike?: Bike }>();
   const bikeCount = query.data?.items.length ?? 0;
+  const isFull = bikeCount >= MAX_BIKE_COUNT;
   return (
     <Screen
       title="Garage"
@@ -23,16 +23,23 @@ export function GarageScreen(): ReactNode {
       fallbackHref="/profile"
       onRefresh={query.refetch}
       footer={
-        bikeCount < MAX_BIKE_COUNT ? (
-          <Button label="Add a bike" icon={Plus} onPress={() => setOpenSheet({})} />
-        ) : (
-          <Text variant="small" color="muted" className="text-center">
-            Your garage is full. Remove a bike to add another.
-          </Text>
-        )
+        <Button
+          label={isFull ? 'Remove one to add another' : 'Add a bike'}
+          icon={isFull ? undefined : Plus}
+          isDisabled={isFull}
+          onPress={() => setOpenSheet({})}
+        />
       }
     >
-      <QueryView query={query} skeleton={<CardSkeleton />}>
+      <QueryView
+        query={query}
+        skeleton={
+          <SkeletonGroup className="gap-3">
+            <BikeCardSkeleton />
+            <BikeCardSkeleton />
+          </SkeletonGroup>
+        }
+      >
         {({ items: bikes }) =>
           bikes.length > 0 ? (
             bikes.map((bike) => (

@@ -1,5 +1,5 @@
-import { getFirstName } from '@ghatline/domain/common/format';
 import { useLocalSearchParams } from 'expo-router';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -7,15 +7,16 @@ import { isAccessError } from '../../../api/errorPredicates';
 import { useApiInfiniteQuery } from '../../../api/useApiInfiniteQuery';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { PagedList } from '../../../components/feedback/PagedList';
 import { QueryView } from '../../../components/feedback/QueryView';
-import { Skeleton } from '../../../components/feedback/Skeleton';
+import { IconText } from '../../../components/IconText';
 import { Screen } from '../../../components/layout/Screen';
 import { useGoBack } from '../../../components/layout/useGoBack';
-import { Text } from '../../../components/Text';
 import { RideRow } from '../../rides/components/RideRow';
 import { ProfileSkeleton } from '../components/ProfileSkeleton';
+import { RiderHeroSkeleton } from '../riders/RiderHero';
 import { RiderOverview } from '../riders/RiderOverview';
 
 export function RiderScreen(): ReactNode {
@@ -41,10 +42,7 @@ export function RiderScreen(): ReactNode {
           query={profileQuery}
           skeleton={
             <View className="gap-3 overflow-hidden px-4 flex-1">
-              <View className="flex-row items-center gap-3">
-                <Skeleton className="h-14 w-14 rounded-full" />
-                <Skeleton className="h-5 w-2/5" />
-              </View>
+              <RiderHeroSkeleton />
               <ProfileSkeleton />
             </View>
           }
@@ -56,9 +54,9 @@ export function RiderScreen(): ReactNode {
               renderItem={(ride) => <RideRow ride={ride} />}
               header={<RiderOverview rider={rider} />}
               empty={
-                <Text variant="small" color="muted">
-                  {getFirstName(rider.name)} has no public rides coming up.
-                </Text>
+                <Card className="mt-1">
+                  <IconText icon={CalendarOff}>No public rides coming up</IconText>
+                </Card>
               }
             />
           )}
