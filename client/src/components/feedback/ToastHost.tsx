@@ -9,6 +9,9 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { dismissToast, type ToastLayer, useToastStore } from './toastStore';
 
+/** A toast covers the content, so its text grows less than the content's. */
+const MAX_FONT_SCALE = 1.3;
+
 const EDGE_MARGIN = 12;
 const SIDE_MARGIN = 16;
 
@@ -60,7 +63,13 @@ export function ToastHost({ layer, rightInset = 0 }: ToastHostProps): ReactNode 
         style={styles.message}
       >
         <Icon icon={isError ? CircleAlert : CircleCheck} color="background" />
-        <Text variant="small" weight="medium" color="background" className="flex-1">
+        <Text
+          variant="small"
+          weight="medium"
+          color="background"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          className="flex-1"
+        >
           {message}
         </Text>
       </View>
@@ -72,7 +81,12 @@ export function ToastHost({ layer, rightInset = 0 }: ToastHostProps): ReactNode 
             action.onPress();
           }}
         >
-          <Text variant="smallLabel" weight="bold" color="background">
+          <Text
+            variant="smallLabel"
+            weight="bold"
+            color="background"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {action.label}
           </Text>
         </Touchable>
