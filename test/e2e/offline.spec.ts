@@ -1,7 +1,9 @@
+import { formatPhone } from '@ghatline/domain/auth/phone';
 import { DAY_MS } from '@ghatline/domain/common/time';
 import type { Page } from '@playwright/test';
 import { createTestClub } from '../support/clubs';
 import { addTestExpense, createExpenseRide } from '../support/expenses';
+import { addTestContacts } from '../support/sos';
 import { blockApi, getButton, getVisibleText, goToRoute } from './support/app';
 import { addExpenseOnScreen, editExpenseOnScreen } from './support/expenses';
 import { expect, test } from './support/fixtures';
@@ -76,11 +78,19 @@ test('a cold start offline shows what was never opened, and queued expenses surv
   const [asha] = riders;
   await createTestClub(asha, { name: 'Kaapi Riders' });
   await addTestExpense(rideId, asha, 30_000);
+  const contacts = await addTestContacts(asha);
   const page = await openApp(asha);
   await waitForCache(page, 'listClubMilestones');
   const unblockApi = await blockApi(page);
   await page.reload();
 
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await getButton(page, 'Emergency contacts').click();
+  for (const { name, phone } of contacts) {
+    await expect(getButton(page, name)).toContainText(formatPhone(phone));
+  }
+  await page.goBack();
+  await page.getByRole('tab', { name: 'Home' }).click();
   await getButton(page, 'Kaapi Riders').first().click();
   await page.getByRole('tab', { name: 'Members' }).click();
   await expect(getVisibleText(page, 'Asha Kamath')).toBeVisible();
