@@ -1,3 +1,4 @@
+import { documentEndpoints } from '@ghatline/domain/documents/endpoints';
 import { connectTestLocker } from '../support/documents';
 import { defineScene, defineScreen } from './support/scenes';
 import { tapButtons } from './support/steps';
@@ -21,6 +22,24 @@ defineScene('documents-expired', {
     await lockerClient.revokeToken(lockerClient.issuedTokens.at(-1));
     return path;
   },
+});
+defineScene('documents-empty-locker', {
+  path(context) {
+    context.server.lockerClient.list = () => Promise.resolve([]);
+    return getConnectedPath(context);
+  },
+});
+defineScene('documents-unavailable', {
+  async path({ server }) {
+    server.dependencies.lockerClient = undefined;
+    return '/documents';
+  },
+});
+defineScene('documents-callback-expired', {
+  login: null,
+  path: '/sign-in',
+  expectsHttpError: true,
+  prepare: ({ page }) => page.goto(documentEndpoints.handleLockerCallback.path),
 });
 defineScene('documents-options', createLockerScene('Locker options'));
 defineScene('documents-disconnect', createLockerScene('Locker options', 'Disconnect locker'));

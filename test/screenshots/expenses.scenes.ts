@@ -1,9 +1,9 @@
-import { getButton } from '../e2e/support/app';
+import { getButton, getVisibleText, goToRoute } from '../e2e/support/app';
 import { addExpenseOnScreen } from '../e2e/support/expenses';
-import { createExpenseInput } from '../support/expenses';
+import { createExpenseInput, createExpenseRide } from '../support/expenses';
 import { createRideInput, createTestRiders, joinTestRide } from '../support/rides';
 import { defineScene, defineScreen } from './support/scenes';
-import { getRidePath, tapButtons } from './support/steps';
+import { getRidePath, scrollToText, tapButtons } from './support/steps';
 
 function getCoorgPath(suffix) {
   return getRidePath('New Year in Coorg', suffix);
@@ -26,10 +26,37 @@ function createLongLedger(suffix) {
 }
 
 const path = getCoorgPath('/expenses');
+const formPath = getCoorgPath('/expense');
 const settlePath = getCoorgPath('/expenses?tab=settle');
+
+/** A participant is removed from the ride while the expense waits in the offline queue. */
+const rejectedScene = {
+  expectsHttpError: true,
+  path: '/profile',
+  async prepare({ page, api, server }) {
+    const {
+      rideId,
+      riders: [lead, participant],
+    } = await createExpenseRide(server);
+    await api.joinRide({ rideId });
+    await goToRoute(page, `/ride/${rideId}/expenses`);
+    await getVisibleText(page, 'Ride total').waitFor();
+    await page.context().setOffline(true);
+    await addExpenseOnScreen(page, 'Chai', '180');
+    await lead.api.removeParticipant({ rideId, userId: participant.id });
+    await page.context().setOffline(false);
+    await getVisibleText(page, 'Not saved').waitFor();
+  },
+};
 
 defineScreen('expenses-list', { path });
 defineScreen('expenses-settle', { path: settlePath });
+defineScreen(
+  'expenses-settle-debts',
+  { path: settlePath, prepare: scrollToText('Who owes whom') },
+  ['long-content'],
+);
+defineScene('expenses-settle-marked', { path: settlePath, prepare: tapButtons('Mark paid') });
 defineScreen('expenses-detail', { path, prepare: tapButtons(/^Fuel/) }, ['long-content']);
 defineScene('expenses-delete', { path, prepare: tapButtons(/^Homestay/, 'Delete') });
 defineScreen('expenses-payment', { path: settlePath, prepare: tapButtons('Record a payment') }, [
@@ -44,27 +71,48 @@ defineScreen('expenses-edit', {
     return `/ride/${ride.id}/expense?expenseId=${input.expenseId}`;
   },
 });
-defineScene('expenses-form', {
-  path: getCoorgPath('/expense'),
-  async prepare({ page }) {
-    await page.getByLabel('Amount').fill('1,659.84');
-    await page.getByRole('radio', { name: 'Fuel' }).click();
+defineScene('expenses-form-invalid', { path: formPath, prepare: tapButtons('Save') });
+defineScreen('expenses-form-payer', { path: formPath, prepare: tapButtons('Paid by') }, [
+  'long-content',
+]);
+defineScreen(
+  'expenses-form',
+  {
+    path: formPath,
+    async prepare({ page }) {
+      await page.getByLabel('Amount').fill('1,659.84');
+      await page.getByRole('radio', { name: 'Fuel' }).click();
+    },
   },
-});
-defineScene('expenses-form-custom', {
-  path: getCoorgPath('/expense'),
-  async prepare({ page }) {
-    await page.getByLabel('Amount').fill('1000');
-    await page.getByRole('radio', { name: 'Breakfast' }).click();
-    await page.getByRole('radio', { name: 'Custom split' }).click();
-    await page.getByLabel('Share of Meera').fill('900');
-    await getButton(page, 'Save').click();
+  ['long-content'],
+);
+defineScreen(
+  'expenses-form-custom',
+  {
+    path: formPath,
+    async prepare({ page }) {
+      await page.getByLabel('Amount').fill('1000');
+      await page.getByRole('radio', { name: 'Breakfast' }).click();
+      await page.getByRole('radio', { name: 'Custom split' }).click();
+      await page.getByLabel('Share of Meera').fill('900');
+      await getButton(page, 'Save').click();
+      await scrollToText('Each rider’s share')({ page });
+    },
   },
-});
+  ['long-content'],
+);
 defineScene('expenses-waiting', {
   path,
   state: 'offline',
   prepare: ({ page }) => addExpenseOnScreen(page, 'Chai', '180'),
+});
+defineScene('expenses-rejected', rejectedScene);
+defineScene('expenses-rejected-detail', {
+  ...rejectedScene,
+  async prepare(context) {
+    await rejectedScene.prepare(context);
+    await getButton(context.page, 'Not saved').click();
+  },
 });
 for (const [name, suffix] of Object.entries({
   list: '/expenses',

@@ -1,4 +1,6 @@
 import { getButton } from '../e2e/support/app';
+import { addPhoto } from '../e2e/support/photos';
+import { createTestPhoto } from '../support/images';
 import { defineScene, defineScreen } from './support/scenes';
 import { scrollToText, tapButtons } from './support/steps';
 
@@ -22,9 +24,26 @@ defineScene('profile-menu', { path: '/profile', prepare: scrollToText('Achieveme
 defineScene('profile-achievements', { path: '/profile', prepare: tapButtons('First ride') });
 defineScene('profile-sign-out', { path: '/profile', prepare: tapButtons('Sign out') });
 defineScreen('profile-edit', { path: '/edit-profile' }, ['offline', 'long-content']);
+defineScene('profile-edit-invalid', {
+  path: '/edit-profile',
+  async prepare({ page }) {
+    await addPhoto(page, await createTestPhoto());
+    await getButton(page, 'Remove photo').waitFor();
+    await page.getByLabel('Your name').clear();
+    await getButton(page, 'Save').click();
+  },
+});
 
 defineScreen('garage', { path: '/garage' });
 defineScene('garage-empty', { login: 'emptyRider', path: '/garage' });
+defineScene('garage-full', {
+  async path({ api }) {
+    for (const model of ['Perak', '42 Bobber', '350']) {
+      await api.addBike({ make: 'Jawa', model, year: 2022 });
+    }
+    return '/garage';
+  },
+});
 defineScreen('garage-edit', { path: '/garage', prepare: tapButtons('Himalayan') }, [
   'long-content',
 ]);
@@ -61,11 +80,16 @@ defineScene('nearby-riders-empty', {
   },
 });
 defineScreen('rider', riderScene);
+defineScene('rider-empty', {
+  login: 'emptyRider',
+  path: async ({ api }) => `/rider/${(await api.getCurrentUser({})).id}`,
+});
 defineScene('rider-hidden', {
   expectsHttpError: true,
   path: async ({ server }) => `/rider/${(await server.createTestUser()).id}`,
 });
 
 defineScreen('privacy', { path: '/privacy' }, ['offline']);
+defineScene('privacy-data', { path: '/privacy', prepare: scrollToText('My data') });
 defineScene('privacy-who-sees-what', { path: '/privacy/who-sees-what' });
 defineScene('privacy-deletion', { path: '/privacy', prepare: tapButtons('Request data deletion') });

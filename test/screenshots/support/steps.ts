@@ -21,10 +21,17 @@ export function getRidePath(title: string, suffix = '') {
   };
 }
 
-/** A `prepare` step that scrolls the first element that contains `text` to the top of its list. */
+/**
+ * A `prepare` step that scrolls the first element that contains `text` to the top of its list, and
+ * again after each change of the viewport or the text size.
+ */
 export function scrollToText(text: string) {
   return ({ page }: { page: Page }) =>
     getVisibleText(page, text)
       .first()
-      .evaluate((element) => element.scrollIntoView());
+      .evaluate((element) => {
+        const observer = new ResizeObserver(() => element.scrollIntoView());
+        observer.observe(element);
+        observer.observe(document.body);
+      });
 }
