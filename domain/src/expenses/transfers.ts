@@ -37,6 +37,22 @@ export function doDebtsClearBalances(
   return [...remainders.values()].every((remainderMinor) => remainderMinor === 0);
 }
 
+/** Whether paying `first` and paying `second` would change every balance by the same amount. */
+export function haveSameEffect(first: readonly Transfer[], second: readonly Transfer[]): boolean {
+  const refunds = second.map((transfer) => ({ ...transfer, amountMinor: -transfer.amountMinor }));
+  return doDebtsClearBalances([...first, ...refunds], []);
+}
+
+/** Like a result of `calculateTransfers`: fewer debts than riders, and nobody pays and receives. */
+export function areDebtsSimplified(debts: readonly Transfer[]): boolean {
+  const debtorIds = new Set(debts.map(({ fromUserId }) => fromUserId));
+  const creditorIds = new Set(debts.map(({ toUserId }) => toUserId));
+  return (
+    debts.length < debtorIds.size + creditorIds.size &&
+    debts.every(({ toUserId }) => !debtorIds.has(toUserId))
+  );
+}
+
 export function haveSameParties(first: Transfer, second: Omit<Transfer, 'amountMinor'>): boolean {
   return first.fromUserId === second.fromUserId && first.toUserId === second.toUserId;
 }

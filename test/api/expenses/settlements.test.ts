@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import fc from 'fast-check';
 import { setUpApiTest } from '../../support/apiTest';
 import { assertRefused } from '../../support/assertions';
 import { addTestExpense, createExpenseRide } from '../../support/expenses';
@@ -90,6 +91,60 @@ test('a part payment reduces only its own debt, once, and can be undone', async 
   await setPaid(asha, rideId, input, false);
   await esha.api.recordPayment(input);
   assert.deepEqual(await listItems(asha, rideId), debts);
+});
+
+function recordPayment({ rideId, riders }, fromIndex, toIndex, amountMinor) {
+  const [fromUserId, toUserId] = [riders[fromIndex].id, riders[toIndex].id];
+  return riders[0].api.recordPayment({ rideId, fromUserId, toUserId, amountMinor });
+}
+
+test('undoing payments in reverse order restores each earlier list exactly', async () => {
+  const ride = await createFiveRiderLedger();
+  const { rideId, riders } = ride;
+  const [lead] = riders;
+  const stepArbitrary = fc.record({
+    isMarkPaid: fc.boolean(),
+    index: fc.nat(4),
+    offset: fc.integer({ min: 1, max: 4 }),
+    amountMinor: fc.constantFrom(50, 200, 500, 600, 900),
+  });
+  const sequences = fc.sample(fc.array(stepArbitrary, { minLength: 4, maxLength: 4 }), {
+    seed: 1,
+    numRuns: 10,
+  });
+
+  for (const steps of sequences) {
+    const history = [];
+    for (const { isMarkPaid, index, offset, amountMinor } of steps) {
+      const expectedItems = await listItems(lead, rideId);
+      const debts = expectedItems.filter(({ paid }) => !paid);
+      const payment = isMarkPaid
+        ? await setPaid(lead, rideId, debts[index % debts.length], true)
+        : await recordPayment(ride, index, (index + offset) % riders.length, amountMinor);
+      history.unshift({ payment, expectedItems });
+    }
+    for (const { payment, expectedItems } of history) {
+      await setPaid(lead, rideId, payment, false);
+      assert.deepEqual(await listItems(lead, rideId), expectedItems);
+    }
+  }
+});
+
+test('a payment that is undone after another debt was paid is owed again, and no other debt changes', async () => {
+  const ride = await createFiveRiderLedger();
+  const { rideId, riders } = ride;
+  const [lead] = riders;
+  const debts = await listItems(lead, rideId);
+  const payment = await recordPayment(ride, 3, 1, 500);
+  await setPaid(lead, rideId, debts[3], true);
+  await setPaid(lead, rideId, payment, false);
+  await lead.api.recordPayment({ rideId, ...payment });
+  assert.deepEqual(await describeSettlements(ride), [
+    'E>A 600',
+    'D>C 200',
+    'E>C 200 paid',
+    'D>B 500',
+  ]);
 });
 
 test('an advance moves the balances and not the total', async () => {

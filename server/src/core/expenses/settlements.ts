@@ -8,6 +8,7 @@ import { haveSameParties } from '@ghatline/domain/expenses/transfers';
 import type { Transaction } from '../../ports/Database';
 import type { SettlementRecord } from '../../ports/repositories/SettlementRepository';
 import type { UseCase } from '../common/UseCase';
+import { deductPayment, revertPayment } from './debtAdjustments';
 import { assertLedgerMembers, type LedgerContext, lockLedgerContext } from './ledgerAccess';
 import { reconcileLedger } from './reconcileLedger';
 import { notifySettlementChange } from './settlementNotifications';
@@ -35,28 +36,16 @@ function assertValidParties(context: LedgerContext, transfer: Transfer): void {
   }
 }
 
-/** Offsets an unplanned payment against its riders' own debt, so that no other debt changes. */
-async function adjustMatchingDebt(
-  { settlements }: Transaction,
-  rideId: string,
-  payment: SettlementRecord,
-): Promise<void> {
-  const debt = (await settlements.listSettlements(rideId)).find(
-    (other) => !other.paid && haveSameParties(other, payment),
-  );
-  if (!debt) return;
-  const amountMinor = debt.amountMinor + (payment.paid ? -1 : 1) * payment.amountMinor;
-  if (amountMinor > 0) await settlements.upsertSettlement(rideId, { ...debt, amountMinor });
-  else await settlements.deleteSettlement(rideId, debt.id);
-}
-
 async function saveSettlement(
   transaction: Transaction,
   context: LedgerContext,
   settlement: SettlementRecord,
 ): Promise<SettlementRecord> {
   await transaction.settlements.upsertSettlement(context.rideId, settlement);
-  if (!settlement.isPlanned) await adjustMatchingDebt(transaction, context.rideId, settlement);
+  if (!settlement.isPlanned) {
+    const adjustDebts = settlement.paid ? deductPayment : revertPayment;
+    await adjustDebts(transaction.settlements, context.rideId, settlement);
+  }
   await reconcileLedger(transaction, context);
   await notifySettlementChange(transaction, context, settlement);
   return settlement;
