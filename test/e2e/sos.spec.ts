@@ -107,6 +107,19 @@ test('acceptance check 8: with no network the composer opens with the location, 
   await expect(getHeading(page, 'SOS sent')).toBeVisible();
 });
 
+test('an alert without recipients says so, and offers the composer', async ({
+  server,
+  openApp,
+}) => {
+  const sender = await server.createTestUser();
+  await sender.api.sendSosAlert(SOS_POSITION);
+  const page = await openApp(sender, '/sos', createLocationOptions());
+  await expect(getHeading(page, 'No one alerted')).toBeVisible();
+  const links = await recordComposerLinks(page);
+  await getButton(page, 'Open SMS').click();
+  await expect.poll(() => links[0]).toContain('12.97160, 77.59460');
+});
+
 test('the live link reads without JavaScript, then follows the rider until they are safe', async ({
   server,
   browser,

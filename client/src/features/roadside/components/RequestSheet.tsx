@@ -53,7 +53,7 @@ export function RequestSheet({
       <FieldButton
         label="Location"
         value={place.field.value?.label}
-        placeholder="Choose where you are"
+        placeholder="Choose a place"
         hint="The helpline gets this location and your number."
         leading={<Icon icon={MapPin} color="muted" />}
         error={place.fieldState.error?.message}

@@ -24,6 +24,7 @@ export function AudienceSection({ action }: { action?: LabelledAction }): ReactN
             key={phone}
             leading={<Avatar id={phone} name={name} />}
             title={name}
+            numberOfLines={2}
             subtitle={`SMS to ${formatPhone(phone)}`}
           />
         ))}

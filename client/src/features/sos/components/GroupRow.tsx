@@ -3,7 +3,6 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
-import { Text } from '../../../components/Text';
 
 interface GroupRowProps {
   riderCount: number;
@@ -16,11 +15,8 @@ export function GroupRow({ riderCount, names, trailing }: GroupRowProps): ReactN
     <ListRow
       leading={<IconTile icon={Users} isRound />}
       title={formatCount(riderCount, 'rider')}
-      subtitle={
-        <Text variant="small" color="muted" numberOfLines={2}>
-          {names.join(', ')}
-        </Text>
-      }
+      subtitle={names.join(', ')}
+      numberOfLines={2}
       trailing={trailing}
     />
   );

@@ -5,6 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
+import { useIsOnline } from '../../../components/feedback/useIsOnline';
 import { ListRow } from '../../../components/ListRow';
 import { MaxFontScaleContext } from '../../../components/MaxFontScaleContext';
 import { Pill } from '../../../components/Pill';
@@ -42,7 +43,7 @@ export function PositionCard({
   const nowMs = useServerTime();
   const zoom = getFixZoom(useHasStreets());
   const { fixAt, ...center } = fix;
-  const isLive = getFreshness(getElapsedMs(fixAt, nowMs)) === 'live';
+  const isLive = useIsOnline() && getFreshness(getElapsedMs(fixAt, nowMs)) === 'live';
   return (
     <Card padding="none" className={isExpanded ? 'grow' : undefined}>
       <MapView

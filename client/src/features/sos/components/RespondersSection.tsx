@@ -1,5 +1,4 @@
 import type { SosAlert } from '@ghatline/domain/sos/schemas';
-import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../../components/Avatar';
 import { ListCard } from '../../../components/ListCard';
@@ -18,7 +17,8 @@ export function RespondersSection({ responders }: Pick<SosAlert, 'responders'>):
             key={userId}
             leading={<Avatar id={userId} name={name} photoUrl={photoUrl} />}
             title={name}
-            trailing={<Pill label="On the way" tone="blue" icon={Navigation} />}
+            numberOfLines={2}
+            trailing={<Pill label="On the way" tone="blue" />}
           />
         ))}
       </ListCard>

@@ -13,6 +13,10 @@ interface RecipientRows {
   contacts: SosRecipient[];
 }
 
+export function hasNoRecipients({ recipients, group }: SosAlert): boolean {
+  return recipients?.length === 0 && group?.riderCount === 0;
+}
+
 export function groupRecipients({ recipients = [], group }: SosAlert): RecipientRows {
   const { riderCount = 0, confirmedCount = 0 } = group ?? {};
   const riders = recipients.filter(

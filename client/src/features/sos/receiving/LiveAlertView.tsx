@@ -12,6 +12,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Screen } from '../../../components/layout/Screen';
+import { MaxFontScaleContext } from '../../../components/MaxFontScaleContext';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { openInMaps } from '../../../platform/openInMaps';
 import { useCurrentUser } from '../../../session/sessionStore';
@@ -63,11 +64,13 @@ export function LiveAlertView({ alert }: { alert: SosAlert }): ReactNode {
             )}
           </EmergencyCallButton>
           {responders.some(({ userId }) => userId === user.id) ? (
-            <Banner
-              tone="green"
-              icon={Check}
-              message={`${getFirstName(name)} can see you’re on your way`}
-            />
+            <MaxFontScaleContext value={1.25}>
+              <Banner
+                tone="green"
+                icon={Check}
+                message={`${getFirstName(name)} can see you’re on your way`}
+              />
+            </MaxFontScaleContext>
           ) : (
             <Button
               label="I’m on my way"
@@ -86,7 +89,7 @@ export function LiveAlertView({ alert }: { alert: SosAlert }): ReactNode {
           subtitle={`Location updated ${formatFixAge(fix.fixAt, nowMs)}`}
         />
       ) : (
-        <Card>
+        <Card className="grow justify-center">
           <EmptyState
             icon={MapPinOff}
             tone="amber"

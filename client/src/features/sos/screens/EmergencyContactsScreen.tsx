@@ -53,6 +53,7 @@ export function EmergencyContactsScreen(): ReactNode {
                     key={contact.id}
                     leading={<Avatar id={contact.phone} name={contact.name} />}
                     title={contact.name}
+                    numberOfLines={2}
                     subtitle={formatPhone(contact.phone)}
                     onPress={() => setSheet({ contact })}
                   />

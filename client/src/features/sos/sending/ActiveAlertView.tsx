@@ -16,6 +16,7 @@ import { usePorts } from '../../../ports/Ports';
 import { AlertHeader } from '../components/AlertHeader';
 import { PositionCard } from '../components/PositionCard';
 import { RespondersSection } from '../components/RespondersSection';
+import { hasNoRecipients } from '../core/recipientRows';
 import { ActiveAlertActions } from './ActiveAlertActions';
 import { ComposerSection } from './ComposerSection';
 import { LocationAccessBanner } from './LocationAccessBanner';
@@ -25,6 +26,9 @@ import { applyServerAlert, type OwnAlert } from './sosStore';
 
 /** Polled, so that the confirmations of a large club cost one request and not one event each. */
 const STATUS_POLL_INTERVAL_MS = 2000;
+
+const UNDELIVERED_HEADER = { title: 'Not sent yet', subtitle: 'We’ll keep trying' };
+const NO_RECIPIENTS_HEADER = { title: 'No one alerted', subtitle: 'Call or text for help' };
 
 function DeliveredAlert({ alert }: { alert: SosAlert }): ReactNode {
   const fix = findAlertFix(alert);
@@ -41,7 +45,7 @@ function DeliveredAlert({ alert }: { alert: SosAlert }): ReactNode {
           <ListRow
             icon={MapPinOff}
             title="Location unknown"
-            subtitle="It will be shared as soon as your phone finds it."
+            subtitle="We’ll share it as soon as your phone knows where you are."
           />
         </Card>
       )}
@@ -64,34 +68,40 @@ export function ActiveAlertView({ id: alertId, raisedAt, isDelivered, fix }: Own
     if (alertQuery.data) applyServerAlert(alertQuery.data);
   }, [alertQuery.data]);
 
+  const isWithoutRecipients = alertQuery.data !== undefined && hasNoRecipients(alertQuery.data);
+  const isSent = isDelivered && !isWithoutRecipients;
+
   return (
     <Screen
       header={null}
       subheader={
-        <AlertHeader
-          title={isDelivered ? 'SOS sent' : 'Not sent yet'}
-          subtitle={
-            isDelivered
-              ? `${formatTime(raisedAt)} · ${formatFixAge(raisedAt, nowMs)}`
-              : 'We’ll keep trying'
-          }
-        />
+        isSent ? (
+          <AlertHeader
+            title="SOS sent"
+            subtitle={`${formatTime(raisedAt)} · ${formatFixAge(raisedAt, nowMs)}`}
+          />
+        ) : (
+          <AlertHeader {...(isDelivered ? NO_RECIPIENTS_HEADER : UNDELIVERED_HEADER)} />
+        )
       }
       footer={<ActiveAlertActions raisedAt={raisedAt} />}
     >
-      <LocationAccessBanner />
-      {isDelivered && !isOnline && (
+      {isWithoutRecipients && (
+        <Banner tone="red" message="You have no contacts, and no other riders in a ride or club." />
+      )}
+      {isSent && !isOnline && (
         <Banner
           message="Your location has stopped updating"
           action={{ label: 'Send an SMS', onPress: () => composeSosMessage(ports) }}
         />
       )}
-      {isDelivered && (
+      <LocationAccessBanner />
+      {isSent && (
         <QueryView query={alertQuery} skeleton={<CardSkeleton />}>
           {(alert) => <DeliveredAlert alert={alert} />}
         </QueryView>
       )}
-      {(!isDelivered || !isOnline) && <ComposerSection fix={fix} />}
+      {(!isSent || !isOnline) && <ComposerSection fix={fix} />}
     </Screen>
   );
 }

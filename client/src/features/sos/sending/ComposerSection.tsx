@@ -61,6 +61,7 @@ export function ComposerSection({ fix }: Pick<OwnAlert, 'fix'>): ReactNode {
               key={id}
               leading={<Avatar id={id} name={name} />}
               title={name}
+              numberOfLines={2}
               subtitle={subtitle}
               trailing={
                 <Button

@@ -37,16 +37,6 @@ export function RecipientsSection({ alert }: { alert: SosAlert }): ReactNode {
     onPress: () => composeSosMessage(ports, unreachedPhones),
   };
 
-  if (contacts.length === 0 && !alert.group?.riderCount) {
-    return (
-      <Banner
-        tone="red"
-        message="Nobody was alerted: you have no contacts, ride or club."
-        action={textAction}
-      />
-    );
-  }
-
   const renderGroupRow = (riderCount: number, status: RecipientStatus): ReactNode =>
     riderCount > 0 && (
       <GroupRow
@@ -70,6 +60,7 @@ export function RecipientsSection({ alert }: { alert: SosAlert }): ReactNode {
             key={id}
             leading={<Avatar id={userId ?? phone ?? id} name={name} photoUrl={photoUrl} />}
             title={name}
+            numberOfLines={2}
             subtitle={phone ? formatPhone(phone) : 'Hasn’t seen it yet'}
             trailing={<Pill {...STATUS_PILLS[status]} />}
           />
