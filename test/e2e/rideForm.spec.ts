@@ -35,7 +35,7 @@ test('acceptance check 2: a ride with 2 waypoints is planned and shows its route
   await getButton(page, 'Create ride').click();
   await chooseRouteEnds(page, 'Bengaluru', 'Mysuru');
   await expect(page.getByLabel('Title')).toHaveValue('Ride to Mysuru');
-  await expect(page.getByText(/^about 1\d[05] km · about \d h/)).toBeVisible();
+  await expect(page.getByText(/^about 1\d[05] km · \d h/)).toBeVisible();
   await page.getByRole('radio', { name: 'Now' }).click();
   await getButton(page, /^More options/).click();
   await expectAccessible(page);

@@ -1,8 +1,8 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-/** Two buttons of equal width, which stack when a label needs more than half of the row. */
-export function ButtonRow({ children }: { children: [ReactElement, ReactElement] }): ReactNode {
+/** Up to two buttons of equal width, which stack when a label needs more than half of the row. */
+export function ButtonRow({ children }: { children: ReactElement[] }): ReactNode {
   return (
     <View className="-m-1.5 flex-row flex-wrap">
       {Children.map(children, (button) => (

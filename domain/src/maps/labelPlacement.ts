@@ -65,7 +65,7 @@ export function placeLabel(
   size: Size,
   { obstacles, linePixels, frame }: LabelSurroundings,
 ): Box | null {
-  const offsetX = (symbol.width + size.width) / 2 + 1;
+  const offsetX = (symbol.width + size.width) / 2 + 4;
   const offsetY = (symbol.height + size.height) / 2 + 1;
   const shiftX = size.width / 3;
   const offsets = [

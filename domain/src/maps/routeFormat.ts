@@ -1,6 +1,8 @@
 import { formatDuration, formatKilometres } from '../common/format';
 import type { RoadDataLevel, Route, RouteStep } from './routeSchemas';
 
+type TimedRoute = Pick<Route, 'durationMinutes' | 'isApproximate'>;
+
 function roundToMultiple(value: number, multiple: number): number {
   return Math.max(multiple, Math.round(value / multiple) * multiple);
 }
@@ -14,14 +16,21 @@ export function formatRouteDistance(route: Pick<Route, 'plannedKm' | 'isApproxim
   return route.isApproximate ? formatEstimate(route.plannedKm) : formatKilometres(route.plannedKm);
 }
 
-/** "2 h 45 min", or "about 3 h" for an approximate route. No riding time is known to the minute. */
-export function formatRouteDuration({
-  durationMinutes,
-  isApproximate,
-}: Pick<Route, 'durationMinutes' | 'isApproximate'>): string {
+/** No riding time is known to the minute. */
+function formatRoundedDuration({ durationMinutes, isApproximate }: TimedRoute): string {
   if (!isApproximate) return formatDuration(roundToMultiple(durationMinutes, 5));
   const precisionMinutes = durationMinutes < 120 ? 15 : durationMinutes < 600 ? 30 : 60;
-  return `about ${formatDuration(roundToMultiple(durationMinutes, precisionMinutes))}`;
+  return formatDuration(roundToMultiple(durationMinutes, precisionMinutes));
+}
+
+/** "2 h 45 min", or "about 3 h" for an approximate route. */
+export function formatRouteDuration(route: TimedRoute): string {
+  return `${route.isApproximate ? 'about ' : ''}${formatRoundedDuration(route)}`;
+}
+
+/** "147 km · 2 h 45 min", or "about 135 km · 3 h" for an approximate route. */
+export function formatRouteSummary(route: TimedRoute & Pick<Route, 'plannedKm'>): string {
+  return `${formatRouteDistance(route)} · ${formatRoundedDuration(route)}`;
 }
 
 /** "250 m" or "2.4 km" on street-level roads, otherwise "about 12 km". */

@@ -47,7 +47,7 @@ test('a draft survives leaving the form and a failed save, and the retry repeats
     fireEvent.changeText(screen.getByLabelText('Search for a place'), label);
     fireEvent.press(await screen.findByText(label));
   }
-  expect(await screen.findByText('about 135 km · about 3 h')).toBeOnTheScreen();
+  expect(await screen.findByText('about 135 km · 3 h')).toBeOnTheScreen();
 
   pressButton('Close');
   act(() => router.push('/ride/new'));

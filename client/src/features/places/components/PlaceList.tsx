@@ -21,6 +21,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { DividedList } from '../../../components/DividedList';
 import { IconTile } from '../../../components/IconTile';
+import { joinFacts } from '../../../components/joinFacts';
 import { ListRow } from '../../../components/ListRow';
 
 const KIND_ICONS: Record<PlaceKind, LucideIcon> = {
@@ -53,9 +54,7 @@ interface PlaceListProps {
 /** `origin` is accurate to about 1 km, so a shorter distance is left out. */
 function formatSubtitle(place: Place, origin: Coordinate = place): string {
   const distanceKm = Math.round(calculateDistanceKm(origin, place));
-  return [place.description, distanceKm > 0 && formatKilometres(distanceKm)]
-    .filter(Boolean)
-    .join(' · ');
+  return joinFacts([place.description, distanceKm > 0 && formatKilometres(distanceKm)]);
 }
 
 export function PlaceList({ places, origin, onSelect }: PlaceListProps): ReactNode {

@@ -57,7 +57,13 @@ export function PlacePicker({
       onSelect={selectPlace}
       onClose={isMapOpen ? closeMap : onClose}
       emptyAction={
-        <Button label="Choose on map" icon={MapIcon} variant="tonal" onPress={openMap} />
+        <Button
+          label="Choose on map"
+          icon={MapIcon}
+          variant="outline"
+          size="medium"
+          onPress={openMap}
+        />
       }
       replacementScreen={
         isMapOpen && (

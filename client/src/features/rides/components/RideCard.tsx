@@ -13,12 +13,13 @@ import { IconText } from '../../../components/IconText';
 import { Pill } from '../../../components/Pill';
 import { RiderStack } from '../../../components/RiderStack';
 import { Text } from '../../../components/Text';
+import { useIsNarrowScreen } from '../../../hooks/useIsCompactScreen';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { RouteThumbnail } from '../../maps/components/RouteThumbnail';
 import { formatCountdown, formatRideDistance, getStateLabel } from '../core/rideLabels';
 import { ViewerStatus } from './ViewerStatus';
 
-const FACT_PROPS = { color: 'foreground', iconColor: 'muted' } as const;
+const FACT_PROPS = { color: 'foreground', iconColor: 'muted', numberOfLines: 1 } as const;
 
 interface RideCardProps {
   ride: RideSummary;
@@ -28,6 +29,7 @@ interface RideCardProps {
 
 export function RideCard({ ride, isNext = false }: RideCardProps): ReactNode {
   const now = useServerTime();
+  const factProps = { ...FACT_PROPS, variant: useIsNarrowScreen() ? 'caption' : 'small' } as const;
   return (
     <Card padding="none" onPress={() => router.push(`/ride/${ride.id}`)}>
       <RouteThumbnail url={ride.thumbnailUrl} size="wide" />
@@ -38,20 +40,20 @@ export function RideCard({ ride, isNext = false }: RideCardProps): ReactNode {
           </Text>
           <Pill {...getStateLabel(ride, now)} />
         </View>
-        <View className="flex-row flex-wrap gap-x-5 gap-y-2">
-          <View className="shrink gap-2">
-            <IconText icon={Calendar} {...FACT_PROPS}>
+        <View className="flex-row flex-wrap gap-2">
+          <View className="min-w-[54%] shrink gap-2">
+            <IconText icon={Calendar} {...factProps}>
               {formatDayAndTime(ride.startAt)}
             </IconText>
-            <IconText icon={Route} {...FACT_PROPS}>
+            <IconText icon={Route} {...factProps}>
               {formatRideDistance(ride)}
             </IconText>
           </View>
-          <View className="grow basis-28 gap-2">
-            <IconText icon={MapPin} numberOfLines={1} {...FACT_PROPS}>
+          <View className="grow basis-[38%] gap-2">
+            <IconText icon={MapPin} {...factProps}>
               {ride.meetingPoint}
             </IconText>
-            <IconText icon={Users} {...FACT_PROPS}>
+            <IconText icon={Users} {...factProps}>
               {formatAvailability(ride)}
             </IconText>
           </View>

@@ -6,17 +6,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useApiInfiniteQuery } from '../../../api/useApiInfiniteQuery';
 import { Button } from '../../../components/Button';
-import { CardSkeleton } from '../../../components/feedback/CardSkeleton';
+import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/feedback/EmptyState';
-import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
 import { PagedList } from '../../../components/feedback/PagedList';
-import { Skeleton } from '../../../components/feedback/Skeleton';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { OwnBalances } from '../../expenses/components/OwnBalances';
 import { useNearbyCoordinate } from '../../location/hooks/useNearbyCoordinate';
 import { groupRidesByDay } from '../core/rideListRows';
 import { RideCard } from './RideCard';
+import { RideListSkeleton } from './RideListSkeleton';
 import { RideRow } from './RideRow';
 
 export type RideScope = keyof typeof EMPTY_STATES;
@@ -38,14 +37,6 @@ const EMPTY_STATES = {
     message: 'Each ride is kept here once it’s over.',
   },
 };
-
-const CARDS_SKELETON = (
-  <View className="gap-3">
-    <Skeleton className="my-1 h-5 w-28" />
-    <CardSkeleton />
-    <CardSkeleton />
-  </View>
-);
 
 export function RideList({
   scope,
@@ -71,16 +62,22 @@ export function RideList({
       toRows={(rides) => groupRidesByDay(rides, now)}
       getKey={({ ride }) => ride.id}
       renderItem={({ ride, heading }) => (
-        <View className={isHistory ? 'gap-1' : 'gap-3'}>
+        <View className="gap-3">
           {heading !== undefined && <SectionHeader title={heading} />}
-          {isHistory ? <RideRow ride={ride} isUnderDayHeading /> : <RideCard ride={ride} />}
+          {isHistory ? (
+            <Card padding="none" className="px-3 py-0.5">
+              <RideRow ride={ride} isUnderDayHeading />
+            </Card>
+          ) : (
+            <RideCard ride={ride} />
+          )}
         </View>
       )}
       separator="gap"
       header={
         <View className="pt-3">{isHistory && <OwnBalances scope="left" className="mb-3" />}</View>
       }
-      skeleton={isHistory ? <ListSkeleton leading="thumbnail" /> : CARDS_SKELETON}
+      skeleton={<RideListSkeleton isHistory={isHistory} />}
       empty={
         <EmptyState {...EMPTY_STATES[scope]}>
           <Button variant="outline" size="medium" {...nextAction} />

@@ -11,6 +11,7 @@ import { showRequestError, useApiMutation } from '../../../api/useApiMutation';
 import { Button } from '../../../components/Button';
 import { DividedList } from '../../../components/DividedList';
 import { showToast } from '../../../components/feedback/toastStore';
+import { joinFacts } from '../../../components/joinFacts';
 import { ListRow } from '../../../components/ListRow';
 import { RiderAvatar } from '../../../components/RiderAvatar';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
@@ -56,7 +57,7 @@ export function StartRideButton({ ride }: { ride: Ride }): ReactNode {
   }
 
   if (!isStartWindowOpen(ride, now)) {
-    const label = `Start opens ${formatDayAndTime(getStartWindowOpening(ride))}`;
+    const label = `Start opens ${joinFacts([formatDayAndTime(getStartWindowOpening(ride))])}`;
     return <Button isDisabled label={label} onPress={() => undefined} />;
   }
   return (
@@ -95,6 +96,7 @@ export function StartRideButton({ ride }: { ride: Ride }): ReactNode {
               leading={<RiderAvatar rider={rider} />}
               title={rider.name}
               subtitle={describeBike(rider)}
+              numberOfLines={2}
               action={<CallButton participant={rider} />}
             />
           ))}

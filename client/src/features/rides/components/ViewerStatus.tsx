@@ -12,7 +12,12 @@ export function ViewerStatus({ ride }: { ride: RideHeader }): ReactNode {
   const status = getViewerLabel(ride);
   if (!status) {
     return (
-      <Text variant="small" color="muted" numberOfLines={1} className="shrink">
+      <Text
+        variant="small"
+        color="muted"
+        numberOfLines={1}
+        className="shrink grow basis-24 text-right"
+      >
         {ride.clubName ?? 'Open to all riders'}
       </Text>
     );

@@ -1,7 +1,7 @@
 import { formatCount } from '@ghatline/domain/common/format';
 import { formatAvailability, hasLimitedSlots } from '@ghatline/domain/rides/format';
 import { findOwnEntry, listJoined } from '@ghatline/domain/rides/participants';
-import { canViewParticipants, isRideOpen } from '@ghatline/domain/rides/policy';
+import { canViewParticipants, countFreeSlots, isRideOpen } from '@ghatline/domain/rides/policy';
 import { isCheckInOpen } from '@ghatline/domain/rides/schedule';
 import type { Ride } from '@ghatline/domain/rides/schemas';
 import { router } from 'expo-router';
@@ -9,6 +9,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Motorbike from 'lucide-react-native/icons/motorbike';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { joinFacts } from '../../../components/joinFacts';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { ProgressBar } from '../../../components/ProgressBar';
@@ -51,12 +52,17 @@ function AttendanceSummary({ ride }: { ride: Ride }): ReactNode {
             <ProgressBar label="Places taken" value={ride.joinedCount} max={ride.capacity} />
           )}
           <Text variant="small" color="muted">
-            {details.join(' · ')}
+            {joinFacts(details)}
           </Text>
         </View>
       )}
     </View>
   );
+}
+
+function describeWaitlist(ride: Ride): string {
+  if (ride.waitlistCount > 0) return `${ride.waitlistCount} waiting`;
+  return countFreeSlots(ride) > 0 ? 'Opens when full' : 'Nobody waiting';
 }
 
 interface AttendanceCardProps {
@@ -78,11 +84,7 @@ export function AttendanceCard({ ride, onEditParticipation }: AttendanceCardProp
         />
       )}
       {isRideOpen(ride) && hasLimitedSlots(ride) && (
-        <ListRow
-          icon={Hourglass}
-          title="Waitlist"
-          value={ride.waitlistCount > 0 ? `${ride.waitlistCount} waiting` : 'Nobody waiting'}
-        />
+        <ListRow icon={Hourglass} title="Waitlist" value={describeWaitlist(ride)} />
       )}
       {ride.expenseTotalMinor !== null && (
         <RideExpensesRow rideId={ride.id} totalMinor={ride.expenseTotalMinor} />

@@ -26,8 +26,8 @@ import { RideHeading } from './RideHeading';
 import { RideLeadsCard } from './RideLeadsCard';
 import { RideStatusBanner } from './RideStatusBanner';
 import { RouteStops } from './RouteStops';
+import { useRideMapHeight } from './useRideMapHeight';
 
-const MAP_HEIGHT = 260;
 const FLOATING_HEADER_HEIGHT = 56;
 
 interface RideDetailProps {
@@ -38,6 +38,7 @@ interface RideDetailProps {
 export function RideDetail({ ride, onRefresh }: RideDetailProps): ReactNode {
   const [openSheet, setOpenSheet] = useState<RideSheetName | null>(null);
   const { top: topInset } = useSafeAreaInsets();
+  const mapHeight = useRideMapHeight();
   useDownloadedRoute(ride);
   return (
     <Screen
@@ -82,7 +83,7 @@ export function RideDetail({ ride, onRefresh }: RideDetailProps): ReactNode {
           </>
         }
       />
-      <View className="border-b border-border" style={{ height: MAP_HEIGHT + topInset }}>
+      <View className="border-b border-border" style={{ height: mapHeight }}>
         <ExpandableRouteMap
           title={ride.title}
           waypoints={ride.waypoints}

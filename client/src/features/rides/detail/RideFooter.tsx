@@ -4,10 +4,10 @@ import type { Ride } from '@ghatline/domain/rides/schemas';
 import { router } from 'expo-router';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Fragment, type ReactNode } from 'react';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { MaxFontScaleContext } from '../../../components/MaxFontScaleContext';
 import { Text } from '../../../components/Text';
 import { useServerTime } from '../../../hooks/useServerTime';
@@ -96,14 +96,12 @@ export function RideFooter({ ride, onOpenSheet }: RideFooterProps): ReactNode {
   }
 
   return (
-    <View className="flex-row flex-wrap items-center gap-3">
-      {actions.map((action) => (
-        <View key={action} className="max-w-full grow">
-          <MaxFontScaleContext value={actions.length > 1 ? 1.3 : Infinity}>
-            {renderAction(action)}
-          </MaxFontScaleContext>
-        </View>
-      ))}
-    </View>
+    <MaxFontScaleContext value={actions.length > 1 ? 1.3 : Infinity}>
+      <ButtonRow>
+        {actions.map((action) => (
+          <Fragment key={action}>{renderAction(action)}</Fragment>
+        ))}
+      </ButtonRow>
+    </MaxFontScaleContext>
   );
 }

@@ -6,6 +6,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconTile } from '../../../components/IconTile';
+import { joinFacts } from '../../../components/joinFacts';
 import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
@@ -35,7 +36,7 @@ export function RideHeading({ ride }: { ride: Ride }): ReactNode {
         <Pill {...getStateLabel(ride, useServerTime())} />
       </View>
       <Text variant="small" color="muted" className="mb-1">
-        {facts.filter(Boolean).join(' · ')}
+        {joinFacts(facts)}
       </Text>
       {!isCompleted && (
         <ListRow

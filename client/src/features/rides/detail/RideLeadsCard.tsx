@@ -22,11 +22,11 @@ function RoleCard({ holder, isViewer }: { holder: Participant; isViewer: boolean
     >
       <RiderAvatar rider={holder} />
       <View className="flex-1">
-        <View className="flex-row items-center justify-between">
+        <View className="flex-row items-center gap-1.5">
           <Text variant="caption" color="muted">
             {ROLE_NAMES[role]}
           </Text>
-          {canCall && <Icon icon={Phone} size={16} color="primary" />}
+          {canCall && <Icon icon={Phone} size={12} color="primary" />}
         </View>
         <Text variant="smallLabel" numberOfLines={2}>
           {name}

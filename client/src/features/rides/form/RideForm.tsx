@@ -12,6 +12,7 @@ import { TextField } from '../../../components/forms/TextField';
 import { Screen } from '../../../components/layout/Screen';
 import type { ScreenHeaderProps } from '../../../components/layout/ScreenHeader';
 import { ActionSheet } from '../../../components/sheets/ActionSheet';
+import { useIsNarrowScreen } from '../../../hooks/useIsCompactScreen';
 import {
   getDraftTitle,
   revertLockedFields,
@@ -55,6 +56,7 @@ export function RideForm({
   /** What the last save was refused for. Null before the first attempt, and empty after a change. */
   const [saveErrors, setSaveErrors] = useState<RideFieldErrors | null>(null);
   const [isAskingScope, setIsAskingScope] = useState(false);
+  const isNarrowScreen = useIsNarrowScreen();
   const scrollRef = useRef<ScrollView>(null);
   const topFieldsHeightRef = useRef(0);
   const saveRide = useSaveRide({
@@ -99,7 +101,7 @@ export function RideForm({
       actions={
         <Button
           label="Import GPX"
-          icon={FileUp}
+          icon={isNarrowScreen ? undefined : FileUp}
           variant="text"
           isLoading={gpxImport.isImporting}
           onPress={gpxImport.pickFile}

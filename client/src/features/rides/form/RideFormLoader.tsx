@@ -1,11 +1,11 @@
 import type { Ride } from '@ghatline/domain/rides/schemas';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
-import { CardSkeleton } from '../../../components/feedback/CardSkeleton';
 import { ErrorState } from '../../../components/feedback/ErrorState';
 import { Skeleton } from '../../../components/feedback/Skeleton';
 import { Screen } from '../../../components/layout/Screen';
 import type { ScreenHeaderProps } from '../../../components/layout/ScreenHeader';
+import { RideFormSkeleton } from './RideFormSkeleton';
 
 interface RideFormLoaderProps {
   rideId: string;
@@ -18,17 +18,8 @@ export function RideFormLoader({ rideId, headerProps, children }: RideFormLoader
   const { data: ride, error, refetch } = useApiQuery('getRide', { rideId });
   if (ride) return children(ride);
   return (
-    <Screen {...headerProps}>
-      {error ? (
-        <ErrorState error={error} onRetry={refetch} />
-      ) : (
-        <>
-          <Skeleton className="h-14 rounded-xl" />
-          <CardSkeleton />
-          <Skeleton className="h-12 rounded-xl" />
-          <Skeleton className="h-12 rounded-xl" />
-        </>
-      )}
+    <Screen {...headerProps} footer={!error && <Skeleton className="h-14 rounded-xl" />}>
+      {error ? <ErrorState error={error} onRetry={refetch} /> : <RideFormSkeleton />}
     </Screen>
   );
 }

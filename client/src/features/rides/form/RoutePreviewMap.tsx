@@ -1,4 +1,4 @@
-import { formatRouteDistance, formatRouteDuration } from '@ghatline/domain/maps/routeFormat';
+import { formatRouteSummary } from '@ghatline/domain/maps/routeFormat';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import RouteIcon from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
@@ -40,10 +40,11 @@ export function RoutePreviewMap({
           <MapView
             accessibilityLabel="Map"
             camera={{ center, zoom: REGION_ZOOM }}
+            padding={LABEL_PADDING}
             className="h-40"
           />
         ) : (
-          <RouteMap waypoints={waypoints} className="h-40" />
+          <RouteMap waypoints={waypoints} padding={LABEL_PADDING} className="h-40" />
         )}
         <Touchable className="absolute inset-0" onPress={onChooseOnMap}>
           <View className={LABEL_CLASS_NAME}>
@@ -77,9 +78,7 @@ export function RoutePreviewMap({
             numberOfLines={1}
             className="shrink"
           >
-            {route
-              ? `${formatRouteDistance(route)} · ${formatRouteDuration(route)}`
-              : 'Finding the route'}
+            {route ? formatRouteSummary(route) : 'Finding the route'}
           </Text>
         </View>
       )}

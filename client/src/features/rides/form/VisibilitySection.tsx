@@ -1,16 +1,23 @@
 import { hasClubPermission } from '@ghatline/domain/clubs/policy';
 import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
+import Motorbike from 'lucide-react-native/icons/motorbike';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Emblem } from '../../../components/Emblem';
 import { SelectField } from '../../../components/forms/SelectField';
+import { IconTile } from '../../../components/IconTile';
 import { useOwnClubs } from '../../clubs/hooks/useOwnClubs';
 import { getClubChanges } from '../core/rideDraft';
 import type { DraftSectionProps } from './useRideDraft';
 
-const NO_CLUB_OPTION = { value: null, label: 'No club', description: 'Ride solo or with friends' };
+const NO_CLUB_OPTION = {
+  value: null,
+  label: 'No club',
+  description: 'Ride solo or with friends',
+  leading: <IconTile icon={Motorbike} size={32} />,
+};
 
 const VISIBILITY_OPTIONS = [
   {

@@ -8,6 +8,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ActionSheet } from '../../../components/sheets/ActionSheet';
 import { PlacePicker } from '../../places/components/PlacePicker';
+import { formatWaypointKind } from '../core/rideLabels';
 import type { RouteEdit, RoutePlan } from '../core/routePlan';
 import { RenameWaypointSheet } from './RenameWaypointSheet';
 
@@ -30,6 +31,7 @@ export function WaypointOverlay({
   onStateChange,
 }: WaypointOverlayProps): ReactNode {
   const label = waypoints[index]?.label ?? '';
+  const kind = getWaypointKind(index, waypoints.length);
   const closeOverlay = (): void => onStateChange(null);
 
   function selectPlace(place: Place): void {
@@ -83,6 +85,7 @@ export function WaypointOverlay({
       <ActionSheet
         isOpen
         title={label}
+        subtitle={formatWaypointKind(kind, index)}
         actions={actions.filter((action) => action !== false)}
         onClose={closeOverlay}
       />
@@ -92,9 +95,7 @@ export function WaypointOverlay({
   return (
     <PlacePicker
       isOpen
-      title={
-        view === 'newStop' ? 'Add a stop' : `Choose the ${getWaypointKind(index, waypoints.length)}`
-      }
+      title={view === 'newStop' ? 'Add a stop' : `Choose the ${kind}`}
       near={view === 'newStop' ? waypoints[index - 1] : (waypoints[index] ?? waypoints[index - 1])}
       startsOnMap={view === 'map'}
       onSelect={selectPlace}

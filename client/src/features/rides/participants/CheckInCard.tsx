@@ -40,6 +40,7 @@ export function CheckInCard({ ride, isExpanded, onToggle }: CheckInCardProps): R
           <Button
             label={isExpanded ? 'Hide' : `See all ${checkedIn.length}`}
             variant="text"
+            className="!justify-end"
             onPress={onToggle}
           />
         )}

@@ -1,9 +1,12 @@
-import { canViewParticipants } from '@ghatline/domain/rides/policy';
+import { canShareRideInvite, canViewParticipants, isRideOpen } from '@ghatline/domain/rides/policy';
 import { isCheckInOpen } from '@ghatline/domain/rides/schedule';
 import type { Ride } from '@ghatline/domain/rides/schemas';
+import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { Button } from '../../../components/Button';
 import { Divider } from '../../../components/Divider';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -12,6 +15,7 @@ import { useServerTime } from '../../../hooks/useServerTime';
 import { RideRequestsBanner } from '../components/RideRequestsBanner';
 import { listParticipantRows, type ParticipantListRow } from '../core/participantRows';
 import { CheckInCard } from './CheckInCard';
+import { InviteRidersPrompt } from './InviteRidersPrompt';
 import { ParticipantRow } from './ParticipantRow';
 import { ParticipantSheet } from './ParticipantSheet';
 
@@ -26,6 +30,7 @@ export function ParticipantList({
   const [selectedUserId, setSelectedUserId] = useState<string>();
   const view = { isCheckInOpen: isCheckInOpen(ride, useServerTime()), showsCheckedIn, searchText };
   const selectedParticipant = ride.participants.find(({ userId }) => userId === selectedUserId);
+  const canInvite = isRideOpen(ride) && canShareRideInvite(ride);
 
   function renderRow(row: ParticipantListRow): ReactNode {
     if (row.type === 'heading') {
@@ -56,7 +61,14 @@ export function ParticipantList({
         icon={Lock}
         title="For the group only"
         message="Join the ride to see who’s going."
-      />
+      >
+        <Button
+          label="Open the ride"
+          variant="outline"
+          size="medium"
+          onPress={() => router.dismissTo(`/ride/${ride.id}`)}
+        />
+      </EmptyState>
     );
   }
   return (
@@ -79,7 +91,10 @@ export function ParticipantList({
           </View>
         }
         ListEmptyComponent={
-          <EmptyState title="No rider found" message="Try another name or bike." />
+          <EmptyState icon={SearchX} title="No rider found" message="Try another name or bike." />
+        }
+        ListFooterComponent={
+          canInvite && searchText === '' ? <InviteRidersPrompt ride={ride} /> : null
         }
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

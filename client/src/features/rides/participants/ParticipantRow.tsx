@@ -59,6 +59,7 @@ export function ParticipantRow({
         )
       }
       subtitle={describeBike(participant)}
+      numberOfLines={2}
       trailing={renderTrailing()}
       action={
         canCheckIn && (

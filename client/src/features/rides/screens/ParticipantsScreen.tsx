@@ -1,13 +1,15 @@
 import { formatDayAndTime } from '@ghatline/domain/common/format';
-import { canManageRide } from '@ghatline/domain/rides/policy';
+import { canManageRide, canViewParticipants } from '@ghatline/domain/rides/policy';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
 import { QueryView } from '../../../components/feedback/QueryView';
+import { Skeleton } from '../../../components/feedback/Skeleton';
 import { SearchField } from '../../../components/forms/SearchField';
 import { IconButton } from '../../../components/IconButton';
+import { joinFacts } from '../../../components/joinFacts';
 import { Screen } from '../../../components/layout/Screen';
 import { StartRideButton } from '../components/StartRideButton';
 import { useRouteRide } from '../hooks/useRouteRide';
@@ -18,18 +20,18 @@ export function ParticipantsScreen(): ReactNode {
   /** Null while the search field is closed. */
   const [searchText, setSearchText] = useState<string | null>(null);
   const ride = query.data;
+  const searchToggle =
+    searchText === null
+      ? { icon: Search, label: 'Search riders', onPress: () => setSearchText('') }
+      : { icon: X, label: 'Close search', onPress: () => setSearchText(null) };
   return (
     <Screen
       title="Participants"
-      subtitle={ride && `${ride.title} · ${formatDayAndTime(ride.startAt)}`}
+      subtitle={ride && joinFacts([ride.title, formatDayAndTime(ride.startAt)])}
       fallbackHref={`/ride/${rideId}`}
       body="fixed"
       actions={
-        searchText === null ? (
-          <IconButton icon={Search} label="Search riders" onPress={() => setSearchText('')} />
-        ) : (
-          <IconButton icon={X} label="Close search" onPress={() => setSearchText(null)} />
-        )
+        ride && canViewParticipants(ride) && <IconButton {...searchToggle} className="-mr-3" />
       }
       subheader={
         searchText !== null && (
@@ -49,6 +51,7 @@ export function ParticipantsScreen(): ReactNode {
         query={query}
         skeleton={
           <View className="px-4">
+            <Skeleton className="mb-2 mt-5 h-4 w-20" />
             <ListSkeleton rowCount={7} />
           </View>
         }

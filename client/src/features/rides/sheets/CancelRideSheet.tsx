@@ -25,7 +25,8 @@ export function CancelRideSheet({ ride, onClose }: RideSheetProps): ReactNode {
   return (
     <FormSheet
       isOpen
-      title={`Cancel ${ride.title}?`}
+      title="Cancel this ride?"
+      subtitle={ride.title}
       hasChanges={Boolean(form.formState.dirtyFields.reason)}
       onClose={onClose}
       footer={
@@ -51,6 +52,7 @@ export function CancelRideSheet({ ride, onClose }: RideSheetProps): ReactNode {
         control={form.control}
         name="reason"
         label="Reason"
+        placeholder="Rain, a closed road, too few riders"
         hint="Riders see this with the notice."
         multiline
       />

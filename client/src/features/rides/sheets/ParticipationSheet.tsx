@@ -43,15 +43,16 @@ export function ParticipationSheet({ ride, onClose }: RideSheetProps): ReactNode
         />
         <SwitchRow
           icon={Phone}
-          title="Show my number to the lead and sweep"
-          subtitle="Until the ride is over."
+          title="Show my number"
+          subtitle="To the lead and sweep, until the ride is over."
           value={phoneVisibility !== 'none'}
           onChange={(isShown) => setPhoneVisibility(isShown ? 'leads' : 'none')}
         />
         {ride.viewer.role !== 'rider' && (
           <SwitchRow
             icon={Phone}
-            title="Show my number to everyone on the ride"
+            title="Show it to everyone"
+            subtitle="Any rider on this ride can call you."
             value={phoneVisibility === 'all'}
             onChange={(isShown) => setPhoneVisibility(isShown ? 'all' : 'leads')}
           />

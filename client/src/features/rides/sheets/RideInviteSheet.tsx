@@ -1,6 +1,7 @@
 import { formatAvailability } from '@ghatline/domain/rides/format';
 import { canManageRide } from '@ghatline/domain/rides/policy';
 import type { ReactNode } from 'react';
+import { joinFacts } from '../../../components/joinFacts';
 import { InviteSheet } from '../../invites/components/InviteSheet';
 import { buildRideInviteMessage, describeAudience } from '../core/rideLabels';
 import type { RideSheetProps } from './rideSheetProps';
@@ -10,7 +11,7 @@ export function RideInviteSheet({ ride, onClose }: RideSheetProps): ReactNode {
     <InviteSheet
       isOpen
       target={{ kind: 'ride', id: ride.id }}
-      subtitle={`${ride.title} · ${formatAvailability(ride)}`}
+      subtitle={joinFacts([ride.title, formatAvailability(ride)])}
       note={describeAudience(ride)}
       canRotate={canManageRide(ride)}
       buildMessage={(invite) => buildRideInviteMessage(ride, invite)}

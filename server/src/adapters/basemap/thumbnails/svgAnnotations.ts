@@ -21,6 +21,8 @@ const MAX_TOWN_LABEL_COUNT = 4;
 const MAX_TOWN_NAME_LENGTH = 14;
 /** The area around a town that must be free of other labels for the town to be named. */
 const TOWN_CLEARANCE = { width: 36, height: 24 };
+/** Two names that are closer than this read as one. */
+const TOWN_LABEL_GAP = 10;
 /** The top right corner, where a ride card shows a pill. */
 const PILL_SIZE = { width: 156, height: 40 };
 const STOP_SYMBOL_SCALE = 0.65;
@@ -62,7 +64,7 @@ function drawTowns({ listFeatures, colors }: Scene, surroundings: LabelSurroundi
     const size = { width: measureTextWidth(name, style), height: style.fontSize };
     const box = placeLabel({ ...pixel, width: 8, height: 8 }, size, { ...surroundings, obstacles });
     if (!box || countCoveredPixels(box, surroundings.linePixels) > 0) return false;
-    obstacles.push(box);
+    obstacles.push({ ...box, width: box.width + 2 * TOWN_LABEL_GAP });
     labels.push(drawText(name, box, style));
     return true;
   }
