@@ -5,8 +5,8 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Users from 'lucide-react-native/icons/users';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
-import type { ComponentProps, ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { useGoBack } from '../../../components/layout/useGoBack';
 import { setMuted, useSavedGuidanceStore } from '../../guidance/guidanceStore';
@@ -17,6 +17,21 @@ const SIDE_MARGIN = 16;
 const VERTICAL_MARGIN = 12;
 /** A control and the gap beside it. */
 export const CONTROL_CLEARANCE = SIZE + 12;
+const BUTTON_PROPS = { variant: 'round', size: 'large' } as const;
+
+const styles = StyleSheet.create({
+  // When banners leave too little height, the lower control wraps to the left of the upper one.
+  rightColumn: {
+    position: 'absolute',
+    left: SIDE_MARGIN,
+    right: SIDE_MARGIN,
+    bottom: VERTICAL_MARGIN,
+    flexWrap: 'wrap-reverse',
+    justifyContent: 'space-between',
+    gap: 8,
+    pointerEvents: 'box-none',
+  },
+});
 
 /** Where the controls are in a map area of `size`. */
 export function listControlBoxes({ width, height }: Size): Box[] {
@@ -27,17 +42,6 @@ export function listControlBoxes({ width, height }: Size): Box[] {
     { x: width - left, y: height - top },
   ];
   return centers.map((center) => ({ ...center, width: SIZE, height: SIZE }));
-}
-
-function MapControl({
-  position,
-  ...buttonProps
-}: ComponentProps<typeof IconButton> & { position: ViewStyle }): ReactNode {
-  return (
-    <View className="absolute" style={position}>
-      <IconButton variant="round" size="large" {...buttonProps} />
-    </View>
-  );
 }
 
 interface MapControlsProps {
@@ -56,24 +60,23 @@ export function MapControls(props: MapControlsProps): ReactNode {
   const isFollowing = cameraMode.kind === 'follow';
   return (
     <>
-      <MapControl
-        position={{ top, left: SIDE_MARGIN }}
-        icon={ArrowLeft}
-        label="Back"
-        onPress={goBack}
-      />
-      <MapControl
-        position={{ top, right: SIDE_MARGIN }}
-        icon={isMuted ? VolumeOff : Volume2}
-        label={isMuted ? 'Unmute directions' : 'Mute directions'}
-        onPress={() => setMuted(!isMuted)}
-      />
-      <MapControl
-        position={{ bottom: VERTICAL_MARGIN, right: SIDE_MARGIN }}
-        icon={isFollowing ? Users : LocateFixed}
-        label={isFollowing ? 'Show the whole group' : 'Follow me'}
-        onPress={() => onCameraModeChange({ kind: isFollowing ? 'group' : 'follow' })}
-      />
+      <View className="absolute" style={{ top, left: SIDE_MARGIN }}>
+        <IconButton {...BUTTON_PROPS} icon={ArrowLeft} label="Back" onPress={goBack} />
+      </View>
+      <View style={[styles.rightColumn, { top }]}>
+        <IconButton
+          {...BUTTON_PROPS}
+          icon={isMuted ? VolumeOff : Volume2}
+          label={isMuted ? 'Unmute directions' : 'Mute directions'}
+          onPress={() => setMuted(!isMuted)}
+        />
+        <IconButton
+          {...BUTTON_PROPS}
+          icon={isFollowing ? Users : LocateFixed}
+          label={isFollowing ? 'Show the whole group' : 'Follow me'}
+          onPress={() => onCameraModeChange({ kind: isFollowing ? 'group' : 'follow' })}
+        />
+      </View>
     </>
   );
 }
