@@ -114,6 +114,15 @@ test('the reported zoom is the requested zoom on both platforms', async () => {
   expect(onViewChange.mock.lastCall[0].zoom).toBeCloseTo(14);
 });
 
+test('a map that is attached again keeps the view that the rider moved it to', () => {
+  const onViewChange = jest.fn();
+  renderReadyMapView({ onViewChange });
+  screen.rerender(createMapView({ onViewChange, camera: null }));
+
+  act(() => getMapProps().onMapReady());
+  expect(onViewChange).toHaveBeenCalledTimes(1);
+});
+
 test('a tap on the map gives its coordinate, and a tap on a marker does not', () => {
   const onPress = jest.fn();
   renderReadyMapView({ onPress });
@@ -138,6 +147,16 @@ test('a marker tracks its view briefly after its content changes, but not after 
   expect(isTracking()).toBe(false);
   screen.rerender(createMapView(createProps(waypoints[0], <Text>2 min ago</Text>)));
   expect(isTracking()).toBe(true);
+});
+
+test('on iOS a marker keeps its largest size, so that smaller content stays on its point', () => {
+  renderReadyMapView({ children: <MapMarker coordinate={center} accessibilityLabel="Meera" /> });
+  const getContent = () => screen.getByTestId('map-marker').findByProps({ collapsable: false });
+  act(() => getContent().props.onLayout?.({ nativeEvent: { layout: { width: 300, height: 40 } } }));
+
+  expect(getContent().props.style).toEqual(
+    Platform.OS === 'ios' ? { minWidth: 300, minHeight: 40 } : null,
+  );
 });
 
 test('a still map opens an interactive one full screen', () => {

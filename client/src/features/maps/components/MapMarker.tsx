@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Marker } from 'react-native-maps';
+import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
 import { useMapTheme } from '../hooks/useMapTheme';
 import { toLatLng } from '../native/nativeCamera';
 import type { MapMarkerProps } from './mapProps';
@@ -17,6 +18,8 @@ export function MapMarker({
 }: MapMarkerProps): ReactNode {
   const { theme } = useMapTheme();
   const [tracksViewChanges, setTracksViewChanges] = useState(true);
+  // iOS never shrinks a marker's frame, so smaller content is centred in the largest size so far.
+  const [largestSize, handleLayout] = useMeasuredSize();
 
   useEffect(() => {
     setTracksViewChanges(true);
@@ -34,7 +37,13 @@ export function MapMarker({
       accessibilityLabel={accessibilityLabel}
     >
       {/* Android sizes the bitmap by the marker's first native child, so it must not be flattened. */}
-      <View collapsable={false} aria-hidden={!accessibilityLabel}>
+      <View
+        collapsable={false}
+        aria-hidden={!accessibilityLabel}
+        className="items-center justify-center"
+        style={largestSize && { minWidth: largestSize.width, minHeight: largestSize.height }}
+        onLayout={Platform.OS === 'ios' ? handleLayout : undefined}
+      >
         {children}
       </View>
     </Marker>

@@ -34,6 +34,8 @@ export function MapSurface({
   }
 
   function handleReady(): void {
+    // Android reports this again when a covered screen returns, with the camera where it was.
+    if (isReady) return;
     setIsReady(true);
     // A camera that is already at its target reports no change.
     onViewChange?.(target);
