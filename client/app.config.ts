@@ -70,6 +70,8 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
       infoPlist: {
         NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+        // The share sheet's Save Image runs with the app's own permission.
+        NSPhotoLibraryAddUsageDescription: 'Ghatline saves an invitation’s QR code when you ask.',
         // Turns are spoken with the screen locked.
         UIBackgroundModes: ['audio'],
       },
@@ -93,9 +95,11 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
           ]
         : [],
       blockedPermissions: [
+        'android.permission.READ_CALENDAR',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.READ_MEDIA_IMAGES',
         'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.WRITE_CALENDAR',
         'android.permission.WRITE_EXTERNAL_STORAGE',
       ],
     },
@@ -116,7 +120,17 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
           backgroundColor: BACKGROUND_COLOR,
         },
       ],
-      ['expo-secure-store', { configureAndroidBackup: false }],
+      // Its rules also cover Android's device-to-device transfer, which ignores `allowBackup`.
+      'expo-secure-store',
+      [
+        'expo-calendar',
+        {
+          calendarPermission: 'Ghatline adds a ride to your calendar when you ask.',
+          writeOnlyAccess: true,
+          writeOnlyCalendarPermission: false,
+          remindersPermission: false,
+        },
+      ],
       [
         'expo-local-authentication',
         { faceIDPermission: 'Ghatline uses Face ID before it shows your documents.' },
@@ -136,7 +150,8 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
           locationWhenInUsePermission: LOCATION_PERMISSION_TEXT,
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // Never requested. The App Store rejects a binary that links CoreMotion without this text.
+          motionUsagePermission: 'Ghatline does not read your motion or fitness activity.',
           isIosBackgroundLocationEnabled: true,
           isAndroidForegroundServiceEnabled: true,
         },

@@ -20,7 +20,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 jest.mock('react-native-maps', () => jest.requireActual('./nativeMapsMock'));
-jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 
 // Only Metro compiles global.css.
 jest.mock('../src/theme/useThemeColor', () => ({ useThemeColor: () => 'black' }));

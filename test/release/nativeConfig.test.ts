@@ -55,11 +55,14 @@ test('both apps open the scheme and the server’s invitation links', () => {
   );
 });
 
-test('iOS declares only the permissions and capabilities in use, each with its reason', () => {
+test('iOS declares only the permissions and capabilities that it needs, each with its reason', () => {
   const usageKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
   assert.deepEqual(usageKeys.toSorted(), [
+    'NSCalendarsUsageDescription',
     'NSFaceIDUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);
   for (const key of usageKeys) assert.match(infoPlist[key], /^Ghatline /);
@@ -84,5 +87,10 @@ test('Android declares only the permissions in use, and no backup', () => {
     'USE_FINGERPRINT',
     'VIBRATE',
   ]);
-  assert.equal(manifest.application[0].$['android:allowBackup'], 'false');
+  const attributes = manifest.application[0].$;
+  assert.equal(attributes['android:allowBackup'], 'false');
+  assert.equal(
+    attributes['android:dataExtractionRules'],
+    '@xml/secure_store_data_extraction_rules',
+  );
 });

@@ -11,11 +11,6 @@ export function shareFile(fileName: string, { bytes, contentType }: DownloadedFi
   return Promise.resolve();
 }
 
-/** A browser opens a file from its downloads. */
-export function openFile(fileName: string, content: DownloadedFile): Promise<void> {
-  return shareFile(fileName, content);
-}
-
 export function deleteSharedFiles(): void {
   for (const url of objectUrls.splice(0)) URL.revokeObjectURL(url);
 }

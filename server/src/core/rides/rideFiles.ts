@@ -1,8 +1,6 @@
-import { formatTime } from '@ghatline/domain/common/format';
-import { addMilliseconds, MINUTE_MS } from '@ghatline/domain/common/time';
 import { decodePolyline } from '@ghatline/domain/maps/polyline';
-import { formatRoute, getRideFileName } from '@ghatline/domain/rides/format';
-import { getMeetingTime } from '@ghatline/domain/rides/schedule';
+import { buildCalendarEntry } from '@ghatline/domain/rides/calendarEntry';
+import { getRideFileName } from '@ghatline/domain/rides/format';
 import { ICalCalendar, ICalEventStatus } from 'ical-generator';
 import Mustache from 'mustache';
 import type { UseCase } from '../common/UseCase';
@@ -46,13 +44,8 @@ export const exportRideCalendar: UseCase<'exportRideCalendar'> = async (
   calendar.createEvent({
     id: `${ride.id}@ghatline`,
     stamp: timeSource.getCurrentTime(),
-    // A rider must be there at the meeting time, so the entry begins then.
-    start: new Date(getMeetingTime(ride)),
-    end: addMilliseconds(ride.startAt, Math.max(ride.durationMinutes, 1) * MINUTE_MS),
     summary: ride.title,
-    description: [`Starts at ${formatTime(ride.startAt)}.`, formatRoute(ride), ride.notes]
-      .join('\n')
-      .trim(),
+    ...buildCalendarEntry(ride),
     location: start && { title: start.label, geo: { lat: start.lat, lon: start.lng } },
     url: `${settings.appUrl}/ride/${ride.id}`,
     status: ride.state === 'cancelled' ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,

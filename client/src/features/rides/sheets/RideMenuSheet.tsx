@@ -38,7 +38,7 @@ export function RideMenuSheet({ ride, onOpenSheet, ...sheetProps }: RideMenuShee
       icon: Pencil,
       onPress: () => router.push(`/ride/${ride.id}/edit`),
     },
-    exportActions.ics,
+    exportActions.calendar,
     exportActions.gpx,
     rideAgain,
     isCreator && {
