@@ -12,7 +12,7 @@ const ESSENTIAL_RIDE_COUNT = 3;
 
 type DehydratedQuery = DehydratedState['queries'][number];
 
-function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+export function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
 }
 

@@ -5,23 +5,20 @@ import {
   persistQueryClientRestore,
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
+import { deserializeQueryCache } from '../api/deserializeQueryCache';
 import { queryClient } from '../api/queryClient';
 import { serializeQueryCache } from '../api/serializeQueryCache';
 import { useSessionStore } from './sessionStore';
 
-/**
- * Increment this when the app can no longer read responses that an earlier release cached. Doing so
- * discards the offline data on every phone, so it is independent of the app's version.
- */
-const CACHE_FORMAT_VERSION = 1;
-
 const persistenceOptions = {
   queryClient,
-  buster: String(CACHE_FORMAT_VERSION),
+  // Another value would discard the offline data on every phone.
+  buster: '1',
   persister: createAsyncStoragePersister({
     storage: AsyncStorage,
     key: 'ghatline.queries',
     serialize: serializeQueryCache,
+    deserialize: deserializeQueryCache,
   }),
 };
 

@@ -24,7 +24,11 @@ export const baseMapEndpoints = {
     summary: 'Get the version and the attribution of the base map, and whether it has streets.',
     isPublic: true,
     input: emptySchema,
-    output: z.object({ version: z.string(), attribution: z.string(), hasStreets: z.boolean() }),
+    output: z.object({
+      version: z.string(),
+      attribution: z.string(),
+      hasStreets: z.boolean().default(false),
+    }),
   },
   getMapTile: {
     method: 'GET',
