@@ -1,4 +1,5 @@
 import { formatPhone } from '@ghatline/domain/auth/phone';
+import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@ghatline/domain/common/time';
 import type { Page } from '@playwright/test';
 import { createTestClub } from '../support/clubs';
@@ -114,22 +115,82 @@ test('a cold start offline shows what was never opened, and queued expenses surv
   await expect.poll(async () => (await asha.api.getRide({ rideId })).expenseTotalMinor).toBe(8000);
 });
 
-test('two offline tabs keep each other’s queued expenses', async ({ server, openApp }) => {
+async function openOfflineTabs(server, openApp, secondTabScript = () => undefined) {
   const { rideId, riders } = await createExpenseRide(server, 1);
   const [asha] = riders;
   const path = `/ride/${rideId}/expenses`;
   const firstTab = await openApp(asha, path);
   await expect(getVisibleText(firstTab, 'Ride total')).toBeVisible();
   const secondTab = await firstTab.context().newPage();
+  await secondTab.addInitScript(secondTabScript);
   await goToRoute(secondTab, path);
   await goOffline(secondTab);
+  const getTotalMinor = async () => (await asha.api.getRide({ rideId })).expenseTotalMinor;
+  return { firstTab, secondTab, getTotalMinor };
+}
 
+test('two offline tabs show each other’s queued expenses', async ({ server, openApp }) => {
+  const { firstTab, secondTab, getTotalMinor } = await openOfflineTabs(server, openApp);
   await addExpenseOnScreen(secondTab, 'Chai', '80');
   await secondTab.close();
   await addExpenseOnScreen(firstTab, 'Fuel', '500');
   await expect(getVisibleText(firstTab, 'Waiting to sync')).toHaveCount(2);
   await goOnline(firstTab);
-  expect((await asha.api.getRide({ rideId })).expenseTotalMinor).toBe(58_000);
+  expect(await getTotalMinor()).toBe(58_000);
+});
+
+test('a tab that saves before it learns of another tab’s expense keeps both', async ({
+  server,
+  openApp,
+}) => {
+  const { firstTab, secondTab, getTotalMinor } = await openOfflineTabs(server, openApp, () =>
+    addEventListener('storage', (event) => event.stopImmediatePropagation()),
+  );
+  await addExpenseOnScreen(firstTab, 'Chai', '80');
+  await addExpenseOnScreen(secondTab, 'Fuel', '500');
+  await secondTab.close();
+  await expect(getVisibleText(firstTab, 'Ride total₹580')).toBeVisible();
+  await goOnline(firstTab);
+  expect(await getTotalMinor()).toBe(58_000);
+});
+
+test('a queue that release 1.0.0 stored is sent whole, and then deleted', async ({
+  server,
+  openApp,
+}) => {
+  const { rideId, riders } = await createExpenseRide(server, 1);
+  const [asha] = riders;
+  const { entries, settlements, ...header } = await asha.api.getLedger({ rideId });
+  const time = '2026-01-01T00:00:00.000Z';
+  const writes = [8000, 50_000].map((amountMinor) => ({
+    status: 'waiting',
+    isDelete: false,
+    entry: {
+      id: randomUUID(),
+      description: 'Fuel',
+      amountMinor,
+      payerId: asha.id,
+      authorId: asha.id,
+      editorId: asha.id,
+      createdAt: time,
+      updatedAt: time,
+      participantRanges: header.riders.map((rider) => [
+        rider.participantNumber,
+        rider.participantNumber,
+      ]),
+      customSharesMinor: null,
+    },
+  }));
+  const page = await openApp(asha);
+  await page.evaluate(
+    (text) => localStorage.setItem('ghatline.expenseWrites', text),
+    JSON.stringify({ state: { queues: [{ header, writes }] }, version: 0 }),
+  );
+  await page.reload();
+  await expect
+    .poll(async () => (await asha.api.getRide({ rideId })).expenseTotalMinor)
+    .toBe(58_000);
+  expect(await page.evaluate(() => localStorage.getItem('ghatline.expenseWrites'))).toBeNull();
 });
 
 test('a queued expense survives a session that the server ends', async ({ server, openApp }) => {

@@ -1,32 +1,37 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { subscribeToStorageKey } from '../platform/subscribeToStorageKey';
+import { createSharedStorage } from '../platform/createSharedStorage';
 import { resetOnSignOut } from './sessionStore';
 
 const restorations: Promise<void>[] = [];
-const retainedKeys = new Set<string>();
+const retainedKeyPrefixes: string[] = [];
 
-/**
- * A store of rider data that survives a restart, and by default is reset at sign-out.
- * With `isSharedByTabs`, a browser tab loads what another tab stores instead of overwriting it.
- */
+interface PersistedStoreOptions<State> {
+  survivesSignOut?: boolean;
+  /** With it, browser tabs share the store. It combines the states of two simultaneous writes. */
+  mergeStates?: (first: State, second: State) => State;
+}
+
+/** A store of rider data that survives a restart, and by default is reset at sign-out. */
 export function createPersistedStore<State>(
   name: string,
   initialState: State,
-  { survivesSignOut = false, isSharedByTabs = false } = {},
+  { survivesSignOut = false, mergeStates }: PersistedStoreOptions<State> = {},
 ): UseBoundStore<StoreApi<State>> {
   const key = `ghatline.${name}`;
+  const onChange = (): void => void store.persist.rehydrate();
   const store = create<State>()(
     persist(() => initialState, {
       name: key,
-      storage: createJSONStorage(() => AsyncStorage),
+      storage: mergeStates
+        ? createSharedStorage({ key, mergeStates, onChange })
+        : createJSONStorage<State>(() => AsyncStorage),
       skipHydration: true,
     }),
   );
-  if (survivesSignOut) retainedKeys.add(key);
+  if (survivesSignOut) retainedKeyPrefixes.push(key);
   else resetOnSignOut(store);
-  if (isSharedByTabs) subscribeToStorageKey(key, () => void store.persist.rehydrate());
   restorations.push(Promise.resolve(store.persist.rehydrate()));
   return store;
 }
@@ -39,5 +44,7 @@ export async function waitForPersistedStores(): Promise<void> {
 /** Deletes everything in storage except the stores that survive a sign-out. */
 export async function clearStorage(): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => !retainedKeys.has(key)));
+  await AsyncStorage.multiRemove(
+    keys.filter((key) => !retainedKeyPrefixes.some((prefix) => key.startsWith(prefix))),
+  );
 }

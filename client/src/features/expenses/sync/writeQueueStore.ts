@@ -1,5 +1,6 @@
 import { createPersistedStore } from '../../../session/createPersistedStore';
 import { useSessionStore } from '../../../session/sessionStore';
+import { mergeQueues } from '../core/mergeQueues';
 import type { LedgerHeader, PendingWrite, WriteQueue } from '../core/projectLedger';
 
 interface WriteQueueState {
@@ -10,7 +11,10 @@ interface WriteQueueState {
 export const useWriteQueueStore = createPersistedStore<WriteQueueState>(
   'expenseWrites',
   { queues: [] },
-  { survivesSignOut: true, isSharedByTabs: true },
+  {
+    survivesSignOut: true,
+    mergeStates: (first, second) => ({ queues: mergeQueues([...first.queues, ...second.queues]) }),
+  },
 );
 
 useSessionStore.subscribe(({ token, user }, previousState) => {

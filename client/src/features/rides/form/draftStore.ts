@@ -9,7 +9,18 @@ interface DraftState {
   drafts: { key: string; changes: Partial<RideDraft> }[];
 }
 
-export const useDraftStore = createPersistedStore<DraftState>('rideDrafts', { drafts: [] });
+function mergeStates(first: DraftState, second: DraftState): DraftState {
+  const otherDrafts = second.drafts.filter(({ key }) =>
+    first.drafts.every((draft) => draft.key !== key),
+  );
+  return { drafts: [...first.drafts, ...otherDrafts] };
+}
+
+export const useDraftStore = createPersistedStore<DraftState>(
+  'rideDrafts',
+  { drafts: [] },
+  { mergeStates },
+);
 
 export function findDraftChanges(
   key: string,
