@@ -19,7 +19,7 @@ test('the list holds each viewable riding document once, and follows the locker'
     { ...LICENCE_FILE, doctype: 'TWIPC', uri: 'insurer-TWIPC-5902', mime: 'application/pdf' },
     { ...LICENCE_FILE, doctype: 'ADHAR', uri: 'uidai-ADHAR-1111' },
     { ...LICENCE_FILE, doctype: 'RVCER', uri: 'transport-RVCER-2222', mime: 'application/xml' },
-    { ...LICENCE_FILE, doctype: 'RVCER', uri: 'transport-RVCER-KA00MX7316' },
+    { ...LICENCE_FILE, doctype: 'RVCER', uri: 'transport-RVCER-KA00MX7316', mime: undefined },
     { name: 'An item without a doctype' },
     LICENCE_FILE,
     LICENCE_FILE,
@@ -69,8 +69,9 @@ test('a PDF is rendered in its own colours, up to 10 pages', async () => {
 test('an image is one page, and a damaged file is refused', async () => {
   const image = sharp({ create: { width: 30, height: 20, channels: 3, background: 'red' } });
   const { api, documentId } = await createDocument({
-    contentType: 'image/png',
-    content: await image.png().toBuffer(),
+    mime: 'image/jpg',
+    contentType: 'image/jpg',
+    content: await image.jpeg().toBuffer(),
   });
   const { pages } = await api.getDocumentPages({ documentId });
   assert.deepEqual(

@@ -8,7 +8,12 @@ const DOCUMENT_TYPES = new Map<string, DocumentType>([
   ['TWIPC', 'insurance'],
 ]);
 
-export const contentTypeSchema = z.enum(['application/pdf', 'image/jpeg', 'image/png']);
+const mediaTypeSchema = z.enum(['application/pdf', 'image/jpeg', 'image/jpg', 'image/png']);
+
+/** DigiLocker also labels a JPEG with the unregistered type `image/jpg`. */
+export const contentTypeSchema = mediaTypeSchema.transform((mediaType) =>
+  mediaType === 'image/jpg' ? 'image/jpeg' : mediaType,
+);
 
 export const tokenResponseSchema = z
   .object({
@@ -27,15 +32,18 @@ const issuedItemSchema = z.object({
   uri: z.string(),
   doctype: z.string(),
   issuer: z.string().catch(''),
-  /** A string or an array, of which the published examples differ in shape. */
-  mime: z.json().transform((mime) => JSON.stringify(mime)),
+  /** Optional. A string or an array, of which the published examples differ in shape. */
+  mime: z
+    .json()
+    .default('application/pdf')
+    .transform((mime) => JSON.stringify(mime)),
 });
 
 /** Skips the locker's other documents, and those that exist only as XML. */
 function toLockerDocuments(item: unknown): LockerDocument[] {
   const { data } = issuedItemSchema.safeParse(item);
   const type = data && DOCUMENT_TYPES.get(data.doctype);
-  if (!type || !contentTypeSchema.options.some((option) => data.mime.includes(option))) return [];
+  if (!type || !mediaTypeSchema.options.some((option) => data.mime.includes(option))) return [];
   return [{ type, name: data.name, issuer: data.issuer, issuerUri: data.uri }];
 }
 
