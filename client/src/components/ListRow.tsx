@@ -52,7 +52,7 @@ export function ListRow({
       {icon && <Icon icon={icon} color={isDestructive ? 'danger-text' : iconColor} />}
       {/* A wide `trailing` wraps under the text instead of breaking the title's words. */}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <View className={leading ? 'min-w-[58%] flex-1' : 'min-w-[35%] flex-1'}>
+        <View className={leading ? 'min-w-[58%] flex-1' : 'min-w-[46%] flex-1'}>
           <View className="flex-row flex-wrap items-center gap-x-2">
             <Text
               variant="label"

@@ -5,6 +5,8 @@ import { getWaypointKind, WAYPOINT_SYMBOL_SIZE, type WaypointKind } from './wayp
 
 const MAX_LABEL_LENGTH = 24;
 export const LABEL_HEIGHT = 16;
+/** Kept free on either side of a label, so that two names do not read as one. */
+const LABEL_MARGIN = 6;
 
 export interface MapWaypoint extends Coordinate {
   label?: string;
@@ -31,6 +33,11 @@ function shortenLabel(label: string): string {
   if (characters.length <= MAX_LABEL_LENGTH) return characters.join('');
   const prefix = characters.slice(0, MAX_LABEL_LENGTH - 1).join('');
   return `${prefix.trimEnd()}…`;
+}
+
+function listObstacles({ symbolBox, labelBox }: PlacedWaypoint): Box[] {
+  if (!labelBox) return [symbolBox];
+  return [symbolBox, { ...labelBox, width: labelBox.width + 2 * LABEL_MARGIN }];
 }
 
 /**
@@ -62,7 +69,7 @@ export function layOutWaypoints(
     );
     if (!text || isRepeated) continue;
     const size = { width: measureTextWidth(text), height: LABEL_HEIGHT };
-    const obstacles = [...surroundings.obstacles, ...placedWaypoints.flatMap(listWaypointBoxes)];
+    const obstacles = [...surroundings.obstacles, ...placedWaypoints.flatMap(listObstacles)];
     waypoint.labelBox = placeLabel(symbolBox, size, { ...surroundings, obstacles });
   }
   return placedWaypoints;

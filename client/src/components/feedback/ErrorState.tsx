@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -16,8 +17,6 @@ interface ErrorStateProps {
 }
 
 function getContent(error: unknown, isOnline: boolean): ComponentProps<typeof EmptyState> {
-  if (isAccessError(error))
-    return { icon: Lock, title: 'Not available', message: describeError(error) };
   if (isOnline)
     return { icon: CloudAlert, title: 'Couldn’t load this', message: describeError(error) };
   return {
@@ -29,6 +28,18 @@ function getContent(error: unknown, isOnline: boolean): ComponentProps<typeof Em
 
 export function ErrorState({ error, onRetry }: ErrorStateProps): ReactNode {
   const isOnline = useIsOnline();
+  if (isAccessError(error)) {
+    return (
+      <EmptyState tone="amber" icon={Lock} title="Not available" message={describeError(error)}>
+        <Button
+          label="Go to Home"
+          variant="outline"
+          size="medium"
+          onPress={() => router.dismissTo('/')}
+        />
+      </EmptyState>
+    );
+  }
   return (
     <EmptyState tone="amber" {...getContent(error, isOnline)}>
       <Button

@@ -29,7 +29,8 @@ interface RideCardProps {
 
 export function RideCard({ ride, isNext = false }: RideCardProps): ReactNode {
   const now = useServerTime();
-  const factProps = { ...FACT_PROPS, variant: useIsNarrowScreen() ? 'caption' : 'small' } as const;
+  const isNarrowScreen = useIsNarrowScreen();
+  const factProps = { ...FACT_PROPS, variant: isNarrowScreen ? 'caption' : 'small' } as const;
   return (
     <Card padding="none" onPress={() => router.push(`/ride/${ride.id}`)}>
       <RouteThumbnail url={ride.thumbnailUrl} size="wide" />
@@ -59,7 +60,11 @@ export function RideCard({ ride, isNext = false }: RideCardProps): ReactNode {
           </View>
         </View>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
-          <RiderStack riders={ride.previewRiders} totalCount={ride.joinedCount} />
+          <RiderStack
+            riders={ride.previewRiders}
+            totalCount={ride.joinedCount}
+            maxVisibleCount={isNarrowScreen ? 2 : 4}
+          />
           <ViewerStatus ride={ride} />
         </View>
       </View>

@@ -34,7 +34,7 @@ export function RideRow({ ride, isUnderDayHeading = false }: RideRowProps): Reac
           className={
             isUpcoming
               ? undefined
-              : 'flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1'
+              : 'mt-0.5 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1'
           }
         >
           <Text variant="small" color="muted" className="shrink">

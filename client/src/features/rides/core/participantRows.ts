@@ -51,16 +51,15 @@ export function listParticipantRows(ride: Ride, view: ParticipantView): Particip
   const isMatch = ({ name, bikeName }: Participant): boolean =>
     searchWords.every((word) => `${name} ${bikeName ?? ''}`.toLowerCase().includes(word));
 
-  return listSections(ride, view).flatMap(
-    ({ title, participants, detail = formatCount(participants.length, 'rider') }) => {
-      const rows = participants.filter(isMatch).map((participant, index): ParticipantListRow => ({
-        type: 'participant',
-        key: participant.userId,
-        participant,
-        indexInSection: participants.indexOf(participant),
-        isFirst: index === 0,
-      }));
-      return rows.length === 0 ? [] : [{ type: 'heading', key: title, title, detail }, ...rows];
-    },
-  );
+  return listSections(ride, view).flatMap(({ title, participants, detail }) => {
+    const rows = participants.filter(isMatch).map((participant, index): ParticipantListRow => ({
+      type: 'participant',
+      key: participant.userId,
+      participant,
+      indexInSection: participants.indexOf(participant),
+      isFirst: index === 0,
+    }));
+    const heading = { key: title, title, detail: detail ?? formatCount(rows.length, 'rider') };
+    return rows.length === 0 ? [] : [{ type: 'heading', ...heading }, ...rows];
+  });
 }

@@ -15,12 +15,14 @@ import { ListRow } from '../../../components/ListRow';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { RiderStack } from '../../../components/RiderStack';
 import { Text } from '../../../components/Text';
+import { useIsNarrowScreen } from '../../../hooks/useIsCompactScreen';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { RideExpensesRow } from '../../expenses/components/RideExpensesRow';
 import { describeBike } from '../core/rideLabels';
 
 function AttendanceSummary({ ride }: { ride: Ride }): ReactNode {
   const now = useServerTime();
+  const avatarCount = useIsNarrowScreen() ? 2 : 3;
   const riders = listJoined(ride).filter(({ isAbsent }) => !isAbsent);
   const isVisible = canViewParticipants(ride);
   const showsCapacity = isRideOpen(ride) && hasLimitedSlots(ride);
@@ -42,7 +44,7 @@ function AttendanceSummary({ ride }: { ride: Ride }): ReactNode {
       <ListRow
         title={title}
         accessibilityLabel={`Participants, ${title}`}
-        trailing={<RiderStack riders={riders} maxVisibleCount={3} />}
+        trailing={<RiderStack riders={riders} maxVisibleCount={avatarCount} />}
         hasChevron={isVisible}
         onPress={isVisible ? () => router.push(`/ride/${ride.id}/participants`) : undefined}
       />

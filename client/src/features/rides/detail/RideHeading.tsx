@@ -20,9 +20,11 @@ const MAX_LARGE_TITLE_LENGTH = 40;
 export function RideHeading({ ride }: { ride: Ride }): ReactNode {
   const stopCount = ride.waypoints.length - 2;
   const isCompleted = ride.state === 'completed';
+  const hostLabel =
+    ride.clubName ?? (ride.visibility === 'public' ? 'Public ride' : 'Private ride');
   const facts = isCompleted
     ? [ride.clubName, formatRiddenPeriod(ride)]
-    : [ride.clubName, formatRideDistance(ride), stopCount > 0 && formatCount(stopCount, 'stop')];
+    : [hostLabel, formatRideDistance(ride), stopCount > 0 && formatCount(stopCount, 'stop')];
   return (
     <View className={isCompleted ? undefined : '-mb-2.5'}>
       <View className="flex-row flex-wrap-reverse items-center justify-between gap-x-3 gap-y-1">
@@ -41,7 +43,7 @@ export function RideHeading({ ride }: { ride: Ride }): ReactNode {
       {!isCompleted && (
         <ListRow
           leading={<IconTile icon={Calendar} />}
-          title={formatDayAndTime(ride.startAt)}
+          title={joinFacts([formatDayAndTime(ride.startAt)])}
           titleAccessory={ride.seriesId !== null && <Pill label="Weekly" icon={Repeat} />}
           subtitle={formatMeeting(ride)}
         />

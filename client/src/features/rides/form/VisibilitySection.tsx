@@ -58,7 +58,7 @@ export function VisibilitySection({
           value={draft.clubId}
           error={errors.clubId}
           onChange={(clubId) => clubId !== draft.clubId && onChange(getClubChanges(draft, clubId))}
-          className="grow-[2] basis-48"
+          className="grow basis-48"
         />
       )}
       <SelectField

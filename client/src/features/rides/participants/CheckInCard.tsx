@@ -19,7 +19,7 @@ export function CheckInCard({ ride, isExpanded, onToggle }: CheckInCardProps): R
   const checkedIn = listJoined(ride).filter(({ isCheckedIn }) => isCheckedIn);
   return (
     <Card className="gap-3">
-      <Text variant="heading" isTabular aria-live="polite">
+      <Text variant="heading" isTabular maxFontSizeMultiplier={1.3} aria-live="polite">
         {checkedIn.length} of {ride.joinedCount} checked in
       </Text>
       <ProgressBar

@@ -1,17 +1,16 @@
 import { canShareRideInvite, canViewParticipants, isRideOpen } from '@ghatline/domain/rides/policy';
 import { isCheckInOpen } from '@ghatline/domain/rides/schedule';
 import type { Ride } from '@ghatline/domain/rides/schemas';
-import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
 import { Divider } from '../../../components/Divider';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { VirtualList } from '../../../components/VirtualList';
 import { useServerTime } from '../../../hooks/useServerTime';
+import { OpenRideButton } from '../components/OpenRideButton';
 import { RideRequestsBanner } from '../components/RideRequestsBanner';
 import { listParticipantRows, type ParticipantListRow } from '../core/participantRows';
 import { CheckInCard } from './CheckInCard';
@@ -62,12 +61,7 @@ export function ParticipantList({
         title="For the group only"
         message="Join the ride to see who’s going."
       >
-        <Button
-          label="Open the ride"
-          variant="outline"
-          size="medium"
-          onPress={() => router.dismissTo(`/ride/${ride.id}`)}
-        />
+        <OpenRideButton rideId={ride.id} />
       </EmptyState>
     );
   }

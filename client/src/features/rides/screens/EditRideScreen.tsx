@@ -4,6 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Screen } from '../../../components/layout/Screen';
+import { OpenRideButton } from '../components/OpenRideButton';
 import { createEditDraft } from '../core/rideDraft';
 import { RideForm } from '../form/RideForm';
 import { RideFormLoader } from '../form/RideFormLoader';
@@ -36,7 +37,9 @@ export function EditRideScreen(): ReactNode {
                   ? 'Ask its lead to make the change.'
                   : 'It is over, or was cancelled.'
               }
-            />
+            >
+              <OpenRideButton rideId={ride.id} />
+            </EmptyState>
           </Screen>
         )
       }

@@ -64,7 +64,11 @@ function drawTowns({ listFeatures, colors }: Scene, surroundings: LabelSurroundi
     const size = { width: measureTextWidth(name, style), height: style.fontSize };
     const box = placeLabel({ ...pixel, width: 8, height: 8 }, size, { ...surroundings, obstacles });
     if (!box || countCoveredPixels(box, surroundings.linePixels) > 0) return false;
-    obstacles.push({ ...box, width: box.width + 2 * TOWN_LABEL_GAP });
+    obstacles.push({
+      ...box,
+      width: box.width + 2 * TOWN_LABEL_GAP,
+      height: box.height + 2 * TOWN_LABEL_GAP,
+    });
     labels.push(drawText(name, box, style));
     return true;
   }
