@@ -23,7 +23,7 @@ export function AuthenticationPrompt({
             <EmptyState
               illustration={<IconTile icon={FingerprintPattern} tone="green" size={56} isRound />}
               title={promptText}
-              message="A phone asks for your fingerprint or PIN here. This development build simulates it."
+              message="This development build simulates a phone’s unlock prompt."
             />
           </ScrollView>
           <Button label="Authenticate" onPress={() => onAnswer(true)} />

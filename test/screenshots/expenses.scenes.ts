@@ -51,11 +51,8 @@ const rejectedScene = {
 
 defineScreen('expenses-list', { path });
 defineScreen('expenses-settle', { path: settlePath });
-defineScreen(
-  'expenses-settle-debts',
-  { path: settlePath, prepare: scrollToText('Who owes whom') },
-  ['long-content'],
-);
+defineScene('expenses-list-rows', { path, prepare: scrollToText('Lunch at') });
+defineScene('expenses-settle-debts', { path: settlePath, prepare: scrollToText('Who owes whom') });
 defineScene('expenses-settle-marked', { path: settlePath, prepare: tapButtons('Mark paid') });
 defineScreen('expenses-detail', { path, prepare: tapButtons(/^Fuel/) }, ['long-content']);
 defineScene('expenses-delete', { path, prepare: tapButtons(/^Homestay/, 'Delete') });
@@ -123,3 +120,7 @@ for (const [name, suffix] of Object.entries({
   });
   defineScene(`expenses-${name}-large-amounts`, { path: createLongLedger(suffix) });
 }
+defineScene('expenses-settle-debts-large-amounts', {
+  path: createLongLedger('/expenses?tab=settle'),
+  prepare: scrollToText('Who owes whom'),
+});

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
+import { useIsNarrowScreen } from '../../../hooks/useIsCompactScreen';
 
 export function CityButton({ city, onPress }: { city: string; onPress: () => void }): ReactNode {
-  const widthClass = useIsCompactScreen() ? 'max-w-44' : 'max-w-52';
+  const widthClass = useIsNarrowScreen() ? 'max-w-44' : 'max-w-52';
   return (
     <Touchable
       aria-label={`City: ${city}`}

@@ -8,7 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
+import { useIsNarrowScreen } from '../../../hooks/useIsCompactScreen';
 import { copyText } from '../../../platform/copyText';
 import { DEAL_CATEGORIES } from './dealCategories';
 
@@ -27,7 +27,7 @@ function ExpiryLabel({ label, isSoon }: ReturnType<typeof describeExpiry>): Reac
 export function DealCard({ deal, nowMs }: { deal: Deal; nowMs: number }): ReactNode {
   const { label, icon, color } = DEAL_CATEGORIES[deal.category];
   const expiryLabel = <ExpiryLabel {...describeExpiry(deal.expiresAt, nowMs)} />;
-  const isCompact = useIsCompactScreen();
+  const isNarrow = useIsNarrowScreen();
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
@@ -42,10 +42,10 @@ export function DealCard({ deal, nowMs }: { deal: Deal; nowMs: number }): ReactN
             <Text variant="caption" color="muted" maxFontSizeMultiplier={1.5}>
               {label}
             </Text>
-            {isCompact && expiryLabel}
+            {isNarrow && expiryLabel}
           </View>
         </View>
-        {!isCompact && <View className="-ml-2">{expiryLabel}</View>}
+        {!isNarrow && <View className="-ml-2">{expiryLabel}</View>}
       </View>
       <Text variant={deal.text.length > MAX_HEADING_LENGTH ? 'body' : 'heading'}>{deal.text}</Text>
       <Touchable

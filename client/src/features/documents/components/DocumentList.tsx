@@ -15,6 +15,7 @@ import { useIsOnline } from '../../../components/feedback/useIsOnline';
 import { IconButton } from '../../../components/IconButton';
 import { IconText } from '../../../components/IconText';
 import { IconTile } from '../../../components/IconTile';
+import { joinFacts } from '../../../components/joinFacts';
 import { ListRow } from '../../../components/ListRow';
 import { MaxFontScaleContext } from '../../../components/MaxFontScaleContext';
 import { useServerTime } from '../../../hooks/useServerTime';
@@ -26,7 +27,7 @@ import { DocumentsSkeleton } from './DocumentsSkeleton';
 function formatUpdateTime(fetchedAt: string, nowMs: number): string {
   const isToday = countCalendarDays(fetchedAt, nowMs) === 0;
   return isToday
-    ? `Updated today, ${formatTime(fetchedAt)}`
+    ? `Updated at ${joinFacts([formatTime(fetchedAt)])}`
     : `Updated ${formatDayAndTime(fetchedAt)}`;
 }
 

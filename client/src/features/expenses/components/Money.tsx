@@ -5,7 +5,7 @@ import { Text, type TextVariant } from '../../../components/Text';
 import type { ColorToken } from '../../../theme/colors';
 
 /** An amount cannot wrap, and ₹11,00,000.49 must fit a card on a 320-point screen. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.2 };
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.2, subheading: 1.3 };
 
 interface MoneyProps {
   amountMinor: number;

@@ -31,6 +31,11 @@ export function getShortName(ledger: LedgerHeader, userId: string, ownName = 'Yo
   return isAmbiguous || !isJoined ? name : firstName;
 }
 
+/** A comma or a decimal point is half as wide as a digit. */
+export function countDigitWidths(amountText: string): number {
+  return amountText.length - (amountText.match(/[,.]/g)?.length ?? 0) / 2;
+}
+
 export function getBalanceLabel(balanceMinor: number): string {
   if (balanceMinor === 0) return 'Your balance';
   return balanceMinor > 0 ? 'You get back' : 'You owe';

@@ -13,7 +13,7 @@ import { MaxFontScaleContext } from '../../../components/MaxFontScaleContext';
 import { RiderAvatar } from '../../../components/RiderAvatar';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
-import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
+import { useIsNarrowScreen } from '../../../hooks/useIsCompactScreen';
 import type { ExpenseFormFields } from '../core/expenseForm';
 
 const SPLIT_OPTIONS = [
@@ -131,7 +131,7 @@ const ShareField = memo(function ShareField({
 export function SplitFields({ form, riders }: SplitFieldsProps): ReactNode {
   const { control } = form;
   const { value: split, onChange } = useController({ control, name: 'split' }).field;
-  const isCompact = useIsCompactScreen();
+  const isNarrow = useIsNarrowScreen();
   return (
     <>
       <ChoiceChips
@@ -154,7 +154,7 @@ export function SplitFields({ form, riders }: SplitFieldsProps): ReactNode {
                   key={rider.userId}
                   control={control}
                   rider={rider}
-                  hasAvatar={!isCompact}
+                  hasAvatar={!isNarrow}
                 />
               ))}
             </ListCard>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
 import { RiderStack } from '../../../components/RiderStack';
-import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
+import { useIsNarrowScreen } from '../../../hooks/useIsCompactScreen';
 import { getBalanceColor } from '../components/balanceColor';
 import { Money } from '../components/Money';
 import { getBalanceLabel } from '../core/ledgerTexts';
@@ -13,7 +13,7 @@ import type { ProjectedLedger } from '../core/projectLedger';
 export function LedgerTotalsCard({ ledger }: { ledger: ProjectedLedger }): ReactNode {
   const { paidMinor, shareMinor, amountMinor } = ledger.ownBalance;
   const riders = ledger.riders.filter(isLedgerMember);
-  const maxAvatarCount = useIsCompactScreen() ? 3 : 5;
+  const maxAvatarCount = useIsNarrowScreen() ? 3 : 5;
   return (
     <Card className="mb-2 mt-4 gap-3">
       <View className="flex-row flex-wrap items-center justify-between gap-2">

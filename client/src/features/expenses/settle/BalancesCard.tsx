@@ -9,7 +9,7 @@ import { Divider } from '../../../components/Divider';
 import { Text } from '../../../components/Text';
 import { getBalanceColor } from '../components/balanceColor';
 import { Money } from '../components/Money';
-import { getBalanceLabel, getShortName } from '../core/ledgerTexts';
+import { countDigitWidths, getBalanceLabel, getShortName } from '../core/ledgerTexts';
 import type { ProjectedLedger } from '../core/projectLedger';
 import { getAmountWidth } from './amountWidth';
 import { BalanceBar } from './BalanceBar';
@@ -27,11 +27,6 @@ const LEGEND = [
 function formatSignedAmount({ amountMinor }: Balance): string {
   if (amountMinor === 0) return 'Settled';
   return `${amountMinor > 0 ? '+' : '−'}${formatMoney(amountMinor)}`;
-}
-
-/** A comma or a decimal point is half as wide as a digit. */
-function countDigitWidths(amountText: string): number {
-  return amountText.length - (amountText.match(/[,.]/g)?.length ?? 0) / 2;
 }
 
 function getOriginalMinor({ paidMinor, shareMinor }: Balance): number {

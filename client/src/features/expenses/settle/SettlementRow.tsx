@@ -12,8 +12,12 @@ import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { Text } from '../../../components/Text';
 import { Money } from '../components/Money';
 import { WaitingPill } from '../components/WaitingPill';
-import { describeSettlement, getRider, getShortName } from '../core/ledgerTexts';
+import { countDigitWidths, describeSettlement, getRider, getShortName } from '../core/ledgerTexts';
 import type { LedgerHeader, ProjectedSettlement } from '../core/projectLedger';
+
+const MIN_TEXT_WIDTH = 96;
+/** The width of a digit of the amount at its largest text size. */
+const MAX_DIGIT_WIDTH = 14.8;
 
 interface SettlementRowProps {
   ledger: LedgerHeader;
@@ -84,11 +88,13 @@ function SettlementButton({
 export function SettlementRow({ ledger, settlement }: SettlementRowProps): ReactNode {
   const { id, fromUserId, toUserId, amountMinor, paid } = settlement;
   const picturedId = fromUserId === ledger.viewer.userId ? toUserId : fromUserId;
+  // The button moves to a second line before the amount would wrap.
+  const amountWidth = countDigitWidths(formatMoney(amountMinor)) * MAX_DIGIT_WIDTH;
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-3 py-3">
       <RiderAvatar rider={getRider(ledger, picturedId)} />
-      <View className="min-w-24 flex-1">
-        <Text variant="small" color="muted" maxFontSizeMultiplier={1.5}>
+      <View className="flex-1" style={{ minWidth: Math.max(MIN_TEXT_WIDTH, amountWidth) }}>
+        <Text variant="small" color="muted" maxFontSizeMultiplier={1.3}>
           {describeSettlement(ledger, settlement)}
         </Text>
         <Money

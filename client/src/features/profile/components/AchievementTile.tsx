@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Text } from '../../../components/Text';
-import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
+import { useIsNarrowScreen } from '../../../hooks/useIsCompactScreen';
 import { ACHIEVEMENT_ICONS } from './achievementIcons';
 
 interface AchievementTileProps {
@@ -15,11 +15,11 @@ interface AchievementTileProps {
 }
 
 export function AchievementTile({ code, progress = 1, caption }: AchievementTileProps): ReactNode {
-  const isCompact = useIsCompactScreen();
+  const isNarrow = useIsNarrowScreen();
   // Five tiles share a row, which leaves no room for larger text, nor for captions on a small phone.
   const labelProps = {
     variant: 'caption',
-    maxFontSizeMultiplier: isCompact ? 1 : 1.15,
+    maxFontSizeMultiplier: isNarrow ? 1 : 1.15,
     className: 'text-center',
   } as const;
   return (
@@ -30,7 +30,7 @@ export function AchievementTile({ code, progress = 1, caption }: AchievementTile
       <Text {...labelProps} weight="semibold">
         {ACHIEVEMENTS[code].title}
       </Text>
-      {caption !== undefined && !isCompact && (
+      {caption !== undefined && !isNarrow && (
         <Text {...labelProps} color="muted">
           {caption}
         </Text>
