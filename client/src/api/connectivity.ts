@@ -10,7 +10,10 @@ export function startConnectivityMonitor(serverUrl: string): void {
   NetInfo.configure({
     reachabilityUrl: serverUrl + endpoints.checkHealth.path,
     reachabilityMethod: endpoints.checkHealth.method,
-    reachabilityTest: (response) => Promise.resolve(response.ok),
+    reachabilityTest({ ok: isHealthy }) {
+      onlineManager.setOnline(isHealthy);
+      return Promise.resolve(isHealthy);
+    },
     useNativeReachability: false,
   });
   let pollTimer: ReturnType<typeof setTimeout> | undefined;
@@ -21,8 +24,9 @@ export function startConnectivityMonitor(serverUrl: string): void {
       if (isConnected === false) {
         pollTimer = setTimeout(checkConnectivity, DISCONNECTED_POLL_INTERVAL_MS);
       }
-      // It is not a boolean while a check is running.
-      if (typeof isInternetReachable === 'boolean') setOnline(isInternetReachable);
+      // Android's events carry the system's own verdict despite `useNativeReachability`, so only
+      // the server's answer means online. Each such event also starts a check.
+      if (isInternetReachable === false) setOnline(false);
     }),
   );
   AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
