@@ -1,8 +1,8 @@
 import * as SecureStore from 'expo-secure-store';
 import type { TokenStore } from '../ports/TokenStore';
 
-/** Background location updates read the token while the screen is locked. */
-const STORE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
+/** Location updates read the token with the screen locked. No backup carries it to another phone. */
+const STORE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export function createTokenStore(key: string): TokenStore {
   return {

@@ -25,12 +25,15 @@ export async function restoreSession(tokenStore: TokenStore): Promise<void> {
     useSessionStore.persist.rehydrate(),
     waitForPersistedStores(),
   ]);
+  const { user } = useSessionStore.getState();
   // The iOS keychain outlives an uninstall, so a token alone is not a session.
-  if (token && useSessionStore.getState().user) {
+  if (token && user) {
     await restoreQueries();
     useSessionStore.setState({ token });
-  } else {
+  } else if (user) {
+    // A lost token is a sign-out, so the next rider inherits no tracked ride, SOS or draft.
     useSessionStore.setState({ user: null });
+    await clearRiderData(tokenStore);
   }
 
   startQueryPersistence();

@@ -39,6 +39,6 @@ export function useCurrentUser(): User {
 /** Returns `store` to its initial state at each sign-out. Call it for every store of rider data. */
 export function resetOnSignOut<State>(store: StoreApi<State>): void {
   useSessionStore.subscribe((state, previousState) => {
-    if (previousState.token && !state.token) store.setState(store.getInitialState(), true);
+    if (previousState.user && !state.user) store.setState(store.getInitialState(), true);
   });
 }
