@@ -1,6 +1,6 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { useKeepAwake } from 'expo-keep-awake';
+import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { speak } from 'expo-speech';
 import { Linking } from 'react-native';
 import { createFakeRealtimeChannel } from '../../../test/fakeRealtimeChannel';
@@ -16,7 +16,10 @@ import { clearRidePositions, updateLiveStore } from '../tracking/positions/liveS
 import { useTrackerStore } from '../tracking/tracker/trackerStore';
 import { LiveRideScreen } from './screens/LiveRideScreen';
 
-jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(() => Promise.resolve()),
+  deactivateKeepAwake: () => Promise.resolve(),
+}));
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: () => Promise.resolve() }));
 
 const ROUNDABOUT = {
@@ -93,7 +96,7 @@ function listSpokenTexts() {
 test('the screen stays awake, follows the rider, and speaks turns until muted', async () => {
   await renderLiveRide();
   await deliverFix([0, 1.75], { heading: 10 });
-  expect(useKeepAwake).toHaveBeenCalled();
+  expect(activateKeepAwakeAsync).toHaveBeenCalled();
   expect(screen.getByLabelText('In 250 m, at the roundabout, take the 3rd exit')).toBeOnTheScreen();
   expect(nativeMapHandle.animateCamera.mock.lastCall[0].heading).toBe(10);
 

@@ -1,10 +1,10 @@
 import type { Ride } from '@ghatline/domain/rides/schemas';
-import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactNode, startTransition, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../../../components/layout/Screen';
 import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
+import { useWakeLock } from '../../../platform/useWakeLock';
 import { useGuidedRoute } from '../../guidance/hooks/useGuidedRoute';
 import type { CameraMode } from '../core/liveCamera';
 import { useLiveSession } from '../hooks/useLiveSession';
@@ -27,7 +27,7 @@ export function LiveRide({ ride }: { ride: Ride }): ReactNode {
   const top = Math.max(useSafeAreaInsets().top, TOP_MARGIN);
   const topInset = top + (topPanelSize?.height ?? 0);
   useLiveSession(ride, route);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useWakeLock();
 
   function showRider(participantNumber: number): void {
     setCameraMode({ kind: 'rider', participantNumber });
