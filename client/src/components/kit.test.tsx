@@ -1,11 +1,12 @@
 import { ApiError } from '@ghatline/domain/contract/errors';
+import BottomSheet from '@gorhom/bottom-sheet';
 import { expect, jest, test } from '@jest/globals';
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
-import { Modal, Platform } from 'react-native';
+import { Keyboard, Modal, Platform } from 'react-native';
 import { pressButton } from '../../test/pressButton';
 import { renderScreen } from '../../test/renderScreen';
 import { useApiQuery } from '../api/useApiQuery';
@@ -72,6 +73,29 @@ test('an action runs once, and on iOS only after its sheet is dismissed', () => 
     fireEvent(screen.UNSAFE_getByType(Modal), 'dismiss');
   }
   expect(onShare).toHaveBeenCalledTimes(1);
+});
+
+test('a sheet stays shorter than the room that the keyboard leaves', () => {
+  const reportHeight = (element, height) =>
+    fireEvent(element, 'layout', { nativeEvent: { layout: { height } } });
+  renderScreen(
+    <Sheet isOpen title="Add a bike" onClose={jest.fn()}>
+      <Text>Make</Text>
+    </Sheet>,
+  );
+
+  reportHeight(screen.getByText('Make'), 500);
+  expect(screen.UNSAFE_getByType(BottomSheet).props.snapPoints).toEqual([500]);
+  reportHeight(screen.getByTestId('sheet-container'), 420);
+  expect(screen.UNSAFE_getByType(BottomSheet).props.snapPoints).toEqual([419]);
+});
+
+test('a sheet that opens over a form dismisses the keyboard', () => {
+  renderScreen(<FormSheet isOpen hasChanges title="Announcement" onClose={jest.fn()} />);
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  pressButton('Close');
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 function listVisibleModals() {

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ReactNode, useRef, useState } from 'react';
-import { Pressable, type ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
+import { Keyboard, Pressable, type ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
@@ -10,6 +10,8 @@ import { SheetFooter } from './SheetFooter';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 
 const ANIMATION_CONFIG = { duration: 200 };
+/** When the keyboard shrinks the container, the library ignores a move to an offset of 0. */
+const MIN_TOP_OFFSET = 1;
 
 export interface SheetPanelProps extends SheetHeaderProps {
   /** Pinned under the scrolling content. */
@@ -46,7 +48,12 @@ export function SheetPanel({
   const [headerHeight, setHeaderHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
-  const sheetHeight = Math.max(1, Math.ceil(headerHeight + contentHeight + footerHeight));
+  const [containerHeight, setContainerHeight] = useState(Infinity);
+  const fullHeight = Math.ceil(headerHeight + contentHeight + footerHeight);
+  const sheetHeight = Math.max(1, Math.min(fullHeight, containerHeight - MIN_TOP_OFFSET));
+
+  // An open keyboard would cover the sheet: KeyboardAvoidingView sees only one that opens later.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   const [viewport, handleViewportLayout] = useMeasuredSize();
 
   function closeSheet(): void {
@@ -63,7 +70,12 @@ export function SheetPanel({
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
         <View className="flex-1 bg-scrim" />
       </Animated.View>
-      <View className="mt-6 w-full max-w-column flex-1" style={styles.column}>
+      <View
+        className="mt-6 w-full max-w-column flex-1"
+        style={styles.column}
+        testID="sheet-container"
+        onLayout={(event) => setContainerHeight(event.nativeEvent.layout.height)}
+      >
         <BottomSheet
           ref={sheetRef}
           accessible={false}
