@@ -141,7 +141,7 @@ export function PlaceSearchModal(searchProps: PlaceSearchModalProps): ReactNode 
       onRequestClose={onClose}
     >
       <View className="flex-1 items-center bg-background">
-        <View className="w-full max-w-column flex-1">
+        <View className="w-full max-w-column flex-1 border-border sm:border-x">
           <PlaceSearch key={title} isShown={isShown} {...searchProps} />
         </View>
       </View>
