@@ -3,13 +3,14 @@ import { afterEach, expect, jest, test } from '@jest/globals';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
+import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 import { sendSMSAsync } from 'expo-sms';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { renderScreen } from '../../../test/renderScreen';
 import { smsComposer } from '../../adapters/smsComposer';
 import { NetworkError } from '../../api/NetworkError';
-import { startLocationService } from '../tracking/location/locationService';
+import { startLocationService, useLocationStore } from '../tracking/location/locationService';
 import { SosHost } from './components/SosHost';
 import { useCountdownStore } from './countdown/countdownStore';
 import { IncomingAlertScreen } from './screens/IncomingAlertScreen';
@@ -19,6 +20,7 @@ import { useSosStore } from './sending/sosStore';
 
 jest.mock('expo-sms', () => ({ sendSMSAsync: jest.fn(async () => ({ result: 'unknown' })) }));
 jest.mock('../../platform/generateUuid', () => ({ generateUuid: () => 'alert' }));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(),
@@ -36,6 +38,7 @@ const ALERT = {
 };
 
 const messageListeners = new Set();
+const notifier = { showNotification: jest.fn() };
 
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const failWithoutNetwork = () => Promise.reject(new NetworkError('request'));
@@ -77,7 +80,7 @@ async function renderSosScreen(handlers = {}, lastKnownFix = null) {
     </>,
     {
       apiClient,
-      ports: { locationProvider, realtimeChannel, smsComposer },
+      ports: { locationProvider, notifier, realtimeChannel, smsComposer },
       routes: { 'sos/index': SosScreen, 'sos/[id]': IncomingAlertScreen, rides: () => null },
     },
   );
@@ -94,6 +97,7 @@ afterEach(async () => {
   await act(async () => {
     onlineManager.setOnline(true);
     useSosStore.setState(useSosStore.getInitialState());
+    useLocationStore.setState(useLocationStore.getInitialState());
   });
   jest.clearAllMocks();
 });
@@ -155,6 +159,30 @@ test('a rider who is safe before the signal returns sends no alert, and ends any
   await advanceTime(10_000);
   expect([sendSosAlert.mock.calls.length, resolveSosAlert.mock.calls.length]).toEqual([1, 2]);
   expect(useSosStore.getState()).toMatchObject({ ownAlert: null, pendingEnds: [] });
+});
+
+test('without fixes, an undelivered alert keeps the app open, and warns a rider who leaves it', async () => {
+  await renderSosScreen({ sendSosAlert: failWithoutNetwork });
+  await holdButton(5010);
+  expect(screen.getByText(/^Keep Ghatline open/)).toBeOnTheScreen();
+  expect(useKeepAwake).toHaveBeenCalled();
+
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')));
+  expect(notifier.showNotification.mock.calls).toEqual([
+    [expect.objectContaining({ path: '/sos' })],
+  ]);
+
+  act(() => useLocationStore.setState({ position: { lat: 12.97, lng: 77.59 } }));
+  expect(screen.getByText('We’ll keep trying')).toBeOnTheScreen();
+});
+
+test('"I’m safe" without a signal says that nobody has been told', async () => {
+  await renderSosScreen({ resolveSosAlert: failWithoutNetwork });
+  await holdButton(5010);
+  await advanceTime(1600);
+  fireEvent.press(screen.getByText('I’m safe'));
+  await advanceTime(10);
+  expect(screen.getByText(/nobody knows yet\. Keep Ghatline open/)).toBeOnTheScreen();
 });
 
 test('a touch on "I’m safe" just as the alert is sent does not end it', async () => {

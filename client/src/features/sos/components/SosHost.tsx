@@ -6,8 +6,10 @@ import { CountdownOverlay } from '../countdown/CountdownOverlay';
 import { useCountdownStore } from '../countdown/countdownStore';
 import { useSosAudience } from '../hooks/useSosAudience';
 import { useIncomingAlerts } from '../receiving/useIncomingAlerts';
+import { ForegroundRetryGuard } from '../sending/ForegroundRetryGuard';
 import { applyServerAlert } from '../sending/sosStore';
 import { synchronizeSos } from '../sending/synchronizeSos';
+import { useIsRetryForegroundOnly } from '../sending/useIsRetryForegroundOnly';
 
 function useOwnAlertSynchronization(): void {
   const { apiClient } = usePorts();
@@ -22,9 +24,15 @@ function useOwnAlertSynchronization(): void {
 /** The part of SOS that runs over every screen of a signed-in rider. */
 export function SosHost(): ReactNode {
   const countdown = useCountdownStore((state) => state.countdown);
+  const isRetryForegroundOnly = useIsRetryForegroundOnly();
   useSosAudience();
   useOwnAlertSynchronization();
   // Opening a screen would take the touch from a held SOS button.
   useIncomingAlerts(countdown !== null);
-  return countdown && <CountdownOverlay countdown={countdown} />;
+  return (
+    <>
+      {isRetryForegroundOnly && <ForegroundRetryGuard />}
+      {countdown && <CountdownOverlay countdown={countdown} />}
+    </>
+  );
 }

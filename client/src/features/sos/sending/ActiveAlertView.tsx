@@ -23,11 +23,11 @@ import { LocationAccessBanner } from './LocationAccessBanner';
 import { RecipientsSection } from './RecipientsSection';
 import { composeSosMessage } from './sosControls';
 import { applyServerAlert, type OwnAlert } from './sosStore';
+import { useIsRetryForegroundOnly } from './useIsRetryForegroundOnly';
 
 /** Polled, so that the confirmations of a large club cost one request and not one event each. */
 const STATUS_POLL_INTERVAL_MS = 2000;
 
-const UNDELIVERED_HEADER = { title: 'Not sent yet', subtitle: 'We’ll keep trying' };
 const NO_RECIPIENTS_HEADER = { title: 'No one alerted', subtitle: 'Call or text for help' };
 
 function DeliveredAlert({ alert }: { alert: SosAlert }): ReactNode {
@@ -59,6 +59,12 @@ export function ActiveAlertView({ id: alertId, raisedAt, isDelivered, fix }: Own
   const ports = usePorts();
   const isOnline = useIsOnline();
   const nowMs = useServerTime();
+  const undeliveredHeader = {
+    title: 'Not sent yet',
+    subtitle: useIsRetryForegroundOnly()
+      ? 'Keep Ghatline open so we can keep trying'
+      : 'We’ll keep trying',
+  };
   const alertQuery = useApiQuery(
     'getSosAlert',
     { alertId },
@@ -81,7 +87,7 @@ export function ActiveAlertView({ id: alertId, raisedAt, isDelivered, fix }: Own
             subtitle={`${formatTime(raisedAt)} · ${formatFixAge(raisedAt, nowMs)}`}
           />
         ) : (
-          <AlertHeader {...(isDelivered ? NO_RECIPIENTS_HEADER : UNDELIVERED_HEADER)} />
+          <AlertHeader {...(isDelivered ? NO_RECIPIENTS_HEADER : undeliveredHeader)} />
         )
       }
       footer={<ActiveAlertActions raisedAt={raisedAt} />}

@@ -68,5 +68,5 @@ export async function endAlert(ports: Ports, state: SosEndState): Promise<void> 
   await resolveWithin(attempt, SERVER_TIMEOUT_MS);
   if (useSosStore.getState().pendingEnds.length === 0)
     showToast('SOS ended. We’re telling everyone you’re safe.');
-  else showToast('SOS ended. We’ll tell everyone when your signal returns.', { action });
+  else showToast('SOS ended, but nobody knows yet. Keep Ghatline open.', { action });
 }
