@@ -74,9 +74,10 @@ export async function runWithTemplateDatabase<Result>(
   }
 }
 
-export async function createTestDatabase() {
+/** A copy of the template or, with `isEmpty`, a database without tables. */
+export async function createTestDatabase({ isEmpty = false } = {}) {
   const templateName = process.env.TEST_TEMPLATE_DATABASE ?? (await prepareCachedTemplate());
   const name = generateDatabaseName(templateName);
-  await createDatabase(name, templateName);
+  await createDatabase(name, isEmpty ? undefined : templateName);
   return { url: getDatabaseUrl(name), drop: () => dropDatabase(name) };
 }
