@@ -169,3 +169,22 @@ for (const [word, cityCount] of [
     assert.deepEqual(names, expectedNames);
   });
 }
+
+test('a search for a large city also finds other cities and names with that word', async () => {
+  const viewer = await server.createTestUser();
+  await server.db.executeStatement(sql`
+    INSERT INTO users (phone, name, city, city_lat, city_lng, visibility, created_at)
+    SELECT name, name, city, city_lat, 77, 'public', now() FROM (
+      SELECT 'Resident ' || i, 'Xanadu', 20 FROM generate_series(100, 399) AS i
+      UNION ALL VALUES ('Xanadu Singh', 'Hampi', 15), ('Neighbour', 'Navi Xanadu', 16)
+    ) AS riders (name, city, city_lat)`);
+
+  const listNames = async (q) =>
+    (await viewer.api.listNearbyRiders({ q, limit: 3 })).items.map(({ name }) => name);
+  assert.deepEqual(await listNames('xanadu'), ['Xanadu Singh', 'Neighbour', 'Resident 100']);
+  assert.deepEqual(await listNames('resident xanadu'), [
+    'Resident 100',
+    'Resident 101',
+    'Resident 102',
+  ]);
+});

@@ -19,11 +19,15 @@ async function countStatements(sendRequest) {
   await server.runDueJobs();
   const query = mock.method(pg.Client.prototype, 'query');
   await sendRequest().finally(() => query.mock.restore());
-  const client = query.mock.calls.find((call) => call.arguments[0] === 'BEGIN').this;
-  const statements = query.mock.calls
-    .filter((call) => call.this === client)
-    .map(({ arguments: [statement] }) => statement.text ?? statement);
-  return statements.findIndex((text) => text.endsWith('COMMIT')) - statements.indexOf('BEGIN');
+  const statements = query.mock.calls.map(({ this: client, arguments: [statement] }) => ({
+    client,
+    text: statement.text ?? statement,
+  }));
+  const beginIndex = statements.findIndex(({ text }) => text.startsWith('BEGIN'));
+  return statements
+    .slice(beginIndex)
+    .filter(({ client }) => client === statements[beginIndex].client)
+    .findIndex(({ text }) => text.endsWith('COMMIT'));
 }
 
 /** A club whose lead has created `rideCount` full weekly rides, each with a waitlist. */

@@ -12,6 +12,11 @@ export function buildWordMatch(value: Sql, text: string): Sql {
   return sql`(${value} ILIKE ${firstPattern} AND ${value} ILIKE ALL(${otherPatterns}))`;
 }
 
+/** True when `value` contains at least one word of `text`, in any case. */
+export function buildAnyWordMatch(value: Sql, text: string): Sql {
+  return sql`${value} ILIKE ANY(${buildWordPatterns(text)})`;
+}
+
 /** Like `buildWordMatch`, for a lower-case `value`. It is cheaper for each row, but uses no index. */
 export function buildLowercaseWordMatch(value: Sql, text: string): Sql {
   return sql`${value} LIKE ALL(ARRAY(

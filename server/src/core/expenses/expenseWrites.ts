@@ -6,7 +6,8 @@ import { type Expense, MAX_EXPENSE_COUNT } from '@ghatline/domain/expenses/schem
 import type { EntryContent } from '@ghatline/domain/expenses/shares';
 import { getWriteTime, isSuperseded } from '@ghatline/domain/expenses/writeOrder';
 import type { Transaction } from '../../ports/Database';
-import type { ExpenseRecord } from '../../ports/repositories/ExpenseRepository';
+import type { ExpenseCounts, ExpenseRecord } from '../../ports/repositories/ExpenseRepository';
+import { awaitInOrder } from '../common/awaitInOrder';
 import type { UseCase } from '../common/UseCase';
 import { buildExpenseContent } from './expenseContent';
 import { type LedgerContext, lockLedgerContext } from './ledgerAccess';
@@ -21,8 +22,7 @@ interface ExpenseWrite extends Input<'deleteExpense'> {
   buildContent: (context: LedgerContext, stored: ExpenseRecord | null) => EntryContent;
 }
 
-async function assertBelowLimit({ expenses }: Transaction, rideId: string): Promise<void> {
-  const { activeCount, deletedCount } = await expenses.countExpenses(rideId);
+function assertBelowLimit(rideId: string, { activeCount, deletedCount }: ExpenseCounts): void {
   if (activeCount < MAX_EXPENSE_COUNT && deletedCount < MAX_DELETED_COUNT) return;
   throw new ApiError(
     'LIMIT_REACHED',
@@ -34,8 +34,11 @@ async function assertBelowLimit({ expenses }: Transaction, rideId: string): Prom
 async function applyWrite(transaction: Transaction, write: ExpenseWrite): Promise<Expense> {
   const { rideId, expenseId, editorId, createdAt } = write;
   const { expenses, now } = transaction;
-  const context = await lockLedgerContext(transaction, rideId, editorId);
-  const stored = await expenses.findExpense(rideId, expenseId);
+  const [context, stored, counts] = await awaitInOrder(
+    lockLedgerContext(transaction, rideId, editorId),
+    expenses.findExpense(rideId, expenseId),
+    expenses.countExpenses(rideId),
+  );
 
   // A write from a fast clock counts as made on arrival. Its retry must not count as made later.
   const futureWriteAt =
@@ -58,7 +61,7 @@ async function applyWrite(transaction: Transaction, write: ExpenseWrite): Promis
       return decodeExpense(context, stored);
     }
   } else {
-    await assertBelowLimit(transaction, rideId);
+    assertBelowLimit(rideId, counts);
   }
 
   const expense = {

@@ -35,11 +35,8 @@ export async function lockLedgerContext(
   rideId: string,
   userId: string,
 ): Promise<LedgerContext> {
-  const [, context] = await awaitInOrder(
-    transaction.rides.lockRide(rideId),
-    getLedgerContext(transaction, rideId, userId),
-  );
-  return context;
+  await transaction.rides.lockRide(rideId);
+  return getLedgerContext(transaction, rideId, userId);
 }
 
 export function assertLedgerMembers(

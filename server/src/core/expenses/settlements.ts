@@ -7,6 +7,7 @@ import { MAX_PAYMENT_COUNT, type Transfer } from '@ghatline/domain/expenses/sche
 import { haveSameParties } from '@ghatline/domain/expenses/transfers';
 import type { Transaction } from '../../ports/Database';
 import type { SettlementRecord } from '../../ports/repositories/SettlementRepository';
+import { awaitInOrder } from '../common/awaitInOrder';
 import type { UseCase } from '../common/UseCase';
 import { deductPayment, revertPayment } from './debtAdjustments';
 import { assertLedgerMembers, type LedgerContext, lockLedgerContext } from './ledgerAccess';
@@ -57,8 +58,10 @@ export const updateSettlement: UseCase<'updateSettlement'> = (
   { userId },
 ) =>
   database.runInTransaction(async (transaction) => {
-    const context = await lockLedgerContext(transaction, rideId, userId);
-    const stored = await transaction.settlements.findSettlement(rideId, settlementId);
+    const [context, stored] = await awaitInOrder(
+      lockLedgerContext(transaction, rideId, userId),
+      transaction.settlements.findSettlement(rideId, settlementId),
+    );
     if (!stored) {
       throw new ApiError('NOT_FOUND', `ride ${rideId} has no settlement ${settlementId}`, {
         fields: { settlementId: 'The expenses have just changed, and this is no longer owed.' },
@@ -85,11 +88,14 @@ export const recordPayment: UseCase<'recordPayment'> = (
   { userId },
 ) =>
   database.runInTransaction(async (transaction) => {
-    const context = await lockLedgerContext(transaction, rideId, userId);
+    const [context, stored, settlements] = await awaitInOrder(
+      lockLedgerContext(transaction, rideId, userId),
+      transaction.settlements.findSettlement(rideId, id),
+      transaction.settlements.listSettlements(rideId),
+    );
     assertValidParties(context, transfer);
     assertCanSettle(context, transfer);
 
-    const stored = await transaction.settlements.findSettlement(rideId, id);
     if (stored) {
       const isSame =
         haveSameParties(stored, transfer) && stored.amountMinor === transfer.amountMinor;
@@ -98,7 +104,6 @@ export const recordPayment: UseCase<'recordPayment'> = (
         fields: { id: `This was already recorded as ${formatMoney(stored.amountMinor)}.` },
       });
     }
-    const settlements = await transaction.settlements.listSettlements(rideId);
     if (settlements.filter(({ paid }) => paid).length >= MAX_PAYMENT_COUNT) {
       throw new ApiError('LIMIT_REACHED', `ride ${rideId} has ${MAX_PAYMENT_COUNT} payments`, {
         fields: { id: `A ride holds at most ${formatCount(MAX_PAYMENT_COUNT, 'payment')}.` },

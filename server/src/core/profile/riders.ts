@@ -54,7 +54,7 @@ export const listNearbyRiders: UseCase<'listNearbyRiders'> = async (
 ) => {
   const origin = await findSearchOrigin(database, userId, input);
   const city = input.q ? await resolveCity(database.places, input.q) : null;
-  const searchTexts = [input.q, city?.label].flatMap((text) => text || []);
+  const searchTexts = [...new Set([input.q, city?.label])].flatMap((text) => text || []);
   const { items, nextCursor } = await database.riderProfiles.listNearbyRiders(
     { viewerId: userId, origin: origin ?? DEFAULT_SEARCH_ORIGIN, searchTexts },
     input,

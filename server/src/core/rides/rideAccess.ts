@@ -74,9 +74,12 @@ export async function lockRideAndClub(
   viewerId: string | null,
 ): Promise<RideRecord | null> {
   const clubId = (await rides.findRide(rideId, viewerId))?.clubId;
-  if (clubId) await clubs.lockClub(clubId);
-  await rides.lockRide(rideId);
-  return rides.findRide(rideId, viewerId);
+  const [, , ride] = await awaitInOrder(
+    clubId ? clubs.lockClub(clubId) : Promise.resolve(),
+    rides.lockRide(rideId),
+    rides.findRide(rideId, viewerId),
+  );
+  return ride;
 }
 
 /** Requires a planned or active ride that its viewer manages. */

@@ -99,16 +99,13 @@ export async function saveRosters(transaction: Transaction, ...edits: RosterEdit
   for (const { id: rideId } of transferredRides)
     transaction.publishEvent({ type: 'ride_changed', rideId });
 
-  await notifyAboutRides(
-    transaction,
-    ...edits.map((edit) =>
-      buildPromotionNotification(
-        edit.after.ride,
-        listMovedUserIds(edit, 'waitlisted', 'joined'),
-        transaction.now,
-      ),
-    ),
-  );
+  const notifications = edits.flatMap((edit) => {
+    const userIds = listMovedUserIds(edit, 'waitlisted', 'joined');
+    return userIds.length > 0
+      ? buildPromotionNotification(edit.after.ride, userIds, transaction.now)
+      : [];
+  });
+  await notifyAboutRides(transaction, ...notifications);
 }
 
 /** The rides that have a new creator. */

@@ -82,8 +82,10 @@ export async function creditRides(transaction: Transaction, credits: RideCredit[
     clubId ? [{ clubId, rideCount: 1, distanceKm: actualKm, userIds }] : [],
   );
   await notifyUsers(transaction, ...credits.map(buildCompletionNotification));
-  await awardAchievements(transaction, participants);
-  await creditClubs(transaction, clubCredits);
+  await awaitInOrder(
+    awardAchievements(transaction, participants),
+    creditClubs(transaction, clubCredits),
+  );
 }
 
 /** Follows a rider's distance that grew after the end. `ride` was read before that change. */

@@ -12,6 +12,11 @@ export interface ExpenseRecord extends LedgerEntry {
   futureWriteAt: string | null;
 }
 
+export interface ExpenseCounts {
+  activeCount: number;
+  deletedCount: number;
+}
+
 export interface ExpenseRepository {
   /** Everyone who has ever signed up for the ride, by participant number. */
   listRiders(rideId: string): Promise<LedgerRider[]>;
@@ -19,7 +24,7 @@ export interface ExpenseRepository {
   listEntries(rideId: string): Promise<LedgerEntry[]>;
   listEntryPage(rideId: string, page: PageInput): Promise<Page<LedgerEntry>>;
   findExpense(rideId: string, expenseId: string): Promise<ExpenseRecord | null>;
-  countExpenses(rideId: string): Promise<{ activeCount: number; deletedCount: number }>;
+  countExpenses(rideId: string): Promise<ExpenseCounts>;
   upsertExpense(rideId: string, expense: ExpenseRecord): Promise<void>;
   /** A rider who is missing from `balances` gets a null balance. */
   updateTotals(rideId: string, totalMinor: number, balances: RiderAmount[]): Promise<void>;

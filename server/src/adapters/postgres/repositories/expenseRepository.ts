@@ -1,6 +1,7 @@
-import type { LedgerEntry, OwnBalance } from '@ghatline/domain/expenses/schemas';
+import type { LedgerEntry, LedgerRider, OwnBalance } from '@ghatline/domain/expenses/schemas';
 import sql, { empty, join, type Sql } from 'sql-template-tag';
 import type { ExpenseRepository } from '../../../ports/repositories/ExpenseRepository';
+import { createBatchQuery } from '../batchQuery';
 import { buildAssignments, buildInsertion } from '../fragments';
 import { queryPage, timeAndIdKeySchema } from '../paging';
 import type { QueryRunner } from '../queryRunner';
@@ -16,14 +17,20 @@ function buildEntryQuery(rideId: string, lastKey?: [string, string]): Sql {
 }
 
 export function createExpenseRepository(db: QueryRunner): ExpenseRepository {
-  return {
-    listRiders(rideId) {
-      return db.queryRows(sql`
-        SELECT user_id, name, photo_url, participant_number, status = 'joined' AS is_joined,
-          is_absent, balance_minor
+  const findRiders = createBatchQuery<{ rideId: string }, { riders: LedgerRider[] | null }>(
+    db,
+    sql`"rideId" uuid`,
+    sql`
+      SELECT json_agg(rider) AS riders FROM (
+        SELECT user_id AS "userId", name, photo_url AS "photoUrl", status = 'joined' AS "isJoined",
+          participant_number AS "participantNumber", is_absent AS "isAbsent",
+          balance_minor AS "balanceMinor"
         FROM ride_participants JOIN users ON users.id = user_id
-        WHERE ride_id = ${rideId} ORDER BY participant_number`);
-    },
+        WHERE ride_id = key."rideId" ORDER BY participant_number) AS rider`,
+  );
+
+  return {
+    listRiders: async (rideId) => (await findRiders({ rideId }))?.riders ?? [],
 
     listEntries: (rideId) => db.queryRows(buildEntryQuery(rideId)),
 

@@ -7,7 +7,11 @@ import type {
   NearbyRiderRecord,
   RiderProfileRepository,
 } from '../../../ports/repositories/RiderProfileRepository';
-import { buildIndexedLowercaseMatch, buildLowercaseWordMatch } from '../likePattern';
+import {
+  buildAnyWordMatch,
+  buildIndexedLowercaseMatch,
+  buildLowercaseWordMatch,
+} from '../likePattern';
 import { queryPage } from '../paging';
 import type { QueryRunner } from '../queryRunner';
 import { selectBikeNames } from './bikeFragments';
@@ -19,17 +23,20 @@ const MAX_CLUSTERED_CITY_COUNT = 3;
 
 type RankedRider = NearbyRiderRecord & { chordLength: number };
 
-/** The distinct city centres of public riders, found with one index probe each. */
-const PUBLIC_CITY_CENTRES = sql`
-  WITH RECURSIVE centres AS (
-    (SELECT city_lat, city_lng FROM users WHERE visibility = 'public'
-      ORDER BY city_lat, city_lng LIMIT 1)
-    UNION ALL
-    SELECT next_centre.* FROM centres, LATERAL (
-      SELECT city_lat, city_lng FROM users
-      WHERE visibility = 'public' AND (city_lat, city_lng) > (centres.city_lat, centres.city_lng)
-      ORDER BY city_lat, city_lng LIMIT 1) AS next_centre)
-  SELECT * FROM centres`;
+/** The distinct values of `columns` among public riders, found with one index probe each. */
+function selectDistinctValues(columns: Sql): Sql {
+  const publicValues = sql`SELECT ${columns} FROM users WHERE visibility = 'public'`;
+  return sql`
+    WITH RECURSIVE found AS (
+      (${publicValues} ORDER BY ${columns} LIMIT 1)
+      UNION ALL
+      SELECT next_row.* FROM found, LATERAL (
+        ${publicValues} AND (${columns}) > ROW(found.*) ORDER BY ${columns} LIMIT 1) AS next_row)
+    SELECT * FROM found`;
+}
+
+const PUBLIC_CITY_CENTRES = selectDistinctValues(sql`city_lat, city_lng`);
+const PUBLIC_CITIES = selectDistinctValues(sql`city_lat, city_lng, city`);
 
 /** The active memberships, as `peer`, of the clubs in which the viewer is active. */
 function buildPeerMemberships(viewerId: string): Sql {
@@ -67,6 +74,17 @@ function selectByCity(
     ORDER BY centre.chord_length FETCH FIRST (${rowCount}) ROWS WITH TIES`;
 }
 
+/** A match has a word in its city, or every word in its name. Neither reads a city's riders. */
+function selectMatchCentres(searchTexts: string[]): Sql {
+  const cityMatches = searchTexts.map((text) => buildAnyWordMatch(sql`city`, text));
+  const nameMatches = searchTexts.map((text) => buildIndexedLowercaseMatch(sql`lower(name)`, text));
+  return sql`
+    SELECT city_lat, city_lng FROM (${PUBLIC_CITIES}) AS cities WHERE ${join(cityMatches, ' OR ')}
+    UNION
+    SELECT city_lat, city_lng FROM users
+    WHERE visibility = 'public' AND (${join(nameMatches, ' OR ')})`;
+}
+
 /** The trigram index suits a rare text. A common text fills a page within the nearest cities. */
 function selectMatches(
   candidates: Sql,
@@ -79,7 +97,7 @@ function selectMatches(
   const isCommon = sql`(SELECT count(*) FROM sample) = ${MAX_SORTED_MATCH_COUNT}`;
   const isClustered = sql`(SELECT count(DISTINCT city_lat) FROM sample) <= ${MAX_CLUSTERED_CITY_COUNT}`;
   const centres = sql`
-    SELECT DISTINCT city_lat, city_lng FROM (${indexedMatches}) AS matches WHERE ${isClustered}
+    SELECT * FROM (${selectMatchCentres(searchTexts)}) AS match_centres WHERE ${isClustered}
     UNION ALL
     SELECT * FROM (${PUBLIC_CITY_CENTRES}) AS all_centres WHERE NOT ${isClustered}`;
   return sql`
