@@ -13,27 +13,40 @@ const MAX_ACTION_FONT_SCALE = 1.4;
 
 interface BannerProps {
   message: string;
+  /** One line under the message, truncated to fit. */
+  detail?: string;
   tone?: Tone;
   icon?: LucideIcon;
   /** Makes the whole banner pressable. */
   action?: LabelledAction;
 }
 
-export function Banner({ message, tone = 'amber', icon, action }: BannerProps): ReactNode {
+export function Banner({ message, detail, tone = 'amber', icon, action }: BannerProps): ReactNode {
   const color = `${tone}-text` as const;
   const content = (
     <View className={`min-h-12 flex-row items-center gap-3 rounded-2xl px-4 py-3 bg-${tone}-fill`}>
       {icon && <Icon icon={icon} color={color} />}
-      <Text
-        variant="smallLabel"
-        color={color}
-        maxFontSizeMultiplier={action && MAX_ACTION_FONT_SCALE}
-        className="flex-1"
-      >
-        {message}
-      </Text>
+      <View className="flex-1">
+        <Text
+          variant="smallLabel"
+          color={color}
+          maxFontSizeMultiplier={action && MAX_ACTION_FONT_SCALE}
+        >
+          {message}
+        </Text>
+        {detail !== undefined && (
+          <Text
+            variant="caption"
+            color={color}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_ACTION_FONT_SCALE}
+          >
+            {detail}
+          </Text>
+        )}
+      </View>
       {action && (
-        <View className="max-w-[45%] flex-row items-center gap-1">
+        <View className="-mr-1.5 max-w-[45%] flex-row items-center gap-0.5">
           <Text
             variant="smallLabel"
             color={color}

@@ -1,5 +1,6 @@
 import { type ReactNode, useId } from 'react';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { useThemeColor } from '../../theme/useThemeColor';
 
 const SIDE_PEAKS_PATH =
@@ -17,11 +18,13 @@ export function MountainIllustration(): ReactNode {
   const trailColor = useThemeColor('primary');
   const flagColor = useThemeColor('foreground');
   const ringColor = useThemeColor('white');
+  // A compact screen needs the height for the action under the picture.
+  const height = useIsCompactScreen() ? 88 : 140;
   return (
     <Svg
       aria-hidden
       width={240}
-      height={140}
+      height={height}
       viewBox="0 0 240 140"
       strokeLinecap="round"
       strokeLinejoin="round"

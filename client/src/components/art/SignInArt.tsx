@@ -8,12 +8,17 @@ const RIDERS = [
   { jacketColor: '#7dd3fc', transform: 'translate(330 771) rotate(-3) scale(0.54)' },
 ];
 
-/** Three riders on a ghat road at dawn, the same in both themes. Fills its parent. */
+/** Three riders on a ghat road at dawn, the same in both themes. Fills its parent, cropped from the top. */
 export function SignInArt(): ReactNode {
   const id = useId();
   return (
     <View aria-hidden className="absolute inset-0">
-      <Svg width="100%" height="100%" viewBox="0 0 780 1160" preserveAspectRatio="xMidYMid slice">
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 -300 780 1420"
+        preserveAspectRatio="xMidYMax slice"
+      >
         <Defs>
           <LinearGradient id={`${id}-dawn`} x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0.1" stopColor="#0f172a" />
@@ -30,6 +35,7 @@ export function SignInArt(): ReactNode {
             <Stop offset="1" stopColor="#fde68a" stopOpacity="0" />
           </LinearGradient>
         </Defs>
+        <Path fill="#0f172a" d="M0-300H780V10H0Z" />
         <Path fill={`url(#${id}-dawn)`} d="M0 0H780V640H0Z" />
         <Path fill="#fef3c7" d="M448 560a52 52 0 1 0 104 0a52 52 0 1 0 -104 0Z" />
         <Path

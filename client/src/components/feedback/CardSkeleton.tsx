@@ -8,7 +8,7 @@ export function CardSkeleton(): ReactNode {
   return (
     <SkeletonGroup>
       <Card padding="none">
-        <Skeleton className="h-36 rounded-none" />
+        <Skeleton className="aspect-[12/5] w-full rounded-none" />
         <View className="gap-3 p-4">
           <Skeleton className="h-5 w-3/5" />
           <Skeleton className="h-3 w-4/5" />

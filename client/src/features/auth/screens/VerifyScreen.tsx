@@ -11,6 +11,7 @@ import { IconTile } from '../../../components/IconTile';
 import { Screen } from '../../../components/layout/Screen';
 import { MaxFontScaleContext } from '../../../components/MaxFontScaleContext';
 import { Text } from '../../../components/Text';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { useSessionStore } from '../../../session/sessionStore';
 import { useCodeRequestStore } from '../codeRequestStore';
 import { CodeInput } from '../components/CodeInput';
@@ -18,10 +19,16 @@ import { ResendCodeRow } from '../components/ResendCodeRow';
 import { useRequestFailure } from '../hooks/useRequestFailure';
 
 function CodeHeading({ phone }: { phone: string }): ReactNode {
+  // On a compact screen the icon would push the digits under the keyboard.
+  const hasIcon = !useIsCompactScreen();
   return (
     <View>
-      <IconTile icon={MessageSquareText} tone="green" size={56} />
-      <Text role="heading" variant="display" className="mt-5">
+      {hasIcon && (
+        <View className="pb-5">
+          <IconTile icon={MessageSquareText} tone="green" size={56} />
+        </View>
+      )}
+      <Text role="heading" variant="display" maxFontSizeMultiplier={1.2}>
         Enter your code
       </Text>
       <View className="flex-row items-center gap-2">

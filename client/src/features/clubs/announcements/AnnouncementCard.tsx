@@ -35,6 +35,7 @@ export function AnnouncementCard({
       )}
       <ListRow
         title={authorName}
+        numberOfLines={2}
         subtitle={formatAge(createdAt, getServerTimeMs())}
         leading={<Avatar id={authorId} name={authorName} photoUrl={authorPhotoUrl} />}
         action={

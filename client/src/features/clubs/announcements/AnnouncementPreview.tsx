@@ -10,6 +10,7 @@ import { getServerTimeMs } from '../../../api/serverClock';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
+import { MaxFontScaleContext } from '../../../components/MaxFontScaleContext';
 import { Text } from '../../../components/Text';
 
 /** Leads to the announcements, and shows the pinned one. */
@@ -19,13 +20,16 @@ export function AnnouncementPreview({ club }: { club: Club }): ReactNode {
   if (!announcement) {
     return (
       <Card padding="rows">
-        <ListRow
-          icon={Megaphone}
-          iconColor="primary"
-          title="Announcements"
-          subtitle="News from the admins and leads"
-          onPress={openAnnouncements}
-        />
+        {/* At a larger scale the title breaks inside the word on a narrow phone. */}
+        <MaxFontScaleContext value={1.45}>
+          <ListRow
+            icon={Megaphone}
+            iconColor="primary"
+            title="Announcements"
+            subtitle="From the admins and leads"
+            onPress={openAnnouncements}
+          />
+        </MaxFontScaleContext>
       </Card>
     );
   }

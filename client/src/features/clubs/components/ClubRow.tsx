@@ -9,7 +9,7 @@ import { Emblem } from '../../../components/Emblem';
 import { IconText } from '../../../components/IconText';
 import { joinFacts } from '../../../components/joinFacts';
 import { ListRow } from '../../../components/ListRow';
-import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
+import { useIsNarrowScreen } from '../../../hooks/useIsCompactScreen';
 import { MembershipPill } from './MembershipPill';
 
 /** Within this distance a club is taken to be in the rider's own city, which its row omits. */
@@ -20,12 +20,12 @@ export function ClubRow({ club }: { club: ClubSummary }): ReactNode {
   const isLocal = distanceKm !== null && distanceKm <= SAME_CITY_KM;
   const distanceText =
     distanceKm !== null && (distanceKm < 1 ? '< 1 km' : formatKilometres(distanceKm));
-  // A compact screen has no room for a column of distances, so they join the subtitle.
-  const isCompact = useIsCompactScreen();
+  // A narrow screen has no room for a column of distances, so they replace the privacy label.
+  const isNarrow = useIsNarrowScreen();
 
   function renderTrailing(): ReactNode {
     if (isActiveOrPending(club.membership)) return <MembershipPill membership={club.membership} />;
-    if (isCompact || !distanceText) return null;
+    if (isNarrow || !distanceText) return null;
     return (
       <IconText icon={MapPin} className="!gap-1">
         {distanceText}
@@ -39,8 +39,8 @@ export function ClubRow({ club }: { club: ClubSummary }): ReactNode {
       subtitle={joinFacts([
         !isLocal && club.city,
         formatCount(club.memberCount, 'member'),
-        isLocal && CLUB_PRIVACY_LABELS[club.privacy],
-        isCompact && distanceText,
+        isLocal && !isNarrow && CLUB_PRIVACY_LABELS[club.privacy],
+        isNarrow && distanceText,
       ])}
       leading={<Emblem id={id} name={name} photoUrl={club.emblemUrl} />}
       trailing={renderTrailing()}

@@ -49,7 +49,7 @@ export function ClubOverview(headerProps: ClubHeaderProps): ReactNode {
         header={
           <View className="-mx-4">
             <ClubHero club={club} />
-            <View className="gap-3 px-4 pb-2 pt-4">
+            <View className="gap-3 px-4 pb-3 pt-4">
               {isMember ? (
                 <>
                   <JoinRequestsBanner
@@ -82,11 +82,7 @@ export function ClubOverview(headerProps: ClubHeaderProps): ReactNode {
             />
           ) : (
             <Card padding="rows">
-              <ListRow
-                icon={Route}
-                title="None planned"
-                subtitle="Join to see the club’s own rides"
-              />
+              <ListRow icon={Route} title="None planned" subtitle="Other rides are for members" />
             </Card>
           )
         }

@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { MaxFontScaleContext } from '../../../components/MaxFontScaleContext';
 import { describeJoinResult } from '../core/clubTexts';
 
 function MembershipNotice({ membership }: Pick<Club, 'membership'>): ReactNode {
@@ -55,7 +56,10 @@ export function JoinClubFooter({
 
   return (
     <>
-      <MembershipNotice membership={membership} />
+      {/* The footer does not scroll, and a decline reason can be 200 characters long. */}
+      <MaxFontScaleContext value={1.2}>
+        <MembershipNotice membership={membership} />
+      </MaxFontScaleContext>
       {nextStatus !== membership?.status && (
         <Button
           label={nextStatus === 'active' ? 'Join club' : 'Ask to join'}

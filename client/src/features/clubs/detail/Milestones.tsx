@@ -13,6 +13,7 @@ import { QueryView } from '../../../components/feedback/QueryView';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
+import { useIsNarrowScreen } from '../../../hooks/useIsCompactScreen';
 import { getMilestoneIcon } from './milestoneIcons';
 import { MilestonesSkeleton } from './MilestonesSkeleton';
 
@@ -50,11 +51,17 @@ function NextMilestoneCard({ milestone }: { milestone: MilestoneProgress }): Rea
 
 function MilestoneTile({ milestone }: { milestone: MilestoneProgress }): ReactNode {
   const { reachedAt, value, threshold } = milestone;
+  const titleVariant = useIsNarrowScreen() ? 'caption' : 'smallLabel';
   return (
     <View accessible className="w-1/3 p-1.5">
       <Card padding="none" className="grow items-center px-1 py-5">
         <Badge icon={getMilestoneIcon(milestone)} progress={getProgress(milestone)} />
-        <Text variant="smallLabel" maxFontSizeMultiplier={1.3} className="mt-3 text-center">
+        <Text
+          variant={titleVariant}
+          weight="semibold"
+          maxFontSizeMultiplier={1.3}
+          className="mt-3 text-center"
+        >
           {formatMilestone(milestone)}
         </Text>
         <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3} className="text-center">

@@ -24,7 +24,7 @@ export const MemberRow = memo(function MemberRow({ member, onPress }: MemberRowP
     <Touchable className="flex-row gap-3 py-3.5" onPress={() => onPress(userId)}>
       <RiderAvatar rider={member} size={44} />
       <View className="flex-1 gap-0.5">
-        <MaxFontScaleContext value={1.6}>
+        <MaxFontScaleContext value={1.5}>
           <View className="flex-row items-start gap-3">
             <Text variant="label" numberOfLines={2} className="flex-1">
               {isCurrentUser ? `${name} (you)` : name}
@@ -40,7 +40,7 @@ export const MemberRow = memo(function MemberRow({ member, onPress }: MemberRowP
             {joinFacts([
               joinedAt && `Joined ${formatMonth(joinedAt)}`,
               describeRideCount(member),
-              lastRideAt && `Last on ${formatLastRide(lastRideAt, getServerTimeMs())}`,
+              lastRideAt && `Latest ${formatLastRide(lastRideAt, getServerTimeMs())}`,
             ])}
           </Text>
         </MaxFontScaleContext>

@@ -45,6 +45,7 @@ export function BannedRidersScreen(): ReactNode {
           <ListRow
             title={name}
             subtitle={city}
+            numberOfLines={2}
             leading={<Avatar id={userId} name={name} photoUrl={photoUrl} />}
             action={
               <Button

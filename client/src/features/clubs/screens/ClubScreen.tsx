@@ -2,9 +2,12 @@ import { hasClubPermission } from '@ghatline/domain/clubs/policy';
 import type { Club } from '@ghatline/domain/clubs/schemas';
 import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import Signpost from 'lucide-react-native/icons/signpost';
 import { type ReactNode, useEffect, useState } from 'react';
 import { ScrollView } from 'react-native';
+import { isAccessError } from '../../../api/errorPredicates';
 import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { ErrorState } from '../../../components/feedback/ErrorState';
 import { LightStatusBar } from '../../../components/layout/LightStatusBar';
 import { Screen } from '../../../components/layout/Screen';
@@ -74,7 +77,18 @@ export function ClubScreen(): ReactNode {
   if (!clubQuery.error) return <ClubSkeleton clubId={clubId} />;
   return (
     <Screen title="Club" fallbackHref="/clubs">
-      <ErrorState error={clubQuery.error} onRetry={clubQuery.refetch} />
+      {isAccessError(clubQuery.error) ? (
+        <EmptyState
+          icon={Signpost}
+          tone="amber"
+          title="This club isn’t here"
+          message="It may have been deleted, or the link is incomplete."
+        >
+          <Button label="Find clubs" size="medium" onPress={() => router.dismissTo('/clubs')} />
+        </EmptyState>
+      ) : (
+        <ErrorState error={clubQuery.error} onRetry={clubQuery.refetch} />
+      )}
     </Screen>
   );
 }

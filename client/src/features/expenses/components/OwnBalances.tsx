@@ -49,6 +49,7 @@ export function OwnBalances({ scope, className }: OwnBalancesProps): ReactNode {
             leading={<IconTile icon={HandCoins} tone={balanceMinor < 0 ? 'amber' : 'green'} />}
             title={describeBalance(balanceMinor)}
             subtitle={`${title} · ${formatDay(startAt)}`}
+            numberOfLines={2}
             onPress={() => router.push(`/ride/${rideId}/expenses?tab=settle`)}
           />
         ))}

@@ -58,7 +58,7 @@ export function InviteCode({ invite: { code, url }, note, onReset }: InviteCodeP
       <Text variant="small" color="muted" maxFontSizeMultiplier={1.4} className="text-center">
         Scan to join, or enter this code in Ghatline
       </Text>
-      <View className="flex-row items-center rounded-xl border border-border bg-background py-2 pl-8">
+      <View className="flex-row items-center rounded-xl border border-border bg-background py-2 pl-12">
         <Text
           selectable
           variant="title"

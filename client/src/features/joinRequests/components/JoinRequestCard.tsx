@@ -40,9 +40,7 @@ export function JoinRequestCard({
       <View className="flex-row items-center gap-3">
         <RiderAvatar rider={request} />
         <View className="flex-1">
-          <Text variant="label" maxFontSizeMultiplier={1.6}>
-            {name}
-          </Text>
+          <Text variant="label">{name}</Text>
           {requestedAt !== null && (
             <Text variant="caption" color="muted" maxFontSizeMultiplier={1.6}>
               {formatAge(requestedAt, getServerTimeMs())}

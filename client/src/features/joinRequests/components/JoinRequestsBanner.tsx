@@ -21,7 +21,8 @@ export function JoinRequestsBanner({
   return (
     <Banner
       icon={UserPlus}
-      message={subjectName ? `${message} ${subjectName}` : message}
+      message={message}
+      detail={subjectName}
       action={{ label: 'Review', onPress: () => router.push(href) }}
     />
   );

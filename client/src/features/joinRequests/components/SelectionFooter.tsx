@@ -26,7 +26,7 @@ export function SelectionFooter({
         <Text aria-live="polite" variant="smallLabel" maxFontSizeMultiplier={1.5}>
           {selectedCount} selected
         </Text>
-        <Button label="Clear" variant="text" onPress={onClear} />
+        <Button label="Clear" variant="text" className="!justify-end" onPress={onClear} />
       </View>
       <ButtonRow>
         <Button label={`Decline ${selectedCount}`} variant="outline" onPress={onDecline} />

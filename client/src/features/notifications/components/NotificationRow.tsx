@@ -25,7 +25,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
     >
       <IconTile {...NOTIFICATION_ICONS[kind]} />
       <View className="flex-1 gap-0.5">
-        <Text weight={isUnread ? 'semibold' : 'regular'} numberOfLines={4}>
+        <Text variant="label" weight={isUnread ? 'semibold' : 'regular'} numberOfLines={3}>
           {title}
         </Text>
         {body !== '' && (

@@ -69,9 +69,9 @@ export function RideCard({ ride, isNext = false }: RideCardProps): ReactNode {
         </View>
       </View>
       {isNext && (
-        <View className="absolute right-3 top-3 rounded-full border border-border bg-background px-2.5 py-1">
+        <View className="absolute right-2 top-2 rounded-full border border-border bg-background px-2.5 py-1">
           <Text variant="caption" weight="semibold" maxFontSizeMultiplier={1.3}>
-            Next ride · {formatCountdown(ride.startAt, now)}
+            {isNarrowScreen ? 'Next' : 'Next ride'} · {formatCountdown(ride.startAt, now)}
           </Text>
         </View>
       )}
