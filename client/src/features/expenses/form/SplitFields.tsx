@@ -7,6 +7,7 @@ import { CheckboxRow } from '../../../components/forms/CheckboxRow';
 import { ChoiceChips } from '../../../components/forms/ChoiceChips';
 import { FieldMessage } from '../../../components/forms/FieldMessage';
 import { TextField } from '../../../components/forms/TextField';
+import { Deferred } from '../../../components/layout/Deferred';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow, type ListRowContent } from '../../../components/ListRow';
 import { MaxFontScaleContext } from '../../../components/MaxFontScaleContext';
@@ -141,26 +142,28 @@ export function SplitFields({ form, riders }: SplitFieldsProps): ReactNode {
         value={split}
         onChange={onChange}
       />
-      {split === 'equal' ? (
-        <EqualSplitFields form={form} riders={riders} />
-      ) : (
-        <>
-          <SectionHeader title="Each rider’s share" />
-          {/* A name shares its row with a field of fixed width. */}
-          <MaxFontScaleContext value={1.3}>
-            <ListCard>
-              {riders.map((rider) => (
-                <ShareField
-                  key={rider.userId}
-                  control={control}
-                  rider={rider}
-                  hasAvatar={!isNarrow}
-                />
-              ))}
-            </ListCard>
-          </MaxFontScaleContext>
-        </>
-      )}
+      <Deferred>
+        {split === 'equal' ? (
+          <EqualSplitFields form={form} riders={riders} />
+        ) : (
+          <>
+            <SectionHeader title="Each rider’s share" />
+            {/* A name shares its row with a field of fixed width. */}
+            <MaxFontScaleContext value={1.3}>
+              <ListCard>
+                {riders.map((rider) => (
+                  <ShareField
+                    key={rider.userId}
+                    control={control}
+                    rider={rider}
+                    hasAvatar={!isNarrow}
+                  />
+                ))}
+              </ListCard>
+            </MaxFontScaleContext>
+          </>
+        )}
+      </Deferred>
     </>
   );
 }

@@ -25,9 +25,9 @@ export function HomeScreen(): ReactNode {
       <PendingRequestsBanner />
       <RejectedWriteBanners />
       <UpcomingRidesSection />
-      <OwnClubsSection />
-      <OwnBalances scope="unsettled" />
       <Deferred>
+        <OwnClubsSection />
+        <OwnBalances scope="unsettled" />
         <NearbyClubsSection />
       </Deferred>
     </Screen>

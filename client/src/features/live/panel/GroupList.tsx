@@ -17,6 +17,7 @@ interface GroupListProps {
 /** FlatList renders its first rows within a transition, where FlashList needs one blocking task. */
 export function GroupList({ ride, footer, onSelectRider }: GroupListProps): ReactNode {
   const [showsAll, setShowsAll] = useState(false);
+  const toggleAll = (): void => startTransition(() => setShowsAll(!showsAll));
   return (
     <MaxFontScaleContext value={1.5}>
       <FlatList
@@ -29,7 +30,7 @@ export function GroupList({ ride, footer, onSelectRider }: GroupListProps): Reac
               row={item}
               ownUserId={ride.viewer.userId}
               showsAll={showsAll}
-              onToggleAll={() => startTransition(() => setShowsAll(!showsAll))}
+              onToggleAll={toggleAll}
               onSelectRider={onSelectRider}
             />
           </View>

@@ -1,7 +1,7 @@
 import type { Participant } from '@ghatline/domain/rides/schemas';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { IconText } from '../../../components/IconText';
 import { ListRow, type ListRowContent } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
@@ -36,10 +36,12 @@ interface GroupRowViewProps {
   onSelectRider: (participantNumber: number) => void;
 }
 
-export function GroupRowView(props: GroupRowViewProps): ReactNode {
+/** Memoized, since the list renders all of its rows again with each batch that it adds. */
+export const GroupRowView = memo(function GroupRowView(props: GroupRowViewProps): ReactNode {
   const { row, ownUserId, showsAll, onToggleAll, onSelectRider } = props;
   const getTitleProps = ({ userId, name, role }: Participant): ListRowContent => ({
     title: userId === ownUserId ? 'You' : name,
+    numberOfLines: 2,
     titleAccessory: role !== 'rider' && <Pill label={ROLE_NAMES[role]} tone="blue" />,
   });
 
@@ -93,4 +95,4 @@ export function GroupRowView(props: GroupRowViewProps): ReactNode {
       onPress={() => onSelectRider(participant.participantNumber)}
     />
   );
-}
+});

@@ -8,6 +8,7 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { Skeleton } from '../../../components/feedback/Skeleton';
 import { SkeletonGroup } from '../../../components/feedback/SkeletonGroup';
+import { Deferred } from '../../../components/layout/Deferred';
 import { Screen } from '../../../components/layout/Screen';
 import { MaxFontScaleContext } from '../../../components/MaxFontScaleContext';
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
@@ -61,7 +62,9 @@ export function LiveRideScreen(): ReactNode {
   if (query.data && canOpenLiveRide(query.data, now)) {
     return (
       <MaxFontScaleContext value={maxFontScale}>
-        <LiveRide ride={query.data} />
+        <Deferred>
+          <LiveRide ride={query.data} />
+        </Deferred>
       </MaxFontScaleContext>
     );
   }

@@ -99,7 +99,9 @@ export function useMapInstance(
 
   useEffect(() => {
     if (!context || !isCameraControlled) return;
-    context.map.easeTo({ ...toCameraOptions(target), padding, animate: hasLoadedRef.current });
+    const options = { ...toCameraOptions(target), padding };
+    if (hasLoadedRef.current) context.map.easeTo(options);
+    else context.map.jumpTo(options);
   }, [context, isCameraControlled, target, padding]);
 
   useEffect(() => {

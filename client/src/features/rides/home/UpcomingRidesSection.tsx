@@ -8,6 +8,7 @@ import { CardSkeleton } from '../../../components/feedback/CardSkeleton';
 import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { Skeleton } from '../../../components/feedback/Skeleton';
+import { Deferred } from '../../../components/layout/Deferred';
 import { ListCard } from '../../../components/ListCard';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useDownloadedRoute } from '../../guidance/hooks/useDownloadedRoute';
@@ -46,7 +47,7 @@ function UpcomingRides({ rides }: { rides: RideSummary[] }): ReactNode {
     <>
       <FirstRide ride={firstRide} />
       {laterRides.length > 0 && (
-        <>
+        <Deferred>
           <SectionHeader
             title="Also coming up"
             action={{ label: 'All rides', onPress: () => router.navigate('/rides') }}
@@ -56,7 +57,7 @@ function UpcomingRides({ rides }: { rides: RideSummary[] }): ReactNode {
               <RideRow key={ride.id} ride={ride} />
             ))}
           </ListCard>
-        </>
+        </Deferred>
       )}
     </>
   );
@@ -105,7 +106,9 @@ export function UpcomingRidesSection(): ReactNode {
         return (
           <>
             <UpcomingRides rides={items} />
-            <ClubRides rides={clubRides} isCompact={items.length > 0} />
+            <Deferred>
+              <ClubRides rides={clubRides} isCompact={items.length > 0} />
+            </Deferred>
           </>
         );
       }}
