@@ -59,7 +59,7 @@ const restrictionsByLayer = {
   'client/src/features/*/core/**': [...clientRestrictions, adapterCode, uiPackages],
 };
 
-export const boundaryConfigs = Object.entries(restrictionsByLayer).map(([layer, patterns]) => ({
+export const layerImportConfigs = Object.entries(restrictionsByLayer).map(([layer, patterns]) => ({
   files: [`${layer}/*.{ts,tsx}`],
   ignores: ['**/*.test.{ts,tsx}'],
   rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },

@@ -3,7 +3,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
-import { boundaryConfigs } from './eslint.boundaries.js';
+import { layerImportConfigs } from './eslint.boundaries.js';
 
 const TEST_FILES = ['test/**', 'client/test/**', '**/*.test.{ts,tsx}'];
 
@@ -52,5 +52,5 @@ export default defineConfig(
     files: ['{client,dev/client}/*.js'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
-  boundaryConfigs,
+  layerImportConfigs,
 );

@@ -44,7 +44,7 @@ async function createMap(center) {
   return { map, marker: new maplibregl.Marker({ element }).setLngLat(center).addTo(map) };
 }
 
-async function followRider() {
+async function updateMarker() {
   const { lat, lng } = document.getElementById('status').dataset;
   if (!lat) return;
   const center = [Number(lng), Number(lat)];
@@ -75,10 +75,10 @@ async function refreshPage() {
     if (!newStatus) return location.reload();
     const status = document.getElementById('status');
     if (!status.isEqualNode(newStatus)) status.replaceWith(newStatus);
-    void followRider();
+    void updateMarker();
   }
   setTimeout(refreshPage, REFRESH_INTERVAL_MS);
 }
 
-void followRider();
+void updateMarker();
 setTimeout(refreshPage, REFRESH_INTERVAL_MS);

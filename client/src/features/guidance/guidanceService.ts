@@ -8,7 +8,12 @@ import { getServerTimeMs } from '../../api/serverClock';
 import { speakText } from '../../platform/speech';
 import { useLocationStore } from '../tracking/location/locationService';
 import { useTrackerStore } from '../tracking/tracker/trackerStore';
-import { advanceGuidance, applyWayBack, findRejoinPoint, INITIAL_GUIDANCE } from './core/guidance';
+import {
+  advanceGuidance,
+  applyRejoinRoute,
+  findRejoinPoint,
+  INITIAL_GUIDANCE,
+} from './core/guidance';
 import type { GuidedRoute } from './core/guidedRoute';
 import { isPastHalfTime } from './core/progress';
 import { useGuidanceStore, useSavedGuidanceStore } from './guidanceStore';
@@ -34,12 +39,16 @@ function applyFix(fix: Fix): void {
 }
 
 /** After a failure the rider keeps the straight line to the route, and a later fix asks again. */
-async function loadWayBack(apiClient: ApiClient, from: Coordinate, to: Coordinate): Promise<void> {
+async function loadRejoinRoute(
+  apiClient: ApiClient,
+  from: Coordinate,
+  to: Coordinate,
+): Promise<void> {
   const waypoints = [from, to].map(({ lat, lng }) => ({ lat, lng }));
-  const wayBack = await apiClient.calculateRoute({ waypoints }).catch(() => null);
+  const rejoinRoute = await apiClient.calculateRoute({ waypoints }).catch(() => null);
   const { session } = useGuidanceStore.getState();
-  if (!wayBack || !session) return;
-  const guidance = applyWayBack(session.guidance, wayBack);
+  if (!rejoinRoute || !session) return;
+  const guidance = applyRejoinRoute(session.guidance, rejoinRoute);
   useGuidanceStore.setState({ session: { ...session, guidance } });
 }
 
@@ -74,7 +83,7 @@ export function startGuidanceService(apiClient: ApiClient): void {
     const rejoinPoint = session && findRejoinPoint(session.route, session.guidance);
     if (!rejoinPoint || !isRequestDue(position)) return;
     lastRequestFix = position;
-    void loadWayBack(apiClient, position, rejoinPoint);
+    void loadRejoinRoute(apiClient, position, rejoinPoint);
   });
 
   useTrackerStore.subscribe(({ trackedRide }) => {

@@ -20,7 +20,7 @@ import { Text } from '../../../components/Text';
 import type { Instruction } from '../core/instruction';
 
 /** India drives on the left, so a roundabout runs clockwise and a U-turn goes to the right. */
-const MANEUVER_ICONS: Record<Maneuver, LucideIcon> = {
+const ICONS_BY_MANEUVER: Record<Maneuver, LucideIcon> = {
   depart: ArrowUp,
   straight: ArrowUp,
   keep_left: ArrowUpLeft,
@@ -44,7 +44,7 @@ function getGlyph(instruction: Instruction): { icon: LucideIcon; rotationDegrees
     return { icon: Navigation2, rotationDegrees: instruction.bearing - (instruction.heading ?? 0) };
   }
   const { maneuver } = instruction.step;
-  return { icon: MANEUVER_ICONS[maneuver], rotationDegrees: maneuver === 'u_turn' ? 90 : 0 };
+  return { icon: ICONS_BY_MANEUVER[maneuver], rotationDegrees: maneuver === 'u_turn' ? 90 : 0 };
 }
 
 export function InstructionIcon({ instruction }: { instruction: Instruction }): ReactNode {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { createFix, createRoute, listFixesAlong } from '../../../../test/testRoutes';
-import { advanceGuidance, applyWayBack, findRejoinPoint, INITIAL_GUIDANCE } from './guidance';
+import { advanceGuidance, applyRejoinRoute, findRejoinPoint, INITIAL_GUIDANCE } from './guidance';
 import { buildGuidedRoute } from './guidedRoute';
 import { describeInstruction } from './instruction';
 import { calculateRemainingMinutes } from './progress';
@@ -89,7 +89,7 @@ test('progress recovers within two fixes after a gap of any length', () => {
   );
 });
 
-test('any positions give finite guidance, and a way back only on street legs', () => {
+test('any positions give finite guidance, and a rejoin route only on street legs', () => {
   const kmArbitrary = fc.double({ min: -50, max: 50, noNaN: true });
   const pointsArbitrary = fc.array(fc.tuple(kmArbitrary, kmArbitrary), { minLength: 5 });
   fc.assert(
@@ -166,20 +166,20 @@ test('a missed turn points back to the route, and one stray or inaccurate fix do
   assert.ok(listStates(route, fixes).every(({ instruction }) => instruction.kind === 'step'));
 });
 
-test('a way back is followed until the rider rejoins the route or leaves it too', () => {
+test('a rejoin route is followed until the rider rejoins the route or leaves it too', () => {
   const route = createGuidedRoute([CORNER]);
   const missedState = rideThrough(route, [0, 0], [0, 2.3]);
   const turn = { maneuver: 'right', instruction: 'Turn right onto 5th Cross' };
   // prettier-ignore
   const corners = [[0, 2.3], [0, 2.5, turn], [0.2, 2.5], [0.2, 2]];
-  assert.equal(applyWayBack(missedState, createRoute([corners], 'unmapped')), missedState);
+  assert.equal(applyRejoinRoute(missedState, createRoute([corners], 'unmapped')), missedState);
 
-  const state = applyWayBack(missedState, createRoute([corners]));
+  const state = applyRejoinRoute(missedState, createRoute([corners]));
   const states = listStates(route, listFixesAlong([...corners, [0.5, 2]]), state);
   assert.equal(getSentence(states[0]), 'In 200 m, turn right onto 5th Cross');
   assert.ok(states.map(getSentence).includes('In 300 m, rejoin the route'));
   assert.equal(getSentence(states.at(-1)), 'In 500 m, arrive at your stop');
-  assert.equal(states.at(-1).wayBack, null);
+  assert.equal(states.at(-1).rejoinRoute, null);
 
   const strayState = listStates(route, listFixesAlong([corners[0], [0, 3]]), state).at(-1);
   assert.ok(findRejoinPoint(route, strayState));

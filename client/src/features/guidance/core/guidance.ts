@@ -6,13 +6,13 @@ import { findInstruction, type Instruction } from './instruction';
 import { advanceProgress, isOffRoute, type Progress } from './progress';
 import { advancePrompt, type Prompt } from './prompts';
 
-/** A way back aims beyond the nearest point, so that it joins the route in the right direction. */
+/** A rejoin route aims beyond the nearest point, so that it joins the route in the right direction. */
 const REJOIN_LOOKAHEAD_KM = 0.2;
 
 export interface Guidance {
   progress: Progress | null;
   /** Roads that lead back to the route, for as long as the rider is off it and follows them. */
-  wayBack: { route: GuidedRoute; progress: Progress | null } | null;
+  rejoinRoute: { route: GuidedRoute; progress: Progress | null } | null;
   instruction: Instruction | null;
   /** A new object whenever there is something to say. */
   prompt: Prompt | null;
@@ -20,16 +20,16 @@ export interface Guidance {
 
 export const INITIAL_GUIDANCE: Guidance = {
   progress: null,
-  wayBack: null,
+  rejoinRoute: null,
   instruction: null,
   prompt: null,
 };
 
-function followWayBack({ wayBack }: Guidance, fix: Fix): Guidance['wayBack'] {
-  if (!wayBack) return null;
-  const progress = advanceProgress(wayBack.route, wayBack.progress, fix);
+function followRejoinRoute({ rejoinRoute }: Guidance, fix: Fix): Guidance['rejoinRoute'] {
+  if (!rejoinRoute) return null;
+  const progress = advanceProgress(rejoinRoute.route, rejoinRoute.progress, fix);
   if (!progress || progress.hasArrived || isOffRoute(progress)) return null;
-  return { route: wayBack.route, progress };
+  return { route: rejoinRoute.route, progress };
 }
 
 /** The guidance after one more fix. It needs nothing but the downloaded route. */
@@ -41,15 +41,16 @@ export function advanceGuidance(
 ): Guidance {
   const progress = advanceProgress(route, previous.progress, fix, isLateInRide);
   const routeInstruction = progress && findInstruction(route, progress, fix);
-  const wayBack = routeInstruction?.kind === 'offRoute' ? followWayBack(previous, fix) : null;
-  const instruction = wayBack?.progress
-    ? findInstruction(wayBack.route, wayBack.progress, fix)
+  const rejoinRoute =
+    routeInstruction?.kind === 'offRoute' ? followRejoinRoute(previous, fix) : null;
+  const instruction = rejoinRoute?.progress
+    ? findInstruction(rejoinRoute.route, rejoinRoute.progress, fix)
     : routeInstruction;
   const prompt = instruction && advancePrompt(previous.prompt, instruction, fix.speedKmh ?? 0);
-  return { progress, wayBack, instruction, prompt };
+  return { progress, rejoinRoute, instruction, prompt };
 }
 
-/** Where a way back should lead, or null unless the rider needs one. */
+/** Where a rejoin route should lead, or null unless the rider needs one. */
 export function findRejoinPoint(route: GuidedRoute, guidance: Guidance): Coordinate | null {
   const { instruction, progress } = guidance;
   if (instruction?.kind !== 'offRoute' || !progress) return null;
@@ -57,14 +58,14 @@ export function findRejoinPoint(route: GuidedRoute, guidance: Guidance): Coordin
 }
 
 /** Only street-level roads are more use than the straight line to the route. */
-export function applyWayBack(guidance: Guidance, wayBack: Route): Guidance {
-  const isStreetLevel = wayBack.legs.every(({ roadDataLevel }) => roadDataLevel === 'street');
+export function applyRejoinRoute(guidance: Guidance, rejoinRoute: Route): Guidance {
+  const isStreetLevel = rejoinRoute.legs.every(({ roadDataLevel }) => roadDataLevel === 'street');
   if (guidance.instruction?.kind !== 'offRoute' || !isStreetLevel) return guidance;
-  const route = buildGuidedRoute(wayBack);
+  const route = buildGuidedRoute(rejoinRoute);
   const steps = route.steps.map((step) =>
     step.maneuver === 'arrive'
       ? { ...step, maneuver: 'merge' as const, instruction: 'Rejoin the route' }
       : step,
   );
-  return { ...guidance, wayBack: { route: { ...route, steps }, progress: null } };
+  return { ...guidance, rejoinRoute: { route: { ...route, steps }, progress: null } };
 }

@@ -1,9 +1,14 @@
-import { calculateBearing, type Coordinate } from '@ghatline/domain/common/geo';
+import {
+  calculateBearing,
+  calculateLongitudeScale,
+  type Coordinate,
+  KM_PER_DEGREE,
+  RADIANS_PER_DEGREE,
+} from '@ghatline/domain/common/geo';
 import { interpolateCoordinate } from '@ghatline/domain/maps/polyline';
 import type { Fix } from '@ghatline/domain/tracking/pings';
 import type { GuidedRoute, RouteSegment } from './guidedRoute';
 
-const KM_PER_DEGREE = 111.195;
 /** How far from the line a rider can be who is on the road that it describes. */
 const TOLERANCES_KM = { street: 0.05, track: 0.1, coarse: 2 };
 /** With the tolerance, the distance along the route within which a match continues the last. */
@@ -39,7 +44,7 @@ function getToleranceKm({ segment }: Projection): number {
 
 /** One projection for each time that the route passes `position`: the local minima of the offset. */
 function listPasses(route: GuidedRoute, position: Coordinate, maxAlongKm: number): Projection[] {
-  const kmPerLongitude = KM_PER_DEGREE * Math.cos((position.lat * Math.PI) / 180);
+  const kmPerLongitude = KM_PER_DEGREE * calculateLongitudeScale(position.lat);
   const getX = ({ lng }: Coordinate): number => (lng - position.lng) * kmPerLongitude;
   const getY = ({ lat }: Coordinate): number => (lat - position.lat) * KM_PER_DEGREE;
   const getDistanceKm = (point: Coordinate): number => Math.hypot(getX(point), getY(point));
@@ -82,7 +87,7 @@ function preferPasses(
 
 function isHeadingAlong({ segment }: Projection, { heading, speedKmh }: MovingPosition): boolean {
   if (heading === null || (speedKmh ?? Infinity) < MIN_HEADING_SPEED_KMH) return false;
-  return Math.cos(((calculateBearing(segment.from, segment.to) - heading) * Math.PI) / 180) > 0;
+  return Math.cos((calculateBearing(segment.from, segment.to) - heading) * RADIANS_PER_DEGREE) > 0;
 }
 
 /**

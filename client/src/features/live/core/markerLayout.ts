@@ -1,5 +1,5 @@
 import { formatCount, getFirstName } from '@ghatline/domain/common/format';
-import type { Coordinate } from '@ghatline/domain/common/geo';
+import { type Coordinate, RADIANS_PER_DEGREE } from '@ghatline/domain/common/geo';
 import { type Box, doBoxesOverlap, placeLabel } from '@ghatline/domain/maps/labelPlacement';
 import { type Pixel, projectToWorld } from '@ghatline/domain/maps/projection';
 import type { Participant } from '@ghatline/domain/rides/schemas';
@@ -41,7 +41,7 @@ interface Cluster {
 }
 
 function rotatePixel({ x, y }: Pixel, degrees: number): Pixel {
-  const radians = (degrees * Math.PI) / 180;
+  const radians = degrees * RADIANS_PER_DEGREE;
   const [sine, cosine] = [Math.sin(radians), Math.cos(radians)];
   return { x: x * cosine - y * sine, y: x * sine + y * cosine };
 }

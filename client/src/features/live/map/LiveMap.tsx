@@ -12,7 +12,7 @@ import { type CameraMode, selectCamera } from '../core/liveCamera';
 import { OwnMarker } from './OwnMarker';
 import { RiderMarkers } from './RiderMarkers';
 import { RouteLayer } from './RouteLayer';
-import { WayBackLine } from './WayBackLine';
+import { RejoinLine } from './RejoinLine';
 
 interface LiveMapProps {
   ride: Ride;
@@ -51,7 +51,7 @@ export function LiveMap({ ride, route, cameraMode, ...mapProps }: LiveMapProps):
       {view && <RiderMarkers rideId={rideId} view={view} />}
       {ownPosition && (
         <>
-          <WayBackLine guidance={guidance} position={ownPosition} />
+          <RejoinLine guidance={guidance} position={ownPosition} />
           <OwnMarker
             coordinate={ownPosition}
             direction={ownHeading === null ? null : ownHeading - mapHeading}

@@ -16,9 +16,9 @@ import { SosButton } from '../../sos/components/SosButton';
 import { useRideTracker } from '../../tracking/tracker/useRideTracker';
 import { FinishRideSheet } from './FinishRideSheet';
 import { GroupList } from './GroupList';
-import { FreshnessCounts, GroupAlertBanner } from './GroupStatus';
+import { FreshnessCounts, RiderAlertBanner } from './GroupStatus';
 import { PanelHeader } from './PanelHeader';
-import { TripSummary } from './TripSummary';
+import { ProgressSummary } from './ProgressSummary';
 
 interface BottomPanelProps {
   ride: Ride;
@@ -57,10 +57,10 @@ export function BottomPanel(props: BottomPanelProps): ReactNode {
           </View>
         ) : (
           <>
-            <GroupAlertBanner />
+            <RiderAlertBanner />
             <View className="flex-row items-center gap-3">
               <View className="flex-1">
-                <TripSummary ride={ride} route={route} />
+                <ProgressSummary ride={ride} route={route} />
               </View>
               <Button
                 label={isCompact ? String(ride.joinedCount) : title}

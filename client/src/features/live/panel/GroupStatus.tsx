@@ -26,7 +26,7 @@ export function FreshnessCounts(): ReactNode {
   );
 }
 
-export function GroupAlertBanner(): ReactNode {
+export function RiderAlertBanner(): ReactNode {
   const message = summarizeAlerts(useGroup());
   return message && <Banner icon={TriangleAlert} message={message} />;
 }

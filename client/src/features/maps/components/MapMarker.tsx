@@ -1,3 +1,4 @@
+import type { MapTheme } from '@ghatline/domain/maps/mapColors';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { Marker } from 'react-native-maps';
@@ -6,7 +7,7 @@ import { useMapTheme } from '../hooks/useMapTheme';
 import { toLatLng } from '../native/nativeCamera';
 import type { MapMarkerProps } from './mapProps';
 
-const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+const MARKER_ANCHOR = { x: 0.5, y: 0.5 };
 /** Android copies a tracked marker into a bitmap on every frame, so tracking is kept brief. */
 const VIEW_TRACKING_DURATION_MS = 500;
 
@@ -17,22 +18,22 @@ export function MapMarker({
   children,
 }: MapMarkerProps): ReactNode {
   const { theme } = useMapTheme();
-  const [tracksViewChanges, setTracksViewChanges] = useState(true);
+  const [capturedView, setCapturedView] = useState<{ children: ReactNode; theme: MapTheme }>();
+  const isCaptured = capturedView?.theme === theme && capturedView.children === children;
   // iOS never shrinks a marker's frame, so smaller content is centred in the largest size so far.
   const [largestSize, handleLayout] = useMeasuredSize();
 
   useEffect(() => {
-    setTracksViewChanges(true);
-    const timer = setTimeout(() => setTracksViewChanges(false), VIEW_TRACKING_DURATION_MS);
+    const timer = setTimeout(() => setCapturedView({ children, theme }), VIEW_TRACKING_DURATION_MS);
     return () => clearTimeout(timer);
   }, [children, theme]);
 
   return (
     <Marker
       coordinate={toLatLng(coordinate)}
-      anchor={CENTER_ANCHOR}
+      anchor={MARKER_ANCHOR}
       zIndex={zIndex}
-      tracksViewChanges={tracksViewChanges}
+      tracksViewChanges={!isCaptured}
       stopPropagation
       accessibilityLabel={accessibilityLabel}
     >

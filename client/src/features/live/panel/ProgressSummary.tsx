@@ -21,7 +21,7 @@ function Distance({ distanceKm, caption }: { distanceKm: number; caption: string
   );
 }
 
-export function TripSummary({ ride, route }: { ride: Ride; route: GuidedRoute }): ReactNode {
+export function ProgressSummary({ ride, route }: { ride: Ride; route: GuidedRoute }): ReactNode {
   const { progress } = useGuidance(ride.id);
   if (!progress || progress.hasArrived) {
     return (
