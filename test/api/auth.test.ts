@@ -79,11 +79,11 @@ test('all spellings of a number share one rate limit', async () => {
   assert.ok(error.retryAfterSeconds > 0 && error.retryAfterSeconds <= 600);
 });
 
-test('code requests are limited per IP address, whatever X-Forwarded-For claims', async (t) => {
+test('code requests are limited per IP address, whatever X-Forwarded-For claims', async (context) => {
   await server.db.executeStatement(sql`TRUNCATE rate_limits`);
   const environment = { IP_RATE_LIMIT_PER_HOUR: '2' };
   const instance = await startTestInstance(server.databaseUrl, { environment });
-  t.after(() => instance.stop());
+  context.after(() => instance.stop());
 
   const statuses = [];
   for (const index of [1, 2, 3]) {
@@ -128,9 +128,9 @@ test('the database holds no code or token, and the log no phone number either', 
   for (const secret of [phone.slice(3), code, token]) assert.ok(!log.includes(secret));
 });
 
-test('signing out revokes that session alone, and closes its sockets on every instance', async (t) => {
+test('signing out revokes that session alone, and closes its sockets on every instance', async (context) => {
   const otherInstance = await startTestInstance(server.databaseUrl);
-  t.after(() => otherInstance.stop());
+  context.after(() => otherInstance.stop());
   const rider = await server.createTestUser();
   const otherSession = await api.verifySignInCode(await requestCode(rider.phone));
   const socket = await otherInstance.openSocket(rider);

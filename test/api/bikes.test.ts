@@ -42,7 +42,8 @@ test('deleting a bike deletes its photos and keeps the rider on their ride', asy
   const rider = await server.createTestUser();
   const { id: bikeId } = await rider.api.addBike(JAWA);
   const { id: rideId } = await createTestRide(await server.createTestUser());
-  await rider.api.joinRide({ rideId, bikeId });
+  await rider.api.joinRide({ rideId });
+  await rider.api.updateParticipation({ rideId, bikeId });
   const upload = { bikeId, file: await createTestPhoto() };
   const versions = [await rider.api.setBikePhoto(upload), await rider.api.setBikePhoto(upload)];
   const listPhotoStatuses = () =>

@@ -4,6 +4,7 @@ import sql from 'sql-template-tag';
 import { setUpApiTest } from '../support/apiTest';
 import { addTestMember, createClubWithCallers, createTestClub } from '../support/clubs';
 import { createTestPhoto } from '../support/images';
+import { listAllItems } from '../support/paging';
 import { createTestRide, createTestRiders, joinTestRide, MYSURU } from '../support/rides';
 import { createLiveTestRide, sendTestPings } from '../support/tracking';
 
@@ -97,13 +98,7 @@ test('nearby riders are paged by the distance between cities, whatever their pin
     await server.createTestUser({ name, city, visibility: 'public' });
   }
 
-  const riders = [];
-  let cursor;
-  do {
-    const page = await viewer.api.listNearbyRiders({ limit: 2, cursor });
-    riders.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
+  const riders = await listAllItems(viewer.api.listNearbyRiders, { limit: 2 });
   assert.deepEqual(
     riders.map(({ name, distanceKm }) => [name.at(-1), Math.ceil(distanceKm / 100)]),
     [
@@ -159,14 +154,14 @@ for (const [word, cityCount] of [
         nullif(i * ${cityCount} / 300, ${cityCount - 1}) AS city_index
       RETURNING name`);
 
-    const names = [];
-    let cursor;
-    do {
-      const page = await viewer.api.listNearbyRiders({ q: word.toUpperCase(), limit: 45, cursor });
-      names.push(...page.items.map(({ name }) => name));
-      cursor = page.nextCursor;
-    } while (cursor);
-    assert.deepEqual(names, expectedNames);
+    const riders = await listAllItems(viewer.api.listNearbyRiders, {
+      q: word.toUpperCase(),
+      limit: 45,
+    });
+    assert.deepEqual(
+      riders.map(({ name }) => name),
+      expectedNames,
+    );
   });
 }
 

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { createTestClub } from '../support/clubs';
+import { createTestPhoto } from '../support/images';
 import { createTestRide } from '../support/rides';
 import { generateTestPhone } from '../support/testInstance';
 import { expectAccessible } from './support/accessibility';
@@ -31,9 +32,7 @@ test('a club is created within 4 taps from Home, then edited and deleted', async
   await chooseClubOption(page, 'Edit club');
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, 'Add emblem').click();
-  const buffer = await sharp({ create: { width: 64, height: 64, channels: 3, background: 'teal' } })
-    .png()
-    .toBuffer();
+  const buffer = await createTestPhoto();
   await (await fileChooser).setFiles({ name: 'emblem.png', mimeType: 'image/png', buffer });
   await chooseCity(page, 'Pune');
   for (const [index, question] of ['Why?', 'Which bike?'].entries()) {

@@ -210,7 +210,10 @@ test('a ride is shared and exported, and a series is cancelled from one ride on'
   expect((await lead.api.listRides({})).items).toEqual([firstRide]);
 });
 
-test('notices open the ride, which a removed member loses at once', async ({ server, openApp }) => {
+test('notifications open the ride, which a removed member loses at once', async ({
+  server,
+  openApp,
+}) => {
   const [admin, member] = await createTestRiders(server, 2);
   const { id: clubId } = await createTestClub(admin);
   await addTestMember(admin, clubId, member);

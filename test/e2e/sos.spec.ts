@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { createTestClub } from '../support/clubs';
-import { listNotices, MYSURU } from '../support/rides';
+import { listNotificationsOfKind } from '../support/notifications';
+import { MYSURU } from '../support/rides';
 import {
   createSosScenario,
   extractLiveLink,
@@ -12,12 +13,9 @@ import { waitUntil } from '../support/waitUntil';
 import { expectAccessible } from './support/accessibility';
 import { getButton, getVisibleText, goToRoute } from './support/app';
 import { expect, test } from './support/fixtures';
+import { createLocationOptions, moveTo } from './support/location';
 
-const READ_NOTICE = { readAt: expect.any(String) };
-
-function createLocationOptions(latitude = SOS_POSITION.lat) {
-  return { permissions: ['geolocation'], geolocation: { latitude, longitude: SOS_POSITION.lng } };
-}
+const READ_NOTIFICATION = { readAt: expect.any(String) };
 
 const getHeading = (page, name) => page.getByRole('heading', { name });
 
@@ -46,8 +44,15 @@ test('acceptance check 7: holding SOS alerts the contacts and the group, until t
   openApp,
 }) => {
   const { sender, rider, contacts } = await createSosScenario(server);
-  const page = await openApp(sender, '/', { ...createLocationOptions(), hasTouch: true });
-  const riderPage = await openApp(rider, '/notifications', createLocationOptions(12.99));
+  const page = await openApp(sender, '/', {
+    ...createLocationOptions(SOS_POSITION),
+    hasTouch: true,
+  });
+  const riderPage = await openApp(
+    rider,
+    '/notifications',
+    createLocationOptions({ ...SOS_POSITION, lat: 12.99 }),
+  );
 
   await holdUntilHeading(page, /^SOS/, 'Sending SOS');
   await expect(getHeading(page, 'Sending SOS')).toBeHidden();
@@ -62,18 +67,22 @@ test('acceptance check 7: holding SOS alerts the contacts and the group, until t
   await expect(getVisibleText(riderPage, '2 km away')).toBeVisible();
   await expectAccessible(riderPage);
   await getButton(riderPage, 'I’m on my way').click();
-  await expect.poll(() => listNotices(rider, 'sos_alert')).toMatchObject([READ_NOTICE]);
+  await expect
+    .poll(() => listNotificationsOfKind(rider, 'sos_alert'))
+    .toMatchObject([READ_NOTIFICATION]);
 
   await page.reload();
   await expect(getVisibleText(page, 'On the way')).toBeVisible();
   await expectAccessible(page);
-  await page.context().setGeolocation(createLocationOptions(12.981).geolocation);
+  await moveTo(page, { ...SOS_POSITION, lat: 12.981 });
   await page.reload();
   await expect(getVisibleText(riderPage, '1 km away')).toBeVisible();
 
   await getButton(page, 'I’m safe').click();
   await expect(getHeading(riderPage, 'Meera Hegde is safe')).toBeVisible();
-  await expect.poll(() => listNotices(rider, 'sos_ended')).toMatchObject([READ_NOTICE]);
+  await expect
+    .poll(() => listNotificationsOfKind(rider, 'sos_ended'))
+    .toMatchObject([READ_NOTIFICATION]);
   await waitUntil(() => listSmsTexts(server.smsSender, contacts[0])[1]?.includes('is safe'));
 });
 
@@ -83,7 +92,7 @@ test('acceptance check 8: with no network the composer opens with the location, 
 }) => {
   const { sender, lead, ride, contacts } = await createSosScenario(server);
   await lead.api.updateParticipation({ rideId: ride.id, phoneVisibility: 'all' });
-  const page = await openApp(sender, '/sos', createLocationOptions());
+  const page = await openApp(sender, '/sos', createLocationOptions(SOS_POSITION));
   await expect(getVisibleText(page, 'Nikhil Hegde')).toBeVisible();
   await expectAccessible(page);
   const links = await recordComposerLinks(page);
@@ -113,7 +122,7 @@ test('an alert without recipients says so, and offers the composer', async ({
 }) => {
   const sender = await server.createTestUser();
   await sender.api.sendSosAlert(SOS_POSITION);
-  const page = await openApp(sender, '/sos', createLocationOptions());
+  const page = await openApp(sender, '/sos', createLocationOptions(SOS_POSITION));
   await expect(getHeading(page, 'No one alerted')).toBeVisible();
   const links = await recordComposerLinks(page);
   await getButton(page, 'Open SMS').click();
@@ -183,7 +192,7 @@ test('acceptance check 10: only the eligible club shows the roadside card, which
   const eligibleClub = await createTestClub(rider);
   await markRoadsideEligible(server, eligibleClub.id);
 
-  const page = await openApp(rider, `/club/${otherClub.id}`, createLocationOptions());
+  const page = await openApp(rider, `/club/${otherClub.id}`, createLocationOptions(SOS_POSITION));
   await expect(getHeading(page, otherClub.name)).toBeVisible();
   await expect(page.getByText('Roadside assistance')).toHaveCount(0);
 

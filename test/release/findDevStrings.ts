@@ -15,7 +15,7 @@ const DEV_STRINGS = [
   '/dev/locker',
   'simulates that authentication',
   'createFake',
-  'createSimulated',
+  'createLocationFakes',
 ];
 
 for (const directory of process.argv.slice(2)) {

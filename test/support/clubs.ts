@@ -1,6 +1,7 @@
 import type { ClubRole } from '@ghatline/domain/clubs/membership';
 import type { RequestInput } from '@ghatline/domain/contract/endpoints';
 import sql from 'sql-template-tag';
+import { createTestRiders } from './rides';
 import type { TestInstance, TestUser } from './testInstance';
 
 type UserFactory = Pick<TestInstance, 'createTestUser'>;
@@ -34,8 +35,9 @@ export async function addTestMember(
 
 /** Creates an approval club, and one rider for each relation that a rider can have to it. */
 export async function createClubWithCallers(server: UserFactory) {
-  const [admin, lead, member, pending, removed, banned, outsider] = await Promise.all(
-    Array.from({ length: 7 }, () => server.createTestUser()),
+  const [admin, lead, member, pending, removed, banned, outsider] = await createTestRiders(
+    server,
+    7,
   );
   const { id: clubId } = await createTestClub(admin, { privacy: 'approval' });
   for (const rider of [lead, member, pending, removed, banned])

@@ -1,6 +1,5 @@
 import { addMilliseconds, HOUR_MS } from '@ghatline/domain/common/time';
 import type { RequestInput } from '@ghatline/domain/contract/endpoints';
-import type { NotificationKind } from '@ghatline/domain/notifications/schemas';
 import type { TestInstance, TestUser } from './testInstance';
 
 type RideOverrides = Partial<RequestInput<'createRide'>>;
@@ -46,10 +45,4 @@ export async function createActiveTestRide(
 
 export function createTestRiders(server: Pick<TestInstance, 'createTestUser'>, count: number) {
   return Promise.all(Array.from({ length: count }, () => server.createTestUser()));
-}
-
-/** The rider's notifications of one kind, newest first. */
-export async function listNotices(rider: TestUser, kind: NotificationKind) {
-  const { items } = await rider.api.listNotifications({ limit: 100 });
-  return items.filter((notification) => notification.kind === kind);
 }

@@ -4,12 +4,12 @@ import { test } from 'node:test';
 import { setUpApiTest } from '../../support/apiTest';
 import { assertRefused } from '../../support/assertions';
 import { createClubWithCallers, createTestClub } from '../../support/clubs';
+import { listNotificationsOfKind } from '../../support/notifications';
 
 const server = await setUpApiTest();
 
-async function countAnnouncementNotifications({ api }) {
-  const { items } = await api.listNotifications({});
-  return items.filter(({ kind }) => kind === 'club_announcement').length;
+async function countAnnouncementNotifications(rider) {
+  return (await listNotificationsOfKind(rider, 'club_announcement')).length;
 }
 
 test('an announcement reaches each unmuted member once, and leaves the inbox when deleted', async () => {

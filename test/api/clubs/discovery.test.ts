@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { setUpApiTest } from '../../support/apiTest';
 import { assertRefused } from '../../support/assertions';
 import { createTestClub } from '../../support/clubs';
+import { listAllItems } from '../../support/paging';
 
 const PUNE = { lat: 18.5204, lng: 73.8567 };
 const DELHI = { lat: 28.6315, lng: 77.2167 };
@@ -22,14 +23,8 @@ await createTestClub(admin, { name: '100% Throttle', city: 'Delhi', ...DELHI });
 for (const name of BENGALURU_CLUB_NAMES) await createTestClub(admin, { name });
 
 async function listAllNames(caller, query) {
-  const names = [];
-  let cursor;
-  do {
-    const page = await caller.api.listClubs({ ...query, cursor, limit: 2 });
-    names.push(...page.items.map(({ name }) => name));
-    cursor = page.nextCursor;
-  } while (cursor);
-  return names;
+  const clubs = await listAllItems(caller.api.listClubs, { ...query, limit: 2 });
+  return clubs.map(({ name }) => name);
 }
 
 test('nearby clubs are ordered from the position, or else from the rider’s city', async () => {

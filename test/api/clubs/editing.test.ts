@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import sharp from 'sharp';
 import sql from 'sql-template-tag';
 import { setUpApiTest } from '../../support/apiTest';
 import { assertRefused } from '../../support/assertions';
 import { addTestMember, createTestClub } from '../../support/clubs';
+import { createTestPhoto } from '../../support/images';
 
 const server = await setUpApiTest();
 const admin = await server.createTestUser({ name: 'Meera Hegde' });
@@ -97,9 +97,7 @@ test('the audit log says who changed what, and omits requests that changed nothi
 test('deleting a club tells its members, refreshes their screens and deletes its emblem', async () => {
   const { id: clubId } = await createTestClub(admin);
   const member = await addTestMember(admin, clubId, await server.createTestUser());
-  const file = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
-    .png()
-    .toBuffer();
+  const file = await createTestPhoto();
   const { emblemUrl } = await admin.api.setClubEmblem({ clubId, file });
   await admin.api.createAnnouncement({ clubId, text: 'Last ride on Sunday.' });
   assert.equal((await fetch(server.url + emblemUrl)).status, 200);

@@ -4,6 +4,8 @@ import { HOUR_MS, SECOND_MS } from '@ghatline/domain/common/time';
 import { setUpApiTest } from '../../support/apiTest';
 import { assertRefused } from '../../support/assertions';
 import { addTestMember, createTestClub } from '../../support/clubs';
+import { listNotificationsOfKind } from '../../support/notifications';
+import { createTestRiders } from '../../support/rides';
 
 const server = await setUpApiTest();
 
@@ -12,11 +14,6 @@ async function createScenario(privacy = 'approval') {
   const rider = await server.createTestUser({ name: 'Aditya Rao' });
   const { id: clubId } = await createTestClub(admin, { privacy, joinQuestions: ['Why?'] });
   return { admin, rider, clubId, userIds: [rider.id] };
-}
-
-async function listInbox(user, expectedKind) {
-  const { items } = await user.api.listNotifications({});
-  return items.filter(({ kind }) => kind === expectedKind);
 }
 
 test('an open club admits at once, and concurrent taps make one member', async () => {
@@ -50,7 +47,7 @@ test('an approval reaches the inbox and the push sender once, however often it i
   assert.deepEqual(await admin.api.approveMembers({ clubId, userIds }), result);
   assert.equal((await rider.api.getClub({ clubId })).membership.status, 'active');
   assert.deepEqual(
-    (await listInbox(rider, 'club_join_approved')).map(({ path }) => path),
+    (await listNotificationsOfKind(rider, 'club_join_approved')).map(({ path }) => path),
     [`/club/${clubId}`],
   );
   await server.runDueJobs();
@@ -67,7 +64,10 @@ test('a declined rider sees the reason and can ask again', async () => {
 
   const { membership } = await rider.api.getClub({ clubId });
   assert.deepEqual([membership.status, membership.declineReason], ['declined', 'We are full.']);
-  assert.equal((await listInbox(rider, 'club_join_declined'))[0].body, 'We are full.');
+  assert.equal(
+    (await listNotificationsOfKind(rider, 'club_join_declined'))[0].body,
+    'We are full.',
+  );
   assert.equal((await rider.api.joinClub({ clubId })).status, 'pending');
 });
 
@@ -124,18 +124,18 @@ test('a burst of requests is pushed once, and ends with the throttle interval or
   assert.equal(await countPushesAfterRequest(HOUR_MS), 2);
 
   await admin.api.approveMembers({ clubId, userIds: userIds.slice(1) });
-  assert.equal((await listInbox(admin, 'club_join_requested'))[0].readAt, null);
+  assert.equal((await listNotificationsOfKind(admin, 'club_join_requested'))[0].readAt, null);
   await admin.api.approveMembers({ clubId, userIds });
-  assert.notEqual((await listInbox(admin, 'club_join_requested'))[0].readAt, null);
+  assert.notEqual((await listNotificationsOfKind(admin, 'club_join_requested'))[0].readAt, null);
   assert.equal(await countPushesAfterRequest(SECOND_MS), 3);
 });
 
 test('a burst of requests is one inbox entry, and a milestone is announced once', async () => {
   const { admin, clubId } = await createScenario();
-  const riders = await Promise.all(Array.from({ length: 9 }, () => server.createTestUser()));
+  const riders = await createTestRiders(server, 9);
   await Promise.all(riders.map(({ api }) => api.joinClub({ clubId })));
 
-  const [entry, ...otherEntries] = await listInbox(admin, 'club_join_requested');
+  const [entry, ...otherEntries] = await listNotificationsOfKind(admin, 'club_join_requested');
   assert.match(entry.title, /and 8 others want to join$/);
   assert.deepEqual([entry.path, otherEntries], [`/club/${clubId}/requests`, []]);
 
@@ -159,7 +159,7 @@ test('a burst of requests is one inbox entry, and a milestone is announced once'
   );
   await addTestMember(admin, clubId, riders[0]);
   assert.deepEqual(
-    (await listInbox(admin, 'club_milestone')).map(({ body }) => body),
+    (await listNotificationsOfKind(admin, 'club_milestone')).map(({ body }) => body),
     ['10 members'],
   );
 });

@@ -6,9 +6,10 @@ import sql from 'sql-template-tag';
 import { setUpApiTest } from '../../support/apiTest';
 import { assertRefused } from '../../support/assertions';
 import { addTestMember, createTestClub } from '../../support/clubs';
+import { createTestRiders } from '../../support/rides';
 
 const server = await setUpApiTest();
-const riders = await Promise.all(Array.from({ length: 4 }, () => server.createTestUser()));
+const riders = await createTestRiders(server, 4);
 const [admin, rider, outsider] = riders;
 
 async function createClubWithRider(role, privacy = 'open') {

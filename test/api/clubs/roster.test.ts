@@ -5,6 +5,7 @@ import { parse } from 'csv-parse/sync';
 import sql from 'sql-template-tag';
 import { setUpApiTest } from '../../support/apiTest';
 import { addTestMember, createTestClub, insertTestMembers } from '../../support/clubs';
+import { listAllItems } from '../../support/paging';
 
 const server = await setUpApiTest();
 const admin = await server.createTestUser({ name: 'Meera Hegde' });
@@ -19,13 +20,7 @@ test('a roster of 2,000 pages without gaps, and the club detail stays under 10 K
   await insertTestMembers(server, clubId, 1998);
   await addTestMember(admin, clubId, await server.createTestUser({ name: 'Kiran Shetty' }), 'lead');
 
-  const members = [];
-  let cursor;
-  do {
-    const page = await admin.api.listClubMembers({ clubId, cursor, limit: 100 });
-    members.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
+  const members = await listAllItems(admin.api.listClubMembers, { clubId, limit: 100 });
 
   assert.deepEqual(
     [members.length, new Set(members.map(({ userId }) => userId)).size],

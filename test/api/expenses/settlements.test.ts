@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { setUpApiTest } from '../../support/apiTest';
 import { assertRefused } from '../../support/assertions';
 import { addTestExpense, createExpenseRide } from '../../support/expenses';
-import { listNotices } from '../../support/rides';
+import { listNotificationsOfKind } from '../../support/notifications';
 
 const server = await setUpApiTest();
 
@@ -60,7 +60,7 @@ test('paying a debt, and undoing it, changes no other debt and tells the other s
   assert.deepEqual(await listItems(asha, rideId), debts);
 
   const listTitles = async (rider) =>
-    (await listNotices(rider, 'settlement_changed')).map(({ title }) => title);
+    (await listNotificationsOfKind(rider, 'settlement_changed')).map(({ title }) => title);
   assert.deepEqual(await listTitles(chitra), ['Dev marked ₹2 as paid']);
   assert.deepEqual(await listTitles(dev), ['Chitra marked ₹2 as not paid']);
 });

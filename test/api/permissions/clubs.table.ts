@@ -1,10 +1,8 @@
-import sharp from 'sharp';
 import { createClubWithCallers, TEST_CLUB_INPUT } from '../../support/clubs';
+import { createTestPhoto } from '../../support/images';
 import { definePermissionTable } from './permissionTable';
 
-const file = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
-  .png()
-  .toBuffer();
+const file = await createTestPhoto();
 
 const ANY_RIDER = { others: 200 };
 const ADMINS = { admin: 200, others: 403 };

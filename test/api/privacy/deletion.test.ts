@@ -6,7 +6,8 @@ import { setUpApiTest } from '../../support/apiTest';
 import { assertRefused } from '../../support/assertions';
 import { addTestMember, createTestClub } from '../../support/clubs';
 import { createTestPhoto } from '../../support/images';
-import { createTestRide, createTestRiders, joinTestRide, listNotices } from '../../support/rides';
+import { listNotificationsOfKind } from '../../support/notifications';
+import { createTestRide, createTestRiders, joinTestRide } from '../../support/rides';
 import { createSosScenario, listSmsTexts, SOS_POSITION } from '../../support/sos';
 import { createLiveTestRide, sendTestPings } from '../../support/tracking';
 
@@ -29,7 +30,7 @@ test('deletion hides the profile, name and photo at once', async () => {
   await addTestMember(viewer, clubId, rider, 'lead');
   await rider.api.createAnnouncement({ clubId, text: 'Tank up tonight' });
 
-  async function checkNameInResponses() {
+  async function listNamePresence() {
     const responses = await Promise.all([
       viewer.api.listNearbyRiders({}),
       viewer.api.listNotifications({}),
@@ -41,9 +42,9 @@ test('deletion hides the profile, name and photo at once', async () => {
     ]);
     return responses.map((response) => JSON.stringify(response).includes(rider.name));
   }
-  assert.deepEqual(await checkNameInResponses(), Array(7).fill(true));
+  assert.deepEqual(await listNamePresence(), Array(7).fill(true));
   await rider.api.requestDeletion({});
-  assert.deepEqual(await checkNameInResponses(), Array(7).fill(false));
+  assert.deepEqual(await listNamePresence(), Array(7).fill(false));
   await assertRefused(viewer.api.getRiderProfile({ userId: rider.id }), 'NOT_FOUND');
   assert.equal((await fetch(server.url + photoUrl)).status, 404);
   assert.equal((await viewer.api.getClub({ clubId })).memberCount, 1);
@@ -111,8 +112,8 @@ test('deletion closes a live SOS and tells its recipients, without calling the r
   const { alert } = await socket.waitForMessage('sos', (message) => message.alert.isSenderDeleted);
   assert.deepEqual([alert.state, alert.name, alert.lat], ['cancelled', 'Deleted rider', null]);
   assert.deepEqual(await lead.api.getSosAlert({ alertId }), alert);
-  const [notice] = await listNotices(lead, 'sos_closed');
-  assert.equal(notice.title, 'This SOS is closed');
+  const [notification] = await listNotificationsOfKind(lead, 'sos_closed');
+  assert.equal(notification.title, 'This SOS is closed');
   for (const contact of contacts) {
     const [alertText, ...laterTexts] = listSmsTexts(server.smsSender, contact);
     assert.equal(laterTexts.length, 1);
@@ -178,8 +179,8 @@ for (const [successorRole, roles, successorIndex] of SUCCESSION_CASES) {
 
     const successor = riders[successorIndex];
     assert.deepEqual(await listAdminIds(successor, clubId), [successor.id]);
-    const [notice] = await listNotices(successor, 'club_role_changed');
-    assert.equal(notice.title, 'You’re now an admin');
+    const [notification] = await listNotificationsOfKind(successor, 'club_role_changed');
+    assert.equal(notification.title, 'You’re now an admin');
     assert.equal((await successor.api.getRide({ rideId })).creatorId, successor.id);
   });
 }
@@ -209,5 +210,5 @@ test('a club closes with its last member, and a waiting rider is told', async ()
   await admin.api.startRide({ rideId: (await createTestRide(admin, { clubId })).id });
   await admin.api.requestDeletion({});
   await assertRefused(applicant.api.getClub({ clubId }), 'NOT_FOUND');
-  assert.equal((await listNotices(applicant, 'club_deleted')).length, 1);
+  assert.equal((await listNotificationsOfKind(applicant, 'club_deleted')).length, 1);
 });

@@ -6,7 +6,8 @@ import { releaseUserRides } from '@ghatline/server/core/rides/releaseRides';
 import { setUpApiTest } from '../../support/apiTest';
 import { assertRefused } from '../../support/assertions';
 import { addTestMember, createTestClub } from '../../support/clubs';
-import { createTestRide, createTestRiders, joinTestRide, listNotices } from '../../support/rides';
+import { listNotificationsOfKind } from '../../support/notifications';
+import { createTestRide, createTestRiders, joinTestRide } from '../../support/rides';
 
 const server = await setUpApiTest();
 const { database } = server.dependencies;
@@ -72,7 +73,7 @@ test('a ride passes to a participant, then to an admin, as its creators leave th
       creatorId: successor.id,
       leadId: successor.id,
     });
-    assert.equal((await listNotices(successor, 'ride_role_changed')).length, 1);
+    assert.equal((await listNotificationsOfKind(successor, 'ride_role_changed')).length, 1);
     await assertRefused(leaver.api.getRide({ rideId }), 'NOT_FOUND');
   }
 });
@@ -85,7 +86,7 @@ test('a removed member loses the ride at once, and the slot goes to the waitlist
 
   await socket.waitForMessage('changed', ({ id }) => id === rideId);
   await assertRefused(member.api.getRide({ rideId }), 'NOT_FOUND');
-  assert.deepEqual(await listNotices(member, 'ride_created'), []);
+  assert.deepEqual(await listNotificationsOfKind(member, 'ride_created'), []);
   assert.equal((await other.api.getRide({ rideId })).viewer.status, 'joined');
 });
 
@@ -115,7 +116,7 @@ test('deleting a club cancels its planned rides and keeps its completed ones', a
     items.map(({ state }) => state),
     ['cancelled', 'completed'],
   );
-  assert.equal((await listNotices(member, 'ride_cancelled')).length, 1);
+  assert.equal((await listNotificationsOfKind(member, 'ride_cancelled')).length, 1);
 });
 
 test('after the start, only the code or an older membership admits a rider', async () => {

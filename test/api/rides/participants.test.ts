@@ -5,12 +5,12 @@ import { listUserIds } from '@ghatline/domain/rides/participants';
 import fc from 'fast-check';
 import { setUpApiTest } from '../../support/apiTest';
 import { assertRefused } from '../../support/assertions';
+import { listNotificationsOfKind } from '../../support/notifications';
 import {
   createTestRide,
   createTestRiders,
   getTimeFromNow,
   joinTestRide,
-  listNotices,
 } from '../../support/rides';
 
 const server = await setUpApiTest();
@@ -103,7 +103,7 @@ test('approval fills the slots in request order, and a decline gives its reason'
     [first.id, second.id, third.id],
   );
   assert.deepEqual(
-    (await listNotices(creator, 'ride_join_requested')).map(({ body }) => body),
+    (await listNotificationsOfKind(creator, 'ride_join_requested')).map(({ body }) => body),
     [`${third.name} and 2 others asked to join.`],
   );
 
@@ -117,7 +117,10 @@ test('approval fills the slots in request order, and a decline gives its reason'
   const { participants } = await creator.api.getRide({ rideId });
   assert.deepEqual(listUserIds(participants, 'joined'), [creator.id, first.id]);
   assert.deepEqual(listUserIds(participants, 'waitlisted'), [second.id]);
-  assert.equal((await listNotices(third, 'ride_join_declined'))[0].body, 'Needs 350 cc');
+  assert.equal(
+    (await listNotificationsOfKind(third, 'ride_join_declined'))[0].body,
+    'Needs 350 cc',
+  );
 });
 
 test('turning approval off admits those who asked, except a removed rider', async () => {

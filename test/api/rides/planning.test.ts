@@ -10,6 +10,8 @@ import ICAL from 'ical.js';
 import { setUpApiTest } from '../../support/apiTest';
 import { assertRefused } from '../../support/assertions';
 import { addTestMember, createTestClub } from '../../support/clubs';
+import { listNotificationsOfKind } from '../../support/notifications';
+import { listAllItems } from '../../support/paging';
 import {
   BENGALURU,
   createActiveTestRide,
@@ -17,7 +19,6 @@ import {
   createTestRiders,
   getTimeFromNow,
   joinTestRide,
-  listNotices,
   MANDYA,
   MYSURU,
 } from '../../support/rides';
@@ -132,8 +133,8 @@ test('a weekly series stays on Sunday, and an edit or a cancellation covers its 
       ['Sun 18 Jan, 6:00 am', 'Sun 18 Jan, 5:30 am'],
     ],
   );
-  assert.equal((await listNotices(rider, 'ride_changed')).length, 2);
-  assert.equal((await listNotices(rider, 'ride_cancelled')).length, 1);
+  assert.equal((await listNotificationsOfKind(rider, 'ride_changed')).length, 2);
+  assert.equal((await listNotificationsOfKind(rider, 'ride_cancelled')).length, 1);
 });
 
 test('states change only as the rules allow, and a repeated request has no effect', async () => {
@@ -148,7 +149,7 @@ test('states change only as the rules allow, and a repeated request has no effec
   const started = await creator.api.startRide({ rideId });
   assert.equal(started.state, 'active');
   assert.deepEqual(await creator.api.startRide({ rideId }), started);
-  assert.equal((await listNotices(rider, 'ride_started')).length, 1);
+  assert.equal((await listNotificationsOfKind(rider, 'ride_started')).length, 1);
   await assertRefused(creator.api.cancelRide({ rideId }), 'INVALID_RIDE_STATE');
   const startAt = getTimeFromNow(DAY_MS);
   await assertRefused(creator.api.updateRide({ rideId, startAt }), 'INVALID_RIDE_STATE');
@@ -189,14 +190,11 @@ test('discover pages through the rides of my clubs and the public rides nearby',
   await createTestRide(admin, { title: 'Public, far' });
   await createTestRide(admin, { title: 'Private', clubId, visibility: 'private', waypoints });
 
-  const titles = [];
-  let cursor;
-  do {
-    const page = await rider.api.listRides({ scope: 'discover', limit: 1, cursor });
-    titles.push(page.items[0].title);
-    cursor = page.nextCursor;
-  } while (cursor);
-  assert.deepEqual(titles, ['Club, far', 'Club, public', 'Public, near']);
+  const rides = await listAllItems(rider.api.listRides, { scope: 'discover', limit: 1 });
+  assert.deepEqual(
+    rides.map(({ title }) => title),
+    ['Club, far', 'Club, public', 'Public, near'],
+  );
   assert.deepEqual(await listTitles(rider, { clubId }), ['Club, far', 'Club, public']);
   const { items } = await outsider.api.listRides({ clubId });
   assert.deepEqual(

@@ -6,12 +6,12 @@ import { CONFIRMATION_TIMEOUT_MS, SOS_COOLDOWN_MS } from '@ghatline/domain/sos/p
 import { setUpApiTest } from '../../support/apiTest';
 import { assertRefused } from '../../support/assertions';
 import { createClubWithCallers } from '../../support/clubs';
+import { listNotificationsOfKind } from '../../support/notifications';
 import {
   createActiveTestRide,
   createTestRide,
   getTimeFromNow,
   joinTestRide,
-  listNotices,
   MYSURU,
 } from '../../support/rides';
 import { createSosScenario, extractLiveLink, listSmsTexts, SOS_POSITION } from '../../support/sos';
@@ -54,7 +54,7 @@ test('acceptance check 7: both contacts get an SMS, and the group a push, the ev
     [push.priority, push.userIds.toSorted()],
     ['high', listSortedIds([lead, rider])],
   );
-  assert.equal((await listNotices(lead, 'sos_alert')).length, 1);
+  assert.equal((await listNotificationsOfKind(lead, 'sos_alert')).length, 1);
 
   const { recipients, group, ...groupView } = await sender.api.getSosAlert({ alertId: alert.id });
   assert.deepEqual(recipients.map(({ status }) => status).sort(), [
@@ -93,7 +93,7 @@ test('a check-in makes the ride the group, and a lead is offered only with a sho
   assert.equal((await member.api.getSosAudience({})).leads[0].phone, outsider.phone);
 });
 
-test('a participant whose app has not confirmed in 30 s gets the SMS, and later the end notice', async () => {
+test('a participant whose app has not confirmed in 30 s gets the SMS, and later the end notification', async () => {
   const { sender, lead, rider, alertId } = await sendTestAlert();
   await lead.api.confirmSosAlert({ alertId });
   assert.deepEqual(listTexts(rider), []);
@@ -173,7 +173,7 @@ for (const [endpointName, expectedState, expectedText] of [
     );
     assert.match(listTexts(contacts[1])[1], expectedText);
     assert.equal(listPushes(alert).length, 2);
-    assert.match((await listNotices(rider, 'sos_ended'))[0].body, expectedText);
+    assert.match((await listNotificationsOfKind(rider, 'sos_ended'))[0].body, expectedText);
     const page = await fetchPage(link);
     assert.match(page, expectedText);
     assert.doesNotMatch(page, /12\.97/);

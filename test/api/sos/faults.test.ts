@@ -7,7 +7,7 @@ import { PermanentSmsError } from '@ghatline/server/ports/SmsSender';
 import sql from 'sql-template-tag';
 import { setUpApiTest } from '../../support/apiTest';
 import { createTestClub, insertTestMembers } from '../../support/clubs';
-import { listNotices } from '../../support/rides';
+import { listNotificationsOfKind } from '../../support/notifications';
 import { startServerProcess } from '../../support/serverProcess';
 import { startSmsGateway } from '../../support/smsGateway';
 import { createSosScenario, listSmsTexts, SOS_POSITION } from '../../support/sos';
@@ -40,7 +40,7 @@ test('while push throws, the alert reaches the contacts, the sockets and the inb
 
   await waitForContactStatuses(sender, alert, ['sent', 'sent']);
   assert.equal((await socket.waitForMessage('sos')).alert.state, 'active');
-  assert.equal((await listNotices(rider, 'sos_alert')).length, 1);
+  assert.equal((await listNotificationsOfKind(rider, 'sos_alert')).length, 1);
   await waitUntil(() => server.logLines.some((line) => /sendSosPush.*job failed/.test(line)));
 });
 

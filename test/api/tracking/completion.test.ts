@@ -5,12 +5,8 @@ import { completeIdleRidesJob } from '@ghatline/server/core/tracking/autoComplet
 import { setUpApiTest } from '../../support/apiTest';
 import { assertRefused } from '../../support/assertions';
 import { createTestClub } from '../../support/clubs';
-import {
-  createActiveTestRide,
-  createTestRide,
-  joinTestRide,
-  listNotices,
-} from '../../support/rides';
+import { listNotificationsOfKind } from '../../support/notifications';
+import { createActiveTestRide, createTestRide, joinTestRide } from '../../support/rides';
 import { createLiveTestRide, createPing, sendTestPings } from '../../support/tracking';
 
 const server = await setUpApiTest();
@@ -29,7 +25,7 @@ test('acceptance check 12: a completed first ride earns first_ride and counts in
     [stats.completedRideCount, stats.totalKm, stats.longestRideKm].map(Math.round),
     [1, 42, 42],
   );
-  assert.equal((await listNotices(riders[0], 'achievement_earned')).length, 1);
+  assert.equal((await listNotificationsOfKind(riders[0], 'achievement_earned')).length, 1);
 });
 
 test('the server’s sum ignores a jump and an inaccurate ping', async () => {
@@ -93,7 +89,7 @@ test('a Start that waited hours for a signal keeps its time, and notifies nobody
   server.timeSource.advanceTime(3 * HOUR_MS);
   assert.equal((await lead.api.startRide({ rideId, startedAt })).startedAt, startedAt);
   assert.equal((await lead.api.reportDistance({ rideId, distanceKm: 120 })).distanceKm, 120);
-  assert.deepEqual(await listNotices(rider, 'ride_started'), []);
+  assert.deepEqual(await listNotificationsOfKind(rider, 'ride_started'), []);
 });
 
 test('a startedAt before the start window is refused, and one in the future is ignored', async () => {
@@ -173,5 +169,5 @@ test('a ride completes 12 hours after its last ping, and that wait is not riding
   }
   const { actualKm, durationMinutes } = await api.getRideCompletion({ rideId });
   assert.deepEqual([actualKm, durationMinutes].map(Math.round), [80, 120]);
-  assert.equal((await listNotices(riders[0], 'ride_completed')).length, 1);
+  assert.equal((await listNotificationsOfKind(riders[0], 'ride_completed')).length, 1);
 });

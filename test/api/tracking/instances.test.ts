@@ -10,7 +10,8 @@ import sql from 'sql-template-tag';
 import { createAdjustableTimeSource } from '../../../dev/fakes/timeSource';
 import { assertRefused } from '../../support/assertions';
 import { createTestClub } from '../../support/clubs';
-import { createActiveTestRide, createTestRide, listNotices } from '../../support/rides';
+import { listNotificationsOfKind } from '../../support/notifications';
+import { createActiveTestRide, createTestRide } from '../../support/rides';
 import { createTestDatabase } from '../../support/testDatabase';
 import { createTestApiClient, startTestInstance } from '../../support/testInstance';
 import { createLiveTestRide, createPing } from '../../support/tracking';
@@ -101,7 +102,7 @@ test('a ride completes exactly once when both instances and the lead end it toge
     lead.api.endRide({ rideId }),
   ]);
   assert.equal((await lead.api.getClub({ clubId })).completedRideCount, 1);
-  assert.equal((await listNotices(rider, 'ride_completed')).length, 1);
+  assert.equal((await listNotificationsOfKind(rider, 'ride_completed')).length, 1);
 });
 
 test('a reminder whose job runs twice is pushed and listed once, even after it is read', async () => {
@@ -117,7 +118,7 @@ test('a reminder whose job runs twice is pushed and listed once, even after it i
     await lead.api.markNotificationsRead({});
   }
   assert.equal((await first.dependencies.database.pushes.listRecentPushes(lead.id)).length, 1);
-  assert.equal((await listNotices(lead, 'ride_reminder')).length, 1);
+  assert.equal((await listNotificationsOfKind(lead, 'ride_reminder')).length, 1);
 });
 
 test('a push reaches its rider on another instance, by socket and in the reply to a ping', async (context) => {

@@ -3,15 +3,16 @@ import { beforeEach, test } from 'node:test';
 import { MINUTE_MS } from '@ghatline/domain/common/time';
 import { setUpApiTest } from '../../support/apiTest';
 import { addTestMember, createTestClub } from '../../support/clubs';
+import { listNotificationsOfKind } from '../../support/notifications';
 import {
   BENGALURU,
   createTestRide,
   createTestRiders,
   joinTestRide,
-  listNotices,
   MANDYA,
   MYSURU,
 } from '../../support/rides';
+import { listSmsTexts } from '../../support/sos';
 
 const server = await setUpApiTest();
 
@@ -33,10 +34,6 @@ async function advanceMinutes(minuteCount) {
   await server.runDueJobs();
 }
 
-function listSmsTexts({ phone }) {
-  return server.smsSender.messages.filter((sms) => sms.phone === phone).map(({ text }) => text);
-}
-
 test('a club hears once about a series, and never about a private ride', async () => {
   const [admin, member] = await createTestRiders(server, 2);
   const { id: clubId } = await createTestClub(admin);
@@ -45,10 +42,10 @@ test('a club hears once about a series, and never about a private ride', async (
   await createTestRide(admin, { ...input, visibility: 'private' });
   await createTestRide(admin, { ...input, visibility: 'club', repeatCount: 4 });
   assert.deepEqual(
-    (await listNotices(member, 'ride_created')).map(({ body }) => body),
+    (await listNotificationsOfKind(member, 'ride_created')).map(({ body }) => body),
     ['Kaapi & Corners · Sun 4 Jan, 6:00 am from Bengaluru. Repeats for 4 weeks.'],
   );
-  assert.deepEqual(await listNotices(admin, 'ride_created'), []);
+  assert.deepEqual(await listNotificationsOfKind(admin, 'ride_created'), []);
 });
 
 test('a changed time or route says from what to what', async () => {
@@ -57,13 +54,16 @@ test('a changed time or route says from what to what', async () => {
   await lead.api.updateRide({ rideId, startAt: getSundayTime('07:00') });
   await lead.api.updateRide({ rideId, waypoints: [BENGALURU, MANDYA] });
 
-  const [routeNotice, timeNotice, ...others] = await listNotices(rider, 'ride_changed');
+  const [routeNotification, timeNotification, ...others] = await listNotificationsOfKind(
+    rider,
+    'ride_changed',
+  );
   assert.equal(
-    timeNotice.body,
+    timeNotification.body,
     'Start changed from Sun 4 Jan, 6:00 am to Sun 4 Jan, 7:00 am. Meeting time changed from 5:30 am to 6:30 am.',
   );
   assert.match(
-    routeNotice.body,
+    routeNotification.body,
     /from Bengaluru – Mysuru \(.+ km\) to Bengaluru – Mandya \(.+ km\)/,
   );
   assert.deepEqual(others, []);
@@ -74,10 +74,10 @@ test('reminders move with the ride, and the last one goes to the lead', async ()
   async function getReminderTitlesAt(time) {
     server.timeSource.setTime(time);
     await server.runDueJobs();
-    const notices = await Promise.all(
-      [lead, rider].map((user) => listNotices(user, 'ride_reminder')),
+    const notifications = await Promise.all(
+      [lead, rider].map((user) => listNotificationsOfKind(user, 'ride_reminder')),
     );
-    return notices.map(([latest]) => latest?.title.replace(' Palace run', ''));
+    return notifications.map(([latest]) => latest?.title.replace(' Palace run', ''));
   }
   await lead.api.updateRide({ rideId, startAt: getSundayTime('07:00') });
 
@@ -98,19 +98,22 @@ test('a cancellation that is unread after 10 minutes goes by SMS, through a gate
   const { rideId, lead, rider, other } = await createSundayRide();
   await lead.api.updateRide({ rideId, startAt: getSundayTime('07:00') });
   await lead.api.cancelRide({ rideId, reason: 'Heavy rain' });
-  assert.match((await listNotices(other, 'ride_cancelled'))[0].body, /Heavy rain/);
+  assert.match((await listNotificationsOfKind(other, 'ride_cancelled'))[0].body, /Heavy rain/);
   await other.api.markNotificationsRead({});
   await advanceMinutes(9);
-  assert.deepEqual(listSmsTexts(rider), []);
+  assert.deepEqual(listSmsTexts(server.smsSender, rider), []);
 
   server.smsSender.onSend = () => Promise.reject(new Error('gateway is unreachable'));
   await advanceMinutes(1);
   server.smsSender.onSend = undefined;
   await advanceMinutes(1);
-  assert.deepEqual(listSmsTexts(rider), [
+  assert.deepEqual(listSmsTexts(server.smsSender, rider), [
     'Ghatline: Palace run on Sun 4 Jan, 7:00 am is cancelled.',
   ]);
-  assert.deepEqual([...listSmsTexts(lead), ...listSmsTexts(other)], []);
+  assert.deepEqual(
+    [...listSmsTexts(server.smsSender, lead), ...listSmsTexts(server.smsSender, other)],
+    [],
+  );
 });
 
 test('a rider gets at most 3 SMS for one ride', async () => {
@@ -124,7 +127,7 @@ test('a rider gets at most 3 SMS for one ride', async () => {
     await change();
     await advanceMinutes(10);
   }
-  const [promotion, newPoint, newTime, ...others] = listSmsTexts(other);
+  const [promotion, newPoint, newTime, ...others] = listSmsTexts(server.smsSender, other);
   assert.match(promotion, /off the waitlist for Palace run/);
   assert.match(newPoint, /at Mandya/);
   assert.match(newTime, /7:00 am/);
@@ -137,5 +140,8 @@ test('no SMS follows a change more than a day ahead, or a new destination', asyn
   const { rideId, lead, rider } = await createSundayRide();
   await lead.api.updateRide({ rideId, waypoints: [BENGALURU, MANDYA] });
   await advanceMinutes(10);
-  assert.deepEqual([...listSmsTexts(distant.rider), ...listSmsTexts(rider)], []);
+  assert.deepEqual(
+    [...listSmsTexts(server.smsSender, distant.rider), ...listSmsTexts(server.smsSender, rider)],
+    [],
+  );
 });
