@@ -12,7 +12,7 @@ import type { Dependencies } from '../../core/common/Dependencies';
 import { type Job, URGENT_RETRY_INTERVAL_MS, type UrgentQueue } from '../../core/common/Job';
 import type { Logger } from '../../ports/Logger';
 import { acquireWorkerLock, retryFailedJobs, unlockOrphanedJobs } from '../postgres/jobRecovery';
-import { createPool } from '../postgres/pool';
+import { createJobPool } from '../postgres/pool';
 import { createQueryRunner } from '../postgres/queryRunner';
 
 /** A job that waits for the SMS gateway holds no connection, so many can wait at once. */
@@ -99,7 +99,7 @@ export async function startJobWorkers(
   databaseUrl: string,
   dependencies: Dependencies,
 ): Promise<() => Promise<void>> {
-  const pool = createPool(databaseUrl, POOL_SIZE, dependencies.logger);
+  const pool = createJobPool(databaseUrl, POOL_SIZE, dependencies.logger);
   // graphile-worker does not await the statement that releases a job, so a lost connection is an
   // unhandled rejection, which would end the process.
   const logRejection = (error: unknown): void =>

@@ -1,5 +1,9 @@
 import sql from 'sql-template-tag';
-import type { TrackingRepository } from '../../../ports/repositories/TrackingRepository';
+import type {
+  LiveRosterEntry,
+  TrackingRepository,
+} from '../../../ports/repositories/TrackingRepository';
+import { createBatchQuery } from '../batchQuery';
 import type { QueryRunner } from '../queryRunner';
 
 const PARTICIPANTS_WITH_RIDES = sql`ride_participants JOIN rides ON rides.id = ride_id`;
@@ -8,12 +12,19 @@ const IS_CREDITED = sql`state = 'completed' AND ${IS_PRESENT}`;
 const CLEAR_SHARING = sql`UPDATE ride_participants SET sharing = false, last_ping = NULL WHERE sharing`;
 
 export function createTrackingRepository(db: QueryRunner): TrackingRepository {
+  // One change can reach many rides, and each instance then reads their rosters.
+  const findRoster = createBatchQuery<{ rideId: string }, { entries: LiveRosterEntry[] | null }>(
+    db,
+    sql`"rideId" uuid`,
+    sql`
+      SELECT json_agg(entry) AS entries FROM (
+        SELECT user_id AS "userId", participant_number AS "participantNumber", state AS "rideState",
+          sharing, last_ping AS "lastPing", ping_distance_km AS "pingDistanceKm"
+        FROM ${PARTICIPANTS_WITH_RIDES} WHERE ride_id = key."rideId" AND status = 'joined') AS entry`,
+  );
+
   return {
-    listRoster(rideId) {
-      return db.queryRows(sql`
-        SELECT user_id, participant_number, state AS ride_state, sharing, last_ping, ping_distance_km
-        FROM ${PARTICIPANTS_WITH_RIDES} WHERE ride_id = ${rideId} AND status = 'joined'`);
-    },
+    listRoster: async (rideId) => (await findRoster({ rideId }))?.entries ?? [],
 
     listActiveRideIds(userId) {
       return db.queryValues(sql`
