@@ -28,8 +28,8 @@ test('the picker searches, recovers from a lost connection, and remembers its pi
   await expect(picker.getByRole('button', { name: 'Retry' })).toBeVisible();
   await page.context().setOffline(false);
   await expect(picker.getByRole('group', { name: 'Results' }).getByRole('button')).toHaveText([
-    /Kullu, Himachal Pradesh/,
-    /Chennai, Tamil Nadu/,
+    /Kullu, Himachal\sPradesh/,
+    /Chennai, Tamil\sNadu/,
   ]);
   await expectAccessible(page);
   await page.keyboard.press('Enter');
