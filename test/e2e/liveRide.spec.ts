@@ -37,6 +37,10 @@ test('acceptance check 4: a silent rider is stale after 60 s and offline after 5
 
   await advanceClocks(server, page, 4 * MINUTE_MS);
   await expect(getMarker(page, 'Rider, Offline')).toContainText('5 min ago');
+  // The container of the map's controls spans the map, and must let a drag through.
+  const map = page.getByTestId('map');
+  await map.dragTo(map, { targetPosition: { x: 120, y: 300 }, steps: 4 });
+  await expect(getButton(page, 'Follow me')).toBeVisible();
   await getButton(page, 'Show 2 riders').click();
   await expect(page.getByText('1 offline')).toBeVisible();
   await expect(getButton(page, riders[1].name)).toContainText('Offline');
