@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { StartupError } from '../core/common/StartupError';
+import { toCamelCase } from '../core/common/toCamelCase';
 
 export type Environment = Record<string, string | undefined>;
 
@@ -12,12 +13,6 @@ class SettingsError extends StartupError {
   }
 }
 
-function toCamelCase(variableName: string): string {
-  return variableName
-    .toLowerCase()
-    .replace(/_(.)/g, (_match, letter: string) => letter.toUpperCase());
-}
-
 /** Parses environment variables with a camelCase schema. An empty variable counts as unset. */
 export function parseEnvironment<Values>(
   schema: z.ZodType<Values>,
@@ -27,7 +22,7 @@ export function parseEnvironment<Values>(
     ([name, value]) => value && !/[a-z]/.test(name),
   );
   const result = schema.safeParse(
-    Object.fromEntries(entries.map(([name, value]) => [toCamelCase(name), value])),
+    Object.fromEntries(entries.map(([name, value]) => [toCamelCase(name.toLowerCase()), value])),
   );
   if (result.success) return result.data;
 

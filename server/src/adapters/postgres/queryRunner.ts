@@ -1,6 +1,7 @@
 import { ApiError } from '@ghatline/domain/contract/errors';
 import pg from 'pg';
 import type { Sql } from 'sql-template-tag';
+import { toCamelCase } from '../../core/common/toCamelCase';
 
 /** Runs prepared statements. Column names in rows are converted to camelCase. */
 export interface QueryRunner {
@@ -38,17 +39,17 @@ function getStatementName(text: string): string | undefined {
   return statementNames.get(text);
 }
 
-function toCamelCase(columnName: string): string {
+function getRowKey(columnName: string): string {
   let key = keysByColumnName.get(columnName);
   if (key === undefined) {
-    key = columnName.replace(/_([a-z])/g, (_match, letter: string) => letter.toUpperCase());
+    key = toCamelCase(columnName);
     keysByColumnName.set(columnName, key);
   }
   return key;
 }
 
 function toRowObjects<Row>({ fields, rows }: pg.QueryArrayResult<unknown[]>): Row[] {
-  const keys = fields.map((field) => toCamelCase(field.name));
+  const keys = fields.map((field) => getRowKey(field.name));
   return rows.map((values) => {
     const row: Record<string, unknown> = {};
     keys.forEach((key, index) => (row[key] = values[index]));

@@ -27,7 +27,7 @@ export const SEMIBOLD_FONT = readFont(
 
 const glyphRuns = new LRUCache<string, GlyphRun>({ max: MAX_CACHED_GLYPH_RUN_COUNT });
 
-/** Cached, because shaping blocks the event loop for milliseconds and the same towns recur. */
+/** Cached, because shaping takes milliseconds and the same towns recur. */
 function shapeText(text: string, font: Font): GlyphRun {
   const key = `${font.postscriptName}:${text}`;
   const glyphRun = glyphRuns.get(key) ?? font.layout(text);
