@@ -6,7 +6,7 @@ import { getServerTimeMs } from '../../../api/serverClock';
 import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { NOTIFICATION_ICONS } from './notificationIcons';
+import { getNotificationIcon } from './notificationIcons';
 
 interface NotificationRowProps {
   notification: Notification;
@@ -23,7 +23,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
       className="flex-row gap-3 py-3"
       onPress={onPress}
     >
-      <IconTile {...NOTIFICATION_ICONS[kind]} />
+      <IconTile {...getNotificationIcon(kind)} />
       <View className="flex-1 gap-0.5">
         <Text variant="label" weight={isUnread ? 'semibold' : 'regular'} numberOfLines={3}>
           {title}

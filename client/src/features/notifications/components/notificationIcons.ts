@@ -2,6 +2,7 @@ import type { NotificationKind } from '@ghatline/domain/notifications/schemas';
 import type { LucideIcon } from 'lucide-react-native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Award from 'lucide-react-native/icons/award';
+import Bell from 'lucide-react-native/icons/bell';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -20,7 +21,12 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { Tone } from '../../../theme/colors';
 
-export const NOTIFICATION_ICONS: Record<NotificationKind, { icon: LucideIcon; tone: Tone }> = {
+interface NotificationIcon {
+  icon: LucideIcon;
+  tone: Tone;
+}
+
+const NOTIFICATION_ICONS: Record<NotificationKind, NotificationIcon> = {
   club_join_requested: { icon: UserPlus, tone: 'amber' },
   club_join_approved: { icon: CircleCheck, tone: 'green' },
   club_join_declined: { icon: CircleX, tone: 'neutral' },
@@ -47,3 +53,8 @@ export const NOTIFICATION_ICONS: Record<NotificationKind, { icon: LucideIcon; to
   sos_closed: { icon: TriangleAlert, tone: 'amber' },
   settlement_changed: { icon: IndianRupee, tone: 'blue' },
 };
+
+/** A server that is newer than the app can send a `kind` that is not listed. */
+export function getNotificationIcon(kind: NotificationKind): NotificationIcon {
+  return kind in NOTIFICATION_ICONS ? NOTIFICATION_ICONS[kind] : { icon: Bell, tone: 'neutral' };
+}
