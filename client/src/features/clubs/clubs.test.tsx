@@ -1,6 +1,7 @@
 import { ApiError } from '@ghatline/domain/contract/errors';
 import { expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { Redirect } from 'expo-router';
 import { Share } from 'react-native';
 import { findAndPressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
@@ -42,7 +43,8 @@ function renderRequests(approveMembers) {
 test('a member shares the invitation through the phone’s share sheet, and cannot reset it', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({});
   const invite = { code: 'K7MQX4HT', url: 'https://ghatline.test/i/K7MQX4HT' };
-  renderScreen(<ClubScreen />, {
+  renderScreen(<Redirect href={`/club/${club.id}`} />, {
+    routes: { 'club/[id]': ClubScreen },
     apiClient: {
       getClub: async () => club,
       listRides: async () => ({ items: [], nextCursor: null }),
