@@ -33,6 +33,7 @@ export function InstructionPanel({ rideId, notice }: InstructionPanelProps): Rea
     <View
       accessible
       role="heading"
+      aria-level={1}
       aria-label={sentence}
       className={joinClassNames(
         'min-h-[92px] flex-row items-center',

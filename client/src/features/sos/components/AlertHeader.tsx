@@ -33,7 +33,7 @@ export function AlertHeader({ riderName, title, subtitle }: AlertHeaderProps): R
           <Icon icon={Siren} size={24} color="danger" />
         </View>
         <View className="flex-1">
-          <View accessible role="heading" aria-live="assertive">
+          <View accessible role="heading" aria-level={1} aria-live="assertive">
             {riderName !== undefined && (
               <Text {...textProps} variant={titleVariant} numberOfLines={2}>
                 {riderName}
