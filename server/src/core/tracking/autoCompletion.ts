@@ -13,8 +13,12 @@ export const completeIdleRidesJob: Job = {
       await database.runInTransaction(async (transaction) => {
         const ride = await lockRideAndClub(transaction, rideId, null);
         // Its lead or another instance may have completed it before the lock was granted.
-        const isIdle = (await transaction.tracking.listIdleRideIds(cutoff)).includes(rideId);
-        if (ride && isIdle) await completeRides(transaction, [ride]);
+        if (ride?.state !== 'active') return;
+        const { lastPingAt, startedAt } = await transaction.tracking.getTimeline(
+          rideId,
+          transaction.now,
+        );
+        if (new Date(lastPingAt ?? startedAt) <= cutoff) await completeRides(transaction, [ride]);
       });
     }
   },

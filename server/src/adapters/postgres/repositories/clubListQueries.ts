@@ -27,12 +27,12 @@ function selectMembership(userId: string): Sql {
     WHERE user_id = ${userId} AND status <> 'left') -> id::text AS membership`;
 }
 
-function buildChordLength({ lat, lng }: Coordinate): Sql {
+function buildClubChordLength({ lat, lng }: Coordinate): Sql {
   return sql`(unit_vector <-> (SELECT to_unit_vector(${lat}, ${lng})))`;
 }
 
 /** True when the name and city contain each word of `searchText`, or when there is no text. */
-function buildTextFilter(searchText: string | undefined): Sql {
+function buildClubTextFilter(searchText: string | undefined): Sql {
   return searchText ? buildWordMatch(sql`search_text`, searchText) : sql`true`;
 }
 
@@ -56,7 +56,7 @@ export function createClubListQueries(
           SELECT ${LIST_COLUMNS}, ${MEMBERSHIP_OBJECT} AS membership
           FROM memberships JOIN clubs ON id = club_id
           WHERE user_id = ${userId} AND status IN ('active', 'pending')
-            AND ${buildTextFilter(searchText)}
+            AND ${buildClubTextFilter(searchText)}
             ${lastKey ? sql`AND (status, role, name, id) > (${join(lastKey)})` : empty}
           ORDER BY status, role, name, id`,
       });
@@ -64,12 +64,12 @@ export function createClubListQueries(
 
     async hasMatchingClub(searchText) {
       const rowCount = await db.executeStatement(sql`
-        SELECT FROM clubs WHERE ${buildTextFilter(searchText)} LIMIT 1`);
+        SELECT FROM clubs WHERE ${buildClubTextFilter(searchText)} LIMIT 1`);
       return rowCount > 0;
     },
 
     listNearestClubs({ userId, origin, ...page }, searchText) {
-      const chordLength = buildChordLength(origin);
+      const chordLength = buildClubChordLength(origin);
       return queryPage(db, page, {
         keySchema: z.tuple([z.number(), idSchema]),
         getKey: (row: RankedClub) => [row.chordLength, row.id],
@@ -77,7 +77,7 @@ export function createClubListQueries(
         buildStatement: (lastKey) => sql`
           SELECT *, ${selectMembership(userId)} FROM (
             SELECT ${LIST_COLUMNS}, ${chordLength} AS chord_length FROM clubs
-            WHERE ${buildTextFilter(searchText)}
+            WHERE ${buildClubTextFilter(searchText)}
               ${lastKey ? sql`AND (${chordLength}, id) > (${join(lastKey)})` : empty}
             ORDER BY chord_length FETCH FIRST (${page.limit + 1}) ROWS WITH TIES
           ) AS nearest
@@ -91,7 +91,7 @@ export function createClubListQueries(
         getKey: (row: RankedClub) => [row.textDistance, row.chordLength, row.id],
         buildStatement: (lastKey) => sql`
           WITH matches AS (
-            SELECT ${LIST_COLUMNS}, ${buildChordLength(origin)} AS chord_length,
+            SELECT ${LIST_COLUMNS}, ${buildClubChordLength(origin)} AS chord_length,
               (${searchText} <<-> search_text)::float8 AS text_distance
             FROM clubs WHERE ${searchText} <% search_text)
           SELECT *, ${selectMembership(userId)} FROM matches

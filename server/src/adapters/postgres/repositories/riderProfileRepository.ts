@@ -46,12 +46,12 @@ function buildPeerMemberships(viewerId: string): Sql {
 }
 
 /** A chord is at most 2 long, so 3 puts a rider without a city centre last. */
-function buildChordLength({ lat, lng }: Coordinate): Sql {
+function buildCityChordLength({ lat, lng }: Coordinate): Sql {
   return sql`CASE WHEN city_lat IS NOT NULL
     THEN to_unit_vector(city_lat, city_lng) <-> (SELECT to_unit_vector(${lat}, ${lng})) ELSE 3 END`;
 }
 
-function buildTextFilter(searchTexts: string[], buildMatch = buildLowercaseWordMatch): Sql {
+function buildRiderTextFilter(searchTexts: string[], buildMatch = buildLowercaseWordMatch): Sql {
   const matches = searchTexts.map((text) => buildMatch(sql`search_text`, text));
   return sql`(${join(matches, ' OR ')})`;
 }
@@ -92,8 +92,8 @@ function selectMatches(
   chordLength: Sql,
   rowCount: number,
 ): Sql {
-  const scannedMatches = sql`${candidates} AND ${buildTextFilter(searchTexts)}`;
-  const indexedMatches = sql`${candidates} AND ${buildTextFilter(searchTexts, buildIndexedLowercaseMatch)}`;
+  const scannedMatches = sql`${candidates} AND ${buildRiderTextFilter(searchTexts)}`;
+  const indexedMatches = sql`${candidates} AND ${buildRiderTextFilter(searchTexts, buildIndexedLowercaseMatch)}`;
   const isCommon = sql`(SELECT count(*) FROM sample) = ${MAX_SORTED_MATCH_COUNT}`;
   const isClustered = sql`(SELECT count(DISTINCT city_lat) FROM sample) <= ${MAX_CLUSTERED_CITY_COUNT}`;
   const centres = sql`
@@ -124,7 +124,7 @@ export function createRiderProfileRepository(db: QueryRunner): RiderProfileRepos
     },
 
     listNearbyRiders({ viewerId, origin, searchTexts }, page) {
-      const chordLength = buildChordLength(origin);
+      const chordLength = buildCityChordLength(origin);
       const rowCount = page.limit + 1;
       const isSearch = searchTexts.length > 0;
       return queryPage(db, page, {
@@ -149,7 +149,7 @@ export function createRiderProfileRepository(db: QueryRunner): RiderProfileRepos
                 (${nearestPublicRiders})
                 UNION ALL
                 (${candidates} AND visibility = 'clubs'
-                  AND ${isSearch ? buildTextFilter(searchTexts) : sql`city_lat IS NOT NULL`}
+                  AND ${isSearch ? buildRiderTextFilter(searchTexts) : sql`city_lat IS NOT NULL`}
                   AND id = ANY(ARRAY(SELECT peer.user_id FROM ${buildPeerMemberships(viewerId)})))
               ) AS riders
               ORDER BY chord_length, name, id LIMIT ${rowCount}
