@@ -2,7 +2,7 @@ import { addMilliseconds, DAY_MS } from '@ghatline/domain/common/time';
 import { expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { findAndPressButton } from '../../../test/pressButton';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { DealsScreen } from './screens/DealsScreen';
 
@@ -21,7 +21,8 @@ test('the rider’s city is the default, an expired deal is hidden, and a code i
   };
   renderScreen(<DealsScreen />, { apiClient: { listDeals }, ports: { locationProvider } });
 
-  await findAndPressButton('Copy code TIFFIN20');
+  await screen.findByText('TIFFIN20');
+  pressButton('Copy code TIFFIN20');
   await screen.findByText('Code copied');
   expect(setStringAsync).toHaveBeenCalledWith('TIFFIN20');
   expect(screen.queryByText('EXPIRED')).toBeNull();
