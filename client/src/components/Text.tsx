@@ -64,6 +64,8 @@ export function Text({
   );
   return (
     <NativeText
+      // ARIA requires a level with an explicit `heading` role.
+      aria-level={textProps.role === 'heading' ? 1 : undefined}
       maxFontSizeMultiplier={maxScale}
       className={joinClassNames(
         TRACKING_CLASSES[variant],

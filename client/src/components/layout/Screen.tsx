@@ -69,6 +69,7 @@ export function Screen({
           <View
             accessible
             role="heading"
+            aria-level={1}
             aria-label={headerProps.title}
             className="absolute h-px w-px"
           />

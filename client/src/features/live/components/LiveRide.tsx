@@ -37,6 +37,7 @@ export function LiveRide({ ride }: { ride: Ride }): ReactNode {
   return (
     <GroupProvider ride={ride} route={route}>
       <Screen
+        title="Live ride"
         header={null}
         body="fixed"
         toastRightInset={isExpanded ? 0 : CONTROL_CLEARANCE}
