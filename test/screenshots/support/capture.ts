@@ -42,7 +42,7 @@ async function saveScreenshot(page: Page, fileName: string) {
 
 /**
  * Writes the open screen in both themes at each width. Returns the axe violations of both themes at
- * the first width.
+ * the first width, and of the light theme at the others.
  */
 export async function saveScreenshots(
   page: Page,
@@ -63,7 +63,8 @@ export async function saveScreenshots(
       );
       await waitForIdle();
       await saveScreenshot(page, `${name}.${colorScheme}.${width}.png`);
-      if (width === WIDTHS[0]) violations.push(...(await listAxeViolations(page)));
+      if (width === WIDTHS[0] || colorScheme === 'light')
+        violations.push(...(await listAxeViolations(page)));
       if (!includeLargeText) continue;
 
       const restoreTextSize = await doubleTextSize(page);
