@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { setUpApiTest } from '../../support/apiTest';
 import { assertRefused } from '../../support/assertions';
+import { addTestMember, createTestClub } from '../../support/clubs';
 import { addTestExpense, createExpenseRide } from '../../support/expenses';
 import { listNotificationsOfKind } from '../../support/notifications';
 
@@ -203,4 +204,18 @@ test('a rider who left a private ride finds and settles their debt after it is c
   await setPaid(bala, rideId, (await listItems(bala, rideId))[0], true);
   assert.deepEqual(await listBalances(bala), [[rideId, 0]]);
   assert.deepEqual(await listBalances(asha), []);
+});
+
+test('a member who is removed from the club settles their debt on its ride', async () => {
+  const { rideId, riders } = await createExpenseRide(server, 2);
+  const [asha, bala] = riders;
+  const { id: clubId } = await createTestClub(asha);
+  await addTestMember(asha, clubId, bala);
+  await asha.api.updateRide({ rideId, clubId, visibility: 'club' });
+  await addTestExpense(rideId, asha, 1000);
+  await asha.api.removeMember({ clubId, userId: bala.id });
+  await assertRefused(bala.api.getRide({ rideId }), 'NOT_FOUND');
+
+  await setPaid(bala, rideId, (await listItems(bala, rideId))[0], true);
+  assert.deepEqual(await describeSettlements({ rideId, riders }), ['B>A 500 paid']);
 });

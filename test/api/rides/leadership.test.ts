@@ -146,3 +146,17 @@ test('releasing a rider passes on their rides, and cancels those with nobody els
   assert.equal(ride.joinedCount, 1);
   assert.equal((await rider.api.getRide({ rideId: soloRide.id })).state, 'cancelled');
 });
+
+test('each week that nobody can take is announced alone, since other weeks go on', async () => {
+  const [creator, rider] = await createTestRiders(server, 2);
+  await createTestRide(creator, { repeatCount: 3, requiresApproval: true });
+  const { items: rides } = await creator.api.listRides({});
+  for (const ride of rides) await joinTestRide(ride, [rider]);
+  await creator.api.approveParticipants({ rideId: rides[1].id, userIds: [rider.id] });
+  await creator.api.requestDeletion({});
+
+  assert.equal((await rider.api.getRide({ rideId: rides[1].id })).state, 'planned');
+  const cancellations = await listNotificationsOfKind(rider, 'ride_cancelled');
+  for (const { body } of cancellations) assert.doesNotMatch(body, /later weeks/);
+  assert.equal(cancellations.length, 2);
+});

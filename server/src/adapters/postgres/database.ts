@@ -46,7 +46,7 @@ export function createDatabase(
       result = await Promise.resolve(transaction)
         .then(work)
         .catch(async (error: unknown) => {
-          // A submitted statement that failed is the cause of any later error.
+          // The first statement that failed is the cause of any later error.
           await connection.waitForStatements();
           throw error;
         });

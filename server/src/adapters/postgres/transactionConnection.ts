@@ -19,7 +19,7 @@ export interface TransactionConnection {
   repositories: Repositories;
   /** Reads that follow at once share its round trip. A write waits until it has succeeded. */
   beginTransaction(): void;
-  /** Rejects with the first failure of BEGIN or of a submitted statement. */
+  /** Rejects with the error of the first statement that failed. */
   waitForStatements(): Promise<unknown>;
   /** One round trip. If an earlier statement fails, PostgreSQL refuses to commit. */
   commitTransaction(jobRequests: JobRequest[], notifyStatements: string[]): Promise<unknown>;
@@ -32,9 +32,9 @@ function coalesceWrites({ connection: { stream } }: pg.PoolClient): void {
 }
 
 export function createTransactionConnection(client: pg.PoolClient): TransactionConnection {
-  const db = createQueryRunner({ query: sendQuery });
   let beginResult: Promise<unknown> = Promise.resolve();
-  let pendingResults: Promise<unknown>[] = [];
+  /** Of every statement of the transaction, in the order in which they run. */
+  let results: Promise<unknown>[] = [];
   let hasWritten = false;
 
   async function sendQuery(config: pg.QueryArrayConfig): Promise<pg.QueryArrayResult<unknown[]>> {
@@ -45,40 +45,43 @@ export function createTransactionConnection(client: pg.PoolClient): TransactionC
     return client.query(config);
   }
 
-  function addPendingResult(result: Promise<unknown>): void {
-    pendingResults.push(result);
-    result.catch(() => undefined);
-  }
+  const db = createQueryRunner({
+    query(config) {
+      const result = sendQuery(config);
+      results.push(result);
+      return result;
+    },
+  });
 
   function submitStatement(statement: Sql): Promise<void> {
-    addPendingResult(db.executeStatement(statement));
+    // `waitForStatements` reports the failure.
+    db.executeStatement(statement).catch(() => undefined);
     return Promise.resolve();
+  }
+
+  function waitForStatements(): Promise<unknown> {
+    return awaitInOrder(...results).catch(rethrowDatabaseError);
   }
 
   return {
     repositories: createRepositories({ ...db, submitStatement }),
+    waitForStatements,
 
     beginTransaction() {
       coalesceWrites(client);
       hasWritten = false;
-      pendingResults = [];
-      beginResult = client.query(BEGIN_STATEMENT).catch(rethrowDatabaseError);
-      addPendingResult(beginResult);
+      beginResult = client.query(BEGIN_STATEMENT);
+      beginResult.catch(() => undefined);
+      results = [beginResult];
     },
 
-    waitForStatements: () => awaitInOrder(...pendingResults),
-
-    async commitTransaction(jobRequests, notifyStatements) {
-      // Resumes after the writes that wait for BEGIN too, so every statement has been sent.
-      await beginResult;
-      coalesceWrites(client);
-      if (jobRequests.length > 0) {
-        addPendingResult(
-          createQueryRunner(client).executeStatement(buildJobInsertion(jobRequests)),
-        );
-      }
-      const commitResult = client.query([...notifyStatements, 'COMMIT'].join(';'));
-      return awaitInOrder(...pendingResults, commitResult.catch(rethrowDatabaseError));
+    commitTransaction(jobRequests, notifyStatements) {
+      // The job insertion is a SELECT that writes.
+      hasWritten = true;
+      if (jobRequests.length > 0) void submitStatement(buildJobInsertion(jobRequests));
+      const text = [...notifyStatements, 'COMMIT'].join(';');
+      results.push(sendQuery({ text, rowMode: 'array' }));
+      return waitForStatements();
     },
   };
 }

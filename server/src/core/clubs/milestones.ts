@@ -5,6 +5,7 @@ import {
 } from '@ghatline/domain/clubs/milestones';
 import type { Transaction } from '../../ports/Database';
 import type { ClubCredit, ClubRecord } from '../../ports/repositories/ClubRepository';
+import { awaitInOrder } from '../common/awaitInOrder';
 import type { UseCase } from '../common/UseCase';
 import { requireClub } from './clubAccess';
 import { type ClubNotification, notifyAboutClubs } from './clubNotifications';
@@ -23,6 +24,7 @@ export async function recordMilestones(
     transaction.now,
   );
 
+  // The concurrent calls of `listActiveMemberIds` share one statement.
   const notifications = clubs.map(async ({ id: clubId, name }): Promise<ClubNotification | []> => {
     const milestones = newMilestones.filter((milestone) => milestone.clubId === clubId);
     if (milestones.length === 0) return [];
@@ -37,7 +39,7 @@ export async function recordMilestones(
       groupKey: `clubMilestone:${clubId}`,
     };
   });
-  await notifyAboutClubs(transaction, ...(await Promise.all(notifications)).flat());
+  await notifyAboutClubs(transaction, ...(await awaitInOrder(...notifications)).flat());
 }
 
 /** Locks the clubs, so a caller that also locks their rides must lock the clubs first. */

@@ -1,6 +1,6 @@
 /**
- * Awaits locks and reads that a transaction sends in one round trip, and that run in order. Unlike
- * `Promise.all`, it rejects with the first error in that order, which caused any later one.
+ * Awaits statements that share a round trip. Unlike `Promise.all`, it rejects with the first error in
+ * argument order, and only once all have settled, so that no statement outlives its transaction.
  */
 export async function awaitInOrder<Promises extends Promise<unknown>[]>(
   ...promises: Promises

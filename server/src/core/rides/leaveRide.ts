@@ -6,12 +6,7 @@ import { awaitInOrder } from '../common/awaitInOrder';
 import type { UseCase } from '../common/UseCase';
 import { notifyAboutRides } from './notifyAboutRides';
 import { buildRemovalNotification } from './participantNotifications';
-import {
-  assertRideManageable,
-  assertRideState,
-  assertRideVisible,
-  lockVisibleRoster,
-} from './rideAccess';
+import { assertRideState, assertRideVisible, lockManagedRoster } from './rideAccess';
 import { saveRosters } from './rosters';
 
 function assertNotCreator(ride: RideHeader, userId: string): void {
@@ -46,9 +41,8 @@ export const removeParticipant: UseCase<'removeParticipant'> = (
   caller,
 ) =>
   database.runInTransaction(async (transaction) => {
-    const before = await lockVisibleRoster(transaction, rideId, caller.userId);
+    const before = await lockManagedRoster(transaction, rideId, caller.userId);
     const { ride } = before;
-    assertRideManageable(ride);
     assertNotCreator(ride, userId);
     if (findRosterEntry(before, userId)) {
       const isRemoval = userId !== caller.userId;

@@ -8,7 +8,7 @@ import {
   transferRide,
 } from '@ghatline/domain/rides/roster';
 import { isRideExpired } from '@ghatline/domain/rides/schedule';
-import type { RideHeader, RideState } from '@ghatline/domain/rides/schemas';
+import type { RideHeader } from '@ghatline/domain/rides/schemas';
 import type { Transaction } from '../../ports/Database';
 import { awaitInOrder } from '../common/awaitInOrder';
 import { notifyAboutRides } from './notifyAboutRides';
@@ -47,6 +47,16 @@ async function createSuccessorFinder(
   };
 }
 
+async function closeOrphanedRides(transaction: Transaction, rides: RideHeader[]): Promise<void> {
+  // Each is announced as a single ride, since other weeks of its series may have a successor.
+  const plannedRides = rides
+    .filter(({ state }) => state === 'planned')
+    .map((ride) => ({ ...ride, seriesId: null }));
+  const activeRides = rides.filter(({ state }) => state === 'active');
+  await cancelRides(transaction, plannedRides, 'Its organiser is no longer available.');
+  await completeRides(transaction, activeRides);
+}
+
 /**
  * Applies `release` to each of the locked rides that the rider is signed up for, after putting
  * someone else in charge of those that they created. A ride that nobody can take is closed.
@@ -77,11 +87,7 @@ async function releaseRides(
     transaction,
     ...listTransferredRides(edits).map(buildNewCreatorNotification),
   );
-
-  const listOrphans = (state: RideState): RideHeader[] =>
-    orphanedRides.filter((ride) => ride.state === state);
-  await cancelRides(transaction, listOrphans('planned'), 'Its organiser is no longer available.');
-  await completeRides(transaction, listOrphans('active'));
+  await closeOrphanedRides(transaction, orphanedRides);
 }
 
 /** Frees the slots of a rider who deletes their account, and passes on the rides they created. */

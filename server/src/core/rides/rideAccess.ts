@@ -88,16 +88,30 @@ export function assertRideManageable(ride: RideHeader): void {
   assertRideState(ride, 'planned', 'active');
 }
 
-/** Returns the locked `ride`, then the later rides that `scope` covers and `isAllowed` accepts. */
+export async function lockManagedRoster(
+  transaction: Transaction,
+  rideId: string,
+  userId: string,
+): Promise<Roster> {
+  const roster = await lockVisibleRoster(transaction, rideId, userId);
+  assertRideManageable(roster.ride);
+  return roster;
+}
+
+/** Returns the locked ride, then the later rides that `scope` covers and `isAllowed` accepts. */
 export async function lockRidesInScope(
-  { rides }: Transaction,
-  ride: RideRecord,
-  scope: SeriesScope,
+  transaction: Transaction,
+  { rideId, userId, scope }: { rideId: string; userId: string; scope: SeriesScope },
   isAllowed: RidePermission,
-): Promise<RideRecord[]> {
-  if (scope === 'this' || !ride.seriesId) return [ride];
-  const rideIds = await rides.lockOpenRides({ seriesId: ride.seriesId });
-  const laterRides = (await rides.findRides(rideIds, ride.viewer.userId)).filter(
+): Promise<[RideRecord, ...RideRecord[]]> {
+  if (scope === 'this') return [await lockVisibleRide(transaction, rideId, userId)];
+  // The series first, since every transaction locks several rides in the order of their ids.
+  const rideIds = await transaction.rides.lockOpenRides({ seriesRideId: rideId });
+  const [ride, seriesRides] = await awaitInOrder(
+    lockVisibleRide(transaction, rideId, userId),
+    transaction.rides.findRides(rideIds, userId),
+  );
+  const laterRides = seriesRides.filter(
     (other) => other.state === 'planned' && other.startAt > ride.startAt && isAllowed(other),
   );
   return [ride, ...laterRides];

@@ -7,12 +7,7 @@ import type { Transaction } from '../../ports/Database';
 import type { UseCase } from '../common/UseCase';
 import { notifyAboutRides } from './notifyAboutRides';
 import { buildApprovalNotification, buildDeclineNotification } from './participantNotifications';
-import {
-  assertRideManageable,
-  assertRidePermission,
-  getVisibleRide,
-  lockVisibleRoster,
-} from './rideAccess';
+import { assertRidePermission, getVisibleRide, lockManagedRoster } from './rideAccess';
 import { listMovedUserIds, type RosterEdit, saveRosters } from './rosters';
 
 /** `decidedUserIds` is in request order, so that the earliest request gets the last slot. */
@@ -55,8 +50,7 @@ export const approveParticipants: UseCase<'approveParticipants'> = (
   caller,
 ) =>
   database.runInTransaction(async (transaction) => {
-    const before = await lockVisibleRoster(transaction, rideId, caller.userId);
-    assertRideManageable(before.ride);
+    const before = await lockManagedRoster(transaction, rideId, caller.userId);
     const decision = selectPendingRiders(before, userIds);
     const after = admitRiders(before, decision.decidedUserIds);
     await saveAdmissions(transaction, { before, after });
@@ -69,8 +63,7 @@ export const declineParticipants: UseCase<'declineParticipants'> = (
   caller,
 ) =>
   database.runInTransaction(async (transaction) => {
-    const before = await lockVisibleRoster(transaction, rideId, caller.userId);
-    assertRideManageable(before.ride);
+    const before = await lockManagedRoster(transaction, rideId, caller.userId);
     const decision = selectPendingRiders(before, userIds);
     const declinedIds = decision.decidedUserIds;
     await saveRosters(transaction, { before, after: declineRiders(before, declinedIds) });

@@ -10,9 +10,9 @@ import {
   buildTakeoverNotification,
 } from './participantNotifications';
 import {
-  assertRideManageable,
   assertRidePermission,
   assertRideState,
+  lockManagedRoster,
   lockVisibleRoster,
 } from './rideAccess';
 import { getRideDetail } from './rideQueries';
@@ -24,9 +24,8 @@ export const setParticipantRole: UseCase<'setParticipantRole'> = (
   caller,
 ) =>
   database.runInTransaction(async (transaction) => {
-    const before = await lockVisibleRoster(transaction, rideId, caller.userId);
+    const before = await lockManagedRoster(transaction, rideId, caller.userId);
     const { ride } = before;
-    assertRideManageable(ride);
     const previousRole = getJoinedEntry(before, userId).role;
     if (previousRole !== role) {
       if (previousRole === 'lead' && userId === ride.creatorId) {

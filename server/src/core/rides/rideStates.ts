@@ -13,7 +13,6 @@ import {
   assertRideVisible,
   lockRideAndClub,
   lockRidesInScope,
-  lockVisibleRide,
   lockVisibleRoster,
 } from './rideAccess';
 import { notifyCancellations, notifyRideStart } from './rideNotifications';
@@ -107,10 +106,10 @@ export const cancelRide: UseCase<'cancelRide'> = (
   { userId },
 ) =>
   database.runInTransaction(async (transaction) => {
-    const ride = await lockVisibleRide(transaction, rideId, userId);
-    assertRidePermission(ride, isRideCreator);
-    assertRideState(ride, 'planned', 'cancelled');
-    const rides = await lockRidesInScope(transaction, ride, scope, isRideCreator);
+    const rides = await lockRidesInScope(transaction, { rideId, userId, scope }, isRideCreator);
+    const [firstRide] = rides;
+    assertRidePermission(firstRide, isRideCreator);
+    assertRideState(firstRide, 'planned', 'cancelled');
     const plannedRides = rides.filter(({ state }) => state === 'planned');
     await cancelRides(transaction, plannedRides, reason);
     return getRideDetail(transaction, rideId, userId);

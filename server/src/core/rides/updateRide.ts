@@ -23,7 +23,6 @@ import {
   getVisibleRide,
   lockRidesInScope,
   lockSchedulingClub,
-  lockVisibleRide,
 } from './rideAccess';
 import { notifyClubOfRide, notifyRideChanges, type RideEdit } from './rideNotifications';
 import { getRideDetail } from './rideQueries';
@@ -123,7 +122,10 @@ async function applyChanges(
   return edits;
 }
 
-/** Fills new slots. When a ride stops needing approval, those who already asked go ahead of later arrivals. */
+/**
+ * Fills new slots. When a ride stops needing approval, those who already asked go ahead of later
+ * arrivals.
+ */
 async function admitWaitingRiders(transaction: Transaction, edits: RideEdit[]): Promise<void> {
   const openedRides = edits.flatMap(({ before, after }) =>
     before.requiresApproval && !after.requiresApproval ? after : [],
@@ -158,9 +160,9 @@ export const updateRide: UseCase<'updateRide'> = async (dependencies, input, { u
     if (clubId && clubId !== (await getVisibleRide(transaction, rideId, userId)).clubId) {
       await lockSchedulingClub(transaction, clubId, userId);
     }
-    const firstRide = await lockVisibleRide(transaction, rideId, userId);
+    const rides = await lockRidesInScope(transaction, { rideId, userId, scope }, canManageRide);
+    const [firstRide] = rides;
     assertRideManageable(firstRide);
-    const rides = await lockRidesInScope(transaction, firstRide, scope, canManageRide);
     const edits = await applyChanges(transaction, firstRide, rides, changes);
     await notifyRideChanges(transaction, edits);
     await admitWaitingRiders(transaction, edits);

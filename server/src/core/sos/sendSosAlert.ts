@@ -3,6 +3,7 @@ import { addMilliseconds, getElapsedMs, SECOND_MS } from '@ghatline/domain/commo
 import { ApiError } from '@ghatline/domain/contract/errors';
 import { SOS_COOLDOWN_MS, SOS_LIFETIME_MS } from '@ghatline/domain/sos/policy';
 import type { SosAlertRecord } from '../../ports/repositories/SosRepository';
+import { awaitInOrder } from '../common/awaitInOrder';
 import type { UseCase } from '../common/UseCase';
 import { loadAlertView } from './alertAccess';
 import { getSosGroup } from './audience';
@@ -33,13 +34,13 @@ export const sendSosAlert: UseCase<'sendSosAlert'> = async (
 ) => {
   await database.runInTransaction(async (transaction) => {
     const { users, sos, now } = transaction;
-    const [{ name }, existingAlert, latestAlert, group, position] = await Promise.all([
+    const [{ name }, existingAlert, latestAlert, group, position] = await awaitInOrder(
       users.lockUser(userId),
       sos.findAlert(id),
       sos.findLatestAlert(userId),
       getSosGroup(transaction, userId, now),
       resolvePosition(transaction, fix),
-    ]);
+    );
     const isRetry = existingAlert?.userId === userId;
     if (isRetry) return;
     if (existingAlert) throw createIdConflictError(id);
@@ -56,11 +57,11 @@ export const sendSosAlert: UseCase<'sendSosAlert'> = async (
       createdAt: now.toISOString(),
       expiresAt: addMilliseconds(now, SOS_LIFETIME_MS).toISOString(),
     };
-    const [isInserted] = await Promise.all([
+    const [isInserted] = await awaitInOrder(
       sos.insertAlert(alert),
       startSmsDelivery(transaction, alert, group.smsUserIds),
       notifyGroups(transaction, [{ ...alert, name, state: 'active', isSenderDeleted: false }]),
-    ]);
+    );
     if (!isInserted) throw createIdConflictError(id);
   });
   return loadAlertView(database, id, userId, timeSource.getCurrentTime());

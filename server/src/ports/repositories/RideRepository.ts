@@ -59,9 +59,9 @@ export interface RideRepository {
   lockRide(rideId: string): Promise<void>;
   /** Locks the user and then the ride. Returns false if the user is deleted or the ride is missing. */
   lockUserAndRide(userId: string, rideId: string): Promise<boolean>;
-  /** Locks the planned and active rides of clubs, a series or a rider, and returns their ids. */
+  /** Locks the open rides of clubs, of a ride's series or of a rider, and returns their ids. */
   lockOpenRides(
-    owner: { clubIds: string[] } | { seriesId: string } | { userId: string },
+    owner: { clubIds: string[] } | { seriesRideId: string } | { userId: string },
   ): Promise<string[]>;
   findRide(rideId: string, viewerId: string | null): Promise<RideRecord | null>;
   findRideAdmission(rideId: string, viewerId: string): Promise<RideAdmission | null>;

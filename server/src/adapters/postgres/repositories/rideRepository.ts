@@ -59,7 +59,9 @@ function toColumnValues({ route, ...fields }: RideChanges): object {
 
 function buildOwnerCondition(owner: Parameters<RideRepository['lockOpenRides']>[0]): Sql {
   if ('clubIds' in owner) return sql`club_id = ANY(${owner.clubIds})`;
-  if ('seriesId' in owner) return sql`series_id = ${owner.seriesId}`;
+  if ('seriesRideId' in owner) {
+    return sql`series_id = (SELECT series_id FROM rides WHERE id = ${owner.seriesRideId})`;
+  }
   return sql`id IN (SELECT ride_id FROM ride_participants WHERE user_id = ${owner.userId})`;
 }
 
