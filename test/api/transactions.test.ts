@@ -100,3 +100,17 @@ for (const name of ['updateRide', 'cancelRide']) {
     assert.equal((await response).id, rideId);
   });
 }
+
+test('requestDeletion locks a club before its membership', async (context) => {
+  const rider = await server.createTestUser();
+  const { id: clubId } = await createTestClub(rider);
+  const { client, response } = await blockRequest(context, 'clubs WHERE id = $1', clubId, () =>
+    rider.api.requestDeletion({}),
+  );
+
+  await assert.doesNotReject(
+    client.query('SELECT FROM memberships WHERE club_id = $1 FOR UPDATE NOWAIT', [clubId]),
+  );
+  await client.query('ROLLBACK');
+  await assert.doesNotReject(response);
+});

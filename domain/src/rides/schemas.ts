@@ -102,7 +102,6 @@ export type RideState = z.infer<typeof rideStateSchema>;
 export type RideRole = z.infer<typeof rideRoleSchema>;
 export type ParticipantStatus = z.infer<typeof participantStatusSchema>;
 export type PhoneVisibility = z.infer<typeof phoneVisibilitySchema>;
-export type RideViewer = z.infer<typeof rideViewerSchema>;
 export type RideSummary = z.infer<typeof rideSummarySchema>;
 export type Participant = z.infer<typeof participantSchema>;
 export type Ride = z.infer<typeof rideSchema>;

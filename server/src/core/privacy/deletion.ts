@@ -14,7 +14,10 @@ const PURGE_DELAY_MS = HOUR_MS;
 /** Removes the rider from everything that others see or depend on. It is idempotent. */
 async function closeAccount(transaction: Transaction, userId: string): Promise<void> {
   const { privacy, notifications, now } = transaction;
-  // First, so that no notification of the steps below quotes the rider's name.
+  // Erasing the profile blocks each write that refers to the rider. Such a write holds the lock of
+  // its club or ride, so waiting for those locks afterwards would deadlock.
+  await privacy.lockAccount(userId);
+  // Before the steps below, so that none of their notifications quotes the rider's name.
   await privacy.eraseProfile(userId, now);
   await notifications.deleteBySubjects([userId]);
   await endAlerts(transaction, { userId, createdAt: now.toISOString() }, 'cancelled');

@@ -1,5 +1,5 @@
 import type { ClubRole } from '@ghatline/domain/clubs/membership';
-import { isRideCreator, isSignedUp } from '@ghatline/domain/rides/policy';
+import { isRideCreator } from '@ghatline/domain/rides/policy';
 import {
   assignRideRole,
   findSuccessor,

@@ -52,9 +52,23 @@ async function redactPhone(db: QueryRunner, userId: string, phone: string): Prom
 
 export function createPrivacyRepository(db: QueryRunner): PrivacyRepository {
   return {
+    async lockAccount(userId) {
+      const clubIds = sql`ARRAY(
+        SELECT club_id FROM memberships
+        WHERE user_id = ${userId} AND status IN ('active', 'pending'))`;
+      await db.submitStatement(sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
+      await db.submitStatement(sql`
+        SELECT FROM clubs WHERE id = ANY(${clubIds}) ORDER BY id FOR NO KEY UPDATE`);
+      await db.submitStatement(sql`
+        SELECT FROM rides WHERE state IN ('planned', 'active') AND id = ANY(ARRAY(
+          SELECT ride_id FROM ride_participants WHERE user_id = ${userId}
+          UNION ALL SELECT id FROM rides WHERE club_id = ANY(${clubIds})))
+        ORDER BY id FOR NO KEY UPDATE`);
+    },
+
     async eraseProfile(userId, now) {
       const [phone] = await db.queryValues<string | null>(sql`
-        SELECT phone FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
+        SELECT phone FROM users WHERE id = ${userId}`);
       if (phone) {
         await db.submitStatement(sql`DELETE FROM sign_in_codes WHERE phone = ${phone}`);
         await redactPhone(db, userId, phone);

@@ -11,7 +11,7 @@ export function buildViewerJoins(viewerId: ViewerId): Sql {
       ON memberships.club_id = rides.club_id AND memberships.user_id = ${viewerId}`;
 }
 
-/** A `RideViewer`, from the rows named `viewer` and `memberships`. Either may be missing. */
+/** A ride's `viewer`, from the rows named `viewer` and `memberships`. Either may be missing. */
 export function buildViewerObject(userId: Sql): Sql {
   return sql`json_build_object(
     'userId', ${userId},
