@@ -51,6 +51,10 @@ test('an age gets coarser as it grows', () => {
   }
 });
 
+test('the name of a deleted account is not shortened', () => {
+  assert.equal(getFirstName('Deleted rider'), 'Deleted rider');
+});
+
 test('a first name skips leading initials', () => {
   const names = ['Meera Hegde', 'K. S. Ravi', 'A.R. Rahim', 'ಮೀರಾ ಹೆಗಡೆ', 'K'];
   assert.deepEqual(names.map(getFirstName), ['Meera', 'Ravi', 'Rahim', 'ಮೀರಾ', 'K']);

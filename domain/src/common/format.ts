@@ -63,8 +63,12 @@ export function formatAge(instant: Instant, now: Instant): string {
   return dayCount < 300 ? formatDay(instant) : toIndiaTime(instant).format('D MMM YYYY');
 }
 
+/** Every list joins `users` for names, so this is what other riders see of a deleted account. */
+export const TOMBSTONE_NAME = 'Deleted rider';
+
 /** The name that a rider is called by. Leading initials, as in "K. S. Ravi", are skipped. */
 export function getFirstName(fullName: string): string {
+  if (fullName === TOMBSTONE_NAME) return fullName;
   const words = fullName.trim().split(/\s+/);
   return words.find((word) => !/^(?:[A-Z]|(?:[A-Za-z]\.)+[A-Z]?)$/.test(word)) ?? fullName;
 }

@@ -103,8 +103,11 @@ test('approval fills the slots in request order, and a decline gives its reason'
     [first.id, second.id, third.id],
   );
   assert.deepEqual(
-    (await listNotificationsOfKind(creator, 'ride_join_requested')).map(({ body }) => body),
-    [`${third.name} and 2 others asked to join.`],
+    (await listNotificationsOfKind(creator, 'ride_join_requested')).map(({ title, body }) => [
+      title,
+      body,
+    ]),
+    [[`${third.name} and 2 others want to join`, ride.title]],
   );
 
   await creator.api.declineParticipants({ rideId, userIds: [third.id], reason: 'Needs 350 cc' });

@@ -1,7 +1,7 @@
-import { formatCount } from '@ghatline/domain/common/format';
 import type { Transaction } from '../../ports/Database';
 import type { NotificationDraft } from '../../ports/repositories/NotificationRepository';
 import { awaitInOrder } from '../common/awaitInOrder';
+import { formatJoinRequestTitle } from '../notifications/formatJoinRequestTitle';
 import { notifyUsers } from '../notifications/notifyUsers';
 import type { ClubContext } from './clubAccess';
 
@@ -35,15 +35,11 @@ export async function notifyAdminsOfRequest({
     transaction.users.getUser(actorId),
     transaction.memberships.listActiveMemberIds(club.id, { role: 'admin', excludeMuted: true }),
   );
-  const riderName = name || 'A rider';
   await notifyAboutClubs(transaction, {
     clubId: club.id,
     userIds: adminIds,
     kind: 'club_join_requested',
-    title:
-      club.pendingCount > 1
-        ? `${riderName} and ${formatCount(club.pendingCount - 1, 'other')} want to join`
-        : `${riderName} wants to join`,
+    title: formatJoinRequestTitle(name, club.pendingCount),
     body: club.name,
     path: `/club/${club.id}/requests`,
     subjectIds: [actorId],

@@ -1,10 +1,11 @@
-import { formatCount, formatDayAndTime } from '@ghatline/domain/common/format';
+import { formatDayAndTime } from '@ghatline/domain/common/format';
 import type { User } from '@ghatline/domain/profile/schemas';
 import { formatRidePlan } from '@ghatline/domain/rides/format';
 import { listUserIds } from '@ghatline/domain/rides/participants';
 import { findLeadId, type Roster } from '@ghatline/domain/rides/roster';
 import { isRideImminent } from '@ghatline/domain/rides/schedule';
 import type { RideHeader, RideRole } from '@ghatline/domain/rides/schemas';
+import { formatJoinRequestTitle } from '../notifications/formatJoinRequestTitle';
 import type { RideNotification } from './notifyAboutRides';
 
 const ROLE_DESCRIPTIONS: Record<RideRole, string> = {
@@ -24,16 +25,12 @@ export function buildJoinRequestNotification(
   rider: Pick<User, 'id' | 'name'>,
 ): RideNotification {
   const { ride, entries } = roster;
-  const otherCount = listUserIds(entries, 'pending').length - 1;
   return {
     ride,
     userIds: [ride.creatorId, findLeadId(roster) ?? ride.creatorId],
     kind: 'ride_join_requested',
-    title: ride.title,
-    body:
-      otherCount === 0
-        ? `${rider.name} asked to join.`
-        : `${rider.name} and ${formatCount(otherCount, 'other')} asked to join.`,
+    title: formatJoinRequestTitle(rider.name, listUserIds(entries, 'pending').length),
+    body: ride.title,
     path: `/ride/${ride.id}/requests`,
     quotedUserIds: [rider.id],
     groupKey: `rideRequests:${ride.id}`,

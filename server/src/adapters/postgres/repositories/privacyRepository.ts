@@ -1,9 +1,7 @@
+import { TOMBSTONE_NAME } from '@ghatline/domain/common/format';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import type { PrivacyRepository } from '../../../ports/repositories/PrivacyRepository';
 import type { QueryRunner } from '../queryRunner';
-
-/** Every list joins `users` for names, so this is what other riders see. */
-const TOMBSTONE_NAME = 'Deleted rider';
 
 /** Tables whose rows belong to the rider in `user_id` alone. */
 const PERSONAL_TABLES = [
