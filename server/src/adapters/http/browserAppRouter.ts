@@ -15,6 +15,7 @@ export function createBrowserAppRouter(appDirectory: string): Router {
       }),
     )
     .get(/^[^.]*$/, (_request, response) =>
-      response.sendFile('index.html', { root: appDirectory }),
+      // After a rollback the page is older than a browser's copy, whose scripts no longer exist.
+      response.sendFile('index.html', { root: appDirectory, lastModified: false }),
     );
 }
