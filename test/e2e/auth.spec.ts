@@ -22,6 +22,8 @@ test('acceptance check 1: a new rider signs in, sets up a profile and sees "No r
   await submitPhone(page, '098450-12345');
 
   await expect(getVisibleText(page, '+91 98450 12345')).toBeVisible();
+  // A phone's browser can reload the page while the rider reads the SMS.
+  await page.reload();
   await expect(getCodeField(page)).toBeFocused();
   await expectAccessible(page);
   await page.keyboard.type(server.getLatestSignInCode(PHONE));

@@ -111,3 +111,23 @@ test('an announcement is pinned on the club’s page, and does not notify a memb
   await expect(getVisibleText(page, 'No announcements yet')).toBeVisible();
   await expect(getButton(memberPage, /Tank up tonight/)).toBeHidden();
 });
+
+test('the browser’s Back button asks before it discards a typed club', async ({
+  server,
+  openApp,
+}) => {
+  const { admin } = await createClubScenario(server);
+  const page = await openApp(admin);
+  await page.getByRole('tab', { name: 'Clubs' }).click();
+  await getButton(page, 'Create club').click();
+  await page.getByRole('textbox', { name: 'Club name' }).pressSequentially('Ghat');
+
+  // page.goBack() would wait for the navigation that the form cancels.
+  const session = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await session.send('Page.getNavigationHistory');
+  await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  await expect(page.getByRole('heading', { name: 'Discard changes?' })).toBeVisible();
+  await expect(page).toHaveURL(/\/club\/new$/);
+  await getButton(page, /^Discard$/).click();
+  await expect(page).toHaveURL(/\/clubs$/);
+});

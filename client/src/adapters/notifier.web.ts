@@ -1,4 +1,5 @@
 import type { PushMessage } from '@ghatline/domain/notifications/schemas';
+import Bell from 'lucide-react-native/icons/bell';
 import { showToast, useToastStore } from '../components/feedback/toastStore';
 import type { Notifier } from '../ports/Notifier';
 
@@ -12,10 +13,13 @@ export function createNotifier(): Notifier {
 
   function showPendingMessage(): void {
     if (!pendingMessage || document.hidden || useToastStore.getState().toast) return;
-    const { title, path } = pendingMessage;
+    const { title, path, priority } = pendingMessage;
     pendingMessage = null;
+    const isPathOpen = location.pathname.endsWith(path);
+    // The SOS screen already has this title, and a toast would cover the rider's location.
+    if (isPathOpen && priority === 'high') return;
     const onPress = (): void => tapListeners.forEach((listener) => listener(path));
-    showToast(title, { action: { label: 'Open', onPress } });
+    showToast(title, { icon: Bell, action: isPathOpen ? undefined : { label: 'Open', onPress } });
   }
 
   document.addEventListener('visibilitychange', showPendingMessage);

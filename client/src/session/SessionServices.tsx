@@ -17,10 +17,11 @@ function useCurrentUserRefresh(): void {
 
 /** The work that runs for as long as a rider is signed in, whichever screen is open. */
 export function SessionServices({ token }: { token: string }): null {
+  // First: the connection's effect can end the session, after which a query would fetch without a token.
+  useCurrentUserRefresh();
   useRealtimeConnection(token);
   useLiveRefresh();
   usePushNotifications();
-  useCurrentUserRefresh();
   useExpenseSync();
   useOfflinePrefetch();
   return null;

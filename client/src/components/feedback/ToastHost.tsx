@@ -47,7 +47,7 @@ export function ToastHost({ layer, rightInset = 0 }: ToastHostProps): ReactNode 
   );
 
   if (!toast) return null;
-  const { message, isError, action } = toast;
+  const { message, isError, icon = CircleCheck, action } = toast;
   return (
     <View
       role={isError ? 'alert' : 'status'}
@@ -62,7 +62,7 @@ export function ToastHost({ layer, rightInset = 0 }: ToastHostProps): ReactNode 
         className="min-h-12 flex-1 flex-row items-center gap-3 px-4 py-3"
         style={styles.message}
       >
-        <Icon icon={isError ? CircleAlert : CircleCheck} color="background" />
+        <Icon icon={isError ? CircleAlert : icon} color="background" />
         <Text
           variant="small"
           weight="medium"

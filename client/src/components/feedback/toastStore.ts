@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 import type { LabelledAction } from '../Button';
@@ -8,6 +9,7 @@ const LONG_DURATION_MS = 8000;
 interface Toast {
   message: string;
   isError: boolean;
+  icon?: LucideIcon;
   action?: LabelledAction;
 }
 
@@ -38,8 +40,8 @@ function presentToast(toast: Toast): void {
   AccessibilityInfo.announceForAccessibility(toast.message);
 }
 
-export function showToast(message: string, { action }: Pick<Toast, 'action'> = {}): void {
-  presentToast({ message, action, isError: false });
+export function showToast(message: string, options?: Pick<Toast, 'icon' | 'action'>): void {
+  presentToast({ ...options, message, isError: false });
 }
 
 export function showErrorToast(message: string): void {

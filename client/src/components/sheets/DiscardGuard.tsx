@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useState } from 'react';
+import { useBrowserExitGuard } from '../../platform/useBrowserExitGuard';
 import { DiscardSheet } from './DiscardSheet';
 
 /** Asks before a navigation removes the screen, while `hasChanges` is true. */
@@ -8,6 +9,7 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactNode
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  useBrowserExitGuard(hasChanges);
 
   return (
     <DiscardSheet

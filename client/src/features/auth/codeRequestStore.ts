@@ -1,7 +1,6 @@
 import { SECOND_MS } from '@ghatline/domain/common/time';
 import type { Output } from '@ghatline/domain/contract/endpoints';
-import { create } from 'zustand';
-import { resetOnSignOut } from '../../session/sessionStore';
+import { createPersistedStore } from '../../session/createPersistedStore';
 
 interface CodeRequestState {
   /** Where the latest code was sent. It is kept here so that it stays out of the URL. */
@@ -9,9 +8,11 @@ interface CodeRequestState {
   resendAtMs: number;
 }
 
-export const useCodeRequestStore = create<CodeRequestState>(() => ({ phone: null, resendAtMs: 0 }));
-
-resetOnSignOut(useCodeRequestStore);
+/** Persisted, because a phone's browser can reload the page while the rider reads the SMS. */
+export const useCodeRequestStore = createPersistedStore<CodeRequestState>('codeRequest', {
+  phone: null,
+  resendAtMs: 0,
+});
 
 export function recordCodeRequest({
   phone,

@@ -13,14 +13,22 @@ import { ListCard } from '../../../components/ListCard';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 
-export function ClubAbout({ club }: { club: Club }): ReactNode {
+interface ClubAboutProps {
+  club: Club;
+  /** False under a header that names the city. */
+  hasCity?: boolean;
+}
+
+export function ClubAbout({ club, hasCity = true }: ClubAboutProps): ReactNode {
   return (
     <>
       {club.description !== '' && <Text>{club.description}</Text>}
       <View className="flex-row flex-wrap gap-x-4 gap-y-1">
-        <IconText icon={MapPin} className="shrink">
-          {club.city}
-        </IconText>
+        {hasCity && (
+          <IconText icon={MapPin} className="shrink">
+            {club.city}
+          </IconText>
+        )}
         <IconText icon={Calendar}>Since {formatMonth(club.createdAt)}</IconText>
         <IconText icon={club.privacy === 'open' ? LockOpen : Lock}>
           {CLUB_PRIVACY_LABELS[club.privacy]}

@@ -61,7 +61,7 @@ export function ClubOverview(headerProps: ClubHeaderProps): ReactNode {
                 </>
               ) : (
                 <>
-                  <ClubAbout club={club} />
+                  <ClubAbout club={club} hasCity={false} />
                   <SectionHeader title="Public rides" />
                 </>
               )}

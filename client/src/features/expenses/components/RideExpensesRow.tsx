@@ -1,3 +1,4 @@
+import { useIsMutating } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import type { ReactNode } from 'react';
@@ -13,7 +14,8 @@ interface RideExpensesRowProps {
 }
 
 export function RideExpensesRow({ rideId, totalMinor }: RideExpensesRowProps): ReactNode {
-  const { data: ledger } = useLedger(rideId);
+  // A write, such as leaving the ride, can end access. The refreshed ride then unmounts this row.
+  const { data: ledger } = useLedger(rideId, { enabled: useIsMutating() === 0 });
   return (
     <ListRow
       icon={ReceiptIndianRupee}

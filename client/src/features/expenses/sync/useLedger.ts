@@ -23,8 +23,8 @@ function getProjection(ledger: Ledger, queue: WriteQueue | undefined): Projected
 }
 
 /** A ride's ledger with this phone's queued writes. A rider who has lost access sees only those. */
-export function useLedger(rideId: string): LedgerQuery {
-  const { data: ledger, error, refetch } = useApiQuery('getLedger', { rideId });
+export function useLedger(rideId: string, options?: { enabled: boolean }): LedgerQuery {
+  const { data: ledger, error, refetch } = useApiQuery('getLedger', { rideId }, options);
   const queue = useWriteQueueStore((state) => findQueue(rideId, state));
   const hasOnlyQueue =
     isAccessError(error) ||

@@ -10,7 +10,7 @@ import { isCheckInOpen, isRideExpired } from '@ghatline/domain/rides/schedule';
 import type { Ride, RideHeader } from '@ghatline/domain/rides/schemas';
 
 export type MainAction =
-  'join' | 'leave' | 'checkIn' | 'start' | 'end' | 'live' | 'rideAgain' | 'settleUp';
+  'join' | 'leave' | 'checkIn' | 'start' | 'end' | 'live' | 'rideAgain' | 'addExpense' | 'settleUp';
 
 /** Live ride opens before the start too, so that guidance never depends on Start getting through. */
 export function canOpenLiveRide(ride: RideHeader, now: Instant): boolean {
@@ -20,7 +20,9 @@ export function canOpenLiveRide(ride: RideHeader, now: Instant): boolean {
 /** The one or two actions that Ride detail pins. The last one is the primary. */
 export function listMainActions(ride: Ride, now: Instant): MainAction[] {
   if (!isRideOpen(ride) || isRideExpired(ride, now)) {
-    return ride.expenseTotalMinor ? ['rideAgain', 'settleUp'] : ['rideAgain'];
+    if (ride.expenseTotalMinor) return ['rideAgain', 'settleUp'];
+    const hasRidden = ride.state === 'completed' && hasJoinedRide(ride);
+    return hasRidden ? ['rideAgain', 'addExpense'] : ['rideAgain'];
   }
   const ownEntry = findOwnEntry(ride);
   const isRideDay = isCheckInOpen(ride, now);

@@ -76,6 +76,10 @@ export function RideFooter({ ride, onOpenSheet }: RideFooterProps): ReactNode {
             onPress={() => onOpenSheet('leave')}
           />
         );
+      case 'addExpense':
+        return (
+          <Button label="Add expense" onPress={() => router.push(`/ride/${rideId}/expense`)} />
+        );
       case 'settleUp':
         return (
           <Button
