@@ -202,3 +202,16 @@ test('check-in opens 2 hours before the start, and sockets follow it and the sta
   await lead.api.startRide({ rideId: ride.id });
   assert.equal((await socket.waitForMessage('ride_state')).state, 'active');
 });
+
+test('the inbox entry of join requests stays unread until the last one is decided', async () => {
+  const [creator, first, second] = await createTestRiders(server, 3);
+  const ride = await createTestRide(creator, { requiresApproval: true });
+  await joinTestRide(ride, [first, second]);
+  const getReadTime = async () =>
+    (await listNotificationsOfKind(creator, 'ride_join_requested'))[0].readAt;
+
+  await creator.api.approveParticipants({ rideId: ride.id, userIds: [first.id] });
+  assert.equal(await getReadTime(), null);
+  await creator.api.declineParticipants({ rideId: ride.id, userIds: [second.id] });
+  assert.ok(await getReadTime());
+});

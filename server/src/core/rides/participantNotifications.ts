@@ -19,6 +19,10 @@ function getFormerParticipantPath(ride: RideHeader): string | undefined {
   return ride.visibility === 'private' ? '/rides' : undefined;
 }
 
+export function getRideRequestGroupKey({ id }: RideHeader): string {
+  return `rideRequests:${id}`;
+}
+
 /** For the creator and the lead. `roster` includes the request. */
 export function buildJoinRequestNotification(
   roster: Roster,
@@ -33,7 +37,7 @@ export function buildJoinRequestNotification(
     body: ride.title,
     path: `/ride/${ride.id}/requests`,
     quotedUserIds: [rider.id],
-    groupKey: `rideRequests:${ride.id}`,
+    groupKey: getRideRequestGroupKey(ride),
   };
 }
 

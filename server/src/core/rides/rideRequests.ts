@@ -6,7 +6,11 @@ import { admitRiders, declineRiders, type Roster } from '@ghatline/domain/rides/
 import type { Transaction } from '../../ports/Database';
 import type { UseCase } from '../common/UseCase';
 import { notifyAboutRides } from './notifyAboutRides';
-import { buildApprovalNotification, buildDeclineNotification } from './participantNotifications';
+import {
+  buildApprovalNotification,
+  buildDeclineNotification,
+  getRideRequestGroupKey,
+} from './participantNotifications';
 import { assertRidePermission, getVisibleRide, lockManagedRoster } from './rideAccess';
 import { listMovedUserIds, type RosterEdit, saveRosters } from './rosters';
 
@@ -35,6 +39,16 @@ export async function saveAdmissions(
   await notifyAboutRides(transaction, ...notifications);
 }
 
+/** No unread inbox entry may lead to an empty queue. */
+async function markEmptyQueueRead(
+  { notifications, now }: Transaction,
+  { ride, entries }: Roster,
+): Promise<void> {
+  if (entries.some(({ status }) => status === 'pending')) return;
+  const userIds = entries.map(({ userId }) => userId);
+  await notifications.markGroupRead(userIds, getRideRequestGroupKey(ride), now);
+}
+
 export const listRideRequests: UseCase<'listRideRequests'> = async (
   { database },
   { rideId, ...page },
@@ -54,6 +68,7 @@ export const approveParticipants: UseCase<'approveParticipants'> = (
     const decision = selectPendingRiders(before, userIds);
     const after = admitRiders(before, decision.decidedUserIds);
     await saveAdmissions(transaction, { before, after });
+    await markEmptyQueueRead(transaction, after);
     return decision;
   });
 
@@ -66,7 +81,9 @@ export const declineParticipants: UseCase<'declineParticipants'> = (
     const before = await lockManagedRoster(transaction, rideId, caller.userId);
     const decision = selectPendingRiders(before, userIds);
     const declinedIds = decision.decidedUserIds;
-    await saveRosters(transaction, { before, after: declineRiders(before, declinedIds) });
+    const after = declineRiders(before, declinedIds);
+    await saveRosters(transaction, { before, after });
+    await markEmptyQueueRead(transaction, after);
     await notifyAboutRides(transaction, buildDeclineNotification(before.ride, declinedIds, reason));
     return decision;
   });
