@@ -30,6 +30,7 @@ defineScene('clubs-list-requested', {
     await api.joinClub({ clubId: outsiderClubId, answers: ['600 km'] });
     return '/clubs';
   },
+  prepare: scrollToText('Monsoon Mile Tourers'),
 });
 defineScene('clubs-search', { path: '/clubs', prepare: typeSearch('ridres') });
 defineScene('clubs-search-empty', { path: '/clubs', prepare: typeSearch('qqqqzz') });
@@ -112,7 +113,6 @@ const SHEETS = {
   member: [membersPath, 'Kiran Shetty'],
   'member-remove': [membersPath, 'Kiran Shetty', 'Remove from club'],
   decline: [`${path}/requests`, 'Decline Sameer'],
-  announce: [announcementsPath, 'New announcement'],
   'announcement-options': [announcementsPath, 'Announcement options'],
 };
 for (const [name, [sheetPath, ...buttonNames]] of Object.entries(SHEETS)) {
@@ -143,6 +143,17 @@ defineScene('clubs-member-role-change', {
     await typeSearch('Aditya Rao')({ page });
     await tapButtons('Aditya Rao')({ page });
     await page.getByRole('dialog').getByRole('radio', { name: /^Lead/ }).click();
+    await scrollToText('View profile')({ page });
+  },
+});
+defineScene('clubs-announce', { path: announcementsPath, prepare: tapButtons('New announcement') });
+defineScene('clubs-announce-long-content', {
+  path: announcementsPath,
+  state: 'long-content',
+  async prepare({ api, page }) {
+    const { pinnedAnnouncement } = await api.getClub({ clubId });
+    await tapButtons('New announcement')({ page });
+    await page.getByRole('textbox', { name: 'Message' }).fill(pinnedAnnouncement.text);
   },
 });
 defineScene('clubs-announcement-delete', {

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { getServerTimeMs } from '../../../api/serverClock';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
+import { joinFacts } from '../../../components/joinFacts';
 import { ListRow } from '../../../components/ListRow';
 import { MaxFontScaleContext } from '../../../components/MaxFontScaleContext';
 import { Text } from '../../../components/Text';
@@ -41,8 +42,11 @@ export function AnnouncementPreview({ club }: { club: Club }): ReactNode {
         <Text variant="small" numberOfLines={4}>
           {text}
         </Text>
-        <Text variant="caption" color="muted">
-          Pinned by {getFirstName(authorName)} · {formatAge(createdAt, getServerTimeMs())}
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.5}>
+          {joinFacts([
+            `Pinned by ${getFirstName(authorName)}`,
+            formatAge(createdAt, getServerTimeMs()),
+          ])}
         </Text>
       </View>
       <Icon icon={ChevronRight} color="muted" />

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useApiInfiniteQuery } from '../../../api/useApiInfiniteQuery';
 import { EmptyState } from '../../../components/feedback/EmptyState';
+import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
 import { PagedList } from '../../../components/feedback/PagedList';
 import { IconTile } from '../../../components/IconTile';
 import { Screen } from '../../../components/layout/Screen';
@@ -43,6 +44,7 @@ export function AuditLogScreen(): ReactNode {
         query={query}
         getKey={({ id }) => String(id)}
         renderItem={(entry) => <AuditEntryRow entry={entry} />}
+        skeleton={<ListSkeleton leading="tile" />}
         empty={
           <EmptyState
             icon={ScrollText}

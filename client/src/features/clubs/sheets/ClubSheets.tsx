@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { Emblem } from '../../../components/Emblem';
 import { ActionSheet } from '../../../components/sheets/ActionSheet';
+import { useIsNarrowScreen } from '../../../hooks/useIsCompactScreen';
 import { InviteSheet } from '../../invites/components/InviteSheet';
 import { buildClubInviteMessage } from '../core/clubTexts';
 import type { ClubSheetName } from './clubSheetProps';
@@ -22,6 +23,7 @@ interface ClubSheetsProps {
 
 export function ClubSheets({ club, openSheet, onOpenSheet }: ClubSheetsProps): ReactNode {
   const isAdmin = hasClubPermission(club.membership, 'manageClub');
+  const isNarrow = useIsNarrowScreen();
   const actions = useClubActions(club, onOpenSheet);
   const adminsQuery = useApiQuery(
     'listClubMembers',
@@ -40,7 +42,8 @@ export function ClubSheets({ club, openSheet, onOpenSheet }: ClubSheetsProps): R
         isOpen={openSheet === 'options'}
         onClose={onClose}
         title={club.name}
-        leading={<Emblem id={club.id} name={club.name} photoUrl={club.emblemUrl} />}
+        // Beside the emblem, a long city name in `title` breaks inside the word on a narrow phone.
+        leading={!isNarrow && <Emblem id={club.id} name={club.name} photoUrl={club.emblemUrl} />}
         actions={actions}
       />
       <InviteSheet

@@ -14,6 +14,7 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { PagedList } from '../../../components/feedback/PagedList';
 import { Skeleton } from '../../../components/feedback/Skeleton';
 import { showToast } from '../../../components/feedback/toastStore';
+import { joinFacts } from '../../../components/joinFacts';
 import { Screen } from '../../../components/layout/Screen';
 import { useGoBack } from '../../../components/layout/useGoBack';
 import {
@@ -82,7 +83,7 @@ export function JoinRequestQueue({
       title="Join requests"
       subtitle={
         subjectName && waitingCount > 0
-          ? `${subjectName} · ${formatNumber(waitingCount)} waiting`
+          ? joinFacts([subjectName, `${formatNumber(waitingCount)} waiting`])
           : subjectName
       }
       fallbackHref={fallbackHref}
