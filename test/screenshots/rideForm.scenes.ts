@@ -3,7 +3,7 @@ import { choosePlace } from '../e2e/support/places';
 import { chooseRouteEnds } from '../e2e/support/rideForm';
 import { createRideInput } from '../support/rides';
 import { defineScene, defineScreen } from './support/scenes';
-import { getRidePath, tapButtons } from './support/steps';
+import { getRidePath, scrollToText, tapButtons } from './support/steps';
 
 const editPath = getRidePath('Coffee country run', '/edit');
 
@@ -25,6 +25,7 @@ defineScene('ride-form-options', {
     await page.getByRole('button', { name: 'More options' }).click();
     await page.getByRole('switch', { name: 'Repeat weekly' }).click();
     await page.getByRole('textbox', { name: 'Notes' }).fill('Steady pace. Full gear, full tank.');
+    await scrollToText('Approve each rider')({ page });
   },
 });
 

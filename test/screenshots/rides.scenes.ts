@@ -8,7 +8,7 @@ import {
   MYSURU,
 } from '../support/rides';
 import { defineScene, defineScreen } from './support/scenes';
-import { getRidePath, tapButtons } from './support/steps';
+import { getRidePath, scrollToText, tapButtons } from './support/steps';
 
 const SHILLONG = { city: 'Shillong', cityLat: 25.57, cityLng: 91.88 };
 const path = getRidePath('Coffee country run');
@@ -62,7 +62,7 @@ defineScene('ride-detail-active', {
 });
 defineScene('ride-detail-route', {
   path,
-  prepare: ({ page }) => page.getByText('members can join').scrollIntoViewIfNeeded(),
+  prepare: scrollToText('Route'),
 });
 defineScene('ride-detail-unavailable', {
   login: 'emptyRider',

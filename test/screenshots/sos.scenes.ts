@@ -96,6 +96,18 @@ defineScene('sos-not-sent', {
   },
 });
 
+defineScene('sos-not-sent-no-location', {
+  path: '/sos',
+  contextOptions: { permissions: [] },
+  expectsHttpError: true,
+  async prepare({ page }) {
+    await page.getByText('Nikhil Hegde').waitFor();
+    await page.route('**/sos', (route) => route.fulfill({ status: 503 }));
+    await startCountdown(page);
+    await page.getByText('Keep Ghatline open').waitFor();
+  },
+});
+
 defineScreen(
   'sos-incoming',
   {

@@ -46,7 +46,7 @@ export function Banner({ message, detail, tone = 'amber', icon, action }: Banner
         )}
       </View>
       {action && (
-        <View className="-mr-1.5 max-w-[45%] flex-row items-center gap-0.5">
+        <View className="-mr-1.5 max-w-[48%] flex-row items-center gap-0.5">
           <Text
             variant="smallLabel"
             color={color}

@@ -19,9 +19,9 @@ export function SectionHeader({ title, detail, action }: SectionHeaderProps): Re
         <Text
           variant="small"
           color="muted"
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={1.3}
-          className="max-w-[50%]"
+          className="max-w-[50%] text-right"
         >
           {detail}
         </Text>

@@ -49,20 +49,23 @@ export function WaypointRow({
             onPress={onPress}
             className="min-h-12 flex-1 flex-row items-center gap-2 py-1"
           >
-            <Text
-              weight={waypoint ? 'medium' : 'regular'}
-              color={waypoint ? 'foreground' : 'muted'}
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.5}
-              className="min-w-0 flex-1"
-            >
-              {waypoint?.label ?? placeholder}
-            </Text>
-            {waypoint && (
-              <Text variant="small" color="muted" maxFontSizeMultiplier={1.2}>
-                {kindLabel}
+            {/* `kindLabel` wraps under a long name instead of breaking the name's words. */}
+            <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+              <Text
+                weight={waypoint ? 'medium' : 'regular'}
+                color={waypoint ? 'foreground' : 'muted'}
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.4}
+                className="shrink"
+              >
+                {waypoint?.label ?? placeholder}
               </Text>
-            )}
+              {waypoint && (
+                <Text variant="small" color="muted" maxFontSizeMultiplier={1.2}>
+                  {kindLabel}
+                </Text>
+              )}
+            </View>
             {kind !== 'stop' && (
               <View className="pl-1.5">
                 <Icon icon={ChevronRight} color="muted" />

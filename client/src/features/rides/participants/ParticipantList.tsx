@@ -56,13 +56,15 @@ export function ParticipantList({
 
   if (!canViewParticipants(ride)) {
     return (
-      <EmptyState
-        icon={Lock}
-        title="For the group only"
-        message="Join the ride to see who’s going."
-      >
-        <OpenRideButton rideId={ride.id} />
-      </EmptyState>
+      <View className="px-4">
+        <EmptyState
+          icon={Lock}
+          title="For the group only"
+          message="Join the ride to see who’s going."
+        >
+          <OpenRideButton rideId={ride.id} />
+        </EmptyState>
+      </View>
     );
   }
   return (
@@ -85,7 +87,9 @@ export function ParticipantList({
           </View>
         }
         ListEmptyComponent={
-          <EmptyState icon={SearchX} title="No rider found" message="Try another name or bike." />
+          <View className="px-4">
+            <EmptyState icon={SearchX} title="No rider found" message="Try another name or bike." />
+          </View>
         }
         ListFooterComponent={
           canInvite && searchText === '' ? <InviteRidersPrompt ride={ride} /> : null

@@ -1,3 +1,4 @@
+import { hasJoinedRide } from '@ghatline/domain/rides/policy';
 import type { ReactNode } from 'react';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
@@ -12,7 +13,7 @@ export function TakeOverRideSheet({ ride, onClose }: RideSheetProps): ReactNode 
     <ConfirmSheet
       isOpen
       title="Take over this ride?"
-      message="You join it as its organiser, and can cancel it or hand it on. The current organiser keeps their place and is told."
+      message={`You ${hasJoinedRide(ride) ? 'become' : 'join it as'} its organiser, and can cancel it or hand it on. The current organiser keeps their place and is told.`}
       confirmLabel="Take over"
       isDestructive={false}
       isLoading={takeOver.isPending}

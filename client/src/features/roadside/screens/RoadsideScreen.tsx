@@ -6,8 +6,8 @@ import { type ReactNode, useState } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { CardListSkeleton } from '../../../components/feedback/CardListSkeleton';
 import { EmptyState } from '../../../components/feedback/EmptyState';
-import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { Skeleton } from '../../../components/feedback/Skeleton';
 import { IconTile } from '../../../components/IconTile';
@@ -65,16 +65,14 @@ export function RoadsideScreen(): ReactNode {
         )
       }
     >
-      {!requestsQuery.data && requestsQuery.isError && (
-        <HelplineCard helpline={NATIONAL_HIGHWAY_HELPLINE} />
-      )}
+      {/* Also while loading, since a request on a weak signal can last until its timeout. */}
+      {!requestsQuery.data && <HelplineCard helpline={NATIONAL_HIGHWAY_HELPLINE} />}
       <QueryView
         query={requestsQuery}
         skeleton={
           <>
-            <Skeleton className="h-36 rounded-2xl" />
             <Skeleton className="mt-2 h-4 w-1/3" />
-            <ListSkeleton rowCount={2} leading="tile" isInCard />
+            <CardListSkeleton />
           </>
         }
       >
