@@ -1,9 +1,10 @@
-import { MINUTE_MS } from '@ghatline/domain/common/time';
+import { HOUR_MS, MINUTE_MS } from '@ghatline/domain/common/time';
 import {
   calculateCumulativeKm,
   decodePolyline,
   interpolateCoordinate,
 } from '@ghatline/domain/maps/polyline';
+import sql from 'sql-template-tag';
 import { getButton } from '../e2e/support/app';
 import { createLocationOptions, moveTo } from '../e2e/support/location';
 import { BENGALURU, createActiveTestRide, createTestRide, MANDYA, MYSURU } from '../support/rides';
@@ -24,6 +25,12 @@ function findPointAt({ routePolyline }, alongKm) {
     points[index + 1],
     (alongKm - fromKm) / (toKm - fromKm),
   );
+}
+
+/** A point about 3 km from the route, which is beyond the tolerance of a coarse leg. */
+function findOffRoutePoint(route, alongKm) {
+  const { lat, lng } = findPointAt(route, alongKm);
+  return { lat: lat + 0.022, lng: lng - 0.016 };
 }
 
 function createCrowd(riderCount, gapKm, spacingKm) {
@@ -55,18 +62,24 @@ function getLivePath(riders) {
       waypoints: [BENGALURU, MANDYA, MYSURU],
     });
     const route = await api.getRideRoute({ rideId });
-    for (const [index, { gapKm, ageMinutes = 0, role }] of riders.entries()) {
+    for (const [index, rider] of riders.entries()) {
+      const { gapKm, ageMinutes = 0, role, hasFinished, findPoint = findPointAt } = rider;
       const user = users[index];
       if (role) await api.setParticipantRole({ rideId, userId: user.id, role });
       if (gapKm === undefined) continue;
       await user.api.beginTracking({ rideId });
       server.timeSource.advanceTime(-ageMinutes * MINUTE_MS);
       const readings = { speedKmh: 0, heading: -1, ts: new Date().toISOString() };
-      await user.api.sendPing({ rideId, ...findPointAt(route, LEAD_KM - gapKm), ...readings });
+      await user.api.sendPing({ rideId, ...findPoint(route, LEAD_KM - gapKm), ...readings });
       server.timeSource.advanceTime(ageMinutes * MINUTE_MS);
+      if (hasFinished) await user.api.finishTracking({ rideId });
     }
     return `/ride/${rideId}/live`;
   };
+}
+
+async function getRideId(api) {
+  return (await api.listRides({})).items[0].id;
 }
 
 function createLiveScene(riders, ...buttonNames) {
@@ -75,8 +88,7 @@ function createLiveScene(riders, ...buttonNames) {
     path: getLivePath(riders),
     contextOptions: createLocationOptions(BENGALURU),
     async prepare({ page, api }) {
-      const [{ id: rideId }] = (await api.listRides({})).items;
-      const route = await api.getRideRoute({ rideId });
+      const route = await api.getRideRoute({ rideId: await getRideId(api) });
       await page.getByText('to go').waitFor();
       for (const alongKm of [LEAD_KM - 0.06, LEAD_KM]) {
         await moveTo(page, findPointAt(route, alongKm));
@@ -125,6 +137,53 @@ defineScene('live-arrived', {
     await createLiveScene([]).prepare(context);
     await moveTo(context.page, MYSURU);
     await context.page.getByText('You’ve arrived').waitFor();
+  },
+});
+defineScene('live-off-route', {
+  ...createLiveScene([]),
+  async path(context) {
+    const path = await getLivePath([])(context);
+    // Guidance reports Off route only on a street-level leg, and the bundled roads produce none.
+    await context.server.db.executeStatement(sql`
+      UPDATE rides SET legs = jsonb_set(legs, '{0,roadDataLevel}', '"street"')`);
+    return path;
+  },
+  async prepare({ page, api }) {
+    const route = await api.getRideRoute({ rideId: await getRideId(api) });
+    const { lat, lng } = findPointAt(route, LEAD_KM);
+    await page.getByText('to go').waitFor();
+    for (const latOffset of [0, 0.0008, 0.0011, 0.0014]) {
+      await moveTo(page, { lat: lat + latOffset, lng });
+      await page.waitForTimeout(1100);
+    }
+    await page.getByText('Off route').waitFor();
+  },
+});
+defineScene(
+  'live-riders-off-route',
+  createLiveScene([{ ...PAIR[0], findPoint: findOffRoutePoint }], 'Show 2 riders'),
+);
+defineScene(
+  'live-riders-finished',
+  createLiveScene([{ ...PAIR[0], hasFinished: true }, { name: 'Nisha Kamath' }], 'Show 3 riders'),
+);
+defineScene('live-finished', {
+  ...createLiveScene(PAIR),
+  async path(context) {
+    const path = await getLivePath(PAIR)(context);
+    await context.api.finishTracking({ rideId: await getRideId(context.api) });
+    return path;
+  },
+  prepare: ({ page }) => page.getByText('You’ve finished').waitFor(),
+});
+defineScene('live-parked', {
+  ...createLiveScene(PAIR),
+  async prepare(context) {
+    const { page, server } = context;
+    await createLiveScene(PAIR).prepare(context);
+    server.timeSource.advanceTime(3 * HOUR_MS);
+    await page.clock.setSystemTime(Date.now() + 3 * HOUR_MS);
+    await page.getByText('Parked for 3 hours', { exact: true }).waitFor();
   },
 });
 defineScene('live-not-started', { path: getRidePath('Yercaud', '/live') });

@@ -146,6 +146,14 @@ test('an approximate position and a lost GPS signal are pointed out until a good
   expect(screen.queryByText(/GPS/)).toBeNull();
 });
 
+test('SOS is offered while the ride has not loaded', async () => {
+  renderScreen(<LiveRideScreen />, {
+    apiClient: { getRide: () => new Promise(() => undefined) },
+    ports: { realtimeChannel: createFakeRealtimeChannel() },
+  });
+  expect(await screen.findByRole('button', { name: 'SOS' })).toBeOnTheScreen();
+});
+
 test('a denied permission leads to the phone’s settings, and nothing is tracked', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   await renderLiveRide('denied');

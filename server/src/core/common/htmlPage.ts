@@ -53,7 +53,10 @@ const STYLES = `
   }
   .button.primary { border: 0; background: var(--primary); color: var(--on-primary); }
   .button.danger { border: 0; background: #dc2626; color: #ffffff; }
-  .button.pinned { position: sticky; bottom: 12px; box-shadow: 0 0 0 12px var(--background); }
+  .button.pinned {
+    position: sticky; bottom: 12px;
+    box-shadow: -12px 0 0 12px var(--background), 12px 0 0 12px var(--background);
+  }
   .button:active { opacity: 0.7; }`;
 
 const LOGO_SVG = buildLogoSvg();

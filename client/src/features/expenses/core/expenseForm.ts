@@ -53,7 +53,8 @@ export function checkSplit(
   const riderCount = fields.participantIds.length;
   const countText = formatCount(riderCount, 'rider');
   if (riderCount === 0) return { summary: countText, error: 'Choose who took part' };
-  const shareText = formatMoney(Math.floor(amountMinor / riderCount));
+  const isExact = amountMinor % riderCount === 0;
+  const shareText = `${isExact ? '' : 'about '}${formatMoney(Math.round(amountMinor / riderCount))}`;
   return { summary: `${countText} · ${shareText}${riderCount > 1 ? ' each' : ''}` };
 }
 

@@ -9,7 +9,6 @@ import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
 import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
 import Flag from 'lucide-react-native/icons/flag';
 import Merge from 'lucide-react-native/icons/merge';
-import Navigation2 from 'lucide-react-native/icons/navigation-2';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Ship from 'lucide-react-native/icons/ship';
@@ -41,7 +40,7 @@ const ICONS_BY_MANEUVER: Record<Maneuver, LucideIcon> = {
 function getGlyph(instruction: Instruction): { icon: LucideIcon; rotationDegrees: number } {
   if (instruction.kind === 'arrived') return { icon: Flag, rotationDegrees: 0 };
   if (instruction.kind === 'offRoute') {
-    return { icon: Navigation2, rotationDegrees: instruction.bearing - (instruction.heading ?? 0) };
+    return { icon: ArrowUp, rotationDegrees: instruction.bearing - (instruction.heading ?? 0) };
   }
   const { maneuver } = instruction.step;
   return { icon: ICONS_BY_MANEUVER[maneuver], rotationDegrees: maneuver === 'u_turn' ? 90 : 0 };

@@ -15,6 +15,7 @@ import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { canOpenLiveRide } from '../../rides/core/mainActions';
 import { useRouteRide } from '../../rides/hooks/useRouteRide';
+import { SosButton } from '../../sos/components/SosButton';
 import { LiveRide } from '../components/LiveRide';
 
 /** With larger text, the panels would cover the map and its controls. */
@@ -38,10 +39,6 @@ const SKELETON = (
         <Skeleton className="h-7 w-3/5" />
         <Skeleton className="h-4 w-4/5" />
       </View>
-      <Skeleton className="h-14 w-32 rounded-xl" />
-    </View>
-    <View className="flex-row gap-3">
-      <Skeleton className="h-14 flex-1 rounded-xl" />
       <Skeleton className="h-14 w-32 rounded-xl" />
     </View>
   </SkeletonGroup>
@@ -69,7 +66,11 @@ export function LiveRideScreen(): ReactNode {
     );
   }
   return (
-    <Screen title="Live ride" fallbackHref={`/ride/${rideId}`}>
+    <Screen
+      title="Live ride"
+      fallbackHref={`/ride/${rideId}`}
+      footer={!query.data && <SosButton />}
+    >
       <QueryView query={query} skeleton={SKELETON}>
         {(ride) =>
           !hasEnded && (

@@ -70,7 +70,11 @@ export function RideCard({ ride, isNext = false }: RideCardProps): ReactNode {
       </View>
       {isNext && (
         <View className="absolute right-2 top-2 rounded-full border border-border bg-background px-2.5 py-1">
-          <Text variant="caption" weight="semibold" maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="caption"
+            weight="semibold"
+            maxFontSizeMultiplier={isNarrowScreen ? 1 : 1.3}
+          >
             {isNarrowScreen ? 'Next' : 'Next ride'} · {formatCountdown(ride.startAt, now)}
           </Text>
         </View>
