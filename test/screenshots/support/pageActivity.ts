@@ -4,7 +4,7 @@ const DEFAULT_IDLE_MS = 100;
 const IDLE_TIMEOUT_MS = 15_000;
 
 /** Waits until the DOM is unchanged for `idleMs` and a frame, and every visible map is drawn. */
-function waitForRendering(page: Page, idleMs: number, deadlineMs: number) {
+function waitForRendering(page: Page, idleMs: number, timeoutMs: number) {
   return page.evaluate(
     async (limits) => {
       const undrawnMapSelector = '[data-testid="map"]:not([data-status="drawn"])';
@@ -16,7 +16,9 @@ function waitForRendering(page: Page, idleMs: number, deadlineMs: number) {
         childList: true,
         attributeFilter: ['class', 'data-status'],
       });
-      while (isBusy && Date.now() < limits.deadlineMs) {
+      // A scene may set the page's `Date`, so the deadline uses the monotonic clock.
+      const deadlineMs = performance.now() + limits.timeoutMs;
+      while (isBusy && performance.now() < deadlineMs) {
         await new Promise(requestAnimationFrame);
         isBusy = false;
         await new Promise((resolve) => setTimeout(resolve, limits.idleMs));
@@ -27,7 +29,7 @@ function waitForRendering(page: Page, idleMs: number, deadlineMs: number) {
       }
       observer.disconnect();
     },
-    { idleMs, deadlineMs },
+    { idleMs, timeoutMs },
   );
 }
 
@@ -52,7 +54,7 @@ export function trackActivity(page: Page, isHeldUrl: (url: URL) => boolean) {
     const deadlineMs = Date.now() + IDLE_TIMEOUT_MS;
     do {
       hasFetched = pendingRequests.size > 0;
-      await waitForRendering(page, idleMs, deadlineMs);
+      await waitForRendering(page, idleMs, deadlineMs - Date.now());
     } while (hasFetched && Date.now() < deadlineMs);
     if (Date.now() < deadlineMs) return;
     const pendingUrls = [...pendingRequests].map((request) => request.url());
