@@ -147,3 +147,15 @@ test('every rider in view is counted once, and no dot or label covers another', 
     { seed: 6, numRuns: 40 },
   );
 });
+
+test('a new route places the riders again without waiting for their next ping', () => {
+  const [member] = createGroup([{ km: 10 }]);
+  const [placedMember] = advanceGroup([member], {
+    ride: { participants: [member.participant], viewer: {} },
+    // prettier-ignore
+    route: buildGuidedRoute(createRoute([[[0, 4], [0, 20]]])),
+    positions: new Map([[0, member.position]]),
+    nowMs: NOW_MS,
+  });
+  assert.deepEqual([member.alongKm, placedMember.alongKm].map(Math.round), [10, 6]);
+});

@@ -22,6 +22,8 @@ export interface GroupMember {
   participant: Participant;
   isOwn: boolean;
   position: RiderPosition;
+  /** The route that `progress` is measured on. */
+  route: GuidedRoute;
   progress: Progress | null;
   alongKm: number;
   ageMs: number;
@@ -84,7 +86,7 @@ export function advanceGroup(previousMembers: GroupMember[], input: GroupInput):
 
   function findProgress({ userId }: Participant, position: RiderPosition): Progress | null {
     const previous = previousByUserId.get(userId);
-    if (previous?.position === position) return previous.progress;
+    if (previous?.position === position && previous.route === route) return previous.progress;
     // A rider who is seen for the first time is most likely on the viewer's part of the route.
     return advanceProgress(route, previous?.progress ?? ownProgress, position, isLateInRide);
   }
@@ -100,7 +102,17 @@ export function advanceGroup(previousMembers: GroupMember[], input: GroupInput):
     const progress = (isOwn && ownProgress) || findProgress(participant, position);
     const ageMs = Math.max(0, nowMs - position.seenAtMs);
     const [alongKm, freshness] = [getAlongKm(progress), getFreshness(ageMs)];
-    return { participant, isOwn, position, progress, alongKm, ageMs, freshness, alert: null };
+    return {
+      participant,
+      isOwn,
+      position,
+      route,
+      progress,
+      alongKm,
+      ageMs,
+      freshness,
+      alert: null,
+    };
   });
   members.sort((first, second) => second.alongKm - first.alongKm);
   return ride.viewer.role === 'rider' ? members : addAlerts(members);
