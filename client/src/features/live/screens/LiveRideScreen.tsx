@@ -44,7 +44,7 @@ const SKELETON = (
   </SkeletonGroup>
 );
 
-export function LiveRideScreen(): ReactNode {
+function LiveRideContent(): ReactNode {
   const { rideId, query } = useRouteRide();
   const now = useServerTime();
   const maxFontScale = MAX_FONT_SCALES[useIsCompactScreen() ? 'compact' : 'regular'];
@@ -59,9 +59,7 @@ export function LiveRideScreen(): ReactNode {
   if (query.data && canOpenLiveRide(query.data, now)) {
     return (
       <MaxFontScaleContext value={maxFontScale}>
-        <Deferred>
-          <LiveRide ride={query.data} />
-        </Deferred>
+        <LiveRide ride={query.data} />
       </MaxFontScaleContext>
     );
   }
@@ -84,5 +82,14 @@ export function LiveRideScreen(): ReactNode {
         }
       </QueryView>
     </Screen>
+  );
+}
+
+/** The query is deferred too, so that handling its response does not interrupt the first render. */
+export function LiveRideScreen(): ReactNode {
+  return (
+    <Deferred>
+      <LiveRideContent />
+    </Deferred>
   );
 }
